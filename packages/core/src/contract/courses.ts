@@ -1,0 +1,133 @@
+import * as z from 'zod';
+import { enrollment } from './enrollments.ts';
+import { currency, flag, id, instant, page, paging, text, wholeNumber } from './fields.ts';
+import type { Problems, Routes } from './route.ts';
+import { session } from './sessions.ts';
+
+export const courseModes = ['online', 'inPerson', 'blended'] as const;
+export type CourseMode = (typeof courseModes)[number];
+
+export const courseStatuses = ['draft', 'published', 'archived'] as const;
+export type CourseStatus = (typeof courseStatuses)[number];
+
+const mode = z.enum(courseModes, 'Choose a mode.');
+
+const completionRule = z.object({
+  minAttendancePct: wholeNumber(0, 100),
+  minScorePct: wholeNumber(0, 100),
+});
+
+export const courseSummary = z.object({
+  id,
+  institutionId: id,
+  title: z.string(),
+  mode,
+  priceMinor: z.int(),
+  currency: z.string(),
+  capacity: z.int().nullable(),
+  /** Null where the course has no capacity. */
+  seatsLeft: z.int().nullable(),
+  status: z.enum(courseStatuses),
+  /** When the first session starts. */
+  startsAt: instant.nullable(),
+  sessionCount: z.int(),
+  trainers: z.array(z.object({ id, name: z.string() })),
+  /** The caller's own seat, taken or held. */
+  enrollment: enrollment.nullable(),
+  /** Null for participants. */
+  seatsTaken: z.int().nullable(),
+});
+export type CourseSummary = z.output<typeof courseSummary>;
+
+const course = courseSummary.extend({
+  description: z.string(),
+  completionRule,
+  trainerIds: z.array(id),
+  sessions: z.array(session),
+});
+
+const participantCourse = course.extend({ view: z.literal('participant').default('participant') });
+export type ParticipantCourse = z.output<typeof participantCourse>;
+
+export const publishBlockers = ['no_sessions', 'payout_not_ready'] as const;
+export type PublishBlocker = (typeof publishBlockers)[number];
+
+const staffCourse = course.extend({
+  view: z.literal('staff').default('staff'),
+  blockers: z.array(z.enum(publishBlockers)),
+});
+export type StaffCourse = z.output<typeof staffCourse>;
+
+export type Course = StaffCourse | ParticipantCourse;
+
+export const courseFields = z.object({
+  title: text(3, 120),
+  description: text(0, 20_000),
+  mode,
+  priceMinor: wholeNumber(0, 2_000_000_000),
+  currency,
+  capacity: wholeNumber(1, 100_000).nullable(),
+  completionRule,
+  trainerIds: z.array(id).max(50),
+});
+
+export const courseProblems = {
+  no_sessions: [409, 'Add a session before you publish.'],
+  payout_not_ready: [409, 'A paid course can be published only when payout is set up.'],
+  course_archived: [409, 'This course is archived. Restore it to change it.'],
+} as const satisfies Problems;
+
+export const courses = {
+  list: {
+    method: 'GET',
+    path: '/courses',
+    summary: 'List courses, newest first: the catalogue for participants, their own for staff',
+    access: 'member',
+    input: paging.extend({
+      /** For participants: the courses in which they have or hold a seat, on sale or not. */
+      enrolled: flag.optional(),
+      status: z.enum(courseStatuses).optional(),
+      mode: mode.optional(),
+      search: text(0, 120).optional(),
+    }),
+    output: page(courseSummary),
+  },
+  create: {
+    method: 'POST',
+    path: '/courses',
+    summary: 'Create a draft, with the caller named as a trainer',
+    access: 'staff',
+    input: courseFields.partial().extend({ title: courseFields.shape.title }),
+    output: staffCourse,
+    status: 201,
+  },
+  get: {
+    method: 'GET',
+    path: '/courses/:id',
+    summary: 'Read a course with its syllabus',
+    access: 'member',
+    output: { staff: staffCourse, participant: participantCourse },
+  },
+  update: {
+    method: 'PATCH',
+    path: '/courses/:id',
+    summary: 'Change a course',
+    access: 'staff',
+    input: courseFields.partial(),
+    output: staffCourse,
+  },
+  publish: {
+    method: 'POST',
+    path: '/courses/:id/publish',
+    summary: 'Put a course on sale',
+    access: 'staff',
+    output: staffCourse,
+  },
+  unpublish: {
+    method: 'POST',
+    path: '/courses/:id/unpublish',
+    summary: 'Stop sales. Enrolled people keep access',
+    access: 'staff',
+    output: staffCourse,
+  },
+} as const satisfies Routes;

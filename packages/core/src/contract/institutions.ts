@@ -1,0 +1,80 @@
+import * as z from 'zod';
+import { currency, id, instant, text, timeZone } from './fields.ts';
+import type { Problems, Routes } from './route.ts';
+
+export const institution = z.object({
+  id,
+  name: z.string(),
+  logoUrl: z.string().nullable(),
+  primaryColor: z.string(),
+  timeZone: z.string(),
+  currency: z.string(),
+  createdAt: instant,
+});
+export type Institution = z.output<typeof institution>;
+
+const institutionSettings = institution.extend({
+  smsSender: z.string(),
+  payout: z.object({
+    /** Whether there is a way to be paid, without which a paid course cannot be published. */
+    ready: z.boolean(),
+    testCards: z.boolean(),
+    /** False on a public server whose operator has not allowed test cards. */
+    testCardsAllowed: z.boolean(),
+  }),
+});
+export type InstitutionSettings = z.output<typeof institutionSettings>;
+
+export const institutionFields = z.object({
+  name: text(2, 80),
+  primaryColor: text(1, 7).regex(/^#[0-9a-f]{6}$/i, 'Enter a colour such as #1E3A8A.'),
+  timeZone,
+  currency,
+  smsSender: text(1, 11).regex(
+    /^[A-Za-z0-9 ]*$/,
+    'Use only the letters A to Z, digits and spaces.',
+  ),
+});
+
+export const newInstitution = institutionFields
+  .omit({ smsSender: true })
+  .partial({ primaryColor: true, timeZone: true, currency: true });
+export type NewInstitution = z.output<typeof newInstitution>;
+
+export const institutionProblems = {
+  test_cards_not_allowed: [403, 'The operator of this server has not allowed test cards.'],
+} as const satisfies Problems;
+
+export const institutions = {
+  settings: {
+    method: 'GET',
+    path: '/institution',
+    summary: "Read the institution's settings",
+    access: 'admin',
+    output: institutionSettings,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/institution',
+    summary: "Change the institution's settings",
+    access: 'admin',
+    input: institutionFields.partial(),
+    output: institutionSettings,
+  },
+  setLogo: {
+    method: 'PUT',
+    path: '/institution/logo',
+    summary: 'Use an uploaded image as the logo, or remove the logo',
+    access: 'admin',
+    input: z.object({ assetId: id.nullable() }),
+    output: institutionSettings,
+  },
+  setPayout: {
+    method: 'PUT',
+    path: '/institution/payout',
+    summary: 'Choose the ways in which the institution is paid',
+    access: 'admin',
+    input: z.object({ testCards: z.boolean() }),
+    output: institutionSettings,
+  },
+} as const satisfies Routes;
