@@ -4,11 +4,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
-  moduleNameMapper: {
-    '^@/(.*)$': '<rootDir>/src/$1',
-    // expo-router's test library swaps in this mock, which lacks much of the real module.
-    '^react-native-reanimated/mock$': 'react-native-reanimated',
-  },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
 });
 
 module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };

@@ -9,6 +9,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// expo-router's test library swaps in Reanimated's mock, which lacks much of the real module.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
 // FlashList draws only the rows that fit, and nothing has a size under Jest.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const screen = { x: 0, y: 0, width: 390, height: 844 };

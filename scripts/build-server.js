@@ -1,0 +1,16 @@
+import path from 'node:path';
+import { ensureFresh } from './freshness.js';
+import { run } from './run.js';
+import { ROOT, SERVER } from './workspace.js';
+
+export const SERVER_BUILD = path.join(SERVER, 'dist');
+
+/** @returns {Promise<void>} */
+export function ensureServerBuilt() {
+  return ensureFresh({
+    root: ROOT,
+    sources: ['package-lock.json', 'packages/core', 'apps/server'],
+    output: SERVER_BUILD,
+    build: () => run('tsdown', [], { cwd: SERVER }),
+  });
+}

@@ -1,0 +1,50 @@
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { ensureServerBuilt, SERVER_BUILD } from './build-server.js';
+import { ensureWebBuilt } from './build-web.js';
+import { check } from './check.js';
+import { develop } from './dev.js';
+import { run } from './run.js';
+import { testApi, testApp, testEverything, testInBrowser } from './test.js';
+import { MOBILE, SERVER } from './workspace.js';
+
+/** @typedef {(args: string[]) => Promise<void>} Command */
+
+async function build() {
+  await ensureServerBuilt();
+  await ensureWebBuilt();
+}
+
+/**
+ * The server runs in this process, so that signals reach it.
+ * @param {string} entry
+ */
+async function serve(entry) {
+  await build();
+  await import(pathToFileURL(path.join(SERVER_BUILD, entry)).href);
+}
+
+/** @type {Command} */
+function exportPhones(args) {
+  const platforms = ['--platform', 'ios', '--platform', 'android'];
+  // The Hermes compiler has no build for Linux on Arm.
+  const lacksHermes = process.platform === 'linux' && process.arch.startsWith('arm');
+  const flags = ['--output-dir', 'dist-phones', ...(lacksHermes ? ['--no-bytecode'] : [])];
+  return run('expo', ['export', ...platforms, ...flags, ...args], { cwd: MOBILE });
+}
+
+/** @type {Record<string, Command>} */
+export const commands = {
+  start: () => serve('main.js'),
+  demo: () => serve('demo.js'),
+  dev: develop,
+  build,
+  check,
+  format: () => run('prettier', ['--write', '--log-level', 'warn', '.']),
+  test: testEverything,
+  'test:api': testApi,
+  'test:app': testApp,
+  'test:e2e': testInBrowser,
+  'export:phones': exportPhones,
+  'db:generate': (args) => run('drizzle-kit', ['generate', ...args], { cwd: SERVER }),
+};

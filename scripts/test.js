@@ -1,0 +1,35 @@
+import { findBrowser } from './browser.js';
+import { ensureWebBuilt } from './build-web.js';
+import { run } from './run.js';
+import { CommandError, MOBILE } from './workspace.js';
+
+/** @type {import('./commands.js').Command} */
+export const testApi = (args) => run('vitest', ['run', ...args]);
+
+/** @type {import('./commands.js').Command} */
+export const testApp = (args) => run('jest', args, { cwd: MOBILE });
+
+/** @type {import('./commands.js').Command} */
+export const testInBrowser = async (args) => {
+  if (!findBrowser()) await run('playwright', ['install', 'chromium']);
+  await ensureWebBuilt();
+  await run('playwright', ['test', ...args]);
+};
+
+/**
+ * Runs every suite, also after one has failed.
+ * @returns {Promise<void>}
+ */
+export async function testEverything() {
+  const suites = { 'test:api': testApi, 'test:app': testApp, 'test:e2e': testInBrowser };
+  const failures = [];
+  for (const [name, suite] of Object.entries(suites)) {
+    try {
+      await suite([]);
+    } catch (error) {
+      if (!(error instanceof CommandError)) throw error;
+      failures.push(`npm run ${name}: ${error.message}`);
+    }
+  }
+  if (failures.length > 0) throw new CommandError(failures.join('\n'));
+}
