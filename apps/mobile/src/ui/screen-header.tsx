@@ -1,0 +1,81 @@
+import { router, type Href } from 'expo-router';
+import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './icon-button';
+import { Inline } from './layout';
+import { MenuContext } from './menu-context';
+import { Text } from './text';
+import { sizes } from './theme';
+
+type TitleProps = { title: string; subtitle?: string };
+
+export type ScreenHeaderProps = TitleProps & {
+  /**
+   * Shows the back button. An href is where it leads when there is no history, as after a reload;
+   * a function replaces going back. Without it the menu button shows, if a drawer offers one.
+   */
+  back?: Href | (() => void);
+  /** Buttons or a badge at the end of the header. */
+  actions?: ReactNode;
+  /** Drawn in place of the title and subtitle, such as a `BrandMark`. */
+  header?: ReactNode;
+};
+
+/** A screen's heading. Use it in the body when `header` has taken its place. */
+export function ScreenTitle({
+  title,
+  subtitle,
+  compact,
+}: TitleProps & { compact?: boolean }): ReactNode {
+  return (
+    <View>
+      <Text variant={compact ? 'heading' : 'title'} level={1} numberOfLines={2}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="subtitle" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+function goBack(back: Href | (() => void)): void {
+  if (typeof back === 'function') back();
+  else if (router.canGoBack()) router.back();
+  else router.replace(back);
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  back,
+  actions,
+  header,
+}: ScreenHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const { openMenu } = use(MenuContext);
+  return (
+    <Inline style={styles.header}>
+      {back ? (
+        <IconButton icon="arrow-back" label={t('common.back')} onPress={() => goBack(back)} />
+      ) : (
+        openMenu && <IconButton icon="menu" label={t('common.openMenu')} onPress={openMenu} />
+      )}
+      <View style={styles.middle}>
+        {header ?? (
+          <ScreenTitle title={title} subtitle={subtitle} compact={Boolean(back ?? openMenu)} />
+        )}
+      </View>
+      {actions ? <Inline gap="sm">{actions}</Inline> : null}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: sizes.tap, gap: 12 },
+  middle: { flex: 1 },
+});
