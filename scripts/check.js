@@ -10,7 +10,8 @@ const CHECKS = {
   'types:core': 'tsc --project packages/core',
   'types:scripts': 'tsc --project .',
   unused: 'knip --no-progress',
-  imports: 'depcruise apps packages',
+  'imports:files': 'depcruise --config .dependency-cruiser.js apps packages',
+  'imports:features': 'depcruise --config .dependency-cruiser.features.js apps',
   format: 'prettier --check --log-level warn .',
   schema: 'tsx scripts/check-schema.ts',
 };

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { globSync } from 'tinyglobby';
 
@@ -35,6 +35,7 @@ export async function ensureFresh({ root, sources, output, build }) {
   const hash = hashFiles(root, sources);
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === hash) return;
 
+  rmSync(stamp, { force: true });
   await build();
   writeFileSync(stamp, hash);
 }

@@ -13,6 +13,7 @@ const config: ExpoConfig = {
   version: '0.1.0',
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'light',
+  updates: { enabled: false },
   icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
@@ -25,7 +26,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    // On the web, each screen's code is fetched when it is first opened.
+    ['expo-router', { asyncRoutes: { web: 'production' } }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 140, backgroundColor: ICON_BACKGROUND },

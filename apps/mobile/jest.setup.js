@@ -23,5 +23,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+require('@/platform/i18n');
 require('react-native-reanimated').setUpTests();
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });

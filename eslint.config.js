@@ -1,0 +1,98 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const APP = 'apps/mobile/**';
+const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**'];
+
+// Props whose value a person reads or hears.
+const TEXT_PROPS =
+  '/^(label|title|subtitle|placeholder|message|hint|accessibility(Label|Hint)|aria-label)$/';
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/dist-*/',
+    '**/.expo/',
+    '**/expo-env.d.ts',
+    'apps/mobile/{android,ios}/',
+    '{data,data-demo,test-results,playwright-report}/',
+  ]),
+  {
+    name: 'server, core and scripts',
+    ignores: [APP],
+    extends: [js.configs.recommended, typescript.configs.recommended],
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      // Playwright and Vitest require a destructuring pattern, even for a fixture that needs nothing.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  {
+    name: 'app',
+    files: [`${APP}/*.{js,ts,tsx}`],
+    extends: [expo],
+    settings: { 'import/resolver': { typescript: { project: 'apps/mobile/tsconfig.json' } } },
+    rules: {
+      // These parse every imported package again, to find what the type checker finds.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    name: 'app configuration',
+    files: ['apps/mobile/*.js'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+  {
+    name: 'all TypeScript',
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/ban-ts-comment': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    name: 'source',
+    files: ['{apps,packages}/*/{app,src}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
+    },
+  },
+  {
+    name: 'app source',
+    files: ['apps/mobile/{app,src}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'JSXText[value=/[A-Za-z]/]',
+          ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=/[A-Za-z]/]',
+          `JSXAttribute[name.name=${TEXT_PROPS}] > Literal[value=/[A-Za-z]/]`,
+        ].map((selector) => ({ selector, message: 'Take text that people read from i18next.' })),
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@expo/vector-icons',
+          message: 'This bundles every icon font. Import @expo/vector-icons/Ionicons.',
+        },
+      ],
+    },
+  },
+);
