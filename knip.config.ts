@@ -3,7 +3,7 @@ import type { KnipConfig } from 'knip';
 export default {
   workspaces: {
     '.': {
-      entry: ['scripts/check-schema.ts', '.dependency-cruiser.features.js'],
+      entry: ['scripts/check-*'],
       // Run by scripts/check.js, where knip does not look for commands.
       ignoreDependencies: ['tsx'],
     },

@@ -10,8 +10,8 @@ const CHECKS = {
   'types:core': 'tsc --project packages/core',
   'types:scripts': 'tsc --project .',
   unused: 'knip --no-progress',
-  'imports:files': 'depcruise --config .dependency-cruiser.js apps packages',
-  'imports:features': 'depcruise --config .dependency-cruiser.features.js apps',
+  'imports:files': 'depcruise apps packages',
+  'imports:features': 'node scripts/check-feature-cycles.js',
   format: 'prettier --check --log-level warn .',
   schema: 'tsx scripts/check-schema.ts',
 };
