@@ -1,0 +1,1 @@
+export { MenuScreens as default } from '@/platform/navigation/navigators';

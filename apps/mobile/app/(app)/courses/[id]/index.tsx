@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { CourseScreen } from '@/features/courses/course-screen';
+
+export default function CourseRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <CourseScreen id={id} />;
+}

@@ -1,0 +1,30 @@
+import { SplashScreen } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AppDrawer } from '@/platform/navigation/navigators';
+import { Providers } from '@/platform/providers';
+import { startPlatform } from '@/platform/start';
+
+export { CrashScreen as ErrorBoundary } from '@/platform/navigation/crash-screen';
+
+void SplashScreen.preventAutoHideAsync();
+const started = startPlatform();
+
+export default function RootLayout(): ReactNode {
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => {
+    void started.then(() => {
+      setIsReady(true);
+      SplashScreen.hide();
+    });
+  }, []);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <Providers>
+        <AppDrawer />
+      </Providers>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,16 @@
+export const navigation = {
+  menu: 'Main menu',
+  closeMenu: 'Close menu',
+  home: 'Home',
+  courses: 'Courses',
+  people: 'People',
+  settings: 'Settings',
+  account: 'Account',
+  catalogue: 'Catalogue',
+  myCourses: 'My courses',
+  profile: 'Profile',
+  roles: { admin: 'Admin', trainer: 'Trainer', participant: 'Participant' },
+  notFoundTitle: 'Page not found',
+  notFound: 'There is nothing at this address',
+  notFoundMessage: 'The link may be mistyped or out of date.',
+} as const;

@@ -1,0 +1,55 @@
+import { TZDate } from '@date-fns/tz';
+import { formatMoney } from '@lectern/core/rules/money';
+import { format } from 'date-fns/format';
+import { serverNow } from './clock';
+import { i18n } from './i18n';
+import { useMe } from './sign-in';
+
+type Instant = Date | string;
+
+export interface Formats {
+  /** "Tue 2 Mar, 19:00", with the zone where the viewer's clock differs from the institution's. */
+  dateTime: (instant: Instant) => string;
+  /** "19:00", with the zone likewise. */
+  time: (instant: Instant) => string;
+  /** "Tue 2 Mar", with the year unless it is this one. */
+  date: (instant: Instant) => string;
+  /** "Tuesday, 2 March" */
+  longDate: (instant: Instant) => string;
+  /** "Tue" */
+  weekday: (instant: Instant) => string;
+  money: (amountMinor: number, currency: string) => string;
+}
+
+export function deviceTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** Instants are shown in the viewer's zone. */
+export function formatsFor(institutionZone: string, viewerZone: string): Formats {
+  const show = (instant: Instant, pattern: string, zone = viewerZone): string =>
+    format(new TZDate(new Date(instant), zone), pattern);
+
+  const time = (instant: Instant): string => {
+    const differs = show(instant, 'xxx') !== show(instant, 'xxx', institutionZone);
+    return show(instant, differs ? 'HH:mm O' : 'HH:mm');
+  };
+
+  const date = (instant: Instant): string => {
+    const isThisYear = show(instant, 'yyyy') === show(serverNow(), 'yyyy');
+    return show(instant, isThisYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  };
+
+  return {
+    dateTime: (instant) => `${date(instant)}, ${time(instant)}`,
+    time,
+    date,
+    longDate: (instant) => show(instant, 'EEEE, d MMMM'),
+    weekday: (instant) => show(instant, 'EEE'),
+    money: (amountMinor, currency) => formatMoney(amountMinor, currency, i18n.language),
+  };
+}
+
+export function useFormat(): Formats {
+  return formatsFor(useMe().institution.timeZone, deviceTimeZone());
+}

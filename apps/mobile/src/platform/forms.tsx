@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ProblemCode } from '@lectern/core/contract';
+import { useState, type ReactNode } from 'react';
+import {
+  get,
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type * as z from 'zod';
+import { Notice } from '@/ui/notice';
+import { useAction, type ActionOptions } from './actions';
+import { ApiError, errorText } from './api';
+
+interface FormOptions<Values extends FieldValues, Output, Result> extends ActionOptions<Result> {
+  /** Usually a route's own, such as `contract.accounts.register.input`. */
+  schema: z.ZodType<Output, Values>;
+  defaultValues: NoInfer<DefaultValues<Values>>;
+  submit: (values: NoInfer<Output>) => Promise<Result>;
+  /** The field beside which a problem belongs, as in `{ email_taken: 'email' }`. */
+  problemFields?: Partial<Record<ProblemCode, NoInfer<FieldPath<Values>>>>;
+}
+
+export interface ApiForm<Values extends FieldValues, Output> extends Omit<
+  UseFormReturn<Values, unknown, Output>,
+  'handleSubmit' | 'watch'
+> {
+  submit: () => void;
+  busy: boolean;
+  /** The last failure, unless it is shown beside a field. Draw it with `FormError`. */
+  error: unknown;
+  /** For `useLeaveGuard`. */
+  unsaved: boolean;
+}
+
+/** A form that is checked by the server's own schema, and sent as a `useAction`. */
+export function useApiForm<Values extends FieldValues, Output extends FieldValues, Result>({
+  schema,
+  defaultValues,
+  submit,
+  problemFields = {},
+  ...options
+}: FormOptions<Values, Output, Result>): ApiForm<Values, Output> {
+  const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const [error, setError] = useState<unknown>();
+
+  function showFailure(failure: unknown): void {
+    const messages = Object.entries(messagesByField(failure, problemFields));
+    const placed = messages.filter(([path]) => get(form.getValues(), path) !== undefined);
+    placed.forEach(([path, message], index) => {
+      form.setError(path as FieldPath<Values>, { message }, { shouldFocus: index === 0 });
+    });
+    if (placed.length === 0 || placed.length < messages.length) setError(failure);
+  }
+
+  const action = useAction(submit, {
+    ...options,
+    onSuccess(result) {
+      form.reset(form.getValues());
+      options.onSuccess?.(result);
+    },
+    onError(failure) {
+      showFailure(failure);
+      options.onError?.(failure);
+    },
+  });
+
+  return {
+    ...form,
+    submit() {
+      if (action.busy) return;
+      setError(undefined);
+      void form.handleSubmit((values) => action.run(values))();
+    },
+    busy: action.busy,
+    error,
+    unsaved: form.formState.isDirty && !action.busy,
+  };
+}
+
+function messagesByField(
+  failure: unknown,
+  problemFields: Partial<Record<string, string>>,
+): Record<string, string> {
+  if (!(failure instanceof ApiError)) return {};
+  const field = problemFields[failure.code];
+  return field ? { [field]: errorText(failure) } : failure.fields;
+}
+
+/** Goes just above the form's button. */
+export function FormError({ error }: { error: unknown }): ReactNode {
+  if (!error) return null;
+  const detail = error instanceof ApiError ? Object.values(error.fields).join(' ') : undefined;
+  const message = errorText(error);
+  return <Notice tone="bad" message={message} detail={detail === message ? undefined : detail} />;
+}

@@ -1,0 +1,62 @@
+import type { Role } from '@lectern/core/contract/route';
+import { usePathname, type Href } from 'expo-router';
+import { useState } from 'react';
+import type { AccessibilityProps } from 'react-native';
+import type { en } from '@/locales/en';
+import type { IconName } from '@/ui/icon';
+
+export interface MenuEntry {
+  href: Href & string;
+  label: Exclude<keyof typeof en.navigation, 'roles'>;
+  icon: IconName;
+  /** Where else this entry is highlighted, besides its own address and those below it. */
+  covers?: string[];
+}
+
+const home: MenuEntry = { href: '/', label: 'home', icon: 'home-outline' };
+
+const staffWork: MenuEntry[] = [
+  home,
+  { href: '/courses', label: 'courses', icon: 'library-outline' },
+  { href: '/people', label: 'people', icon: 'people-outline' },
+];
+
+const account: MenuEntry = { href: '/account', label: 'account', icon: 'person-outline' };
+
+const menus: Record<Role, MenuEntry[]> = {
+  admin: [
+    ...staffWork,
+    { href: '/settings', label: 'settings', icon: 'settings-outline' },
+    account,
+  ],
+  trainer: [...staffWork, account],
+  participant: [
+    home,
+    { href: '/catalogue', label: 'catalogue', icon: 'grid-outline', covers: ['/courses'] },
+    { href: '/my-courses', label: 'myCourses', icon: 'book-outline', covers: ['/courses'] },
+    { href: '/profile', label: 'profile', icon: 'person-outline' },
+  ],
+};
+
+/** Where several entries cover an address, or none does, the one the user came by stays active. */
+export function useMenu(role: Role): { entries: MenuEntry[]; active: MenuEntry | undefined } {
+  const pathname = usePathname();
+  const [last, setLast] = useState<MenuEntry>();
+  const entries = menus[role];
+
+  const matches = entries.filter(({ href, covers = [] }) =>
+    [href, ...covers].some((path) => pathname === path || pathname.startsWith(`${path}/`)),
+  );
+  const active = matches.find((entry) => entry === last) ?? matches[0] ?? last;
+  if (active !== last) setLast(active);
+  return { entries, active };
+}
+
+/** Phones announce the active link as selected, and browsers as the current page. */
+export function linkProps(isActive: boolean): AccessibilityProps & { 'aria-current'?: 'page' } {
+  return {
+    role: 'link',
+    accessibilityState: { selected: isActive },
+    'aria-current': isActive ? 'page' : undefined,
+  };
+}

@@ -1,0 +1,2 @@
+export { useMe, useSignInState } from './state';
+export { refreshMe, restoreSignIn, signIn, signOut } from './transitions';

@@ -1,0 +1,37 @@
+import type { Me } from '@lectern/core/contract/accounts';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+interface SignInState {
+  me: Me | null;
+  /** Whoever signs in after a deliberate sign-out starts at Home, not where the last one was. */
+  leftOnPurpose?: boolean;
+}
+
+let state: SignInState = { me: null };
+const listeners = new Set<() => void>();
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function signInState(): SignInState {
+  return state;
+}
+
+export function setSignInState(next: SignInState): void {
+  state = replaceEqualDeep(state, next);
+  listeners.forEach((listener) => listener());
+}
+
+export function useSignInState(): SignInState {
+  return useSyncExternalStore(subscribe, signInState);
+}
+
+/** Who is signed in, and where. For screens behind the sign-in, which never draw without it. */
+export function useMe(): Me {
+  const { me } = useSignInState();
+  if (!me) throw new Error('useMe() was called while signed out.');
+  return me;
+}

@@ -1,0 +1,15 @@
+import { focusManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { restoreCache } from './cache';
+import { restoreClock } from './clock';
+import { reportCrash, startCrashReports } from './crash-reports';
+import { watchNetwork } from './network';
+import { restoreSignIn } from './sign-in';
+
+/** All that the first screen waits for. A step that fails is reported, and the app still opens. */
+export async function startPlatform(): Promise<void> {
+  startCrashReports().catch(reportCrash);
+  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  await Promise.all([watchNetwork(), restoreClock(), restoreCache()]).catch(reportCrash);
+  await restoreSignIn().catch(reportCrash);
+}

@@ -1,0 +1,74 @@
+import { contract } from '@lectern/core/contract';
+import type { DetailedError } from 'tus-js-client';
+import { ApiError, DeviceError } from '../api';
+import { callerHeaders, currentCaller } from '../api/caller';
+import { RETRY_DELAYS_MS } from '../api/http';
+import { serverUrl, usesCookie } from '../api/server';
+import { i18n } from '../i18n';
+import { fileReader } from './file-reader';
+import type { LocalFile } from './local-file';
+
+const CHUNK_BYTES = 5 * 1024 * 1024;
+
+interface UploadSettings {
+  /** From 0 to 1. */
+  onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
+}
+
+const unfinishedUploads = new WeakMap<LocalFile, string>();
+
+/** Gives the asset's id. Called again with the same `file` after a failure, it resumes. */
+export async function uploadFile(
+  file: LocalFile,
+  { onProgress, signal }: UploadSettings = {},
+): Promise<string> {
+  const caller = currentCaller();
+  const { Upload } = await import('tus-js-client');
+
+  return new Promise((resolve, reject) => {
+    // tus only hands its input to `fileReader`, but its types know nothing of that.
+    const upload = new Upload(file as unknown as Blob, {
+      endpoint: `${serverUrl}/api${contract.assets.startUpload.path}`,
+      uploadUrl: unfinishedUploads.get(file),
+      metadata: { filename: file.name, filetype: file.mediaType },
+      headers: callerHeaders(caller),
+      fileReader,
+      chunkSize: CHUNK_BYTES,
+      retryDelays: RETRY_DELAYS_MS,
+      fingerprint: () => Promise.resolve(file.uri),
+      storeFingerprintForResuming: false,
+      onBeforeRequest(request) {
+        if (currentCaller() !== caller) cancel();
+        if (usesCookie) (request.getUnderlyingObject() as XMLHttpRequest).withCredentials = true;
+      },
+      onUploadUrlAvailable() {
+        if (upload.url) unfinishedUploads.set(file, upload.url);
+      },
+      onProgress: (sentBytes, totalBytes) => onProgress?.(sentBytes / totalBytes),
+      onError: (error) => reject(toApiError(error)),
+      onSuccess() {
+        unfinishedUploads.delete(file);
+        resolve(String(upload.url?.split('/').pop()));
+      },
+    });
+
+    function cancel(): void {
+      void upload.abort();
+      reject(new DeviceError(i18n.t('platform.uploadCancelled')));
+    }
+
+    signal?.addEventListener('abort', cancel);
+    if (signal?.aborted) cancel();
+    else upload.start();
+  });
+}
+
+function toApiError(error: Error | DetailedError): Error {
+  if (!('originalRequest' in error)) return error;
+  try {
+    return new ApiError(JSON.parse(error.originalResponse?.getBody() ?? ''));
+  } catch {
+    return new ApiError();
+  }
+}
