@@ -12,6 +12,9 @@ jest.mock(
 // expo-router's test library swaps in Reanimated's mock, which lacks much of the real module.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
+// Icons otherwise load their font after the first render, outside act().
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
 // FlashList draws only the rows that fit, and nothing has a size under Jest.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const screen = { x: 0, y: 0, width: 390, height: 844 };

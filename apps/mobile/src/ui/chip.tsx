@@ -73,6 +73,7 @@ export type ChipGroupProps<Value extends OptionValue> = (Single<Value> | Multipl
   label: string;
   options: readonly Option<Value>[];
   disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
   chipStyle?: StyleProp<ViewStyle>;
 };
 
@@ -80,7 +81,7 @@ const GROUP_ROLES = { radio: 'radiogroup', checkbox: 'group', tab: 'tablist' } a
 
 /** Wrapping chips, of which one is chosen, or any number with `multiple`. */
 export function ChipGroup<Value extends OptionValue>(props: ChipGroupProps<Value>): ReactNode {
-  const { label, options, disabled, chipStyle } = props;
+  const { label, options, disabled, style, chipStyle } = props;
   const singleRole = !props.multiple && props.tabs ? 'tab' : 'radio';
   const role = props.multiple ? 'checkbox' : singleRole;
   const chosen = props.multiple ? props.value : [props.value];
@@ -92,7 +93,7 @@ export function ChipGroup<Value extends OptionValue>(props: ChipGroupProps<Value
   }
 
   return (
-    <View role={GROUP_ROLES[role]} aria-label={label} style={styles.group}>
+    <View role={GROUP_ROLES[role]} aria-label={label} style={[styles.group, style]}>
       {options.map((option) => (
         <Chip
           key={option.value}

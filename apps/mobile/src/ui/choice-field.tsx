@@ -8,7 +8,7 @@ import { Segmented } from './segmented';
 import { useField, type Binding, type Unbound } from './use-field';
 
 type Look = {
-  /** Segments suit up to four short options; chips wrap. */
+  /** Segments suit a few short options or the seven weekdays; chips wrap. */
   variant?: 'segmented' | 'chips';
 };
 

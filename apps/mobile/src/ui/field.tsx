@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     borderRadius: radius.control,
     borderWidth: 1,
-    borderColor: colors.bar,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.page,
   },
   disabled: { backgroundColor: colors.card, opacity: 0.7 },
