@@ -1,4 +1,4 @@
-import { useState, type KeyboardEvent, type ReactNode, type Ref } from 'react';
+import { useState, type FocusEvent, type KeyboardEvent, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -9,6 +9,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { colors } from './theme';
+
 type Props = Omit<PressableProps, 'style' | 'onPress'> & {
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
@@ -18,6 +20,7 @@ type Props = Omit<PressableProps, 'style' | 'onPress'> & {
 /** What every control is pressed through: a button by default, with press and hover feedback. */
 export function Touchable({ role = 'button', onPress, style, ...rest }: Props): ReactNode {
   const [hovered, setHovered] = useState(false);
+  const [keyboardFocus, setKeyboardFocus] = useState(false);
 
   // react-native-web gives the space bar to buttons only, not to radios, checkboxes or switches.
   function pressOnSpace(event: KeyboardEvent): void {
@@ -25,7 +28,13 @@ export function Touchable({ role = 'button', onPress, style, ...rest }: Props): 
     event.preventDefault();
     onPress?.();
   }
-  const keyboard = Platform.OS === 'web' && role !== 'button' ? { onKeyDown: pressOnSpace } : {};
+  const webKeyboard = {
+    onKeyDown: role === 'button' ? undefined : pressOnSpace,
+    onFocus: (event: FocusEvent) => setKeyboardFocus(event.target.matches(':focus-visible')),
+    onBlur: () => setKeyboardFocus(false),
+  };
+  // React Native's types do not describe the browser's events.
+  const keyboard: object = Platform.OS === 'web' ? webKeyboard : {};
 
   return (
     <Pressable
@@ -36,7 +45,7 @@ export function Touchable({ role = 'button', onPress, style, ...rest }: Props): 
       {...keyboard}
       {...rest}
       style={({ pressed }) => [
-        styles.focusRing,
+        keyboardFocus && !rest.disabled && styles.focusRing,
         hovered && !rest.disabled && styles.hovered,
         pressed && styles.pressed,
         style,
@@ -46,8 +55,13 @@ export function Touchable({ role = 'button', onPress, style, ...rest }: Props): 
 }
 
 const styles = StyleSheet.create({
-  // The browser draws its own ring on keyboard focus; this keeps it clear of a dark fill.
-  focusRing: { outlineOffset: 2 },
-  hovered: { opacity: 0.82 },
+  // The browser's own ring hugs the edge, and is lost against a dark fill.
+  focusRing: {
+    outlineColor: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineOffset: 2,
+  },
+  hovered: { opacity: 0.88 },
   pressed: { opacity: 0.6 },
 });
