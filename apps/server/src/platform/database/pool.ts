@@ -1,0 +1,27 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** A pool, and how to shut down it and whatever stands behind it. */
+export interface Engine {
+  pool: pg.Pool;
+  close(): Promise<void>;
+}
+
+// Long enough for a burst to drain through one connection. Past it, something is deadlocked.
+const connectionWaitMs = 30_000;
+
+export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionTimeoutMillis: connectionWaitMs,
+    onConnect: (client) => client.query(`set time zone 'UTC'`),
+    ...config,
+  });
+
+  // An 'error' event that nobody hears ends the process. The pool hears only its idle clients,
+  // so each client gets a listener too, and the pool's repeat of the event is dropped.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => log.error({ reason: error.message }, 'Database connection lost'));
+  });
+  pool.on('error', () => {});
+  return pool;
+}

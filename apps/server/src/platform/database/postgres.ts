@@ -1,0 +1,18 @@
+import type { Logger } from 'pino';
+import { StartupError } from '../startup-error.ts';
+import { createPool, type Engine } from './pool.ts';
+
+export async function openPostgres(url: string, log: Logger): Promise<Engine> {
+  const pool = createPool({ connectionString: url, keepAlive: true }, log);
+  try {
+    await pool.query('select 1');
+  } catch (cause) {
+    await pool.end();
+    // A host with several addresses fails with a code and an empty message.
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new StartupError(
+      `Cannot connect to PostgreSQL (${message || code}). Check DATABASE_URL.`,
+    );
+  }
+  return { pool, close: () => pool.end() };
+}
