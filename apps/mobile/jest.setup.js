@@ -15,6 +15,10 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 // Icons otherwise load their font after the first render, outside act().
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
+jest.mock('expo-secure-store', () => require('./src/testing/device').secureStore);
+jest.mock('expo-network', () => require('./src/testing/device').network);
+jest.mock('expo-crypto', () => ({ getRandomValues: (array) => crypto.getRandomValues(array) }));
+
 // FlashList draws only the rows that fit, and nothing has a size under Jest.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const screen = { x: 0, y: 0, width: 390, height: 844 };

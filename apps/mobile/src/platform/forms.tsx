@@ -31,6 +31,8 @@ export interface ApiForm<Values extends FieldValues, Output> extends Omit<
   busy: boolean;
   /** The last failure, unless it is shown beside a field. Draw it with `FormError`. */
   error: unknown;
+  /** Shows the failure of another request about these fields; `undefined` clears the notice. */
+  showError: (failure: unknown) => void;
   /** For `useLeaveGuard`. */
   unsaved: boolean;
 }
@@ -46,7 +48,7 @@ export function useApiForm<Values extends FieldValues, Output extends FieldValue
   const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const [error, setError] = useState<unknown>();
 
-  function showFailure(failure: unknown): void {
+  function showError(failure: unknown): void {
     const messages = Object.entries(messagesByField(failure, problemFields));
     const placed = messages.filter(([path]) => get(form.getValues(), path) !== undefined);
     placed.forEach(([path, message], index) => {
@@ -62,7 +64,7 @@ export function useApiForm<Values extends FieldValues, Output extends FieldValue
       options.onSuccess?.(result);
     },
     onError(failure) {
-      showFailure(failure);
+      showError(failure);
       options.onError?.(failure);
     },
   });
@@ -76,6 +78,7 @@ export function useApiForm<Values extends FieldValues, Output extends FieldValue
     },
     busy: action.busy,
     error,
+    showError,
     unsaved: form.formState.isDirty && !action.busy,
   };
 }

@@ -20,6 +20,20 @@ export const colors = {
   transparent: 'transparent',
 } as const;
 
+/** The colours offered to an institution, which may also type its own. */
+export const brandSwatches = [
+  { name: 'black', hex: '#000000' },
+  { name: 'navy', hex: '#1E3A8A' },
+  { name: 'blue', hex: '#0369A1' },
+  { name: 'teal', hex: '#0F766E' },
+  { name: 'green', hex: '#3F7D20' },
+  { name: 'amber', hex: '#F5B301' },
+  { name: 'orange', hex: '#C2410C' },
+  { name: 'red', hex: '#B91C1C' },
+  { name: 'pink', hex: '#BE185D' },
+  { name: 'purple', hex: '#6D28D9' },
+] as const;
+
 /** Text on its ground, for badges and notices. */
 export const tones = {
   good: { text: '#154A22', ground: '#E8F8EE', border: '#BFE5CC' },

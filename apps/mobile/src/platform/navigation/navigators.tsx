@@ -5,7 +5,7 @@ import { router, Stack, Tabs, useNavigation } from 'expo-router';
 import { Drawer } from 'expo-router/drawer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { MenuContext } from '@/ui/menu-context';
 import { colors, sizes } from '@/ui/theme';
@@ -17,7 +17,7 @@ import { SideMenu } from './side-menu';
 import { TabBar } from './tab-bar';
 
 // Off by default on the web, where the keyboard could then reach the tabs that are out of sight.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 /** The outermost navigator, so that on a wide window it stays open beside every screen. */
 export function AppDrawer(): ReactNode {

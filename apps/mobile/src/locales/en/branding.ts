@@ -1,0 +1,21 @@
+export const branding = {
+  color: 'Colour',
+  colorCode: 'Colour code',
+  swatches: {
+    black: 'Black',
+    navy: 'Navy',
+    blue: 'Blue',
+    teal: 'Teal',
+    green: 'Green',
+    amber: 'Amber',
+    orange: 'Orange',
+    red: 'Red',
+    pink: 'Pink',
+    purple: 'Purple',
+  },
+  logo: 'Logo',
+  logoHint: 'A square picture works best.',
+  chooseLogo: 'Choose logo',
+  changeLogo: 'Change logo',
+  removeLogo: 'Remove logo',
+} as const;
