@@ -17,8 +17,11 @@ export function assetUrl(assetId: string): string {
 
 export const assetProblems = {
   upload_unfinished: [409, 'The file has not finished uploading.'],
+  upload_out_of_step: [409, 'The upload is not at that offset. Ask for the offset and go on.'],
   file_too_large: [413, 'This file is too large. The limit is {{limit}}.'],
   storage_full: [413, 'Your institution has used up its storage. Remove some files first.'],
+  daily_upload_limit: [413, 'You can upload 4 GB a day. Try again tomorrow.'],
+  file_empty: [422, 'This file is empty.'],
   not_an_image: [422, 'Choose a PNG, JPEG, WebP or GIF image.'],
 } as const satisfies Problems;
 

@@ -51,6 +51,8 @@ const enrollmentDetail = enrollment.extend({
 });
 export type EnrollmentDetail = z.output<typeof enrollmentDetail>;
 
+export const testCards = { succeeds: '4242424242424242', declined: '4000000000000002' } as const;
+
 export const cardFields = z.object({
   cardNumber: text(1, 30)
     .overwrite((typed) => typed.replace(/[\s-]/g, ''))

@@ -58,7 +58,7 @@ export function isStaff(role: Role): boolean {
 }
 
 export function takesQuery(route: Route): boolean {
-  return route.method === 'GET' || route.method === 'DELETE';
+  return route.method === 'GET' || route.method === 'DELETE' || route.bytes !== undefined;
 }
 
 export function isByAudience(output: z.ZodType | OutputByAudience): output is OutputByAudience {

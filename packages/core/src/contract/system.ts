@@ -35,6 +35,7 @@ export const systemProblems = {
   not_found: [404, 'This does not exist, or is no longer available.'],
   member_mismatch: [409, 'Someone else has signed in on this browser.'],
   too_large: [413, 'The request is too large.'],
+  bad_range: [416, 'The file does not have that range of bytes.'],
   idempotency_key_reused: [422, 'This Idempotency-Key was used for a different request.'],
   too_many_requests: [429, 'Too many tries. Wait {{minutes}} min and try again.'],
   server_error: [500, 'Something went wrong on the server. Try again.'],

@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 
 const OPENS_MINUTES_BEFORE = 10;
 /** Lessons overrun, and someone who drops out then must get back in. */
-const CLOSES_MINUTES_AFTER = 15;
+export const CLOSES_MINUTES_AFTER = 15;
 
 interface Meeting {
   type: string;

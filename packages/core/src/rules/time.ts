@@ -28,3 +28,10 @@ export function fromWallClock({ day, time }: WallClock, timeZone: string): Date 
   const [hours = 0, minutes = 0] = time.split(':').map(Number);
   return new Date(new TZDate(year, month - 1, date, hours, minutes, timeZone).getTime());
 }
+
+/** Calendar arithmetic on a day such as `2027-03-21`, which no clock change can disturb. */
+export function addDaysTo(day: string, days: number): string {
+  const date = new Date(day);
+  date.setUTCDate(date.getUTCDate() + days);
+  return date.toISOString().slice(0, 10);
+}

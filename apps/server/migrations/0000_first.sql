@@ -1,0 +1,245 @@
+CREATE TABLE "one_time_codes" (
+	"address" text NOT NULL,
+	"purpose" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_time_codes_address_purpose_pk" PRIMARY KEY("address","purpose")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"email" text,
+	"email_proved" boolean DEFAULT false NOT NULL,
+	"phone" text,
+	"password_hash" text,
+	"last_member_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+CREATE TABLE "assets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"filename" text NOT NULL,
+	"media_type" text NOT NULL,
+	"size_bytes" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone,
+	CONSTRAINT "assets_tenant" UNIQUE("institution_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "logos" (
+	"institution_id" uuid PRIMARY KEY NOT NULL,
+	"asset_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "attendance" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"method" text NOT NULL,
+	"status" text NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "attendance_once" UNIQUE("session_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "course_trainers" (
+	"institution_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "course_trainers_course_id_member_id_pk" PRIMARY KEY("course_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "courses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"mode" text DEFAULT 'online' NOT NULL,
+	"price_minor" integer DEFAULT 0 NOT NULL,
+	"currency" text NOT NULL,
+	"capacity" integer,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"min_attendance_pct" integer DEFAULT 0 NOT NULL,
+	"min_score_pct" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "courses_tenant" UNIQUE("institution_id","id"),
+	CONSTRAINT "courses_price" CHECK ("courses"."price_minor" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "enrollment_history" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"enrollment_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"actor_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "enrollments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"price_minor" integer NOT NULL,
+	"currency" text NOT NULL,
+	"hold_expires_at" timestamp (3) with time zone,
+	"paid_without_seat" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "enrollments_tenant" UNIQUE("institution_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"enrollment_id" uuid NOT NULL,
+	"amount_minor" integer NOT NULL,
+	"currency" text NOT NULL,
+	"provider_ref" text NOT NULL,
+	"status" text NOT NULL,
+	"failure_reason" text,
+	"is_test" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	CONSTRAINT "payments_enrollment" UNIQUE("enrollment_id"),
+	CONSTRAINT "payments_provider_ref" UNIQUE("provider_ref")
+);
+--> statement-breakpoint
+CREATE TABLE "institutions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"primary_color" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"currency" text NOT NULL,
+	"sms_sender" text NOT NULL,
+	"test_cards" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"role" text NOT NULL,
+	"is_join_code" boolean DEFAULT false NOT NULL,
+	"created_by" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"used_by" uuid,
+	CONSTRAINT "invites_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"user_id" uuid,
+	"role" text NOT NULL,
+	"name" text NOT NULL,
+	"email" text,
+	"phone" text,
+	"notify_email" boolean DEFAULT true NOT NULL,
+	"notify_sms" boolean DEFAULT true NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "members_tenant" UNIQUE("institution_id","id"),
+	CONSTRAINT "members_user" UNIQUE("user_id","institution_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"title" text,
+	"starts_at" timestamp (3) with time zone,
+	"duration_min" integer DEFAULT 60 NOT NULL,
+	"location" text,
+	"room_name" text,
+	"notes" text,
+	"meeting_url" text,
+	"status" text DEFAULT 'scheduled' NOT NULL,
+	CONSTRAINT "sessions_tenant" UNIQUE("institution_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "syllabus_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "syllabus_items_tenant" UNIQUE("institution_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"request_hash" text NOT NULL,
+	"outcome" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "secrets" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "local_gateway_payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"enrollment_id" uuid NOT NULL,
+	"client_secret" text NOT NULL,
+	"status" text NOT NULL,
+	"failure_reason" text,
+	CONSTRAINT "local_gateway_payments_enrollment" UNIQUE("enrollment_id")
+);
+--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assets" ADD CONSTRAINT "assets_uploader_id_fk" FOREIGN KEY ("institution_id","uploader_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "logos" ADD CONSTRAINT "logos_asset_id_fk" FOREIGN KEY ("institution_id","asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance" ADD CONSTRAINT "attendance_session_id_fk" FOREIGN KEY ("institution_id","session_id") REFERENCES "public"."sessions"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance" ADD CONSTRAINT "attendance_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_trainers" ADD CONSTRAINT "course_trainers_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_trainers" ADD CONSTRAINT "course_trainers_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "courses" ADD CONSTRAINT "courses_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollment_history" ADD CONSTRAINT "enrollment_history_enrollment_id_fk" FOREIGN KEY ("institution_id","enrollment_id") REFERENCES "public"."enrollments"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollment_history" ADD CONSTRAINT "enrollment_history_actor_id_fk" FOREIGN KEY ("institution_id","actor_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_enrollment_id_fk" FOREIGN KEY ("institution_id","enrollment_id") REFERENCES "public"."enrollments"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_users_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_fk" FOREIGN KEY ("institution_id","created_by") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_id_fk" FOREIGN KEY ("institution_id","id") REFERENCES "public"."syllabus_items"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "syllabus_items" ADD CONSTRAINT "syllabus_items_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "assets_uploader" ON "assets" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "attendance_member" ON "attendance" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "course_trainers_member" ON "course_trainers" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "courses_newest" ON "courses" USING btree ("institution_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "enrollment_history_enrollment" ON "enrollment_history" USING btree ("enrollment_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "enrollments_one_seat" ON "enrollments" USING btree ("course_id","member_id") WHERE "enrollments"."status" in ('pending_payment', 'active', 'completed');--> statement-breakpoint
+CREATE INDEX "enrollments_seats" ON "enrollments" USING btree ("course_id","status","hold_expires_at");--> statement-breakpoint
+CREATE INDEX "enrollments_member" ON "enrollments" USING btree ("member_id","course_id");--> statement-breakpoint
+CREATE INDEX "enrollments_holds" ON "enrollments" USING btree ("hold_expires_at") WHERE "enrollments"."status" = 'pending_payment';--> statement-breakpoint
+CREATE INDEX "enrollments_paid_without_seat" ON "enrollments" USING btree ("institution_id") WHERE "enrollments"."paid_without_seat";--> statement-breakpoint
+CREATE INDEX "payments_open" ON "payments" USING btree ("created_at") WHERE "payments"."status" in ('pending', 'failed');--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_one_join_code" ON "invites" USING btree ("institution_id") WHERE "invites"."is_join_code";--> statement-breakpoint
+CREATE INDEX "invites_by_expiry" ON "invites" USING btree ("institution_id","expires_at","id");--> statement-breakpoint
+CREATE INDEX "members_by_name" ON "members" USING btree ("institution_id",lower("name"),"id");--> statement-breakpoint
+CREATE INDEX "sessions_course" ON "sessions" USING btree ("course_id","starts_at");--> statement-breakpoint
+CREATE INDEX "sessions_by_start" ON "sessions" USING btree ("institution_id","starts_at");--> statement-breakpoint
+CREATE INDEX "syllabus_items_course" ON "syllabus_items" USING btree ("course_id","position");--> statement-breakpoint
+CREATE INDEX "idempotency_keys_created" ON "idempotency_keys" USING btree ("created_at");

@@ -1,0 +1,13 @@
+import type { DataStore, Locker } from '@tus/server';
+import type { Response } from 'express';
+
+/** Where files' bytes are kept, by asset id. */
+export interface Storage {
+  /** Receives chunked uploads. */
+  uploads: { datastore: DataStore; locker: Locker };
+  /** Makes a complete upload durable, and gives the media type that its bytes show, if any. */
+  seal(assetId: string): Promise<string | undefined>;
+  /** Writes the file, or the part that the request's Range asks for. */
+  send(assetId: string, response: Response): Promise<void>;
+  remove(assetId: string): Promise<void>;
+}

@@ -1,0 +1,40 @@
+import { accountJobs } from './features/accounts/jobs.ts';
+import { accountHandlers } from './features/accounts/routes.ts';
+import { assetJobs } from './features/assets/jobs.ts';
+import { logoUse } from './features/assets/logo.ts';
+import { assetHandlers } from './features/assets/routes.ts';
+import { courseHandlers } from './features/courses/routes.ts';
+import { enrollmentJobs } from './features/enrollments/jobs.ts';
+import { enrollmentHandlers } from './features/enrollments/routes.ts';
+import { homeHandlers } from './features/home/routes.ts';
+import { institutionHandlers } from './features/institutions/routes.ts';
+import { memberHandlers } from './features/members/routes.ts';
+import { sessionHandlers } from './features/sessions/routes.ts';
+import { systemHandlers } from './features/system/routes.ts';
+import type { AssetUse, Context } from './platform/context.ts';
+import type { AllHandlers } from './platform/http/router.ts';
+import type { Job } from './platform/jobs.ts';
+import { forgetOldKeys } from './platform/once.ts';
+
+// What the features give to the platform.
+
+export const handlers: AllHandlers = {
+  accounts: accountHandlers,
+  assets: assetHandlers,
+  courses: courseHandlers,
+  enrollments: enrollmentHandlers,
+  home: homeHandlers,
+  institutions: institutionHandlers,
+  members: memberHandlers,
+  sessions: sessionHandlers,
+  system: systemHandlers,
+};
+
+export const jobs: Job<Context>[] = [
+  ...accountJobs,
+  ...assetJobs,
+  ...enrollmentJobs,
+  { name: 'forget-idempotency-keys', cron: '27 * * * *', run: forgetOldKeys },
+];
+
+export const assetUses: AssetUse[] = [logoUse];

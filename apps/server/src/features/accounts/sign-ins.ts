@@ -1,0 +1,88 @@
+import type { Destination } from '@lectern/core/contract/accounts';
+import { addDays } from 'date-fns/addDays';
+import { and, desc, eq, lte, ne } from 'drizzle-orm';
+import type { Caller, Context } from '../../platform/context.ts';
+import { only } from '../../platform/database/queries.ts';
+import { SIGN_IN_DAYS, type Claims } from '../../platform/http/tokens.ts';
+import { found, Problem } from '../../platform/problem.ts';
+import { foundInstitution, joinByCode } from '../members/join.ts';
+import { members } from '../members/tables.ts';
+import { signIns, users, type User } from './tables.ts';
+import { lockOwnUser } from './users.ts';
+
+async function lastActiveMember({ db }: Context, user: User): Promise<string> {
+  const places = await db
+    .select({ id: members.id, active: members.active })
+    .from(members)
+    .where(eq(members.userId, user.id))
+    .orderBy(desc(members.createdAt));
+  if (places.length === 0) throw new Problem('destination_needed');
+  const active = places.filter((place) => place.active);
+  const place = active.find(({ id }) => id === user.lastMemberId) ?? active[0];
+  if (!place) throw new Problem('deactivated');
+  return place.id;
+}
+
+function memberAt(context: Context, user: User, destination: Destination): Promise<string> {
+  const { institution, inviteCode } = destination;
+  if (institution && inviteCode) throw new Problem('destination_needed');
+  if (institution) return foundInstitution(context, user, institution);
+  if (inviteCode) return joinByCode(context, user, inviteCode);
+  return lastActiveMember(context, user);
+}
+
+async function rememberMember({ db }: Context, userId: string, memberId: string): Promise<void> {
+  await db.update(users).set({ lastMemberId: memberId }).where(eq(users.id, userId));
+}
+
+/** Signs in a user who has proved who they are, and whose row is locked or new. */
+export async function startSignIn(
+  context: Context,
+  user: User,
+  destination: Destination,
+): Promise<Claims> {
+  const memberId = await memberAt(context, user, destination);
+  await rememberMember(context, user.id, memberId);
+  const values = { userId: user.id, expiresAt: addDays(context.clock.now(), SIGN_IN_DAYS) };
+  const signIn = only(await context.db.insert(signIns).values(values).returning());
+  return { signInId: signIn.id, memberId };
+}
+
+/** Carries the caller's sign-in on to an institution that they found or join. */
+export async function moveSignIn(
+  context: Context,
+  caller: Caller,
+  destination: Destination,
+): Promise<Claims> {
+  const memberId = await memberAt(context, await lockOwnUser(context, caller.userId), destination);
+  await rememberMember(context, caller.userId, memberId);
+  return { signInId: caller.signInId, memberId };
+}
+
+export async function switchMember(
+  context: Context,
+  { userId, signInId }: Caller,
+  memberId: string,
+): Promise<Claims> {
+  const own = and(eq(members.id, memberId), eq(members.userId, userId), members.active);
+  found(await context.db.select({ id: members.id }).from(members).where(own));
+  await rememberMember(context, userId, memberId);
+  return { signInId, memberId };
+}
+
+export async function endSignIn({ db }: Context, signInId: string): Promise<void> {
+  await db.delete(signIns).where(eq(signIns.id, signInId));
+}
+
+export async function endSignInsOf(
+  { db }: Context,
+  userId: string,
+  except?: string,
+): Promise<void> {
+  const others = except ? ne(signIns.id, except) : undefined;
+  await db.delete(signIns).where(and(eq(signIns.userId, userId), others));
+}
+
+export async function forgetExpiredSignIns({ db, clock }: Context): Promise<void> {
+  await db.delete(signIns).where(lte(signIns.expiresAt, clock.now()));
+}

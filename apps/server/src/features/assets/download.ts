@@ -1,0 +1,30 @@
+import { isImage, isVideo } from '@lectern/core/rules/files';
+import { create as contentDisposition } from 'content-disposition';
+import type { Response } from 'express';
+import type { Context } from '../../platform/context.ts';
+import type { AssetRow } from './tables.ts';
+
+function isShownInPlace(mediaType: string): boolean {
+  return isImage(mediaType) || isVideo(mediaType) || mediaType === 'application/pdf';
+}
+
+/** Anything that could run as a page goes out as plain bytes, to be saved. */
+export async function sendAsset(
+  context: Context,
+  asset: AssetRow,
+  response: Response,
+): Promise<void> {
+  const inPlace = isShownInPlace(asset.mediaType);
+  response.set({
+    'Content-Type': inPlace ? asset.mediaType : 'application/octet-stream',
+    'Content-Disposition': contentDisposition(asset.filename, {
+      type: inPlace ? 'inline' : 'attachment',
+      // The default fallback is Latin-1, which clients read in differing ways.
+      fallback: asset.filename.replace(/[^ -~]/g, '_'),
+    }),
+    'Content-Security-Policy': "sandbox; default-src 'none'; media-src 'self'",
+    // Kept by the browser, but asked for again each time, so that lost access holds at once.
+    'Cache-Control': 'private, no-cache',
+  });
+  await context.adapters.storage.send(asset.id, response);
+}

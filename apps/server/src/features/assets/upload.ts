@@ -1,0 +1,102 @@
+import { text } from '@lectern/core/contract/fields';
+import { isStaff } from '@lectern/core/contract/route';
+import { sizeLimit } from '@lectern/core/rules/files';
+import type { Upload } from '@tus/server';
+import { subDays } from 'date-fns/subDays';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { Caller, Context } from '../../platform/context.ts';
+import { only } from '../../platform/database/queries.ts';
+import { inTransaction } from '../../platform/database/transaction.ts';
+import { found, invalidField, Problem } from '../../platform/problem.ts';
+import { lockInstitution } from '../../platform/institution-lock.ts';
+import { assets, type AssetRow } from './tables.ts';
+
+const GB = 1024 ** 3;
+/** So that one participant cannot use up the whole institution's storage. */
+const PARTICIPANT_BYTES_PER_DAY = 4 * GB;
+const UNKNOWN_TYPE = 'application/octet-stream';
+
+const filenameField = text(1, 255);
+
+function assertWithinLimit(mediaType: string, sizeBytes: number): void {
+  const { bytes, label } = sizeLimit(mediaType);
+  if (sizeBytes > bytes) throw new Problem('file_too_large', { values: { limit: label } });
+}
+
+async function assertRoomFor(context: Context, caller: Caller, sizeBytes: number): Promise<void> {
+  const mineToday = and(
+    eq(assets.uploaderId, caller.memberId),
+    gt(assets.createdAt, subDays(context.clock.now(), 1)),
+  );
+  const used = only(
+    await context.db
+      .select({
+        byAll: sql`coalesce(sum(${assets.sizeBytes}), 0)`.mapWith(Number),
+        byMe: sql`coalesce(sum(${assets.sizeBytes}) filter (where ${mineToday}), 0)`.mapWith(
+          Number,
+        ),
+      })
+      .from(assets)
+      .where(eq(assets.institutionId, caller.institutionId)),
+  );
+  if (used.byAll + sizeBytes > context.config.STORAGE_LIMIT_GB * GB) {
+    throw new Problem('storage_full');
+  }
+  if (!isStaff(caller.role) && used.byMe + sizeBytes > PARTICIPANT_BYTES_PER_DAY) {
+    throw new Problem('daily_upload_limit');
+  }
+}
+
+/** Checks the announced file against the limits, and counts it against the storage from now on. */
+export async function beginUpload(outer: Context, caller: Caller, upload: Upload): Promise<void> {
+  const { id, size: sizeBytes, metadata } = upload;
+  if (sizeBytes === undefined) throw invalidField('Upload-Length', "Give the file's size.");
+  if (sizeBytes === 0) throw new Problem('file_empty');
+  assertWithinLimit(metadata?.filetype ?? UNKNOWN_TYPE, sizeBytes);
+  const filename = filenameField.safeParse(metadata?.filename ?? 'file').data;
+  if (!filename) throw invalidField('filename', 'Use a file name of 1 to 255 characters.');
+
+  await inTransaction(outer, async (context) => {
+    await lockInstitution(context, caller.institutionId);
+    await assertRoomFor(context, caller, sizeBytes);
+    await context.db.insert(assets).values({
+      id,
+      institutionId: caller.institutionId,
+      uploaderId: caller.memberId,
+      filename,
+      mediaType: UNKNOWN_TYPE,
+      sizeBytes,
+      createdAt: context.clock.now(),
+    });
+  });
+}
+
+export async function findOwnUpload(
+  { db }: Context,
+  caller: Caller,
+  id: string,
+): Promise<AssetRow> {
+  const mine = and(eq(assets.id, id), eq(assets.uploaderId, caller.memberId));
+  return found(await db.select().from(assets).where(mine));
+}
+
+/** Makes the file usable once its last byte is in. Its type is what the bytes say it is. */
+export async function ensureFinished(context: Context, asset: AssetRow): Promise<void> {
+  const { storage } = context.adapters;
+  if (asset.finishedAt) return;
+  const { offset } = await storage.uploads.datastore.getUpload(asset.id);
+  if (offset < asset.sizeBytes) return;
+
+  const mediaType = (await storage.seal(asset.id)) ?? UNKNOWN_TYPE;
+  assertWithinLimit(mediaType, asset.sizeBytes);
+  await context.db
+    .update(assets)
+    .set({ mediaType, finishedAt: context.clock.now() })
+    .where(eq(assets.id, asset.id));
+}
+
+export async function cancelUpload(context: Context, asset: AssetRow): Promise<void> {
+  const unfinished = and(eq(assets.id, asset.id), sql`${assets.finishedAt} is null`);
+  const removed = await context.db.delete(assets).where(unfinished);
+  if (removed.rowCount) await context.adapters.storage.remove(asset.id);
+}

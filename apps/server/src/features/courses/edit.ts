@@ -1,0 +1,78 @@
+import type { Contract } from '@lectern/core/contract';
+import { and, eq, inArray, ne } from 'drizzle-orm';
+import type { Caller, Context } from '../../platform/context.ts';
+import { lockEditableCourse } from '../../platform/course-access.ts';
+import { hasChanges, only } from '../../platform/database/queries.ts';
+import type { InputOf } from '../../platform/http/router.ts';
+import { invalidField, Problem } from '../../platform/problem.ts';
+import { readInstitution } from '../institutions/settings.ts';
+import { members } from '../members/tables.ts';
+import { lacksPayout } from './publish.ts';
+import { courses, courseTrainers } from './tables.ts';
+
+async function setTrainers(
+  { db }: Context,
+  caller: Caller,
+  courseId: string,
+  trainerIds: string[],
+): Promise<void> {
+  const { institutionId } = caller;
+  // A trainer who left themselves out could no longer see the course.
+  const named = [
+    ...new Set(caller.role === 'admin' ? trainerIds : [...trainerIds, caller.memberId]),
+  ];
+  const onStaff = and(
+    eq(members.institutionId, institutionId),
+    inArray(members.id, named),
+    ne(members.role, 'participant'),
+    members.active,
+  );
+  if ((await db.$count(members, onStaff)) < named.length) {
+    throw invalidField('trainerIds', 'Choose trainers from your team.');
+  }
+  await db.delete(courseTrainers).where(eq(courseTrainers.courseId, courseId));
+  if (named.length === 0) return;
+  await db
+    .insert(courseTrainers)
+    .values(named.map((memberId) => ({ institutionId, courseId, memberId })));
+}
+
+export async function createCourse(
+  context: Context,
+  caller: Caller,
+  { trainerIds, completionRule, ...fields }: InputOf<Contract['courses']['create']>,
+): Promise<string> {
+  const { institutionId } = caller;
+  const currency = fields.currency ?? (await readInstitution(context, institutionId)).currency;
+  const { id } = only(
+    await context.db
+      .insert(courses)
+      .values({
+        ...fields,
+        ...completionRule,
+        currency,
+        institutionId,
+        createdAt: context.clock.now(),
+      })
+      .returning(),
+  );
+  await setTrainers(context, caller, id, trainerIds ?? [caller.memberId]);
+  return id;
+}
+
+export async function updateCourse(
+  context: Context,
+  caller: Caller,
+  id: string,
+  { trainerIds, completionRule, ...fields }: InputOf<Contract['courses']['update']>,
+): Promise<void> {
+  const course = await lockEditableCourse(context, caller, id);
+  const goesPaid = course.status === 'published' && course.priceMinor === 0;
+  if (goesPaid && (await lacksPayout(context, { ...course, ...fields }))) {
+    throw new Problem('payout_not_ready', { field: 'priceMinor' });
+  }
+
+  const changes = { ...fields, ...completionRule };
+  if (hasChanges(changes)) await context.db.update(courses).set(changes).where(eq(courses.id, id));
+  if (trainerIds) await setTrainers(context, caller, id, trainerIds);
+}

@@ -1,0 +1,56 @@
+import { and, eq, getTableColumns, ne, sql, type Placeholder } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import type { Viewer } from '../../platform/course-access.ts';
+import { jsonRow, jsonRows, scalar, type Bindable } from '../../platform/database/queries.ts';
+import { seatsLeft, seatsTaken } from '../enrollments/seats.ts';
+import { enrollments, payments, takesSeat } from '../enrollments/tables.ts';
+import { members } from '../members/tables.ts';
+import { sessions } from '../sessions/tables.ts';
+import { courses, courseTrainers } from './tables.ts';
+
+const heldSessions = sql`from ${sessions}
+  where ${and(eq(sessions.courseId, courses.id), ne(sessions.status, 'cancelled'))}`;
+
+const trainers = jsonRows(
+  { id: members.id, name: members.name },
+  sql`from ${courseTrainers} join ${members} on ${eq(members.id, courseTrainers.memberId)}
+    where ${eq(courseTrainers.courseId, courses.id)}
+      and ${members.active} and ${members.role} <> 'participant'`,
+  members.name,
+);
+
+function ownSeat(memberId: string | Placeholder, now: Date | Placeholder) {
+  return jsonRow(
+    { ...getTableColumns(enrollments), paymentId: sql<string | null>`${payments.id}` },
+    sql`from ${enrollments} left join ${payments} on ${eq(payments.enrollmentId, enrollments.id)}
+      where ${and(eq(enrollments.courseId, courses.id), eq(enrollments.memberId, memberId))}
+        and ${takesSeat(now)}`,
+  );
+}
+
+const columnsFor = ({ memberId, role, now }: Bindable<Viewer & { now: Date }>) => ({
+  id: courses.id,
+  institutionId: courses.institutionId,
+  title: courses.title,
+  mode: courses.mode,
+  priceMinor: courses.priceMinor,
+  currency: courses.currency,
+  capacity: courses.capacity,
+  status: courses.status,
+  seatsLeft: seatsLeft(now),
+  seatsTaken: scalar<number | null>(
+    sql`case when ${role} <> 'participant' then ${seatsTaken(now)} end`,
+  ),
+  startsAt: scalar<string | null>(sql`select min(${sessions.startsAt}) ${heldSessions}`),
+  sessionCount: scalar<number>(sql`select count(*)::int ${heldSessions}`),
+  trainers,
+  enrollment: ownSeat(memberId, now),
+});
+
+type SummaryColumns = ReturnType<typeof columnsFor>;
+export type SummaryRow = SelectResultFields<SummaryColumns>;
+
+/** What a list shows of a course, for a query on `courses`. */
+export function summaryColumns(viewer: Bindable<Viewer & { now: Date }>): SummaryColumns {
+  return columnsFor(viewer);
+}

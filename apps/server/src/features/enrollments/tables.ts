@@ -1,0 +1,110 @@
+import { enrollmentStatuses, paymentStatuses } from '@lectern/core/contract/enrollments';
+import { enrolledStatuses } from '@lectern/core/rules/sales';
+import { gt, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, primaryId } from '../../platform/database/columns.ts';
+import { sameInstitution } from '../../platform/database/tenancy.ts';
+import { courses } from '../courses/tables.ts';
+import { members } from '../members/tables.ts';
+
+export const enrollments = pgTable(
+  'enrollments',
+  {
+    id: primaryId(),
+    institutionId: uuid().notNull(),
+    courseId: uuid().notNull(),
+    memberId: uuid().notNull(),
+    status: text({ enum: enrollmentStatuses }).notNull(),
+    priceMinor: integer().notNull(),
+    currency: text().notNull(),
+    holdExpiresAt: instant(),
+    paidWithoutSeat: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    unique('enrollments_tenant').on(table.institutionId, table.id),
+    sameInstitution(table, table.courseId, courses),
+    sameInstitution(table, table.memberId, members),
+    uniqueIndex('enrollments_one_seat')
+      .on(table.courseId, table.memberId)
+      .where(sql`${table.status} in ('pending_payment', 'active', 'completed')`),
+    index('enrollments_seats').on(table.courseId, table.status, table.holdExpiresAt),
+    index('enrollments_member').on(table.memberId, table.courseId),
+    index('enrollments_holds')
+      .on(table.holdExpiresAt)
+      .where(sql`${table.status} = 'pending_payment'`),
+    index('enrollments_paid_without_seat')
+      .on(table.institutionId)
+      .where(sql`${table.paidWithoutSeat}`),
+  ],
+);
+export type EnrollmentRow = typeof enrollments.$inferSelect;
+
+// Literals, not parameters, so that a prepared plan can use the partial indexes.
+export const isEnrolled = sql`${enrollments.status} in (${sql.raw(
+  enrolledStatuses.map((status) => `'${status}'`).join(', '),
+)})`;
+
+export const isPending = sql`${enrollments.status} = 'pending_payment'`;
+
+export function holdsSeat(now: Date | Placeholder): SQL {
+  return sql`(${isPending} and ${gt(enrollments.holdExpiresAt, now)})`;
+}
+
+/** A lapsed hold frees its seat at once, whenever the job gets round to cancelling it. */
+export function takesSeat(now: Date | Placeholder): SQL {
+  return sql`(${isEnrolled} or ${holdsSeat(now)})`;
+}
+
+export const enrollmentHistory = pgTable(
+  'enrollment_history',
+  {
+    id: primaryId(),
+    institutionId: uuid().notNull(),
+    enrollmentId: uuid().notNull(),
+    status: text({ enum: enrollmentStatuses }).notNull(),
+    /** Null when the gateway or the clock made the change. */
+    actorId: uuid(),
+    at: instant().notNull(),
+  },
+  (table) => [
+    sameInstitution(table, table.enrollmentId, enrollments),
+    sameInstitution(table, table.actorId, members),
+    index('enrollment_history_enrollment').on(table.enrollmentId),
+  ],
+);
+
+/** One per enrollment: a declined payment is tried again, not replaced. */
+export const payments = pgTable(
+  'payments',
+  {
+    id: primaryId(),
+    institutionId: uuid().notNull(),
+    enrollmentId: uuid().notNull().unique('payments_enrollment'),
+    amountMinor: integer().notNull(),
+    currency: text().notNull(),
+    providerRef: text().notNull().unique('payments_provider_ref'),
+    status: text({ enum: paymentStatuses }).notNull(),
+    failureReason: text(),
+    isTest: boolean().notNull(),
+    createdAt: instant().notNull(),
+    paidAt: instant(),
+  },
+  (table) => [
+    sameInstitution(table, table.enrollmentId, enrollments),
+    index('payments_open')
+      .on(table.createdAt)
+      .where(sql`${table.status} in ('pending', 'failed')`),
+  ],
+);
+
+export const isOpenPayment = sql`${payments.status} in ('pending', 'failed')`;

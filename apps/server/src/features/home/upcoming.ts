@@ -1,0 +1,48 @@
+import { CLOSES_MINUTES_AFTER } from '@lectern/core/rules/room';
+import { subMinutes } from 'date-fns/subMinutes';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { Caller, Context } from '../../platform/context.ts';
+import { openTo, type Viewer } from '../../platform/course-access.ts';
+import { prepared } from '../../platform/database/queries.ts';
+import { courses } from '../courses/tables.ts';
+import { sessions } from '../sessions/tables.ts';
+
+const SHOWN = 5;
+
+const findUpcoming = prepared<Viewer & { since: Date }>()((db, values) =>
+  db
+    .select({
+      id: sessions.id,
+      courseId: sessions.courseId,
+      courseTitle: courses.title,
+      type: sessions.type,
+      title: sessions.title,
+      startsAt: sessions.startsAt,
+      durationMin: sessions.durationMin,
+      location: sessions.location,
+      status: sessions.status,
+    })
+    .from(sessions)
+    .innerJoin(courses, eq(courses.id, sessions.courseId))
+    .where(
+      and(
+        openTo(values),
+        sql`${courses.status} <> 'archived'`,
+        sql`${sessions.type} <> 'archive' and ${sessions.status} in ('scheduled', 'live')`,
+        // No session is longer than a day; this lets the index skip the past.
+        eq(sessions.institutionId, values.institutionId),
+        gt(sessions.startsAt, sql`${values.since}::timestamptz - interval '1 day'`),
+        gt(sql`${sessions.startsAt} + ${sessions.durationMin} * interval '1 minute'`, values.since),
+      ),
+    )
+    .orderBy(sessions.startsAt, sessions.id)
+    .limit(SHOWN),
+);
+
+/** The next sessions of the caller's courses. One stays listed for as long as its room is open. */
+export function listUpcoming(
+  { db, clock }: Context,
+  caller: Caller,
+): ReturnType<typeof findUpcoming> {
+  return findUpcoming(db, { ...caller, since: subMinutes(clock.now(), CLOSES_MINUTES_AFTER) });
+}

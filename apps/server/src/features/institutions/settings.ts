@@ -1,0 +1,47 @@
+import { assetUrl } from '@lectern/core/contract/assets';
+import type { NewInstitution } from '@lectern/core/contract/institutions';
+import { eq, getTableColumns } from 'drizzle-orm';
+import type { Caller, Context } from '../../platform/context.ts';
+import { hasChanges, only } from '../../platform/database/queries.ts';
+import { logos } from '../assets/tables.ts';
+import { institutions } from './tables.ts';
+
+type InstitutionRow = typeof institutions.$inferSelect;
+
+/** Phone networks take 11 plain letters and digits as a sender. */
+function smsSenderFor(name: string): string {
+  const plain = name.normalize('NFD').replace(/[^A-Za-z0-9]/g, '');
+  return plain.slice(0, 11) || 'Lectern';
+}
+
+export async function createInstitution(
+  { db, clock }: Context,
+  { name, primaryColor = '#000000', timeZone = 'UTC', currency = 'USD' }: NewInstitution,
+): Promise<string> {
+  const smsSender = smsSenderFor(name);
+  const values = { name, primaryColor, timeZone, currency, smsSender, createdAt: clock.now() };
+  return only(await db.insert(institutions).values(values).returning()).id;
+}
+
+export async function readInstitution(
+  { db }: Context,
+  institutionId: string,
+): Promise<InstitutionRow & { logoUrl: string | null }> {
+  const { logoId, ...institution } = only(
+    await db
+      .select({ ...getTableColumns(institutions), logoId: logos.assetId })
+      .from(institutions)
+      .leftJoin(logos, eq(logos.institutionId, institutions.id))
+      .where(eq(institutions.id, institutionId)),
+  );
+  return { ...institution, logoUrl: logoId && assetUrl(logoId) };
+}
+
+export async function updateInstitution(
+  { db }: Context,
+  caller: Caller,
+  changes: Partial<InstitutionRow>,
+): Promise<void> {
+  if (!hasChanges(changes)) return;
+  await db.update(institutions).set(changes).where(eq(institutions.id, caller.institutionId));
+}

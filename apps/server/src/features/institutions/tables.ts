@@ -1,0 +1,13 @@
+import { boolean, pgTable, text } from 'drizzle-orm/pg-core';
+import { instant, primaryId } from '../../platform/database/columns.ts';
+
+export const institutions = pgTable('institutions', {
+  id: primaryId(),
+  name: text().notNull(),
+  primaryColor: text().notNull(),
+  timeZone: text().notNull(),
+  currency: text().notNull(),
+  smsSender: text().notNull(),
+  testCards: boolean().notNull().default(false),
+  createdAt: instant().notNull(),
+});

@@ -1,0 +1,46 @@
+import type { Contract } from '@lectern/core/contract';
+import type { Handlers } from '../../platform/http/router.ts';
+import {
+  createInvite,
+  listInvites,
+  readInvite,
+  readJoinCode,
+  removeJoinCode,
+  replaceJoinCode,
+  revokeInvite,
+} from './invites.ts';
+import { listMembers, readMember } from './list.ts';
+import { updateMember } from './update.ts';
+
+export const memberHandlers: Handlers<Contract['members']> = {
+  list: (context, { caller, input }) => listMembers(context, caller, input),
+
+  async update(context, { caller, params, input, once }) {
+    await once((inside) => updateMember(inside, caller, params.id, input));
+    return readMember(context, params.id);
+  },
+
+  async invite(context, { caller, input, once }) {
+    const id = await once((inside) => createInvite(inside, caller, input.role));
+    return readInvite(context, caller, id);
+  },
+
+  listInvites: (context, { caller, input }) => listInvites(context, caller, input),
+
+  revokeInvite: (_context, { caller, params, once }) =>
+    once((inside) => revokeInvite(inside, caller, params.id)),
+
+  async joinCode(context, { caller }) {
+    return { code: await readJoinCode(context, caller.institutionId) };
+  },
+
+  async replaceJoinCode(context, { caller, once }) {
+    await once((inside) => replaceJoinCode(inside, caller));
+    return { code: await readJoinCode(context, caller.institutionId) };
+  },
+
+  async removeJoinCode(context, { caller }) {
+    await removeJoinCode(context, caller.institutionId);
+    return { code: null };
+  },
+};

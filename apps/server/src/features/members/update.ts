@@ -1,0 +1,71 @@
+import { and, eq, ne } from 'drizzle-orm';
+import type { Caller, Context } from '../../platform/context.ts';
+import { hasChanges } from '../../platform/database/queries.ts';
+import { lockInstitution } from '../../platform/institution-lock.ts';
+import { found, Problem } from '../../platform/problem.ts';
+import type { User } from '../accounts/tables.ts';
+import { removeJoinCode, revokeInvitesBy } from './invites.ts';
+import { members, type MemberRow } from './tables.ts';
+
+const DELETED_NAME = 'Deleted account';
+
+async function countOthers({ db }: Context, { id, institutionId }: MemberRow) {
+  const others = and(eq(members.institutionId, institutionId), ne(members.id, id), members.active);
+  return {
+    people: await db.$count(members, others),
+    admins: await db.$count(members, and(others, eq(members.role, 'admin'))),
+  };
+}
+
+export async function updateMember(
+  context: Context,
+  caller: Caller,
+  memberId: string,
+  changes: Partial<Pick<MemberRow, 'role' | 'active'>>,
+): Promise<void> {
+  const { db } = context;
+  await lockInstitution(context, caller.institutionId);
+  const thisMember = and(eq(members.id, memberId), eq(members.institutionId, caller.institutionId));
+  const member = found(await db.select().from(members).where(thisMember));
+  if (member.deletedAt) throw new Problem('member_deleted');
+
+  const { role = member.role, active = member.active } = changes;
+  const isAdminNow = active && role === 'admin';
+  if (!isAdminNow && (await countOthers(context, member)).admins === 0) {
+    throw new Problem('last_admin');
+  }
+  if (!isAdminNow && (!active || role !== member.role)) await revokeInvitesBy(context, memberId);
+  await db.update(members).set({ role, active }).where(thisMember);
+}
+
+export async function setNotifications(
+  { db }: Context,
+  caller: Caller,
+  switches: Partial<Pick<MemberRow, 'notifyEmail' | 'notifySms'>>,
+): Promise<void> {
+  if (!hasChanges(switches)) return;
+  await db.update(members).set(switches).where(eq(members.id, caller.memberId));
+}
+
+/** Each institution holds its own copy of a person's name and contacts. */
+export async function copyIdentityToMembers({ db }: Context, user: User): Promise<void> {
+  const { id, name, email, phone } = user;
+  await db.update(members).set({ name, email, phone }).where(eq(members.userId, id));
+}
+
+/** The rows stay, without the person, so that payments and certificates keep their place. */
+export async function anonymiseMembers(context: Context, userId: string): Promise<void> {
+  const { db, clock } = context;
+  const own = eq(members.userId, userId);
+  for (const member of await db.select().from(members).where(own).orderBy(members.institutionId)) {
+    await lockInstitution(context, member.institutionId);
+    const others = await countOthers(context, member);
+    if (others.admins === 0 && others.people > 0) throw new Problem('last_admin');
+    if (others.people === 0) await removeJoinCode(context, member.institutionId);
+    await revokeInvitesBy(context, member.id);
+  }
+  await db
+    .update(members)
+    .set({ name: DELETED_NAME, email: null, phone: null, active: false, deletedAt: clock.now() })
+    .where(own);
+}

@@ -1,0 +1,24 @@
+import type { Contract } from '@lectern/core/contract';
+import { inTransaction } from '../../platform/database/transaction.ts';
+import type { Handlers } from '../../platform/http/router.ts';
+import { createSession, deleteSession, updateSession } from './edit.ts';
+import { joinSession } from './join.ts';
+import { readSession } from './read.ts';
+
+export const sessionHandlers: Handlers<Contract['sessions']> = {
+  async create(context, { caller, params, input, once }) {
+    const id = await once((inside) => createSession(inside, caller, params.id, input));
+    return readSession(context, id);
+  },
+
+  async update(context, { caller, params, input, once }) {
+    await once((inside) => updateSession(inside, caller, params.id, input));
+    return readSession(context, params.id);
+  },
+
+  remove: (_context, { caller, params, once }) =>
+    once((inside) => deleteSession(inside, caller, params.id)),
+
+  join: (context, { caller, params }) =>
+    inTransaction(context, (inside) => joinSession(inside, caller, params.id)),
+};

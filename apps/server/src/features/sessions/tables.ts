@@ -1,0 +1,31 @@
+import { sessionStatuses, sessionTypes } from '@lectern/core/contract/sessions';
+import { index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../platform/database/columns.ts';
+import { sameInstitution } from '../../platform/database/tenancy.ts';
+import { courses } from '../courses/tables.ts';
+import { syllabusItems } from '../syllabus/tables.ts';
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey(),
+    institutionId: uuid().notNull(),
+    courseId: uuid().notNull(),
+    type: text({ enum: sessionTypes }).notNull(),
+    title: text(),
+    startsAt: instant(),
+    durationMin: integer().notNull().default(60),
+    location: text(),
+    roomName: text(),
+    notes: text(),
+    meetingUrl: text(),
+    status: text({ enum: sessionStatuses }).notNull().default('scheduled'),
+  },
+  (table) => [
+    unique('sessions_tenant').on(table.institutionId, table.id),
+    sameInstitution(table, table.id, syllabusItems).onDelete('cascade'),
+    sameInstitution(table, table.courseId, courses).onDelete('cascade'),
+    index('sessions_course').on(table.courseId, table.startsAt),
+    index('sessions_by_start').on(table.institutionId, table.startsAt),
+  ],
+);

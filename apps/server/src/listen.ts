@@ -1,0 +1,35 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import type { Express } from 'express';
+import type { Config } from './platform/config.ts';
+import { StartupError } from './platform/startup-error.ts';
+
+const DRAIN_MS = 10_000;
+
+export interface Listener {
+  url: string;
+  /** Takes no new requests, and gives those under way time to finish. */
+  close(): Promise<void>;
+}
+
+export async function listen(app: Express, { HOST, PORT }: Config): Promise<Listener> {
+  const server = app.listen(PORT, HOST);
+  // Longer than the idle time of proxies and phones, so that they close first and lose no request.
+  server.keepAliveTimeout = 75_000;
+  await once(server, 'listening').catch((error: Error) => {
+    throw new StartupError(`Cannot listen on ${HOST}:${PORT}. Set PORT or HOST. ${error.message}`);
+  });
+
+  const { port } = server.address() as AddressInfo;
+  const host = ['127.0.0.1', '0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
+  return {
+    url: `http://${host.includes(':') ? `[${host}]` : host}:${port}`,
+    async close() {
+      const closeIdle = setInterval(() => server.closeIdleConnections(), 50);
+      const giveUp = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+      await new Promise((resolve) => server.close(resolve));
+      clearInterval(closeIdle);
+      clearTimeout(giveUp);
+    },
+  };
+}

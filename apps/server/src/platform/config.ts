@@ -1,0 +1,44 @@
+import path from 'node:path';
+import * as z from 'zod';
+import { serverRoot } from './paths.ts';
+import { StartupError } from './startup-error.ts';
+
+const webUrl = z.url({ protocol: /^https?$/ });
+const origin = webUrl.transform((url) => new URL(url).origin);
+const folder = z.string().transform((name) => path.resolve(name));
+
+const settings = z.object({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: origin.optional(),
+  TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  CORS_ORIGINS: z
+    .string()
+    .transform((list) => list.split(',').map((item) => item.trim()))
+    .pipe(z.array(origin))
+    .default([]),
+  DATA_DIR: folder.prefault('data'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+  WEB_DIR: folder.prefault(path.join(serverRoot, '../mobile/dist')),
+  STORAGE_LIMIT_GB: z.coerce.number().positive().default(50),
+  REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(20_000),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.email().optional(),
+  SMS_GATEWAY_URL: webUrl.optional(),
+  SMS_GATEWAY_TOKEN: z.string().optional(),
+  ALLOW_TEST_CARDS: z.stringbool().default(false),
+  SENTRY_DSN: webUrl.optional(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Config = z.output<typeof settings>;
+export type Environment = Record<string, string | undefined>;
+
+export function readConfig(environment: Environment): Config {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const parsed = settings.safeParse(given);
+  if (!parsed.success) {
+    throw new StartupError(`Some settings are wrong:\n${z.prettifyError(parsed.error)}`);
+  }
+  return parsed.data;
+}

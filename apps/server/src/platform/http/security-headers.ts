@@ -1,0 +1,25 @@
+import type { RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { Config } from '../config.ts';
+
+export function securityHeaders(config: Config): RequestHandler {
+  const overHttps = Boolean(config.PUBLIC_URL?.startsWith('https:'));
+  const sentry = config.SENTRY_DSN ? [new URL(config.SENTRY_DSN).origin] : [];
+  return helmet({
+    contentSecurityPolicy: {
+      directives: {
+        connectSrc: ["'self'", 'blob:', 'data:', ...sentry],
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        mediaSrc: ["'self'", 'blob:'],
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: overHttps ? [] : null,
+      },
+    },
+    // In development the web app is served from another port of the same host.
+    crossOriginResourcePolicy: { policy: 'same-site' },
+    // The default, no-referrer, would make browsers hide the Origin of our own writes.
+    referrerPolicy: { policy: 'same-origin' },
+    strictTransportSecurity: overHttps && { includeSubDomains: false },
+  });
+}
