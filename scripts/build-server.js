@@ -11,6 +11,9 @@ export function ensureServerBuilt() {
     root: ROOT,
     sources: ['package-lock.json', 'packages/core', 'apps/server'],
     output: SERVER_BUILD,
-    build: () => run('tsdown', [], { cwd: SERVER }),
+    build: () => {
+      console.log('Building the server…');
+      return run('tsdown', ['--log-level', 'warn'], { cwd: SERVER });
+    },
   });
 }

@@ -49,7 +49,7 @@ async function assertReplaceable(folder) {
  */
 async function buildWeb(output) {
   await assertReplaceable(output);
-  console.log('Building the web app…');
+  console.log('Building the web app, which takes a minute or two the first time…');
 
   const scratch = path.join(MOBILE, '.expo');
   await mkdir(scratch, { recursive: true });
@@ -58,6 +58,8 @@ async function buildWeb(output) {
     await run('expo', ['export', '--platform', 'web', '--output-dir', draft], {
       cwd: MOBILE,
       env: withoutPhoneSettings(),
+      // Errors are shown; the long list of built files is not.
+      stdio: ['ignore', 'ignore', 'inherit'],
     });
     const files = await glob('**/*.{js,mjs,css,html,ttf,otf}', { cwd: draft, absolute: true });
     await Promise.all(files.map(writeCompressedCopies));
