@@ -48,9 +48,12 @@ export function useApiForm<Values extends FieldValues, Output extends FieldValue
   const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const [error, setError] = useState<unknown>();
 
+  // react-hook-form has no public way to ask this, and an error on an absent field would be lost.
+  const isOnScreen = (path: string): boolean => get(form.control._fields, `${path}._f.mount`);
+
   function showError(failure: unknown): void {
     const messages = Object.entries(messagesByField(failure, problemFields));
-    const placed = messages.filter(([path]) => get(form.getValues(), path) !== undefined);
+    const placed = messages.filter(([path]) => isOnScreen(path));
     placed.forEach(([path, message], index) => {
       form.setError(path as FieldPath<Values>, { message }, { shouldFocus: index === 0 });
     });

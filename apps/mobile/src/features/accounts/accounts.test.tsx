@@ -1,0 +1,77 @@
+import { contract } from '@lectern/core/contract';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setConnected } from '@/testing/device';
+import { problem, serve } from '@/testing/fake-server';
+import { makeMe } from '@/testing/members';
+import { renderApp } from '@/testing/render-app';
+
+const mina = makeMe('participant', 'Mina');
+const signedIn = { token: 'token', member: mina.member };
+
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function typeCredentials() {
+  await type('E-mail', 'mina@example.com');
+  await type('Password', 'a long password');
+}
+
+test('a deep link is reached after signing in, and a double tap signs in once', async () => {
+  const logins = serve(contract.accounts.login, signedIn);
+  serve(contract.accounts.me, mina);
+  const app = await renderApp('/profile');
+
+  await typeCredentials();
+  const button = screen.getByRole('button', { name: 'Sign in' });
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await waitFor(() => expect(app.pathname()).toBe('/profile'));
+  expect(logins).toHaveLength(1);
+});
+
+test('an unreachable server says "Try again", and the input is kept', async () => {
+  await renderApp('/sign-in');
+  await typeCredentials();
+  act(() => setConnected(false));
+
+  await press('Sign in');
+
+  expect(await screen.findByText(/Try again/)).toBeVisible();
+  expect(screen.getByLabelText('Password')).toHaveDisplayValue('a long password');
+});
+
+test('someone deactivated is offered an invite code, whose error shows beside it', async () => {
+  serve(contract.accounts.login, problem('deactivated'));
+  await renderApp('/sign-in');
+  await typeCredentials();
+  await press('Sign in');
+
+  await type('Invite code', 'abcd-2345');
+  const logins = serve(contract.accounts.login, problem('invite_invalid'));
+  await press('Sign in');
+
+  expect(await screen.findByHintText(/This code is wrong, used or expired/)).toBeVisible();
+  expect(logins[0].input).toMatchObject({ inviteCode: 'ABCD2345' });
+});
+
+test('a switch that could not be saved goes back, and says why', async () => {
+  serve(contract.accounts.updateProfile, problem('not_allowed'));
+  await renderApp('/profile', mina);
+
+  fireEvent.press(await screen.findByRole('switch', { name: 'SMS notifications' }));
+
+  expect(await screen.findByText('You are not allowed to do this.')).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'SMS notifications' })).toBeChecked();
+});
+
+test('closing a sheet with unsaved input asks first', async () => {
+  await renderApp('/profile', mina);
+  await press(/^Name/);
+  await type('Your name', 'Mina Okafor');
+
+  await press('Close');
+  await press('Keep editing');
+
+  expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Mina Okafor');
+});
