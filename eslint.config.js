@@ -25,11 +25,7 @@ export default defineConfig(
     ignores: [APP],
     extends: [js.configs.recommended, typescript.configs.recommended],
     languageOptions: { globals: globals.node },
-    rules: {
-      eqeqeq: ['error', 'smart'],
-      // Playwright and Vitest require a destructuring pattern, even for a fixture that needs nothing.
-      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
-    },
+    rules: { eqeqeq: ['error', 'smart'] },
   },
   {
     name: 'app',

@@ -5,12 +5,14 @@ export default {
     '.': {
       entry: ['scripts/check-*'],
       // Run by scripts/check.js, where knip does not look for commands.
-      ignoreDependencies: ['tsx'],
+      ignoreDependencies: ['prettier'],
     },
     'apps/mobile': {
       // Metro picks the twins by platform, so nothing imports them by name.
       entry: ['metro.config.js', 'src/**/*.{web,ios,android,native}.{ts,tsx}'],
       babel: true,
+      // expo-font loads it without declaring it.
+      ignoreDependencies: ['expo-asset'],
     },
     'apps/server': {},
     'packages/core': { includeEntryExports: true },
