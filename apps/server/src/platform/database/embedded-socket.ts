@@ -23,7 +23,10 @@ export class EmbeddedSocket extends Duplex {
     process.nextTick(() => this.emit('connect'));
   }
 
+  // `pg` calls these on a socket. They mean nothing here.
   setNoDelay(): void {}
+  ref(): void {}
+  unref(): void {}
 
   override _read(): void {}
 
