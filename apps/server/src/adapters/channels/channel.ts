@@ -1,0 +1,19 @@
+/** A way to reach people outside the app. */
+export interface Channel<M> {
+  /** Gives 'logged' where no transport is set up, and throws if the message was not taken. */
+  send(message: M): Promise<'sent' | 'logged'>;
+}
+
+export interface MailMessage {
+  to: string;
+  fromName: string;
+  subject: string;
+  text: string;
+  html?: string;
+}
+
+export interface SmsMessage {
+  to: string;
+  sender: string;
+  text: string;
+}

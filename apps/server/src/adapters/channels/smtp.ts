@@ -1,0 +1,26 @@
+import { createTransport } from 'nodemailer';
+import type { Channel, MailMessage } from './channel.ts';
+
+export function createSmtpChannel(smtpUrl: string, fromAddress: string): Channel<MailMessage> {
+  const transport = createTransport({
+    url: smtpUrl,
+    dnsTimeout: 10_000,
+    connectionTimeout: 10_000,
+    greetingTimeout: 10_000,
+    socketTimeout: 30_000,
+  });
+
+  return {
+    async send({ to, fromName, subject, text, html }) {
+      // Addresses go as objects: a string would be parsed, and could name more recipients.
+      await transport.sendMail({
+        from: { name: fromName, address: fromAddress },
+        to: { name: '', address: to },
+        subject,
+        text,
+        html,
+      });
+      return 'sent';
+    },
+  };
+}
