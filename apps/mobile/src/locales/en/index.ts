@@ -1,15 +1,23 @@
 import { accounts } from './accounts';
 import { branding } from './branding';
 import { common } from './common';
+import { home } from './home';
 import { navigation } from './navigation';
+import { people } from './people';
 import { platform, problems } from './platform';
+import { sessions } from './sessions';
+import { settings } from './settings';
 
 /** One file for each area of the app, used as `t('common.retry')`. */
 export const en = {
   accounts,
   branding,
   common,
+  home,
   navigation,
+  people,
   platform,
   problems,
+  sessions,
+  settings,
 } as const;
