@@ -5,6 +5,19 @@ import { CommandError } from './workspace.js';
 process.env.EXPO_OFFLINE = '1';
 process.env.EXPO_NO_TELEMETRY = '1';
 
+// npm hands a signal to the shell that runs this script, and Debian's dies without passing it on.
+function stopWhenOrphaned() {
+  const shell = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === shell) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 200);
+  watch.unref();
+}
+
+if (process.env.npm_lifecycle_event) stopWhenOrphaned();
+
 const [name = '', ...args] = process.argv.slice(2);
 
 try {

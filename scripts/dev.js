@@ -1,6 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import spawn from 'cross-spawn';
-import { run } from './run.js';
+import { run, stopWithThisProcess } from './run.js';
 import { MOBILE, readSetting, ROOT } from './workspace.js';
 
 /** The address at which a phone on the same network reaches this machine. */
@@ -27,6 +27,7 @@ export async function develop(expoArgs) {
     stdio: ['ignore', 'inherit', 'inherit'],
     env: { ...process.env, HOST: '0.0.0.0', CORS_ORIGINS: expoOrigins.join(',') },
   });
+  stopWithThisProcess(server);
 
   try {
     await run('expo', ['start', '--port', expoPort, ...expoArgs], {
