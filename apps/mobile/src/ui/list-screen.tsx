@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LoadingState } from './loading-state';
 import { Gutters, ScreenFrame, useScrolling, type ScreenFrameProps } from './screen-frame';
@@ -11,6 +11,8 @@ type Props<Item> = ScreenFrameProps & {
   keyOf: (item: Item) => string;
   /** Rows are recycled, so state inside one does not belong to its item. */
   renderItem: (item: Item, index: number) => ReactNode;
+  /** How many items stand side by side. */
+  columns?: number;
   /** Scrolls with the list, above its first row. */
   listHeader?: ReactNode;
   /** Shown while there are no items: the loading, error or empty state. */
@@ -25,6 +27,7 @@ export function ListScreen<Item>({
   items,
   keyOf,
   renderItem,
+  columns = 1,
   listHeader,
   empty,
   onEndReached,
@@ -34,15 +37,28 @@ export function ListScreen<Item>({
 }: Props<Item>): ReactNode {
   const scrolling = useScrolling(onRefresh);
   const { width } = frame;
+  // FlashList's own columns would not keep between the gutters.
+  const rowLeaders = items?.filter((_, index) => index % columns === 0) ?? [];
+
+  function renderAt(index: number): ReactNode {
+    const item = items?.[index];
+    return item !== undefined && renderItem(item, index);
+  }
+
   return (
     <ScreenFrame {...frame}>
       <FlashList
         {...scrolling}
-        data={items ?? []}
+        data={rowLeaders}
+        extraData={items}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => (
+        renderItem={({ index: row }) => (
           <Gutters width={width} style={styles.row}>
-            {renderItem(item, index)}
+            {Array.from({ length: columns }, (_, column) => (
+              <View key={column} style={styles.cell}>
+                {renderAt(row * columns + column)}
+              </View>
+            ))}
           </Gutters>
         )}
         ListHeaderComponent={
@@ -65,5 +81,6 @@ export function ListScreen<Item>({
 
 const styles = StyleSheet.create({
   header: { gap: space.lg, paddingBottom: space.lg },
-  row: { paddingBottom: space.md },
+  row: { flexDirection: 'row', gap: space.md, paddingBottom: space.md },
+  cell: { flex: 1 },
 });

@@ -53,6 +53,13 @@ export const sessions = {
     output: session,
     status: 201,
   },
+  get: {
+    method: 'GET',
+    path: '/sessions/:id',
+    summary: 'Read a session of a course that I manage',
+    access: 'staff',
+    output: session,
+  },
   update: {
     method: 'PATCH',
     path: '/sessions/:id',

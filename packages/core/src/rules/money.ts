@@ -23,6 +23,11 @@ export function parsePrice(typed: string, currency: string): number | null {
   return Number(whole + decimals.padEnd(digits, '0'));
 }
 
+/** Whether a separator in a typed price could be grouping thousands, as in "1,500" or "1.500,00". */
+export function isAmbiguousPrice(typed: string): boolean {
+  return /^[1-9]\d{0,2}([.,]\d{3})+([.,]\d*)?$/.test(typed.replace(/\s/g, ''));
+}
+
 /** A price as it stands in an input field: 1999 in USD is "19.99". */
 export function priceText(amountMinor: number, currency: string): string {
   const digits = minorDigits(currency);

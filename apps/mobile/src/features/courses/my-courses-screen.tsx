@@ -1,8 +1,23 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/ui/screen';
+import { EmptyState } from '@/ui/empty-state';
+import { CourseListScreen } from './course-list-screen';
 
 export function MyCoursesScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('navigation.myCourses')} />;
+  return (
+    <CourseListScreen
+      title={t('navigation.myCourses')}
+      filter={{ enrolled: true }}
+      empty={
+        <EmptyState
+          icon="book-outline"
+          title={t('courses.list.empty')}
+          message={t('courses.list.emptyMine')}
+          action={{ label: t('courses.list.browse'), onPress: () => router.navigate('/catalogue') }}
+        />
+      }
+    />
+  );
 }

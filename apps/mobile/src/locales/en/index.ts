@@ -1,6 +1,8 @@
 import { accounts } from './accounts';
 import { branding } from './branding';
 import { common } from './common';
+import { courses } from './courses';
+import { enrollments } from './enrollments';
 import { home } from './home';
 import { navigation } from './navigation';
 import { people } from './people';
@@ -13,6 +15,8 @@ export const en = {
   accounts,
   branding,
   common,
+  courses,
+  enrollments,
   home,
   navigation,
   people,

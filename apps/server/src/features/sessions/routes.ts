@@ -1,4 +1,5 @@
 import type { Contract } from '@lectern/core/contract';
+import { assertManagesCourse } from '../../platform/course-access.ts';
 import { inTransaction } from '../../platform/database/transaction.ts';
 import type { Handlers } from '../../platform/http/router.ts';
 import { createSession, deleteSession, updateSession } from './edit.ts';
@@ -9,6 +10,12 @@ export const sessionHandlers: Handlers<Contract['sessions']> = {
   async create(context, { caller, params, input, once }) {
     const id = await once((inside) => createSession(inside, caller, params.id, input));
     return readSession(context, id);
+  },
+
+  async get(context, { caller, params }) {
+    const session = await readSession(context, params.id);
+    await assertManagesCourse(context, caller, session.courseId);
+    return session;
   },
 
   async update(context, { caller, params, input, once }) {

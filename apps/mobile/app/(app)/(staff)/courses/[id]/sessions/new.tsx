@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { SessionEditorScreen } from '@/features/sessions/session-editor-screen';
+
+export default function NewSessionRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <SessionEditorScreen courseId={id} />;
+}

@@ -1,0 +1,105 @@
+import type { EnrollmentDetail } from '@lectern/core/contract/enrollments';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/platform/actions';
+import { api } from '@/platform/api';
+import { useFormat } from '@/platform/format';
+import { useIsOnline } from '@/platform/network';
+import { Button } from '@/ui/button';
+import { HeroCard } from '@/ui/hero-card';
+import { Stack } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { useConfirm } from '@/ui/overlay-provider';
+import { Text } from '@/ui/text';
+import { CheckoutFrame, returnToCourse } from './checkout-frame';
+import { PaymentSheet } from './payment-sheet';
+import { TestPaymentNotice } from './test-payment-notice';
+
+interface Props {
+  enrollment: EnrollmentDetail;
+  heldUntil: string;
+  now: Date;
+}
+
+/** The checkout while the seat is held and unpaid. */
+export function HeldSeat({ enrollment, heldUntil, now }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const isOnline = useIsOnline();
+  const [step, setStep] = useState<'review' | 'card' | 'sent'>('review');
+  const { id, courseId, priceMinor, currency, payment } = enrollment;
+  const minutesLeft = Math.max(1, differenceInMinutes(heldUntil, now, { roundingMethod: 'round' }));
+
+  const release = useAction(api.enrollments.releaseHold, {
+    confirmation: t('enrollments.checkout.gaveUp'),
+    onSuccess: () => returnToCourse(courseId),
+  });
+
+  async function askToGiveUp(): Promise<void> {
+    const isSure = await confirm({
+      title: t('enrollments.checkout.giveUpTitle'),
+      message: t('enrollments.checkout.giveUpMessage'),
+      confirmLabel: t('enrollments.checkout.giveUpConfirm'),
+      cancelLabel: t('enrollments.checkout.keepSeat'),
+      destructive: true,
+    });
+    if (isSure) await release.run({ id });
+  }
+
+  const isSent = step === 'sent';
+  const footer = (
+    <>
+      {!isOnline && (
+        <Text variant="detail" align="center">
+          {t('enrollments.checkout.offlineMessage')}
+        </Text>
+      )}
+      <Button
+        icon="card-outline"
+        label={isSent ? t('enrollments.checkout.confirming') : t('enrollments.checkout.payByCard')}
+        busy={isSent}
+        disabled={!isOnline}
+        onPress={() => setStep('card')}
+      />
+    </>
+  );
+
+  return (
+    <CheckoutFrame courseId={courseId} footer={footer}>
+      <Stack>
+        <HeroCard
+          eyebrow={t('enrollments.checkout.total', { currency })}
+          figure={format.money(priceMinor, currency)}
+        />
+        <Notice
+          icon="time-outline"
+          message={t('enrollments.heldUntil', { time: format.time(heldUntil) })}
+          detail={t('enrollments.checkout.minutesLeft', { count: minutesLeft })}
+        />
+        <TestPaymentNotice />
+        {step === 'review' && payment?.failureReason && (
+          <Notice
+            tone="bad"
+            message={t('enrollments.checkout.lastFailure', { reason: payment.failureReason })}
+          />
+        )}
+        <Button
+          variant="link"
+          label={t('enrollments.checkout.giveUp')}
+          busy={release.busy}
+          disabled={!isOnline || isSent}
+          onPress={() => void askToGiveUp()}
+        />
+      </Stack>
+      {step === 'card' && (
+        <PaymentSheet
+          enrollment={enrollment}
+          onSent={() => setStep('sent')}
+          onClose={() => setStep('review')}
+        />
+      )}
+    </CheckoutFrame>
+  );
+}

@@ -1,0 +1,97 @@
+import type { EnrollmentDetail } from '@lectern/core/contract/enrollments';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/platform/actions';
+import { api } from '@/platform/api';
+import { useFormat } from '@/platform/format';
+import { useApiQuery, usePagedQuery } from '@/platform/queries';
+import { QueryListScreen } from '@/platform/query-view';
+import { useMe } from '@/platform/sign-in';
+import { Avatar } from '@/ui/avatar';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { EnrollmentBadge } from './enrollment-badge';
+
+export function ParticipantsScreen({ courseId }: { courseId: string }): ReactNode {
+  const { t } = useTranslation();
+  const course = useApiQuery(api.courses.get, { id: courseId });
+  const query = usePagedQuery(api.enrollments.listForCourse, { id: courseId });
+  return (
+    <QueryListScreen
+      query={query}
+      title={t('enrollments.participants.title')}
+      subtitle={course.data?.title}
+      back={`/courses/${courseId}`}
+      renderItem={(enrollment) => <Participant enrollment={enrollment} />}
+      empty={
+        <EmptyState
+          icon="people-outline"
+          title={t('enrollments.participants.emptyTitle')}
+          message={t('enrollments.participants.emptyMessage')}
+          action={{
+            label: t('enrollments.participants.invite'),
+            onPress: () => router.navigate('/people'),
+          }}
+        />
+      }
+    />
+  );
+}
+
+function Participant({ enrollment }: { enrollment: EnrollmentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isAdmin = useMe().member.role === 'admin';
+  const { memberName, status, createdAt, holdExpiresAt, payment } = enrollment;
+
+  const detail = [
+    holdExpiresAt
+      ? t('enrollments.participants.heldUntil', { time: format.time(holdExpiresAt) })
+      : t('enrollments.participants.since', { date: format.date(createdAt) }),
+    payment &&
+      t(`enrollments.participants.payments.${payment.status}`, {
+        amount: format.money(payment.amountMinor, payment.currency),
+      }),
+    payment?.isTest && t('enrollments.participants.test'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  if (isAdmin && enrollment.paidWithoutSeat) {
+    return <PaidWithoutSeat key={enrollment.id} enrollment={enrollment} detail={detail} />;
+  }
+  return (
+    <ListRow
+      leading={<Avatar name={memberName} />}
+      title={memberName}
+      detail={detail}
+      badge={<EnrollmentBadge status={status} />}
+    />
+  );
+}
+
+function PaidWithoutSeat(props: { enrollment: EnrollmentDetail; detail: string }): ReactNode {
+  const { id, memberName: name } = props.enrollment;
+  const { t } = useTranslation();
+  const giveSeat = useAction(api.enrollments.giveSeat, {
+    confirmation: t('enrollments.participants.seatGiven'),
+  });
+  return (
+    <Notice
+      tone="warning"
+      message={t('enrollments.participants.withoutSeat', { name })}
+      detail={props.detail}
+    >
+      <Button
+        compact
+        label={t('enrollments.participants.giveSeat')}
+        accessibilityLabel={t('enrollments.participants.giveSeatTo', { name })}
+        busy={giveSeat.busy}
+        onPress={() => void giveSeat.run({ id })}
+      />
+    </Notice>
+  );
+}
