@@ -19,8 +19,9 @@ export const assetHandlers: Handlers<Contract['assets']> = {
     await serveTus(context, call);
   },
 
-  async cancelUpload(context, { caller, params, response }) {
-    await cancelUpload(context, await findOwnUpload(context, caller, params.id));
+  async cancelUpload(context, { caller, params, once, response }) {
+    const removedId = await once((inside) => cancelUpload(inside, caller, params.id));
+    if (removedId) await context.adapters.storage.remove(removedId);
     response.set('Tus-Resumable', '1.0.0').status(204).end();
   },
 

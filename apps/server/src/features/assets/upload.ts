@@ -3,7 +3,7 @@ import { isStaff } from '@lectern/core/contract/route';
 import { sizeLimit } from '@lectern/core/rules/files';
 import type { Upload } from '@tus/server';
 import { subDays } from 'date-fns/subDays';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { only } from '../../platform/database/queries.ts';
 import { inTransaction } from '../../platform/database/transaction.ts';
@@ -18,9 +18,8 @@ const UNKNOWN_TYPE = 'application/octet-stream';
 
 const filenameField = text(1, 255);
 
-function assertWithinLimit(mediaType: string, sizeBytes: number): void {
-  const { bytes, label } = sizeLimit(mediaType);
-  if (sizeBytes > bytes) throw new Problem('file_too_large', { values: { limit: label } });
+function tooLarge(mediaType: string): Problem {
+  return new Problem('file_too_large', { values: { limit: sizeLimit(mediaType).label } });
 }
 
 async function assertRoomFor(context: Context, caller: Caller, sizeBytes: number): Promise<void> {
@@ -52,7 +51,8 @@ export async function beginUpload(outer: Context, caller: Caller, upload: Upload
   const { id, size: sizeBytes, metadata } = upload;
   if (sizeBytes === undefined) throw invalidField('Upload-Length', "Give the file's size.");
   if (sizeBytes === 0) throw new Problem('file_empty');
-  assertWithinLimit(metadata?.filetype ?? UNKNOWN_TYPE, sizeBytes);
+  const claimedType = metadata?.filetype ?? UNKNOWN_TYPE;
+  if (sizeBytes > sizeLimit(claimedType).bytes) throw tooLarge(claimedType);
   const filename = filenameField.safeParse(metadata?.filename ?? 'file').data;
   if (!filename) throw invalidField('filename', 'Use a file name of 1 to 255 characters.');
 
@@ -88,15 +88,26 @@ export async function ensureFinished(context: Context, asset: AssetRow): Promise
   if (offset < asset.sizeBytes) return;
 
   const mediaType = (await storage.seal(asset.id)) ?? UNKNOWN_TYPE;
-  assertWithinLimit(mediaType, asset.sizeBytes);
+  if (asset.sizeBytes > sizeLimit(mediaType).bytes) {
+    // It was announced as a video and is none, so it must not go on taking up storage.
+    await context.db.delete(assets).where(eq(assets.id, asset.id));
+    await storage.remove(asset.id);
+    throw tooLarge(mediaType);
+  }
   await context.db
     .update(assets)
     .set({ mediaType, finishedAt: context.clock.now() })
     .where(eq(assets.id, asset.id));
 }
 
-export async function cancelUpload(context: Context, asset: AssetRow): Promise<void> {
-  const unfinished = and(eq(assets.id, asset.id), sql`${assets.finishedAt} is null`);
+/** Gives the id whose bytes are now to be removed. A finished upload may be in use, and stays. */
+export async function cancelUpload(
+  context: Context,
+  caller: Caller,
+  assetId: string,
+): Promise<string | null> {
+  const { id } = await findOwnUpload(context, caller, assetId);
+  const unfinished = and(eq(assets.id, id), isNull(assets.finishedAt));
   const removed = await context.db.delete(assets).where(unfinished);
-  if (removed.rowCount) await context.adapters.storage.remove(asset.id);
+  return removed.rowCount ? id : null;
 }

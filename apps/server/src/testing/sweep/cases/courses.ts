@@ -1,0 +1,25 @@
+import type { Contract } from '@lectern/core/contract';
+import type { Cases } from '../case.ts';
+
+export const courseCases: Cases<Contract['courses']> = {
+  list: ({ participant }) => ({ owner: participant, request: {} }),
+  create: ({ trainer }) => ({ owner: trainer, request: { title: 'Pottery' } }),
+  get: ({ participant, course }) => ({
+    owner: participant,
+    request: { id: course.id },
+    sharedWith: ['classmate', 'outsider'],
+  }),
+  update: ({ trainer, course }) => ({
+    owner: trainer,
+    request: { id: course.id, description: 'From rows to charts.' },
+  }),
+  async publish({ trainer }) {
+    const { id } = await trainer.api.courses.create({ title: 'Pottery' });
+    await trainer.api.sessions.create({ id, type: 'archive' });
+    return { owner: trainer, request: { id } };
+  },
+  unpublish: async ({ trainer, newCourse }) => ({
+    owner: trainer,
+    request: { id: (await newCourse()).id },
+  }),
+};

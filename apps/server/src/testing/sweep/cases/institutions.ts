@@ -1,0 +1,14 @@
+import type { Contract } from '@lectern/core/contract';
+import { upload } from '../../../scenario/uploads.ts';
+import { samplePng } from '../../sample-files.ts';
+import type { Cases } from '../case.ts';
+
+export const institutionCases: Cases<Contract['institutions']> = {
+  settings: ({ admin }) => ({ owner: admin, request: {} }),
+  update: ({ admin }) => ({ owner: admin, request: { primaryColor: '#1E3A8A' } }),
+  setLogo: async ({ admin }) => ({
+    owner: admin,
+    request: { assetId: await upload(admin, samplePng) },
+  }),
+  setPayout: ({ admin }) => ({ owner: admin, request: { testCards: true } }),
+};
