@@ -16,6 +16,8 @@ export interface Formats {
   date: (instant: Instant) => string;
   /** "Tuesday, 2 March" */
   longDate: (instant: Instant) => string;
+  /** "2 Mar" */
+  dayAndMonth: (instant: Instant) => string;
   /** "Tue" */
   weekday: (instant: Instant) => string;
   money: (amountMinor: number, currency: string) => string;
@@ -45,6 +47,7 @@ export function formatsFor(institutionZone: string, viewerZone: string): Formats
     time,
     date,
     longDate: (instant) => show(instant, 'EEEE, d MMMM'),
+    dayAndMonth: (instant) => show(instant, 'd MMM'),
     weekday: (instant) => show(instant, 'EEE'),
     money: (amountMinor, currency) => formatMoney(amountMinor, currency, i18n.language),
   };

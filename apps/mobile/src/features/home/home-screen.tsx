@@ -1,8 +1,47 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { api, assetSource } from '@/platform/api';
+import { useNow } from '@/platform/clock';
+import { isOnline } from '@/platform/network';
+import { useApiQuery } from '@/platform/queries';
+import { QueryView } from '@/platform/query-view';
+import { useMe } from '@/platform/sign-in';
+import { BrandMark } from '@/ui/brand-mark';
 import { Screen } from '@/ui/screen';
+import { useIsWide } from '@/ui/use-is-wide';
+import { Greeting } from './greeting';
+import { ParticipantBlocks } from './participant-blocks';
+import { StaffBlocks } from './staff-blocks';
+
+/** People wait here for a lesson: rooms open by the clock, and ended sessions leave by a reread. */
+const TICK_MS = 5000;
+const REREAD_MS = 60_000;
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('navigation.home')} />;
+  const { name, logoUrl } = useMe().institution;
+  const now = useNow(TICK_MS);
+  const query = useApiQuery(api.home.get, undefined, { refetchInterval: REREAD_MS });
+  // On a wide window the open drawer already carries the brand.
+  const isWide = useIsWide();
+  const brand = <BrandMark name={name} logo={logoUrl && assetSource(logoUrl)} />;
+
+  return (
+    <Screen
+      title={t('navigation.home')}
+      header={isWide ? <Greeting /> : brand}
+      onRefresh={() => isOnline() && query.refetch()}
+    >
+      {!isWide && <Greeting />}
+      <QueryView query={query}>
+        {(home) =>
+          home.view === 'staff' ? (
+            <StaffBlocks home={home} now={now} />
+          ) : (
+            <ParticipantBlocks home={home} now={now} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
 }

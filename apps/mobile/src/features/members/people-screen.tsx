@@ -1,8 +1,48 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/ui/screen';
+import { useTabParam } from '@/platform/navigation/use-tab-param';
+import { useIsOnline } from '@/platform/network';
+import { Button } from '@/ui/button';
+import { ChipGroup } from '@/ui/chip';
+import { InviteList } from './invite-list';
+import { InviteSheet } from './invite-sheet';
+import { MemberList } from './member-list';
+
+const TABS = ['participants', 'team', 'invites'] as const;
 
 export function PeopleScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('navigation.people')} />;
+  const isOnline = useIsOnline();
+  const [tab, setTab] = useTabParam(TABS);
+  const [isInviting, setInviting] = useState(false);
+
+  const title = t('navigation.people');
+  const tabs = TABS.map((value) => ({ value, label: t(`people.tabs.${value}`) }));
+  const frame = {
+    title,
+    toolbar: <ChipGroup tabs label={title} options={tabs} value={tab} onChange={setTab} />,
+    actions: (
+      <Button
+        compact
+        icon="person-add-outline"
+        label={t('people.invite.open')}
+        disabled={!isOnline}
+        onPress={() => setInviting(true)}
+      />
+    ),
+  };
+
+  return (
+    <>
+      {tab === 'participants' && <MemberList frame={frame} group="participants" />}
+      {tab === 'team' && <MemberList frame={frame} group="staff" />}
+      {tab === 'invites' && <InviteList frame={frame} />}
+      {isInviting && (
+        <InviteSheet
+          suggestedRole={tab === 'team' ? 'trainer' : 'participant'}
+          onClose={() => setInviting(false)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,28 +1,33 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useNavigation } from 'expo-router';
-import { useEffect } from 'react';
+import { router, useIsFocused, useNavigation, type Href } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useConfirm } from '@/ui/overlay-provider';
 
-/**
- * While `unsaved`, asks before the screen is left or the page is closed. It gives the same question
- * as a function, for a sheet: `onClose={() => leave(close)}`.
- */
-export function useLeaveGuard(unsaved: boolean): (leave: () => void) => void {
+function useAskToDiscard(): () => Promise<boolean> {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const navigation = useNavigation();
-
-  async function askThen(leave: () => void): Promise<void> {
-    const discard = await confirm({
+  return () =>
+    confirm({
       title: t('platform.discardTitle'),
       message: t('platform.discardMessage'),
       confirmLabel: t('platform.discard'),
       cancelLabel: t('platform.keepEditing'),
       destructive: true,
     });
-    if (discard) leave();
+}
+
+/**
+ * While `unsaved`, asks before the screen is left or the page is closed. It gives the same question
+ * as a function, for a sheet: `onClose={() => leave(close)}`.
+ */
+export function useLeaveGuard(unsaved: boolean): (leave: () => void) => void {
+  const askToDiscard = useAskToDiscard();
+  const navigation = useNavigation();
+
+  async function askThen(leave: () => void): Promise<void> {
+    if (await askToDiscard()) leave();
   }
 
   usePreventRemove(unsaved, ({ data }) => void askThen(() => navigation.dispatch(data.action)));
@@ -35,4 +40,23 @@ export function useLeaveGuard(unsaved: boolean): (leave: () => void) => void {
   }, [unsaved]);
 
   return (leave) => (unsaved ? void askThen(leave) : leave());
+}
+
+/** For a screen of the menu, which is hidden and not removed: it asks once it is out of sight. */
+export function useMenuLeaveGuard(
+  unsaved: boolean,
+  { href, discard }: { href: Href; discard: () => void },
+): void {
+  const askToDiscard = useAskToDiscard();
+  const isFocused = useIsFocused();
+  useLeaveGuard(unsaved);
+
+  const settle = useEffectEvent(async () => {
+    if (!unsaved) return;
+    if (await askToDiscard()) discard();
+    else router.navigate(href);
+  });
+  useEffect(() => {
+    if (!isFocused) void settle();
+  }, [isFocused]);
 }

@@ -1,0 +1,66 @@
+import type { StaffHome } from '@lectern/core/contract/home';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { JoinCodeCard } from '@/features/members/join-code';
+import { EmptyState } from '@/ui/empty-state';
+import { Columns, Stack } from '@/ui/layout';
+import { Section } from '@/ui/section';
+import { GettingStarted } from './getting-started';
+import { NeedsYou } from './needs-you';
+import { Shortcuts } from './shortcuts';
+import { UpcomingRow } from './upcoming-row';
+
+interface Props {
+  home: StaffHome;
+  now: Date;
+}
+
+export function StaffBlocks({ home, now }: Props): ReactNode {
+  return (
+    <Columns weights={[3, 2]}>
+      <Stack gap="xl">
+        <NeedsYou home={home} />
+        <ComingUp home={home} now={now} />
+        <GettingStarted home={home} />
+      </Stack>
+      <Stack gap="xl">
+        <Shortcuts />
+        <JoinCodeCard />
+      </Stack>
+    </Columns>
+  );
+}
+
+function ComingUp({ home, now }: Props): ReactNode {
+  const { t } = useTranslation();
+  const newCourse = {
+    icon: 'add' as const,
+    label: t('home.newCourse'),
+    onPress: () => router.push('/courses/new'),
+  };
+
+  return (
+    <Section title={t('home.comingUp')} action={home.hasCourses ? newCourse : undefined}>
+      {home.upcoming.map((session) => (
+        <UpcomingRow key={session.id} session={session} now={now} />
+      ))}
+      {!home.hasCourses && (
+        <EmptyState
+          icon="library-outline"
+          title={t('home.noCourses')}
+          message={t('home.noCoursesStaff')}
+          action={newCourse}
+        />
+      )}
+      {home.hasCourses && home.upcoming.length === 0 && (
+        <EmptyState
+          icon="calendar-outline"
+          title={t('home.nothingScheduled')}
+          message={t('home.nothingScheduledStaff')}
+          action={{ label: t('home.openCourses'), onPress: () => router.navigate('/courses') }}
+        />
+      )}
+    </Section>
+  );
+}
