@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import {
   get,
   useForm,
+  useFormState,
   type DefaultValues,
   type FieldPath,
   type FieldValues,
@@ -46,6 +47,8 @@ export function useApiForm<Values extends FieldValues, Output extends FieldValue
   ...options
 }: FormOptions<Values, Output, Result>): ApiForm<Values, Output> {
   const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  // `form` never changes identity, so the React Compiler would keep its first `formState`.
+  const { isDirty } = useFormState({ control: form.control });
   const [error, setError] = useState<unknown>();
 
   // react-hook-form has no public way to ask this, and an error on an absent field would be lost.
@@ -82,7 +85,7 @@ export function useApiForm<Values extends FieldValues, Output extends FieldValue
     busy: action.busy,
     error,
     showError,
-    unsaved: form.formState.isDirty && !action.busy,
+    unsaved: isDirty && !action.busy,
   };
 }
 
