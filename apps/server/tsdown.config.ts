@@ -9,6 +9,6 @@ export default defineConfig({
   fixedExtension: false,
   sourcemap: true,
   dts: false,
-  // The core package ships as TypeScript only.
-  deps: { alwaysBundle: [/^@lectern\/core/] },
+  // The core package ships as TypeScript only, so it goes in, with the packages it uses.
+  deps: { alwaysBundle: [/^@lectern\/core/], onlyBundle: false },
 });

@@ -38,6 +38,8 @@ export async function startJobs<C>(
 
   const boss = new PgBoss({
     db: { executeSql } as PgBoss.Db,
+    // At the default of 30, looks at the clock can fall over a minute apart and miss a run.
+    cronMonitorIntervalSeconds: pollingIntervalSeconds,
     cronWorkerIntervalSeconds: pollingIntervalSeconds,
     deleteAfterDays: 1,
   });

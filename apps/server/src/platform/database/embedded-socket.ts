@@ -35,7 +35,8 @@ export class EmbeddedSocket extends Duplex {
   override _write(message: Buffer, _encoding: BufferEncoding, done: () => void): void {
     this.#unsent.push(message);
     if (awaitsAnswer.has(message.readUInt8(0))) {
-      const bytes = joinBytes(this.#unsent);
+      // A copy, since a pooled Buffer cannot be handed to another thread.
+      const bytes = new Uint8Array(Buffer.concat(this.#unsent));
       this.#unsent = [];
       this.#port.postMessage(bytes, [bytes.buffer]);
     }
@@ -51,9 +52,4 @@ export class EmbeddedSocket extends Duplex {
     this.#port.close();
     done(error);
   }
-}
-
-/** Joins into memory of its own, which unlike a pooled Buffer can be handed to another thread. */
-export function joinBytes(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
-  return new Uint8Array(Buffer.concat(chunks));
 }

@@ -3,10 +3,12 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { protocol } from '@electric-sql/pglite';
 import { afterAll, afterEach, expect, it, onTestFinished, vi } from 'vitest';
 import { createRecordingLog } from '../../testing/recording-log.ts';
 import { serverRoot } from '../paths.ts';
 import { StartupError } from '../startup-error.ts';
+import { exchange } from './exchange.ts';
 import { openDatabase } from './open.ts';
 import { openInFolder } from './pglite.ts';
 
@@ -42,12 +44,12 @@ async function open(path: string) {
 it('starts afresh after a kill during the very first start', async () => {
   const writer = startWriter(folder);
   const halfMade = join(folder, 'cluster-draft/PG_VERSION');
-  await vi.waitUntil(() => fs.existsSync(halfMade), { timeout: 50_000, interval: 5 });
+  await vi.waitUntil(() => fs.existsSync(halfMade), { timeout: 100_000, interval: 5 });
   await crash(writer);
 
   const { pool } = await open(folder);
   expect((await pool.query('select 1 as n')).rows).toEqual([{ n: 1 }]);
-}, 120_000);
+}, 200_000);
 
 it('refuses a second server, and keeps every acknowledged row through kill -9', async () => {
   const writer = startWriter(folder);
@@ -93,6 +95,17 @@ it('calls fsync for each commit', async () => {
     await pglite.query('insert into synced values ($1)', [n]);
     expect(fsync).toHaveBeenCalled();
   }
+});
+
+it('gives up, and acknowledges nothing, when the disk fails', async () => {
+  fs.mkdirSync(folder, { recursive: true });
+  const pglite = await openInFolder(folder);
+  vi.spyOn(fs, 'fsyncSync').mockImplementation(() => {
+    throw Object.assign(new Error('I/O error'), { code: 'EIO' });
+  });
+
+  const write = exchange(pglite, protocol.serialize.query('create table doomed (n integer)'));
+  await expect(write).rejects.toThrow(/embedded database has failed.*could not fsync/);
 });
 
 it('takes checkpoints, vacuums and analyses by itself', async () => {

@@ -103,6 +103,15 @@ describe('on either engine', () => {
     expect(await ids()).toHaveLength(20_001);
   });
 
+  it('refuses a query that is nested too deeply, and carries on', async () => {
+    const deepSum = database.pool.query(`select ${'1+'.repeat(50_000)}1`);
+    await expect(deepSum).rejects.toThrow('stack depth');
+    const deepJson = database.pool.query('select $1::jsonb', ['['.repeat(500_000)]);
+    // The engines word this refusal differently: PGlite's JSON parser escapes the depth check.
+    await expect(deepJson).rejects.toMatchObject({ severity: 'ERROR' });
+    expect(await ids()).toEqual([]);
+  });
+
   it('serves a burst of 200 transactions, keeping each apart', async () => {
     const numbers = Array.from({ length: 200 }, (_, index) => index);
     await Promise.allSettled(
