@@ -6,15 +6,17 @@ import { roles, type Problems, type Routes } from './route.ts';
 
 const personName = text(1, 100);
 
-const newPassword = z
-  .string('Choose a password.')
-  .min(8, 'Use at least 8 characters.')
-  .refine(
-    (password) => new TextEncoder().encode(password).length <= 72,
-    'Use at most 72 bytes: the rest of a longer password would be ignored.',
-  );
+function password(whenMissing: string): z.ZodString {
+  return z
+    .string(whenMissing)
+    .refine(
+      (typed) => new TextEncoder().encode(typed).length <= 72,
+      'Use at most 72 bytes: the rest of a longer password would be ignored.',
+    );
+}
 
-const typedPassword = z.string('Enter your password.').min(1, 'Enter your password.').max(1000);
+const newPassword = password('Choose a password.').min(8, 'Use at least 8 characters.');
+const typedPassword = password('Enter your password.').min(1, 'Enter your password.');
 
 const oneTimeCode = text(1, 12)
   .overwrite((code) => code.replace(/\s/g, ''))

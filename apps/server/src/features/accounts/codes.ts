@@ -1,11 +1,11 @@
 import type { Contact } from '@lectern/core/contract/accounts';
 import { subMinutes } from 'date-fns/subMinutes';
 import { subSeconds } from 'date-fns/subSeconds';
-import { and, eq, gt, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { Problem } from '../../platform/problem.ts';
 import { keyedHash } from '../../platform/secret.ts';
-import { oneTimeCodes } from './tables.ts';
+import { oneTimeCodes, type User } from './tables.ts';
 
 const CODE_MINUTES = 5;
 const MAX_TRIES = 5;
@@ -91,8 +91,12 @@ export async function spendCode(
   return undefined;
 }
 
-export async function forgetCodesOf({ db }: Context, userId: string): Promise<void> {
-  await db.delete(oneTimeCodes).where(eq(oneTimeCodes.purpose, `prove:${userId}`));
+/** The codes that the user asked for, and those sent to their addresses. */
+export async function forgetCodesOf({ db }: Context, { id, email, phone }: User): Promise<void> {
+  const addresses = [email, phone].filter((address) => address !== null);
+  await db
+    .delete(oneTimeCodes)
+    .where(or(eq(oneTimeCodes.purpose, `prove:${id}`), inArray(oneTimeCodes.address, addresses)));
 }
 
 export async function forgetExpiredCodes({ db, clock }: Context): Promise<void> {

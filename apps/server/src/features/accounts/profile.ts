@@ -48,10 +48,10 @@ export async function updateProfile(
 }
 
 export async function deleteAccount(context: Context, { userId }: Caller): Promise<void> {
-  await lockOwnUser(context, userId);
+  const user = await lockOwnUser(context, userId);
   await anonymiseMembers(context, userId);
   await endSignInsOf(context, userId);
-  await forgetCodesOf(context, userId);
+  await forgetCodesOf(context, user);
   await context.db
     .update(users)
     .set({ name: '', email: null, phone: null, passwordHash: null, deletedAt: context.clock.now() })

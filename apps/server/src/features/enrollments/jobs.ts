@@ -1,20 +1,27 @@
 import { subHours } from 'date-fns/subHours';
-import { and, eq, gt, or } from 'drizzle-orm';
+import { and, eq, exists, gt, or } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { inTransaction } from '../../platform/database/transaction.ts';
 import type { Job } from '../../platform/jobs.ts';
 import { handlePaymentReport } from './payment-events.ts';
 import { hasLapsed, lockSeats } from './seats.ts';
-import { enrollments, isOpenPayment, isPending, payments } from './tables.ts';
+import { enrollmentHistory, enrollments, isOpenPayment, isPending, payments } from './tables.ts';
 
-/** An event is lost if the server stops just after a charge, so the gateway is also asked. */
+/**
+ * An event is lost if the server stops just after a charge, so the gateway is also asked: while
+ * the seat is held, and for an hour after the hold was cancelled, however late that was.
+ */
 async function askAboutOpenPayments(context: Context): Promise<void> {
-  const recent = gt(payments.createdAt, subHours(context.clock.now(), 1));
+  const lateChange = and(
+    eq(enrollmentHistory.enrollmentId, enrollments.id),
+    gt(enrollmentHistory.at, subHours(context.clock.now(), 1)),
+  );
+  const justEnded = exists(context.db.select().from(enrollmentHistory).where(lateChange));
   const open = await context.db
     .select({ providerRef: payments.providerRef })
     .from(payments)
     .innerJoin(enrollments, eq(enrollments.id, payments.enrollmentId))
-    .where(and(isOpenPayment, or(isPending, recent)));
+    .where(and(isOpenPayment, or(isPending, justEnded)));
   for (const { providerRef } of open) {
     await handlePaymentReport(context, await context.adapters.payments.getStatus(providerRef));
   }

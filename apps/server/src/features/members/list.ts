@@ -49,6 +49,16 @@ export async function listMembers(
   return toPage(rows, limit);
 }
 
+export async function readKnownMember(
+  context: Context,
+  caller: Caller,
+  memberId: string,
+): Promise<MemberRow> {
+  const thisMember = and(eq(members.id, memberId), knownTo(context, caller));
+  return found(await context.db.select().from(members).where(thisMember));
+}
+
+/** Checks no access. */
 export async function readMember({ db }: Context, memberId: string): Promise<MemberRow> {
   return found(await db.select().from(members).where(eq(members.id, memberId)));
 }

@@ -9,7 +9,7 @@ import {
   replaceJoinCode,
   revokeInvite,
 } from './invites.ts';
-import { listMembers, readMember } from './list.ts';
+import { listMembers, readKnownMember } from './list.ts';
 import { updateMember } from './update.ts';
 
 export const memberHandlers: Handlers<Contract['members']> = {
@@ -17,7 +17,7 @@ export const memberHandlers: Handlers<Contract['members']> = {
 
   async update(context, { caller, params, input, once }) {
     await once((inside) => updateMember(inside, caller, params.id, input));
-    return readMember(context, params.id);
+    return readKnownMember(context, caller, params.id);
   },
 
   async invite(context, { caller, input, once }) {

@@ -1,6 +1,7 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
-import type { Context } from '../../platform/context.ts';
+import type { Caller, Context } from '../../platform/context.ts';
+import { assertManagesCourse } from '../../platform/course-access.ts';
 import { prepared } from '../../platform/database/queries.ts';
 import { found } from '../../platform/problem.ts';
 import { syllabusItems } from '../syllabus/tables.ts';
@@ -37,4 +38,14 @@ export async function readSession({ db }: Context, sessionId: string): Promise<S
       .innerJoin(syllabusItems, eq(syllabusItems.id, sessions.id))
       .where(eq(sessions.id, sessionId)),
   );
+}
+
+export async function readManagedSession(
+  context: Context,
+  caller: Caller,
+  sessionId: string,
+): Promise<SessionView> {
+  const session = await readSession(context, sessionId);
+  await assertManagesCourse(context, caller, session.courseId);
+  return session;
 }

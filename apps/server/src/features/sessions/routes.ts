@@ -4,23 +4,23 @@ import { inTransaction } from '../../platform/database/transaction.ts';
 import type { Handlers } from '../../platform/http/router.ts';
 import { createSession, deleteSession, updateSession } from './edit.ts';
 import { joinSession } from './join.ts';
-import { readSession } from './read.ts';
+import { readManagedSession } from './read.ts';
 
 export const sessionHandlers: Handlers<Contract['sessions']> = {
   async create(context, { caller, params, input, once }) {
     const id = await once((inside) => createSession(inside, caller, params.id, input));
-    return readSession(context, id);
+    return readManagedSession(context, caller, id);
   },
 
   async get(context, { caller, params }) {
-    const session = await readSession(context, params.id);
+    const session = await readManagedSession(context, caller, params.id);
     await assertManagesCourse(context, caller, session.courseId);
     return session;
   },
 
   async update(context, { caller, params, input, once }) {
     await once((inside) => updateSession(inside, caller, params.id, input));
-    return readSession(context, params.id);
+    return readManagedSession(context, caller, params.id);
   },
 
   remove: (_context, { caller, params, once }) =>

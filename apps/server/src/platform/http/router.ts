@@ -16,6 +16,7 @@ import type { Caller, Context } from '../context.ts';
 import { onceFor, type Once } from '../once.ts';
 import { Problem } from '../problem.ts';
 import { admitCaller } from './caller.ts';
+import { assertOwnOrigin } from './tokens.ts';
 
 export type InputOf<R extends Route> = R extends { input: infer Input } ? z.output<Input> : never;
 
@@ -86,10 +87,12 @@ function sendReply(route: Route, caller: Caller | undefined, result: unknown, re
 function serve(context: Context, route: Route, handler: AnyHandler): express.RequestHandler {
   return async (request, response) => {
     response.locals.route = route.path;
+    const isWrite = route.method !== 'GET' && route.method !== 'HEAD';
+    if (isWrite) assertOwnOrigin(context, request);
     const caller =
       route.access === 'public' ? undefined : await admitCaller(context, request, route.access);
     response.locals.memberId = caller?.memberId;
-    if (!caller && route.method !== 'GET') {
+    if (!caller && isWrite) {
       await context.limits.signedOutWritesByAddress.spend(request.ip ?? '');
     }
 

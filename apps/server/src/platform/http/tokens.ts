@@ -47,8 +47,9 @@ function cookieToken(request: Request): string | undefined {
     : parseCookies(request.headers.cookie ?? '')[COOKIE];
 }
 
-/** Browsers send cookies whoever asks, so a write that rests on one must come from our pages. */
-function assertOwnOrigin({ config }: Context, request: Request): void {
+/** Browsers send cookies whoever asks, so a write that carries one must come from our pages. */
+export function assertOwnOrigin({ config }: Context, request: Request): void {
+  if (!cookieToken(request)) return;
   const origin = request.headers.origin ?? '';
   const sameHost = URL.canParse(origin) && new URL(origin).host === request.headers.host;
   if (sameHost || origin === config.PUBLIC_URL || config.CORS_ORIGINS.includes(origin)) return;
@@ -57,10 +58,7 @@ function assertOwnOrigin({ config }: Context, request: Request): void {
 
 /** The claims of the request's token, if it has one that this server signed. */
 export function readClaims(context: Context, request: Request): Claims | undefined {
-  const fromCookie = cookieToken(request);
-  if (fromCookie && !['GET', 'HEAD'].includes(request.method)) assertOwnOrigin(context, request);
-
-  const token = fromCookie ?? request.headers.authorization?.replace(/^Bearer /i, '');
+  const token = cookieToken(request) ?? request.headers.authorization?.replace(/^Bearer /i, '');
   if (!token) return undefined;
   try {
     const payload = jwt.verify(token, context.secret, { algorithms: ['HS256'] });
