@@ -1,0 +1,118 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { request } from 'node:http';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { personAt, visitorAt } from './scenario/people.ts';
+import { foundSchool } from './scenario/school.ts';
+
+// Each test starts real servers, and each of those a database.
+vi.setConfig({ testTimeout: 180_000 });
+
+const TSX = new URL('./platform/workers-typescript.js', import.meta.url).href;
+
+async function emptyFolder() {
+  const folder = await mkdtemp(path.join(tmpdir(), 'lectern-process-'));
+  onTestFinished(() => rm(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** Runs in `folder` with no settings but those given, so that no .env file is read. */
+function launch(folder, settings = {}, entry = 'main.ts') {
+  const child = spawn(process.execPath, ['--import', TSX, path.join(import.meta.dirname, entry)], {
+    cwd: folder,
+    env: { PORT: '0', LOG_LEVEL: 'warn', ...settings },
+  });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
+  const exitCode = once(child, 'close').then(([code]) => code);
+  onTestFinished(async () => {
+    child.kill('SIGKILL');
+    await exitCode;
+  });
+
+  async function address() {
+    while (!output.includes('Data: ')) {
+      if (child.exitCode !== null) throw new Error(`The server did not start:\n${output}`);
+      await sleep(50);
+    }
+    return /running at (\S+)/.exec(output)[1];
+  }
+  return { child, exitCode, address, output: () => output };
+}
+
+test('what was acknowledged survives kill -9 under a stream of writes', async () => {
+  const folder = await emptyFolder();
+  const first = launch(folder);
+  const { admin } = await foundSchool(await first.address());
+
+  const acknowledged = [];
+  const writeUntilKilled = async () => {
+    for (;;) {
+      const { id } = await admin.api.courses.create({ title: 'Pottery' });
+      if (acknowledged.push(id) === 60) first.child.kill('SIGKILL');
+    }
+  };
+  await Promise.allSettled(Array.from({ length: 4 }, writeUntilKilled));
+  expect(acknowledged.length).toBeGreaterThanOrEqual(60);
+  await first.exitCode;
+
+  const { api } = visitorAt(await launch(folder).address(), admin.token);
+  const { items } = await api.courses.list();
+  expect(items.map(({ id }) => id)).toEqual(expect.arrayContaining(acknowledged));
+  expect(items.filter(({ trainers }) => trainers.length === 0)).toEqual([]);
+});
+
+test('a second server on the same folder is refused, and the first carries on', async () => {
+  const folder = await emptyFolder();
+  const url = await launch(folder).address();
+  const second = launch(folder);
+  expect(await second.exitCode).toBe(1);
+  expect(second.output()).toMatch(/^Another Lectern server is using .+ DATA_DIR\.\n$/);
+  await foundSchool(url);
+});
+
+test('SIGTERM lets a request in flight finish, and exits with 0', async () => {
+  const server = launch(await emptyFolder());
+  const url = await server.address();
+  const { admin } = await foundSchool(url);
+  const headers = { Authorization: `Bearer ${admin.token}`, Expect: '100-continue' };
+  const inFlight = request(`${url}/api/courses`, { method: 'POST', headers });
+  await once(inFlight, 'continue');
+
+  server.child.kill('SIGTERM');
+  await vi.waitFor(() => expect(fetch(`${url}/api/health`)).rejects.toThrow(), 5000);
+  const [reply] = await once(inFlight.end('{"title":"Pottery"}'), 'response');
+  expect(reply.resume().statusCode).toBe(201);
+  expect(await server.exitCode).toBe(0);
+});
+
+test('a wrong setting stops the start with its name, and no stack trace', async () => {
+  const server = launch(await emptyFolder(), { PORT: 'eighty' });
+  expect(await server.exitCode).toBe(1);
+  expect(server.output()).toMatch(/^Some settings are wrong:.*PORT\n$/s);
+});
+
+test('the demo ignores the settings for real data, and each printed sign-in works', async () => {
+  const folder = await emptyFolder();
+  // Values that would stop the start, were they read.
+  const settings = { DATABASE_URL: 'real', SMTP_URL: 'real', DATA_DIR: 'real' };
+  const demo = launch(folder, settings, 'demo/main.ts');
+  const url = await demo.address();
+  expect(await readdir(folder)).toEqual(['data-demo']);
+
+  const [, password] = /the password (\S+)\./.exec(demo.output());
+  const signIns = [...demo.output().matchAll(/^ +(\w+) +(\S+@\S+)$/gm)];
+  expect(signIns.map(([, role]) => role)).toEqual(['admin', 'trainer', 'participant']);
+  for (const [, role, email] of signIns) {
+    const { api, member } = personAt(
+      url,
+      await visitorAt(url).api.accounts.login({ email, password }),
+    );
+    expect(member.role).toBe(role);
+    expect((await api.home.get()).upcoming).not.toEqual([]);
+  }
+});
