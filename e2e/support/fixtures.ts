@@ -51,7 +51,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   async openAs({ page, server }, provide) {
     await provide(async ({ member }, address = '/', onPage = page) => {
       const reply = await onPage.request.post(`${server.url}/api/auth/login`, {
-        headers: { 'X-Token-Transport': 'cookie' },
+        headers: { 'X-Token-Transport': 'cookie', Origin: server.url },
         data: { email: member.email, password: PASSWORD },
       });
       await expect(reply).toBeOK();

@@ -6,6 +6,10 @@ export function isCurrency(code: string): boolean {
   return currencies.includes(code);
 }
 
+export function currencyName(code: string): string | undefined {
+  return findCurrency(code)?.currency;
+}
+
 /** ISO 4217's count of decimals: 0 for JPY, 2 for EUR, 3 for KWD. */
 function minorDigits(currency: string): number {
   return findCurrency(currency)?.digits ?? 2;

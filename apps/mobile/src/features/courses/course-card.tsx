@@ -42,10 +42,14 @@ export function CourseCard({ course }: { course: CourseSummary }): ReactNode {
           <Icon name={modeIcons[mode]} size={22} tone="primary" />
         </View>
         <Stack grow style={styles.words}>
-          <Text variant="cardTitle">{course.title}</Text>
+          <Inline align="flex-start">
+            <Text variant="cardTitle" style={styles.title}>
+              {course.title}
+            </Text>
+            {badge()}
+          </Inline>
           <Text variant="detail">{`${modeLabel(mode)} · ${startLabel(course, format)}`}</Text>
         </Stack>
-        {badge()}
       </Inline>
       <Inline wrap justify="space-between" style={styles.foot}>
         <Text variant="detail">{[sessions, seatsLabel(course)].filter(Boolean).join(' · ')}</Text>
@@ -60,6 +64,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', gap: 12 },
   top: { gap: 12 },
   mark: { width: sizes.tap, height: sizes.tap, alignItems: 'center', justifyContent: 'center' },
+  title: { flex: 1 },
   words: { gap: 2 },
   foot: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
 });

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfferFooter } from '@/features/enrollments/offer-footer';
-import { SessionList } from '@/features/sessions/session-list';
+import { OpenRoomNotice, SessionList } from '@/features/sessions/session-list';
 import { api } from '@/platform/api';
 import { useFormat } from '@/platform/format';
 import { isOnline } from '@/platform/network';
@@ -42,8 +42,6 @@ function CourseDetail(props: { course: Course; onRefresh: () => unknown }): Reac
   const offer = offerOf(course);
   const mayJoin = (manages || offer === 'enrolled') && course.status !== 'archived';
 
-  // A price is frozen once a seat is held.
-  const price = priceLabel(course.enrollment ?? course, format);
   const actions = manages ? (
     <StaffActions id={course.id} />
   ) : (
@@ -60,10 +58,11 @@ function CourseDetail(props: { course: Course; onRefresh: () => unknown }): Reac
     >
       <Columns weights={[2, 3]}>
         <Stack>
+          {mayJoin && <OpenRoomNotice sessions={course.sessions} />}
           {offer === 'enrolled' ? (
             <Notice tone="good" message={t('enrollments.enrolled')} />
           ) : (
-            <HeroCard eyebrow={t('courses.detail.price')} figure={price} />
+            <HeroCard eyebrow={t('courses.detail.price')} figure={priceLabel(course, format)} />
           )}
           <CourseFacts course={course} />
           {isWide && actions}

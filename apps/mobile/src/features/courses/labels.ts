@@ -19,10 +19,9 @@ export function modeOptions(): Option<CourseMode>[] {
   return courseModes.map((value) => ({ value, label: modeLabel(value) }));
 }
 
-export function priceLabel(
-  { priceMinor, currency }: Pick<CourseSummary, 'priceMinor' | 'currency'>,
-  format: Formats,
-): string {
+/** Someone who holds a seat keeps the price at which they took it. */
+export function priceLabel(course: CourseSummary, format: Formats): string {
+  const { priceMinor, currency } = course.enrollment ?? course;
   return priceMinor === 0 ? i18n.t('courses.free') : format.money(priceMinor, currency);
 }
 

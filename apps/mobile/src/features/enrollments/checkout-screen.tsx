@@ -68,7 +68,14 @@ function Seat(props: { taken: EnrollmentDetail; onHoldAgain: () => void }): Reac
   const { holdExpiresAt, courseId } = enrollment;
 
   if (holdExpiresAt && now < new Date(holdExpiresAt)) {
-    return <HeldSeat enrollment={enrollment} heldUntil={holdExpiresAt} now={now} />;
+    return (
+      <HeldSeat
+        enrollment={enrollment}
+        readAt={query.dataUpdatedAt}
+        heldUntil={holdExpiresAt}
+        now={now}
+      />
+    );
   }
 
   function outcome(): ReactNode {

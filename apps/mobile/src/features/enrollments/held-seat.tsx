@@ -18,17 +18,20 @@ import { TestPaymentNotice } from './test-payment-notice';
 
 interface Props {
   enrollment: EnrollmentDetail;
+  /** When the enrollment was last read from the server. */
+  readAt: number;
   heldUntil: string;
   now: Date;
 }
 
 /** The checkout while the seat is held and unpaid. */
-export function HeldSeat({ enrollment, heldUntil, now }: Props): ReactNode {
+export function HeldSeat({ enrollment, readAt, heldUntil, now }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
-  const [step, setStep] = useState<'review' | 'card' | 'sent'>('review');
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const [sentAt, setSentAt] = useState<number>();
   const { id, courseId, priceMinor, currency, payment } = enrollment;
   const minutesLeft = Math.max(1, differenceInMinutes(heldUntil, now, { roundingMethod: 'round' }));
 
@@ -48,7 +51,14 @@ export function HeldSeat({ enrollment, heldUntil, now }: Props): ReactNode {
     if (isSure) await release.run({ id });
   }
 
-  const isSent = step === 'sent';
+  function awaitVerdict(): void {
+    setSheetOpen(false);
+    setSentAt(Date.now());
+  }
+
+  // A failure that was read before the card was sent belongs to an earlier try.
+  const failure = readAt > (sentAt ?? 0) && payment?.failureReason;
+  const isSent = sentAt !== undefined && !failure;
   const footer = (
     <>
       {!isOnline && (
@@ -61,7 +71,7 @@ export function HeldSeat({ enrollment, heldUntil, now }: Props): ReactNode {
         label={isSent ? t('enrollments.checkout.confirming') : t('enrollments.checkout.payByCard')}
         busy={isSent}
         disabled={!isOnline}
-        onPress={() => setStep('card')}
+        onPress={() => setSheetOpen(true)}
       />
     </>
   );
@@ -79,11 +89,8 @@ export function HeldSeat({ enrollment, heldUntil, now }: Props): ReactNode {
           detail={t('enrollments.checkout.minutesLeft', { count: minutesLeft })}
         />
         <TestPaymentNotice />
-        {step === 'review' && payment?.failureReason && (
-          <Notice
-            tone="bad"
-            message={t('enrollments.checkout.lastFailure', { reason: payment.failureReason })}
-          />
+        {failure && !isSheetOpen && (
+          <Notice tone="bad" message={t('enrollments.checkout.lastFailure', { reason: failure })} />
         )}
         <Button
           variant="link"
@@ -93,11 +100,11 @@ export function HeldSeat({ enrollment, heldUntil, now }: Props): ReactNode {
           onPress={() => void askToGiveUp()}
         />
       </Stack>
-      {step === 'card' && (
+      {isSheetOpen && (
         <PaymentSheet
           enrollment={enrollment}
-          onSent={() => setStep('sent')}
-          onClose={() => setStep('review')}
+          onSent={awaitVerdict}
+          onClose={() => setSheetOpen(false)}
         />
       )}
     </CheckoutFrame>

@@ -47,18 +47,17 @@ function Participant({ enrollment }: { enrollment: EnrollmentDetail }): ReactNod
   const isAdmin = useMe().member.role === 'admin';
   const { memberName, status, createdAt, holdExpiresAt, payment } = enrollment;
 
-  const detail = [
+  const lines: string[] = [
     holdExpiresAt
       ? t('enrollments.participants.heldUntil', { time: format.time(holdExpiresAt) })
       : t('enrollments.participants.since', { date: format.date(createdAt) }),
-    payment &&
-      t(`enrollments.participants.payments.${payment.status}`, {
-        amount: format.money(payment.amountMinor, payment.currency),
-      }),
-    payment?.isTest && t('enrollments.participants.test'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ];
+  if (payment) {
+    const amount = format.money(payment.amountMinor, payment.currency);
+    const outcome = t(`enrollments.participants.payments.${payment.status}`, { amount });
+    lines.push(payment.isTest ? `${outcome} · ${t('enrollments.participants.test')}` : outcome);
+  }
+  const detail = lines.join('\n');
 
   if (isAdmin && enrollment.paidWithoutSeat) {
     return <PaidWithoutSeat key={enrollment.id} enrollment={enrollment} detail={detail} />;

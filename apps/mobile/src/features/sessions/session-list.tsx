@@ -7,6 +7,7 @@ import { useNow } from '@/platform/clock';
 import { useIsOnline } from '@/platform/network';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { sessionTitle } from './labels';
@@ -43,6 +44,27 @@ export function SessionList({ sessions, mayJoin }: Props): ReactNode {
   );
 }
 
+/** Leads to the room from the top of the page, since its row may be far down the syllabus. */
+export function OpenRoomNotice({ sessions }: Pick<Props, 'sessions'>): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow(ROOM_CHECK_MS);
+  const isOnline = useIsOnline();
+  const session = sessions.findLast((each) => roomState(each, now) === 'open');
+  if (!session || !isOnline) return null;
+  return (
+    <Notice
+      icon="videocam-outline"
+      message={t('sessions.roomOpen')}
+      detail={sessionTitle(session)}
+      onPress={() => enterRoom(session)}
+    />
+  );
+}
+
+function enterRoom({ id }: Session): void {
+  router.push(`/sessions/${id}/room`);
+}
+
 /** A live session's link is reached through its room, which records the attendance. */
 function directLink({ type, meetingUrl }: Session): string | null {
   return type === 'live' ? null : meetingUrl;
@@ -60,7 +82,7 @@ function JoinButton({ session }: { session: Session }): ReactNode {
       label={t('sessions.join')}
       accessibilityLabel={t('sessions.joinNamed', { title: sessionTitle(session) })}
       disabled={!useIsOnline()}
-      onPress={() => router.push(`/sessions/${session.id}/room`)}
+      onPress={() => enterRoom(session)}
     />
   );
 }

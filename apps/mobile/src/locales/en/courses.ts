@@ -73,7 +73,6 @@ export const courses = {
     },
     askAdmin: 'Ask an admin to set up payout, so that you can publish a paid course',
     ready: 'Ready to publish',
-    onSale: 'In the catalogue',
     archived: 'This course is archived, and cannot be changed',
     view: 'View',
     publish: 'Publish',

@@ -1,8 +1,9 @@
 export const sessions = {
   types: { live: 'Live', inPerson: 'In person', archive: 'Archive' },
   untitled: { live: 'Live session', inPerson: 'In-person session', archive: 'Recorded session' },
-  minutes: '{{count}} min',
+  minutes: '{{count}}\u00a0min',
   cancelled: 'Cancelled',
+  roomOpen: 'The room is open',
   join: 'Join',
   joinNamed: 'Join {{title}}',
   editor: {

@@ -17,7 +17,7 @@ const home: MenuEntry = { href: '/', label: 'home', icon: 'home-outline' };
 
 const staffWork: MenuEntry[] = [
   home,
-  { href: '/courses', label: 'courses', icon: 'library-outline' },
+  { href: '/courses', label: 'courses', icon: 'library-outline', covers: ['/sessions'] },
   { href: '/people', label: 'people', icon: 'people-outline' },
 ];
 
@@ -33,7 +33,12 @@ const menus: Record<Role, MenuEntry[]> = {
   participant: [
     home,
     { href: '/catalogue', label: 'catalogue', icon: 'grid-outline', covers: ['/courses'] },
-    { href: '/my-courses', label: 'myCourses', icon: 'book-outline', covers: ['/courses'] },
+    {
+      href: '/my-courses',
+      label: 'myCourses',
+      icon: 'book-outline',
+      covers: ['/courses', '/sessions'],
+    },
     { href: '/profile', label: 'profile', icon: 'person-outline' },
   ],
 };

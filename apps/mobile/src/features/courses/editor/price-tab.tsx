@@ -1,14 +1,12 @@
-import { currencies } from '@lectern/core/rules/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { currencyOptions } from '@/platform/currency-options';
 import { Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { NumberField } from '@/ui/number-field';
 import { SelectField } from '@/ui/select-field';
 import { PriceField } from '../course-fields';
 import type { TabProps } from './tab-props';
-
-const currencyOptions = currencies.map((code) => ({ value: code, label: code }));
 
 export function PriceTab({ course, control }: TabProps): ReactNode {
   const { t } = useTranslation();

@@ -19,8 +19,7 @@ export function PublishingNotices({ course }: { course: StaffCourse }): ReactNod
   if (status === 'archived')
     return <Notice tone="neutral" message={t('courses.editor.archived')} />;
   if (blockers.length === 0) {
-    const message = status === 'draft' ? t('courses.editor.ready') : t('courses.editor.onSale');
-    return <Notice tone="good" message={message} />;
+    return status === 'draft' && <Notice tone="good" message={t('courses.editor.ready')} />;
   }
 
   const fixes: Record<PublishBlocker, Href> = {
