@@ -1,6 +1,5 @@
 import { SplashScreen } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppDrawer } from '@/platform/navigation/navigators';
 import { Providers } from '@/platform/providers';
 import { startPlatform } from '@/platform/start';
@@ -21,10 +20,8 @@ export default function RootLayout(): ReactNode {
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
-      <Providers>
-        <AppDrawer />
-      </Providers>
-    </GestureHandlerRootView>
+    <Providers>
+      <AppDrawer />
+    </Providers>
   );
 }

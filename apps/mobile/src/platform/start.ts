@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { restoreCache } from './cache';
@@ -9,6 +10,8 @@ import { restoreSignIn } from './sign-in';
 /** All that the first screen waits for. A step that fails is reported, and the app still opens. */
 export async function startPlatform(): Promise<void> {
   startCrashReports().catch(reportCrash);
+  // Otherwise the first icon to ask for its font may be the Offline banner's.
+  Ionicons.loadFont().catch(reportCrash);
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   await Promise.all([watchNetwork(), restoreClock(), restoreCache()]).catch(reportCrash);
   await restoreSignIn().catch(reportCrash);

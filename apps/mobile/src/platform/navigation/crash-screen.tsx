@@ -1,20 +1,25 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button';
 import { ErrorState } from '@/ui/error-state';
 import { colors, space } from '@/ui/theme';
 import { wipeCache } from '../cache';
 import { reportCrash } from '../crash-reports';
+import { useIsOnline } from '../network';
+import { refreshMe } from '../sign-in';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   useEffect(() => reportCrash(error), [error]);
 
   async function startAfresh(): Promise<void> {
     // What was cached may be what broke the screen.
-    await wipeCache();
+    if (isOnline) await Promise.allSettled([wipeCache(), refreshMe()]);
+    // A screen whose code failed to arrive is only asked for again by a new page.
+    if (Platform.OS === 'web') return location.assign('/');
     await retry();
     router.replace('/');
   }

@@ -12,7 +12,7 @@ import { colors, sizes } from '@/ui/theme';
 import { useIsWide } from '@/ui/use-is-wide';
 import { useMe, useSignInState } from '../sign-in';
 import type { MenuEntry } from './menu';
-import { guardRoute } from './route-guard';
+import { guardRoute, usePrefetchedRoutes } from './route-guard';
 import { SideMenu } from './side-menu';
 import { TabBar } from './tab-bar';
 
@@ -24,6 +24,7 @@ export function AppDrawer(): ReactNode {
   const { t } = useTranslation();
   const { me } = useSignInState();
   const isPermanent = useIsWide() && me !== null;
+  usePrefetchedRoutes(me?.member.role);
   return (
     <Drawer
       drawerContent={(props) => <DrawerContent {...props} />}

@@ -6,11 +6,14 @@ import {
   useUnstableGlobalHref,
   type Href,
 } from 'expo-router';
-import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useIsOnline } from '../network';
 import { useSignInState } from '../sign-in';
+import { openingAddress, prefetchRoutes } from './lazy-routes';
 
 /** One of our own addresses: `//host` would lead to another site. */
 const LOCAL_PATH = /^\/\w/;
+const PREFETCH_AFTER_MS = 1500;
 
 /**
  * A navigator's `screenLayout`. A route's folder says who may open it: `(auth)` is for the signed
@@ -28,18 +31,30 @@ function admits(routeName: string, role: Role): boolean {
   );
 }
 
+/** Once the first screen has had the network to itself, gets ready those that the role may open. */
+export function usePrefetchedRoutes(role: Role | undefined): void {
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (!role || !isOnline) return;
+    const timer = setTimeout(() => prefetchRoutes((file) => admits(file, role)), PREFETCH_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [role, isOnline]);
+}
+
 function MembersOnly(props: { routeName: string; children: ReactNode }): ReactNode {
-  const { me, leftOnPurpose } = useSignInState();
+  const { me } = useSignInState();
   const isFocused = useIsFocused();
-  if (!me) return isFocused && <ToSignIn comeBack={!leftOnPurpose} />;
+  if (!me) return isFocused && <ToSignIn />;
   if (!admits(props.routeName, me.member.role)) return <Redirect href="/" />;
   // The key drops whatever the last member had typed or opened.
   return <Fragment key={me.member.id}>{props.children}</Fragment>;
 }
 
-function ToSignIn({ comeBack }: { comeBack: boolean }): ReactNode {
-  const [next] = useState(useUnstableGlobalHref());
-  const params = comeBack && LOCAL_PATH.test(next) ? { next } : {};
+function ToSignIn(): ReactNode {
+  const { ended } = useSignInState();
+  const address = useUnstableGlobalHref();
+  const [next] = useState(() => (ended ? address : (openingAddress() ?? address)));
+  const params = ended !== 'onPurpose' && LOCAL_PATH.test(next) ? { next } : {};
   return <Redirect href={{ pathname: '/sign-in', params }} />;
 }
 

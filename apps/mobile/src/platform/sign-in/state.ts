@@ -2,10 +2,12 @@ import type { Me } from '@lectern/core/contract/accounts';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
+export type Ending = 'onPurpose' | 'byServer';
+
 interface SignInState {
   me: Me | null;
-  /** Whoever signs in after a deliberate sign-out starts at Home, not where the last one was. */
-  leftOnPurpose?: boolean;
+  /** How the last sign-in ended. After a deliberate end, the next member starts at Home. */
+  ended?: Ending;
 }
 
 let state: SignInState = { me: null };

@@ -6,7 +6,7 @@ import { currentCaller, setCaller, type Caller } from '../api/caller';
 import { onCallerRefused } from '../api/http';
 import { usesCookie } from '../api/server';
 import { wipeCache } from '../cache';
-import { setSignInState, signInState } from './state';
+import { setSignInState, signInState, type Ending } from './state';
 import { loadToken, saveToken, watchOtherTabs } from './token';
 
 const ME_KEY = 'lectern.me';
@@ -47,7 +47,7 @@ export async function signIn(call: () => Promise<SignedIn>): Promise<void> {
 /** Locks the app at once, online or not. The token ends as soon as the server can be reached. */
 export async function signOut(): Promise<void> {
   await AsyncStorage.setItem(SIGNING_OUT_KEY, 'true');
-  await leave({ onPurpose: true });
+  await leave('onPurpose');
   endTokenIfPossible();
 }
 
@@ -71,14 +71,14 @@ function show(me: Me, token: Caller['token']): void {
   setSignInState({ me });
 }
 
-async function leave({ onPurpose }: { onPurpose: boolean }): Promise<void> {
-  lock({ onPurpose });
+async function leave(ended: Ending): Promise<void> {
+  lock(ended);
   await AsyncStorage.removeItem(ME_KEY);
 }
 
-function lock({ onPurpose }: { onPurpose: boolean }): void {
+function lock(ended: Ending): void {
   setCaller({});
-  setSignInState({ me: null, leftOnPurpose: onPurpose });
+  setSignInState({ me: null, ended });
   void wipeCache();
 }
 
@@ -86,7 +86,7 @@ async function showRemembered(): Promise<void> {
   const [stored, token] = await Promise.all([AsyncStorage.getItem(ME_KEY), loadToken()]);
   const me = stored && (token || usesCookie) ? (JSON.parse(stored) as Me) : null;
   const previous = signInState().me;
-  if (previous && previous.member.id !== me?.member.id) lock({ onPurpose: true });
+  if (previous && previous.member.id !== me?.member.id) lock('onPurpose');
   if (me) show(me, token);
 }
 
@@ -94,10 +94,10 @@ async function handleRefusal(error: ApiError): Promise<void> {
   // While a switch is under way, the requests of the member being left are refused as expected.
   if (isSigningIn || !signInState().me) return;
   if (hasCode(error, 'member_mismatch')) {
-    lock({ onPurpose: true });
+    lock('onPurpose');
     await askWhoIsSignedIn();
   } else {
-    await Promise.all([leave({ onPurpose: false }), saveToken(undefined)]);
+    await Promise.all([leave('byServer'), saveToken(undefined)]);
   }
 }
 
