@@ -23,12 +23,14 @@ export const colors = {
 /** The colours offered to an institution, which may also type its own. */
 export const brandSwatches = [
   { name: 'black', hex: '#000000' },
+  { name: 'slate', hex: '#475569' },
   { name: 'navy', hex: '#1E3A8A' },
   { name: 'blue', hex: '#0369A1' },
   { name: 'teal', hex: '#0F766E' },
   { name: 'green', hex: '#3F7D20' },
   { name: 'amber', hex: '#F5B301' },
   { name: 'orange', hex: '#C2410C' },
+  { name: 'brown', hex: '#78350F' },
   { name: 'red', hex: '#B91C1C' },
   { name: 'pink', hex: '#BE185D' },
   { name: 'purple', hex: '#6D28D9' },

@@ -7,6 +7,7 @@ import { FormSheet } from '@/platform/form-sheet';
 import { FormError, useApiForm } from '@/platform/forms';
 import { useMe } from '@/platform/sign-in';
 import { Button } from '@/ui/button';
+import { Text } from '@/ui/text';
 import type { SheetProps } from './account-sheets';
 import { AccountField, useCurrentPassword } from './fields';
 
@@ -50,6 +51,7 @@ export function ContactSheet({
       submitLabel={t(sentTo ? 'accounts.profile.confirm' : 'accounts.code.send')}
       onClose={onClose}
     >
+      <Text variant="subtitle">{t('accounts.profile.contactIntro')}</Text>
       <AccountField form={request} name="address" as={kind} />
       {hasPassword && !sentTo && (
         <AccountField form={request} name="currentPassword" as="currentPassword" />

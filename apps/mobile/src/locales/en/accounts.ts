@@ -49,6 +49,7 @@ export const accounts = {
     changePassword: 'Change password',
     setPassword: 'Set a password',
     passwordSaved: 'Password saved. Your other devices are signed out.',
+    contactIntro: 'We send a code, to check that it is yours. Nothing changes until you enter it.',
     confirm: 'Confirm',
     confirmed: 'Confirmed',
     notifications: 'Notifications',
