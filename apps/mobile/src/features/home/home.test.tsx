@@ -2,13 +2,14 @@ import { contract } from '@lectern/core/contract';
 import { act, screen } from '@testing-library/react-native';
 import { setConnected } from '@/testing/device';
 import { serve } from '@/testing/fake-server';
+import { waitSeconds } from '@/testing/gestures';
 import { makeMe } from '@/testing/members';
 import { renderApp } from '@/testing/render-app';
 
 /** Sets the clock on the day of the lesson, and lets the screen notice. */
 async function itIsNow(time) {
   jest.setSystemTime(new Date(`2027-03-09T${time}:00Z`));
-  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await waitSeconds(5);
 }
 
 const lesson = {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { assetSource } from '@/platform/api';
 import { BrandMark } from '@/ui/brand-mark';
 import { Card } from '@/ui/card';
-import { Field } from '@/ui/field';
 import { HeroCard } from '@/ui/hero-card';
+import { Section } from '@/ui/section';
 import { ThemeProvider } from '@/ui/theme-provider';
 
 interface Props {
@@ -17,13 +17,13 @@ interface Props {
 export function BrandPreview({ name, color, logoUrl }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <Field label={t('settings.preview')}>
+    <Section title={t('settings.preview')}>
       <ThemeProvider primaryColor={color}>
         <Card inner role="group" aria-label={t('settings.preview')}>
           <BrandMark name={name} logo={logoUrl && assetSource(logoUrl)} />
           <HeroCard eyebrow={t('settings.previewEyebrow')} title={t('settings.previewTitle')} />
         </Card>
       </ThemeProvider>
-    </Field>
+    </Section>
   );
 }

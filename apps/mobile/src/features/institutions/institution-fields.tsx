@@ -1,10 +1,10 @@
 import type { institutionFields } from '@lectern/core/contract/institutions';
-import { currencies } from '@lectern/core/rules/money';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
+import { currencyOptions } from '@/platform/currency-options';
 import { Columns, Stack } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
@@ -14,8 +14,6 @@ import { BrandPreview } from './brand-preview';
 import { ColorField } from './color-field';
 import { LogoSetting } from './logo-setting';
 import { timeZoneOptions } from './time-zones';
-
-const currencyOptions = currencies.map((code) => ({ value: code, label: code }));
 
 interface Props {
   control: Control<z.output<typeof institutionFields>>;
@@ -27,14 +25,14 @@ export function InstitutionFields({ control, logoUrl }: Props): ReactNode {
   const [name, color] = useWatch({ control, name: ['name', 'primaryColor'] });
 
   return (
-    <Columns gap="xxl">
+    <Columns>
       <Section title={t('settings.brand')} gap="lg">
         <TextField control={control} name="name" label={t('settings.name')} />
         <LogoSetting logoUrl={logoUrl} />
         <ColorField control={control} name="primaryColor" />
-        <BrandPreview name={name} color={color} logoUrl={logoUrl} />
       </Section>
       <Stack gap="xl">
+        <BrandPreview name={name} color={color} logoUrl={logoUrl} />
         <Section title={t('settings.region')} gap="lg">
           <SelectField
             control={control}

@@ -2,6 +2,7 @@ import { testCards as testNumbers } from '@lectern/core/contract/enrollments';
 import type { InstitutionSettings } from '@lectern/core/contract/institutions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatCardNumber } from '@/features/enrollments/card-format';
 import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
 import { useIsOnline } from '@/platform/network';
@@ -14,18 +15,19 @@ import { SwitchRow } from '@/ui/switch-row';
 
 type Props = Pick<InstitutionSettings, 'payout'>;
 
-function inFours(cardNumber: string): string {
-  return cardNumber.replace(/\d{4}(?=\d)/g, '$& ');
-}
-
 export function PayoutPanel({ payout }: Props): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const setPayout = useAction(api.institutions.setPayout);
+  const status = payout.ready ? 'testOnly' : 'notReady';
 
   return (
     <>
-      <PayoutStatus payout={payout} />
+      <Notice
+        tone={payout.ready ? 'note' : 'warning'}
+        message={t(`settings.payout.${status}`)}
+        detail={t(`settings.payout.${status}Detail`)}
+      />
       <Columns>
         <Section title={t('settings.payout.ways')}>
           <SwitchRow
@@ -45,31 +47,16 @@ export function PayoutPanel({ payout }: Props): ReactNode {
         {payout.testCards && (
           <Section title={t('settings.payout.numbers')}>
             <ListRow
-              title={inFours(testNumbers.succeeds)}
+              title={formatCardNumber(testNumbers.succeeds)}
               badge={<Badge tone="good" label={t('settings.payout.succeeds')} />}
             />
             <ListRow
-              title={inFours(testNumbers.declined)}
+              title={formatCardNumber(testNumbers.declined)}
               badge={<Badge tone="bad" label={t('settings.payout.declined')} />}
             />
           </Section>
         )}
       </Columns>
     </>
-  );
-}
-
-function PayoutStatus({ payout }: Props): ReactNode {
-  const { t } = useTranslation();
-  if (payout.ready && !payout.testCards) {
-    return <Notice tone="good" message={t('settings.payout.ready')} />;
-  }
-  const status = payout.ready ? 'testOnly' : 'notReady';
-  return (
-    <Notice
-      tone={payout.ready ? 'note' : 'warning'}
-      message={t(`settings.payout.${status}`)}
-      detail={t(`settings.payout.${status}Detail`)}
-    />
   );
 }

@@ -1,8 +1,9 @@
 import { contract } from '@lectern/core/contract';
 import { isTimeZone } from '@lectern/core/rules/time';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { problem, serve } from '@/testing/fake-server';
+import { press, type } from '@/testing/gestures';
 import { makeMe } from '@/testing/members';
 import { renderApp } from '@/testing/render-app';
 import { timeZoneOptions } from './time-zones';
@@ -25,7 +26,7 @@ test('refused access to pictures asks for it, and leaves the logo alone', async 
   const saves = serve(contract.institutions.setLogo);
   await openSettings();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Choose logo' }));
+  await press('Choose logo');
 
   expect(await screen.findByText('Allow files to upload')).toBeOnTheScreen();
   expect(saves).toHaveLength(0);
@@ -35,8 +36,8 @@ test('a refused save is shown, and keeps what was typed', async () => {
   serve(contract.institutions.update, problem('not_allowed'));
   await openSettings();
 
-  fireEvent.changeText(await screen.findByLabelText('Institution name'), 'Harbour School');
-  fireEvent.press(screen.getByRole('button', { name: 'Save changes' }));
+  await type('Institution name', 'Harbour School');
+  await press('Save changes');
 
   expect(await screen.findByText(problem('not_allowed').document.detail)).toBeVisible();
   expect(screen.getByLabelText('Institution name')).toHaveDisplayValue('Harbour School');

@@ -34,7 +34,7 @@ export function InviteList({ frame }: { frame: ScreenFrameProps }): ReactNode {
         <EmptyState
           icon="ticket-outline"
           title={t('people.invite.none')}
-          message={t('people.invite.terms')}
+          message={t('people.invite.noneMessage')}
         />
       }
     />

@@ -7,6 +7,7 @@ import { api, errorText } from '@/platform/api';
 import { usePagedQuery } from '@/platform/queries';
 import { QueryListScreen } from '@/platform/query-view';
 import { useMe } from '@/platform/sign-in';
+import type { Action } from '@/ui/action';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -24,9 +25,11 @@ const LONGEST_SEARCH = 100;
 interface Props {
   frame: ScreenFrameProps;
   group: 'staff' | 'participants';
+  /** Offered while the list is empty. */
+  invite: Action;
 }
 
-export function MemberList({ frame, group }: Props): ReactNode {
+export function MemberList({ frame, group, invite }: Props): ReactNode {
   const { t } = useTranslation();
   const me = useMe().member;
   const isAdmin = me.role === 'admin';
@@ -35,6 +38,11 @@ export function MemberList({ frame, group }: Props): ReactNode {
   const query = usePagedQuery(api.members.list, { group, search });
   const [refusal, setRefusal] = useState<{ name: string; error: unknown }>();
   const dismiss = (): void => setRefusal(undefined);
+
+  function describe({ role, email, phone }: Member): string {
+    const title = isStaff(role) && t(`navigation.roles.${role}`);
+    return [title, email, phone].filter(Boolean).join(' · ');
+  }
 
   return (
     <>
@@ -51,8 +59,8 @@ export function MemberList({ frame, group }: Props): ReactNode {
           <ListRow
             leading={<Avatar name={member.name} />}
             title={member.id === me.id ? t('people.you', { name: member.name }) : member.name}
-            detail={[member.email, member.phone].filter(Boolean).join('\n')}
-            badge={(!member.active || isStaff(member.role)) && <Standing member={member} />}
+            detail={describe(member)}
+            badge={!member.active && <Badge tone="bad" label={t('people.deactivated')} />}
             trailing={
               isAdmin && (
                 <MemberMenu
@@ -75,6 +83,7 @@ export function MemberList({ frame, group }: Props): ReactNode {
               icon="people-outline"
               title={t('people.none')}
               message={t(isAdmin ? 'people.noneForAdmin' : 'people.noneForTrainer')}
+              action={invite}
             />
           )
         }
@@ -89,13 +98,5 @@ export function MemberList({ frame, group }: Props): ReactNode {
         </Sheet>
       )}
     </>
-  );
-}
-
-function Standing({ member: { role, active } }: { member: Member }): ReactNode {
-  const { t } = useTranslation();
-  if (!active) return <Badge tone="bad" label={t('people.deactivated')} />;
-  return (
-    <Badge tone={role === 'admin' ? 'note' : 'neutral'} label={t(`navigation.roles.${role}`)} />
   );
 }

@@ -18,24 +18,23 @@ export function PeopleScreen(): ReactNode {
 
   const title = t('navigation.people');
   const tabs = TABS.map((value) => ({ value, label: t(`people.tabs.${value}`) }));
+  const invite = {
+    label: t('people.invite.participantTitle'),
+    disabled: !isOnline,
+    onPress: () => setInviting(true),
+  };
   const frame = {
     title,
     toolbar: <ChipGroup tabs label={title} options={tabs} value={tab} onChange={setTab} />,
     actions: (
-      <Button
-        compact
-        icon="person-add-outline"
-        label={t('people.invite.open')}
-        disabled={!isOnline}
-        onPress={() => setInviting(true)}
-      />
+      <Button {...invite} compact icon="person-add-outline" label={t('people.invite.open')} />
     ),
   };
 
   return (
     <>
-      {tab === 'participants' && <MemberList frame={frame} group="participants" />}
-      {tab === 'team' && <MemberList frame={frame} group="staff" />}
+      {tab === 'participants' && <MemberList frame={frame} group="participants" invite={invite} />}
+      {tab === 'team' && <MemberList frame={frame} group="staff" invite={invite} />}
       {tab === 'invites' && <InviteList frame={frame} />}
       {isInviting && (
         <InviteSheet

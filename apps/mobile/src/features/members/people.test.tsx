@@ -1,8 +1,9 @@
 import { contract } from '@lectern/core/contract';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 import { problem, serve } from '@/testing/fake-server';
+import { press } from '@/testing/gestures';
 import { makeMe } from '@/testing/members';
 import { renderApp } from '@/testing/render-app';
 
@@ -10,7 +11,6 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('@/platform/api/server', () => ({ serverUrl: 'https://school.example' }));
 
 const deniz = makeMe('admin');
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openInvites() {
   serve(contract.members.joinCode, { code: 'ABCD2345' });

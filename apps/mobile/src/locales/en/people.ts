@@ -44,6 +44,7 @@ export const people = {
     row: '{{role}} · until {{date}}',
     unused: 'Unused invites',
     none: 'No unused invites',
+    noneMessage: 'Use Invite to make a code for one person.',
     manage: 'Manage invite {{code}}',
     withdraw: 'Withdraw',
     withdrawTitle: 'Withdraw invite {{code}}?',

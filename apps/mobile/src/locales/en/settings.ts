@@ -23,7 +23,6 @@ export const settings = {
   payout: {
     notReady: 'Payout is not set up',
     notReadyDetail: 'Free courses work now. A paid course can be published once you can be paid.',
-    ready: 'Payout is set up',
     testOnly: 'Payout is in test mode',
     testOnlyDetail: 'You can publish paid courses, but no real money is taken.',
     ways: 'Ways to be paid',

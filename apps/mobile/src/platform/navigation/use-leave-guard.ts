@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { router, useIsFocused, useNavigation, type Href } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { router, useNavigation, type Href } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useConfirm } from '@/ui/overlay-provider';
@@ -48,15 +48,13 @@ export function useMenuLeaveGuard(
   { href, discard }: { href: Href; discard: () => void },
 ): void {
   const askToDiscard = useAskToDiscard();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   useLeaveGuard(unsaved);
 
-  const settle = useEffectEvent(async () => {
-    if (!unsaved) return;
-    if (await askToDiscard()) discard();
-    else router.navigate(href);
-  });
   useEffect(() => {
-    if (!isFocused) void settle();
-  }, [isFocused]);
+    if (!unsaved) return;
+    return navigation.addListener('blur', () => {
+      void askToDiscard().then((agreed) => (agreed ? discard() : router.navigate(href)));
+    });
+  }, [unsaved, navigation, askToDiscard, discard, href]);
 }
