@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useAction } from './actions';
 import { useIsOnline } from './network';
 
@@ -22,10 +22,9 @@ export function useActionOnOpen<Result>(write: () => Promise<Result>): OpeningAc
   });
 
   const isDue = isOnline && !outcome && !busy;
-  const start = useEffectEvent(() => void run());
   useEffect(() => {
-    if (isDue) start();
-  }, [isDue]);
+    if (isDue) void run();
+  }, [isDue, run]);
 
   return { ...outcome, again: () => setOutcome(undefined) };
 }

@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { currencies, formatMoney, isCurrency, parsePrice, priceText } from './money.ts';
+import {
+  currencies,
+  formatMoney,
+  isAmbiguousPrice,
+  isCurrency,
+  parsePrice,
+  priceText,
+} from './money.ts';
 
 test.each([
   ['5000', 'JPY', 5000],
@@ -20,6 +27,11 @@ test.each(['', '.', '-1', '1e3', '1,500', '1.500,00', '€5'])(
     expect(parsePrice(typed, 'EUR')).toBeNull();
   },
 );
+
+test('a price is called ambiguous only where a separator could group thousands', () => {
+  const typed = ['1,500', '1.500,00', '12,345,678', '19,99', '0.125', '1500.125', 'ten'];
+  expect(typed.filter(isAmbiguousPrice)).toEqual(['1,500', '1.500,00', '12,345,678']);
+});
 
 test('a currency without decimals takes none', () => {
   expect(parsePrice('5.5', 'JPY')).toBeNull();

@@ -1,7 +1,7 @@
 import type { EnrollmentDetail } from '@lectern/core/contract/enrollments';
 import { isEnrolled } from '@lectern/core/rules/sales';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, errorText, hasCode } from '@/platform/api';
 import { useNow } from '@/platform/clock';
@@ -104,11 +104,12 @@ function Seat(props: { taken: EnrollmentDetail; onHoldAgain: () => void }): Reac
 function Enrolled({ enrollment }: { enrollment: EnrollmentDetail }): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
-  const finish = useEffectEvent(() => {
-    if (enrollment.payment) toast(t('enrollments.checkout.paid'));
+  const { courseId } = enrollment;
+  const hasPaid = enrollment.payment !== null;
+  useEffect(() => {
+    if (hasPaid) toast(t('enrollments.checkout.paid'));
     void notificationAsync(NotificationFeedbackType.Success);
-    returnToCourse(enrollment.courseId);
-  });
-  useEffect(() => finish(), []);
+    returnToCourse(courseId);
+  }, [courseId, hasPaid, t, toast]);
   return <LoadingState />;
 }

@@ -155,7 +155,7 @@ export function SessionEditorScreen({ courseId, session }: Props): ReactNode {
           name="meetingUrl"
           label={t('sessions.editor.meetingUrl')}
           hint={t('sessions.editor.meetingUrlHint')}
-          placeholder="https://"
+          placeholder={t('sessions.editor.meetingUrlPlaceholder')}
         />
         <TextField
           nullable

@@ -18,6 +18,7 @@ export const sessions = {
     minutesUnit: 'min',
     location: 'Room or location',
     meetingUrl: 'Meeting link',
+    meetingUrlPlaceholder: 'https://',
     meetingUrlHint: 'Optional. Only enrolled people see it.',
     notes: 'Notes',
     notesHint: 'Shown to enrolled people, such as what to bring or read.',
