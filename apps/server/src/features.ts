@@ -10,6 +10,8 @@ import { homeHandlers } from './features/home/routes.ts';
 import { institutionHandlers } from './features/institutions/routes.ts';
 import { memberHandlers } from './features/members/routes.ts';
 import { sessionHandlers } from './features/sessions/routes.ts';
+import { syllabusJobs } from './features/syllabus/jobs.ts';
+import { syllabusHandlers } from './features/syllabus/routes.ts';
 import { systemHandlers } from './features/system/routes.ts';
 import type { AssetUse, Context } from './platform/context.ts';
 import type { AllHandlers } from './platform/http/router.ts';
@@ -27,6 +29,7 @@ export const handlers: AllHandlers = {
   institutions: institutionHandlers,
   members: memberHandlers,
   sessions: sessionHandlers,
+  syllabus: syllabusHandlers,
   system: systemHandlers,
 };
 
@@ -34,6 +37,7 @@ export const jobs: Job<Context>[] = [
   ...accountJobs,
   ...assetJobs,
   ...enrollmentJobs,
+  ...syllabusJobs,
   { name: 'forget-idempotency-keys', cron: '27 * * * *', run: forgetOldKeys },
 ];
 

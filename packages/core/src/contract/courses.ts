@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { enrollment } from './enrollments.ts';
 import { currency, flag, id, instant, page, paging, text, wholeNumber } from './fields.ts';
+import { material } from './materials.ts';
 import type { Problems, Routes } from './route.ts';
 import { session } from './sessions.ts';
+import { section } from './syllabus.ts';
 
 export const courseModes = ['online', 'inPerson', 'blended'] as const;
 export type CourseMode = (typeof courseModes)[number];
@@ -43,7 +45,9 @@ const course = courseSummary.extend({
   description: z.string(),
   completionRule,
   trainerIds: z.array(id),
+  sections: z.array(section),
   sessions: z.array(session),
+  materials: z.array(material),
 });
 
 const participantCourse = course.extend({ view: z.literal('participant').default('participant') });

@@ -83,3 +83,6 @@ export function page<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
+
+/** On an edit: the values from which it started, by field, so that a colleague's is not overwritten. */
+export const editBase = { base: z.record(z.string(), z.unknown()).optional() };

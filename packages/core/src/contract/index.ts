@@ -6,6 +6,7 @@ import { home } from './home.ts';
 import { institutionProblems, institutions } from './institutions.ts';
 import { memberProblems, members } from './members.ts';
 import { sessionProblems, sessions } from './sessions.ts';
+import { syllabus, syllabusProblems } from './syllabus.ts';
 import { system, systemProblems } from './system.ts';
 
 /** Every route, by feature. Validation, access, the client and OpenAPI all come from here. */
@@ -18,6 +19,7 @@ export const contract = {
   institutions,
   members,
   sessions,
+  syllabus,
   system,
 } as const;
 export type Contract = typeof contract;
@@ -30,6 +32,7 @@ export const problems = {
   ...institutionProblems,
   ...memberProblems,
   ...sessionProblems,
+  ...syllabusProblems,
   ...systemProblems,
 } as const;
 export type ProblemCode = keyof typeof problems;

@@ -1,16 +1,14 @@
 import * as z from 'zod';
-import { httpsUrl, id, instant, instantInput, optionalText, wholeNumber } from './fields.ts';
+import { httpsUrl, instant, instantInput, optionalText, wholeNumber } from './fields.ts';
 import type { Problems, Routes } from './route.ts';
+import { inSection, syllabusItem } from './syllabus.ts';
 
 export const sessionTypes = ['live', 'inPerson', 'archive'] as const;
 export type SessionType = (typeof sessionTypes)[number];
 
 export const sessionStatuses = ['scheduled', 'live', 'ended', 'cancelled'] as const;
 
-export const session = z.object({
-  id,
-  courseId: id,
-  order: z.int(),
+export const session = syllabusItem.extend({
   type: z.enum(sessionTypes),
   title: z.string().nullable(),
   startsAt: instant.nullable(),
@@ -18,8 +16,9 @@ export const session = z.object({
   location: z.string().nullable(),
   roomName: z.string().nullable(),
   status: z.enum(sessionStatuses),
-  /** Null for someone who is not enrolled, like `meetingUrl`. */
+  /** Null while locked. */
   notes: z.string().nullable(),
+  /** Null for someone who is not enrolled. */
   meetingUrl: z.string().nullable(),
 });
 export type Session = z.output<typeof session>;
@@ -47,9 +46,9 @@ export const sessions = {
   create: {
     method: 'POST',
     path: '/courses/:id/sessions',
-    summary: 'Add a session at the end of the syllabus',
+    summary: 'Add a session',
     access: 'staff',
-    input: sessionFields.partial().extend({ type: sessionFields.shape.type }),
+    input: sessionFields.partial().extend({ type: sessionFields.shape.type, ...inSection }),
     output: session,
     status: 201,
   },

@@ -33,6 +33,7 @@ export const systemProblems = {
   not_allowed: [403, 'You are not allowed to do this.'],
   foreign_origin: [403, 'This request came from another site.'],
   not_found: [404, 'This does not exist, or is no longer available.'],
+  edit_conflict: [409, 'A colleague has changed this since you opened it.'],
   member_mismatch: [409, 'Someone else has signed in on this browser.'],
   too_large: [413, 'The request is too large.'],
   bad_range: [416, 'The file does not have that range of bytes.'],

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../platform/database/columns.ts';
 import { sameInstitution } from '../../platform/database/tenancy.ts';
@@ -22,3 +23,5 @@ export const attendance = pgTable(
     index('attendance_member').on(table.memberId),
   ],
 );
+
+export const attended = sql`${attendance.status} in ('present', 'late')`;

@@ -4,7 +4,7 @@ import type { Caller, Context } from '../../platform/context.ts';
 import { lockEditableCourse } from '../../platform/course-access.ts';
 import { Problem } from '../../platform/problem.ts';
 import { readPayout } from '../institutions/payout.ts';
-import { sessions } from '../sessions/tables.ts';
+import { hasSessions } from '../syllabus/deletion.ts';
 import { courses, type CourseRow } from './tables.ts';
 
 type Offered = Pick<CourseRow, 'id' | 'institutionId' | 'priceMinor'>;
@@ -15,9 +15,7 @@ export async function lacksPayout(context: Context, course: Offered): Promise<bo
 
 export async function findBlockers(context: Context, course: Offered): Promise<PublishBlocker[]> {
   const blockers: PublishBlocker[] = [];
-  if (!(await context.db.$count(sessions, eq(sessions.courseId, course.id)))) {
-    blockers.push('no_sessions');
-  }
+  if (!(await hasSessions(context, course.id))) blockers.push('no_sessions');
   if (await lacksPayout(context, course)) blockers.push('payout_not_ready');
   return blockers;
 }

@@ -7,9 +7,10 @@ import { visibleTo, type Viewer } from '../../platform/course-access.ts';
 import { prepared } from '../../platform/database/queries.ts';
 import type { ResultOf } from '../../platform/http/router.ts';
 import { found } from '../../platform/problem.ts';
-import { listSessions } from '../sessions/read.ts';
+import { readerFor } from '../syllabus/reader.ts';
 import { findBlockers } from './publish.ts';
 import { summaryColumns } from './summary.ts';
+import { readSyllabus } from './syllabus.ts';
 import { courses } from './tables.ts';
 
 const findCourse = prepared<Viewer & { id: string; now: Date }>()((db, values) =>
@@ -33,10 +34,11 @@ export async function readCourse(
 ): Promise<ResultOf<Contract['courses']['update']>> {
   const course = found(await findCourse(context.db, { ...caller, id, now: context.clock.now() }));
   const staff = isStaff(caller.role);
+  const reader = readerFor(context, caller, staff || isEnrolled(course.enrollment));
   return {
     ...course,
+    ...(await readSyllabus(context, reader, id)),
     trainerIds: course.trainers.map((trainer) => trainer.id),
-    sessions: await listSessions(context, id, { open: staff || isEnrolled(course.enrollment) }),
     blockers: staff ? await findBlockers(context, course) : [],
   };
 }

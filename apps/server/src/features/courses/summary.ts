@@ -6,10 +6,11 @@ import { seatsLeft, seatsTaken } from '../enrollments/seats.ts';
 import { enrollments, payments, takesSeat } from '../enrollments/tables.ts';
 import { members } from '../members/tables.ts';
 import { sessions } from '../sessions/tables.ts';
+import { isKept, syllabusItems } from '../syllabus/tables.ts';
 import { courses, courseTrainers } from './tables.ts';
 
-const heldSessions = sql`from ${sessions}
-  where ${and(eq(sessions.courseId, courses.id), ne(sessions.status, 'cancelled'))}`;
+const heldSessions = sql`from ${sessions} join ${syllabusItems} on ${eq(syllabusItems.id, sessions.id)}
+  where ${and(eq(sessions.courseId, courses.id), isKept, ne(sessions.status, 'cancelled'))}`;
 
 const trainers = jsonRows(
   { id: members.id, name: members.name },

@@ -2,14 +2,16 @@ import { CLOSES_MINUTES_AFTER } from '@lectern/core/rules/room';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
-import { openTo, type Viewer } from '../../platform/course-access.ts';
+import { openTo } from '../../platform/course-access.ts';
 import { prepared } from '../../platform/database/queries.ts';
+import { shownTo, viewerNow, type ViewerNow } from '../../platform/item-access.ts';
 import { courses } from '../courses/tables.ts';
 import { sessions } from '../sessions/tables.ts';
+import { syllabusItems } from '../syllabus/tables.ts';
 
 const SHOWN = 5;
 
-const findUpcoming = prepared<Viewer & { since: Date }>()((db, values) =>
+const findUpcoming = prepared<ViewerNow & { since: Date }>()((db, values) =>
   db
     .select({
       id: sessions.id,
@@ -23,10 +25,12 @@ const findUpcoming = prepared<Viewer & { since: Date }>()((db, values) =>
       status: sessions.status,
     })
     .from(sessions)
+    .innerJoin(syllabusItems, eq(syllabusItems.id, sessions.id))
     .innerJoin(courses, eq(courses.id, sessions.courseId))
     .where(
       and(
         openTo(values),
+        shownTo(values),
         sql`${courses.status} <> 'archived'`,
         sql`${sessions.type} <> 'archive' and ${sessions.status} in ('scheduled', 'live')`,
         // No session is longer than a day; this lets the index skip the past.
@@ -40,9 +44,10 @@ const findUpcoming = prepared<Viewer & { since: Date }>()((db, values) =>
 );
 
 /** The next sessions of the caller's courses. One stays listed for as long as its room is open. */
-export function listUpcoming(
-  { db, clock }: Context,
-  caller: Caller,
-): ReturnType<typeof findUpcoming> {
-  return findUpcoming(db, { ...caller, since: subMinutes(clock.now(), CLOSES_MINUTES_AFTER) });
+export function listUpcoming(context: Context, caller: Caller): ReturnType<typeof findUpcoming> {
+  const viewer = viewerNow(context, caller);
+  return findUpcoming(context.db, {
+    ...viewer,
+    since: subMinutes(viewer.now, CLOSES_MINUTES_AFTER),
+  });
 }

@@ -1,12 +1,12 @@
 import type { Contract } from '@lectern/core/contract';
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { lockEditableCourse } from '../../platform/course-access.ts';
 import { hasChanges, toDate } from '../../platform/database/queries.ts';
 import type { InputOf } from '../../platform/http/router.ts';
-import { invalidField, Problem } from '../../platform/problem.ts';
-import { attendance } from '../attendance/tables.ts';
-import { appendItem, lockCourseOfItem, removeItem } from '../syllabus/items.ts';
+import { invalidField } from '../../platform/problem.ts';
+import { addItem, lockItem } from '../syllabus/items.ts';
+import { readerFor } from '../syllabus/reader.ts';
 import { readSession } from './read.ts';
 import { sessions } from './tables.ts';
 
@@ -18,11 +18,11 @@ export async function createSession(
   context: Context,
   caller: Caller,
   courseId: string,
-  input: InputOf<Contract['sessions']['create']>,
+  { sectionId, ...input }: InputOf<Contract['sessions']['create']>,
 ): Promise<string> {
   const course = await lockEditableCourse(context, caller, courseId);
   assertScheduled(input);
-  const id = await appendItem(context, course, 'session');
+  const id = await addItem(context, course, 'session', { sectionId });
   await context.db.insert(sessions).values({
     ...input,
     id,
@@ -39,29 +39,12 @@ export async function updateSession(
   sessionId: string,
   changes: InputOf<Contract['sessions']['update']>,
 ): Promise<void> {
-  await lockCourseOfItem(context, caller, sessionId);
-  assertScheduled({ ...(await readSession(context, sessionId)), ...changes });
+  await lockItem(context, caller, sessionId);
+  const session = await readSession(context, readerFor(context, caller), sessionId);
+  assertScheduled({ ...session, ...changes });
   if (!hasChanges(changes)) return;
   await context.db
     .update(sessions)
     .set({ ...changes, startsAt: toDate(changes.startsAt) })
     .where(eq(sessions.id, sessionId));
-}
-
-export async function deleteSession(
-  context: Context,
-  caller: Caller,
-  sessionId: string,
-): Promise<void> {
-  const { db } = context;
-  const course = await lockCourseOfItem(context, caller, sessionId);
-  await readSession(context, sessionId);
-  const others = and(eq(sessions.courseId, course.id), ne(sessions.id, sessionId));
-  if (course.status === 'published' && !(await db.$count(sessions, others))) {
-    throw new Problem('last_session');
-  }
-  if (await db.$count(attendance, eq(attendance.sessionId, sessionId))) {
-    throw new Problem('session_has_attendance');
-  }
-  await removeItem(context, sessionId);
 }

@@ -6,6 +6,7 @@ import { lockCourse, openTo, visibleTo } from '../../platform/course-access.ts';
 import { Problem } from '../../platform/problem.ts';
 import { ensurePresent } from '../attendance/record.ts';
 import { courses } from '../courses/tables.ts';
+import { readerFor } from '../syllabus/reader.ts';
 import { readSession, type SessionView } from './read.ts';
 
 export async function joinSession(
@@ -13,12 +14,13 @@ export async function joinSession(
   caller: Caller,
   sessionId: string,
 ): Promise<SessionView & { courseTitle: string }> {
-  const { courseId } = await readSession(context, sessionId);
+  const reader = readerFor(context, caller);
+  const { courseId } = await readSession(context, reader, sessionId);
   const course = await lockCourse(context, courseId, visibleTo(caller));
   const isOpen = await context.db.$count(courses, and(eq(courses.id, courseId), openTo(caller)));
   if (!isOpen) throw new Problem('not_enrolled');
 
-  const session = await readSession(context, sessionId);
+  const session = await readSession(context, reader, sessionId);
   const room = course.status === 'archived' ? 'closed' : roomState(session, context.clock.now());
   if (room !== 'open') throw new Problem(room === 'early' ? 'room_not_open' : 'room_closed');
 

@@ -1,51 +1,60 @@
-import { eq, getTableColumns } from 'drizzle-orm';
-import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import type { Contract } from '@lectern/core/contract';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { assertManagesCourse } from '../../platform/course-access.ts';
-import { prepared } from '../../platform/database/queries.ts';
+import type { Db } from '../../platform/database/open.ts';
+import { prepared, type Bindable } from '../../platform/database/queries.ts';
+import type { ResultOf } from '../../platform/http/router.ts';
+import { shownTo } from '../../platform/item-access.ts';
 import { found } from '../../platform/problem.ts';
+import { itemColumns, readerFor, type Reader } from '../syllabus/reader.ts';
 import { syllabusItems } from '../syllabus/tables.ts';
 import { sessions } from './tables.ts';
 
-const sessionColumns = { ...getTableColumns(sessions), order: syllabusItems.position };
-export type SessionView = SelectResultFields<typeof sessionColumns>;
+export type SessionView = ResultOf<Contract['sessions']['update']>;
 
-const findByCourse = prepared<{ courseId: string }>()((db, { courseId }) =>
-  db
-    .select(sessionColumns)
+function selectSessions(db: Db, reader: Bindable<Reader>, which: SQL) {
+  return db
+    .select({ ...getTableColumns(sessions), ...itemColumns(reader) })
     .from(sessions)
     .innerJoin(syllabusItems, eq(syllabusItems.id, sessions.id))
-    .where(eq(sessions.courseId, courseId))
-    .orderBy(syllabusItems.position),
-);
-
-/** Before enrolling, a person sees when and what, but not the notes or the meeting link. */
-export async function listSessions(
-  { db }: Context,
-  courseId: string,
-  { open }: { open: boolean },
-): Promise<SessionView[]> {
-  const rows = await findByCourse(db, { courseId });
-  return open ? rows : rows.map((row) => ({ ...row, notes: null, meetingUrl: null }));
+    .where(and(which, shownTo(reader)))
+    .orderBy(syllabusItems.position);
 }
 
-/** Checks no access. */
-export async function readSession({ db }: Context, sessionId: string): Promise<SessionView> {
-  return found(
-    await db
-      .select(sessionColumns)
-      .from(sessions)
-      .innerJoin(syllabusItems, eq(syllabusItems.id, sessions.id))
-      .where(eq(sessions.id, sessionId)),
-  );
+const findByCourse = prepared<Reader & { courseId: string }>()((db, values) =>
+  selectSessions(db, values, eq(syllabusItems.courseId, values.courseId)),
+);
+
+/** A free preview opens a session's notes. The meeting link always needs an enrollment. */
+function asSeenBy(reader: Reader, session: SessionView): SessionView {
+  if (reader.hasAccess) return session;
+  return { ...session, meetingUrl: null, notes: session.locked ? null : session.notes };
+}
+
+export async function listSessions(
+  { db }: Context,
+  reader: Reader,
+  courseId: string,
+): Promise<SessionView[]> {
+  const rows = await findByCourse(db, { ...reader, courseId });
+  return rows.map((row) => asSeenBy(reader, row));
+}
+
+export async function readSession(
+  { db }: Context,
+  reader: Reader,
+  id: string,
+): Promise<SessionView> {
+  return asSeenBy(reader, found(await selectSessions(db, reader, eq(sessions.id, id))));
 }
 
 export async function readManagedSession(
   context: Context,
   caller: Caller,
-  sessionId: string,
+  id: string,
 ): Promise<SessionView> {
-  const session = await readSession(context, sessionId);
+  const session = await readSession(context, readerFor(context, caller), id);
   await assertManagesCourse(context, caller, session.courseId);
   return session;
 }

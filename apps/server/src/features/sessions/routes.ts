@@ -1,8 +1,8 @@
 import type { Contract } from '@lectern/core/contract';
-import { assertManagesCourse } from '../../platform/course-access.ts';
 import { inTransaction } from '../../platform/database/transaction.ts';
 import type { Handlers } from '../../platform/http/router.ts';
-import { createSession, deleteSession, updateSession } from './edit.ts';
+import { deleteItem } from '../syllabus/deletion.ts';
+import { createSession, updateSession } from './edit.ts';
 import { joinSession } from './join.ts';
 import { readManagedSession } from './read.ts';
 
@@ -12,11 +12,7 @@ export const sessionHandlers: Handlers<Contract['sessions']> = {
     return readManagedSession(context, caller, id);
   },
 
-  async get(context, { caller, params }) {
-    const session = await readManagedSession(context, caller, params.id);
-    await assertManagesCourse(context, caller, session.courseId);
-    return session;
-  },
+  get: (context, { caller, params }) => readManagedSession(context, caller, params.id),
 
   async update(context, { caller, params, input, once }) {
     await once((inside) => updateSession(inside, caller, params.id, input));
@@ -24,7 +20,7 @@ export const sessionHandlers: Handlers<Contract['sessions']> = {
   },
 
   remove: (_context, { caller, params, once }) =>
-    once((inside) => deleteSession(inside, caller, params.id)),
+    once((inside) => deleteItem(inside, caller, params.id)),
 
   join: (context, { caller, params }) =>
     inTransaction(context, (inside) => joinSession(inside, caller, params.id)),

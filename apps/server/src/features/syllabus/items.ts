@@ -1,36 +1,128 @@
-import { eq, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import type { Contract } from '@lectern/core/contract';
+import { MAX_ITEMS, type ItemKind } from '@lectern/core/contract/syllabus';
+import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { lockEditableCourse } from '../../platform/course-access.ts';
-import { only } from '../../platform/database/queries.ts';
-import { found } from '../../platform/problem.ts';
+import type { InputOf } from '../../platform/http/router.ts';
+import { found, Problem } from '../../platform/problem.ts';
 import type { CourseRow } from '../courses/tables.ts';
-import { syllabusItems } from './tables.ts';
+import { LAST, renumber } from './order.ts';
+import { isKept, sections, syllabusItems, type ItemRow } from './tables.ts';
 
-type ItemKind = (typeof syllabusItems.$inferSelect)['kind'];
-
-/** Makes a place at the end of a locked course's syllabus, and gives the new item's id. */
-export async function appendItem(
-  { db }: Context,
-  course: CourseRow,
-  kind: ItemKind,
-): Promise<string> {
-  const position = sql`(select coalesce(max(${syllabusItems.position}) + 1, 0)
-    from ${syllabusItems} where ${eq(syllabusItems.courseId, course.id)})`;
-  const values = { institutionId: course.institutionId, courseId: course.id, kind, position };
-  return only(await db.insert(syllabusItems).values(values).returning()).id;
+export interface Place {
+  sectionId?: string | null;
+  /** For a material on a session. It decides the section. */
+  sessionId?: string | null;
+  /** Otherwise it goes last. */
+  beforeId?: string | null;
 }
 
-export async function lockCourseOfItem(
+function itemOf(course: CourseRow, id: string): SQL | undefined {
+  return and(eq(syllabusItems.id, id), eq(syllabusItems.courseId, course.id), isKept);
+}
+
+/** Checks that a place is in the course, and gives the columns that put an item there. */
+export async function resolvePlace(
+  { db }: Context,
+  course: CourseRow,
+  { sectionId = null, sessionId = null, beforeId }: Place,
+): Promise<Pick<ItemRow, 'sectionId' | 'sessionId' | 'position'>> {
+  const itemWith = async (id: string) => {
+    const [item] = await db.select().from(syllabusItems).where(itemOf(course, id));
+    if (!item) throw new Problem('place_gone');
+    return item;
+  };
+  const position = beforeId ? (await itemWith(beforeId)).position - 0.5 : LAST;
+
+  if (sessionId) {
+    const session = await itemWith(sessionId);
+    if (session.kind !== 'session') throw new Problem('place_gone');
+    return { sectionId: session.sectionId, sessionId, position };
+  }
+  if (sectionId) {
+    const inCourse = and(eq(sections.courseId, course.id), isNull(sections.deletedAt));
+    if (!(await db.$count(sections, and(eq(sections.id, sectionId), inCourse)))) {
+      throw new Problem('place_gone');
+    }
+  }
+  return { sectionId, sessionId, position };
+}
+
+type NewItem = Omit<typeof syllabusItems.$inferInsert, 'institutionId' | 'courseId'>;
+
+/** Adds items to a locked course in one go. Their places must be in it; positions may be fractions. */
+export async function insertItems(
+  context: Context,
+  course: CourseRow,
+  items: NewItem[],
+): Promise<void> {
+  if (items.length === 0) return;
+  const { db } = context;
+  const { institutionId, id: courseId } = course;
+  const held = await db.$count(syllabusItems, and(eq(syllabusItems.courseId, courseId), isKept));
+  if (held + items.length > MAX_ITEMS) {
+    throw new Problem('syllabus_full', { values: { limit: MAX_ITEMS } });
+  }
+  await db
+    .insert(syllabusItems)
+    .values(items.map((item) => ({ ...item, institutionId, courseId })));
+  await renumber(context, courseId);
+}
+
+/** Makes a place for one item in a locked course, and gives the id for its content's row. */
+export async function addItem(
+  context: Context,
+  course: CourseRow,
+  kind: ItemKind,
+  place: Place,
+): Promise<string> {
+  const id = randomUUID();
+  await insertItems(context, course, [
+    { id, kind, ...(await resolvePlace(context, course, place)) },
+  ]);
+  return id;
+}
+
+/** Locks the course of an item that the caller may change. A deleted item is a 404 by default. */
+export async function lockItem(
   context: Context,
   caller: Caller,
   itemId: string,
-): Promise<CourseRow> {
-  const item = found(
-    await context.db.select().from(syllabusItems).where(eq(syllabusItems.id, itemId)),
-  );
-  return lockEditableCourse(context, caller, item.courseId);
+  condition: SQL = isKept,
+): Promise<{ course: CourseRow; item: ItemRow }> {
+  const thisItem = and(eq(syllabusItems.id, itemId), condition);
+  const read = async () => found(await context.db.select().from(syllabusItems).where(thisItem));
+  const course = await lockEditableCourse(context, caller, (await read()).courseId);
+  return { course, item: await read() };
 }
 
-export async function removeItem({ db }: Context, itemId: string): Promise<void> {
-  await db.delete(syllabusItems).where(eq(syllabusItems.id, itemId));
+/** An item and, if it is a session, the materials attached to it. */
+export function withAttached(itemId: string): SQL | undefined {
+  return or(eq(syllabusItems.id, itemId), eq(syllabusItems.sessionId, itemId));
+}
+
+export async function moveItem(
+  context: Context,
+  caller: Caller,
+  itemId: string,
+  place: InputOf<Contract['syllabus']['moveItem']>,
+): Promise<void> {
+  const { db } = context;
+  const { course, item } = await lockItem(context, caller, itemId);
+  if (place.sessionId && item.kind !== 'material') throw new Problem('place_gone');
+  const { sectionId, ...spot } = await resolvePlace(context, course, place);
+  await db.update(syllabusItems).set(spot).where(eq(syllabusItems.id, itemId));
+  await db.update(syllabusItems).set({ sectionId }).where(withAttached(itemId));
+  await renumber(context, course.id);
+}
+
+export async function setFreePreview(
+  context: Context,
+  caller: Caller,
+  itemId: string,
+  freePreview: boolean,
+): Promise<void> {
+  await lockItem(context, caller, itemId, sql`${isKept} and ${syllabusItems.kind} <> 'assessment'`);
+  await context.db.update(syllabusItems).set({ freePreview }).where(eq(syllabusItems.id, itemId));
 }

@@ -8,6 +8,7 @@ import { homeCases } from './home.ts';
 import { institutionCases } from './institutions.ts';
 import { memberCases } from './members.ts';
 import { sessionCases } from './sessions.ts';
+import { syllabusCases } from './syllabus.ts';
 import { systemCases } from './system.ts';
 
 export const cases: { [Feature in keyof Contract]: Cases<Contract[Feature]> } = {
@@ -19,5 +20,6 @@ export const cases: { [Feature in keyof Contract]: Cases<Contract[Feature]> } = 
   institutions: institutionCases,
   members: memberCases,
   sessions: sessionCases,
+  syllabus: syllabusCases,
   system: systemCases,
 };
