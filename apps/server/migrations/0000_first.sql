@@ -27,6 +27,56 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "assessments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"instructions" text DEFAULT '' NOT NULL,
+	"is_draft" boolean DEFAULT true NOT NULL,
+	"is_feedback" boolean DEFAULT false NOT NULL,
+	"opens_at" timestamp (3) with time zone,
+	"due_at" timestamp (3) with time zone,
+	"closes_at" timestamp (3) with time zone,
+	"time_limit_min" integer,
+	"attempts_allowed" integer DEFAULT 1 NOT NULL,
+	"pass_pct" integer DEFAULT 0 NOT NULL,
+	"late_policy" jsonb,
+	"hold_grades" boolean DEFAULT false NOT NULL,
+	"keys_released" boolean DEFAULT false NOT NULL,
+	"edition" integer DEFAULT 0 NOT NULL,
+	"question_count" integer DEFAULT 0 NOT NULL,
+	"total_points" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "assessments_tenant" UNIQUE("institution_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "attachments" (
+	"institution_id" uuid NOT NULL,
+	"assessment_id" uuid NOT NULL,
+	"asset_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "attachments_assessment_id_asset_id_pk" PRIMARY KEY("assessment_id","asset_id")
+);
+--> statement-breakpoint
+CREATE TABLE "questions" (
+	"institution_id" uuid NOT NULL,
+	"assessment_id" uuid NOT NULL,
+	"edition" integer NOT NULL,
+	"id" uuid NOT NULL,
+	"order" integer NOT NULL,
+	"type" text NOT NULL,
+	"prompt" text NOT NULL,
+	"options" text[] NOT NULL,
+	"correct" integer[] NOT NULL,
+	"points" integer NOT NULL,
+	"outcome_tag" text,
+	"explanation" text,
+	"image_asset_id" uuid,
+	"rubric" jsonb,
+	CONSTRAINT "questions_assessment_id_edition_id_pk" PRIMARY KEY("assessment_id","edition","id")
+);
+--> statement-breakpoint
 CREATE TABLE "assets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"institution_id" uuid NOT NULL,
@@ -118,6 +168,32 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_provider_ref" UNIQUE("provider_ref")
 );
 --> statement-breakpoint
+CREATE TABLE "allowances" (
+	"institution_id" uuid NOT NULL,
+	"assessment_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"extended_to" timestamp (3) with time zone,
+	"redo_by" timestamp (3) with time zone,
+	"extra_attempts" integer DEFAULT 0 NOT NULL,
+	"excused" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "allowances_assessment_id_member_id_pk" PRIMARY KEY("assessment_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "grade_history" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"assessment_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"submission_id" uuid,
+	"question_id" uuid,
+	"event" text NOT NULL,
+	"before" double precision,
+	"after" double precision,
+	"actor_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "institutions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -127,6 +203,16 @@ CREATE TABLE "institutions" (
 	"sms_sender" text NOT NULL,
 	"test_cards" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "materials" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"asset_id" uuid,
+	"url" text,
+	"body" text
 );
 --> statement-breakpoint
 CREATE TABLE "invites" (
@@ -158,6 +244,16 @@ CREATE TABLE "members" (
 	CONSTRAINT "members_user" UNIQUE("user_id","institution_id")
 );
 --> statement-breakpoint
+CREATE TABLE "item_progress" (
+	"institution_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"first_opened_at" timestamp (3) with time zone NOT NULL,
+	"last_opened_at" timestamp (3) with time zone NOT NULL,
+	"done_at" timestamp (3) with time zone,
+	CONSTRAINT "item_progress_item_id_member_id_pk" PRIMARY KEY("item_id","member_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"institution_id" uuid NOT NULL,
@@ -174,12 +270,82 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_tenant" UNIQUE("institution_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "answer_files" (
+	"institution_id" uuid NOT NULL,
+	"submission_id" uuid NOT NULL,
+	"asset_id" uuid NOT NULL,
+	CONSTRAINT "answer_files_submission_id_asset_id_pk" PRIMARY KEY("submission_id","asset_id")
+);
+--> statement-breakpoint
+CREATE TABLE "answers" (
+	"institution_id" uuid NOT NULL,
+	"submission_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"value" jsonb,
+	"seq" bigint DEFAULT -1 NOT NULL,
+	"late_value" jsonb,
+	"late_seq" bigint,
+	"manual_points" double precision,
+	"points" double precision,
+	"rubric_picks" integer[],
+	"feedback" text,
+	"feedback_asset_id" uuid,
+	"grade_version" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "answers_submission_id_question_id_pk" PRIMARY KEY("submission_id","question_id")
+);
+--> statement-breakpoint
+CREATE TABLE "submissions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"assessment_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"attempt" integer NOT NULL,
+	"edition" integer NOT NULL,
+	"status" text NOT NULL,
+	"source" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"deadline_at" timestamp (3) with time zone,
+	"submitted_at" timestamp (3) with time zone,
+	"abandoned" boolean DEFAULT false NOT NULL,
+	"late_seconds" integer DEFAULT 0 NOT NULL,
+	"late_policy" jsonb,
+	"penalty_waived" boolean DEFAULT false NOT NULL,
+	"total_points" integer NOT NULL,
+	"auto_score" double precision,
+	"manual_score" double precision,
+	"penalty" double precision,
+	"score_pct" double precision,
+	"graded_at" timestamp (3) with time zone,
+	"released_at" timestamp (3) with time zone,
+	"returned_at" timestamp (3) with time zone,
+	"return_note" text,
+	"focused_seconds" integer,
+	CONSTRAINT "submissions_tenant" UNIQUE("institution_id","id"),
+	CONSTRAINT "submissions_attempt" UNIQUE("assessment_id","member_id","attempt")
+);
+--> statement-breakpoint
+CREATE TABLE "sections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"position" double precision NOT NULL,
+	"release_at" timestamp (3) with time zone,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "sections_tenant" UNIQUE("institution_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "syllabus_items" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"institution_id" uuid NOT NULL,
 	"course_id" uuid NOT NULL,
 	"kind" text NOT NULL,
-	"position" integer NOT NULL,
+	"section_id" uuid,
+	"session_id" uuid,
+	"position" double precision NOT NULL,
+	"free_preview" boolean DEFAULT false NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"deleted_with" uuid,
 	CONSTRAINT "syllabus_items_tenant" UNIQUE("institution_id","id")
 );
 --> statement-breakpoint
@@ -205,6 +371,12 @@ CREATE TABLE "local_gateway_payments" (
 );
 --> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assessments" ADD CONSTRAINT "assessments_id_fk" FOREIGN KEY ("institution_id","id") REFERENCES "public"."syllabus_items"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assessments" ADD CONSTRAINT "assessments_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_assessment_id_fk" FOREIGN KEY ("institution_id","assessment_id") REFERENCES "public"."assessments"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_asset_id_fk" FOREIGN KEY ("institution_id","asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_assessment_id_fk" FOREIGN KEY ("institution_id","assessment_id") REFERENCES "public"."assessments"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_image_asset_id_fk" FOREIGN KEY ("institution_id","image_asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_uploader_id_fk" FOREIGN KEY ("institution_id","uploader_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logos" ADD CONSTRAINT "logos_asset_id_fk" FOREIGN KEY ("institution_id","asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_session_id_fk" FOREIGN KEY ("institution_id","session_id") REFERENCES "public"."sessions"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -217,14 +389,36 @@ ALTER TABLE "enrollment_history" ADD CONSTRAINT "enrollment_history_actor_id_fk"
 ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_enrollment_id_fk" FOREIGN KEY ("institution_id","enrollment_id") REFERENCES "public"."enrollments"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allowances" ADD CONSTRAINT "allowances_assessment_id_fk" FOREIGN KEY ("institution_id","assessment_id") REFERENCES "public"."assessments"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allowances" ADD CONSTRAINT "allowances_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grade_history" ADD CONSTRAINT "grade_history_assessment_id_fk" FOREIGN KEY ("institution_id","assessment_id") REFERENCES "public"."assessments"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grade_history" ADD CONSTRAINT "grade_history_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grade_history" ADD CONSTRAINT "grade_history_submission_id_fk" FOREIGN KEY ("institution_id","submission_id") REFERENCES "public"."submissions"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grade_history" ADD CONSTRAINT "grade_history_actor_id_fk" FOREIGN KEY ("institution_id","actor_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "materials" ADD CONSTRAINT "materials_id_fk" FOREIGN KEY ("institution_id","id") REFERENCES "public"."syllabus_items"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "materials" ADD CONSTRAINT "materials_asset_id_fk" FOREIGN KEY ("institution_id","asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_users_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_fk" FOREIGN KEY ("institution_id","created_by") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_progress" ADD CONSTRAINT "item_progress_item_id_fk" FOREIGN KEY ("institution_id","item_id") REFERENCES "public"."syllabus_items"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_progress" ADD CONSTRAINT "item_progress_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_id_fk" FOREIGN KEY ("institution_id","id") REFERENCES "public"."syllabus_items"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answer_files" ADD CONSTRAINT "answer_files_submission_id_fk" FOREIGN KEY ("institution_id","submission_id") REFERENCES "public"."submissions"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answer_files" ADD CONSTRAINT "answer_files_asset_id_fk" FOREIGN KEY ("institution_id","asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answers" ADD CONSTRAINT "answers_submission_id_fk" FOREIGN KEY ("institution_id","submission_id") REFERENCES "public"."submissions"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answers" ADD CONSTRAINT "answers_feedback_asset_id_fk" FOREIGN KEY ("institution_id","feedback_asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_assessment_id_fk" FOREIGN KEY ("institution_id","assessment_id") REFERENCES "public"."assessments"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sections" ADD CONSTRAINT "sections_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "syllabus_items" ADD CONSTRAINT "syllabus_items_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "syllabus_items" ADD CONSTRAINT "syllabus_items_section_id_fk" FOREIGN KEY ("institution_id","section_id") REFERENCES "public"."sections"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "syllabus_items" ADD CONSTRAINT "syllabus_items_session_id_fk" FOREIGN KEY ("institution_id","session_id") REFERENCES "public"."syllabus_items"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "assessments_course" ON "assessments" USING btree ("course_id");--> statement-breakpoint
+CREATE INDEX "attachments_asset" ON "attachments" USING btree ("asset_id");--> statement-breakpoint
+CREATE INDEX "questions_image" ON "questions" USING btree ("image_asset_id");--> statement-breakpoint
 CREATE INDEX "assets_uploader" ON "assets" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "attendance_member" ON "attendance" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "course_trainers_member" ON "course_trainers" USING btree ("member_id");--> statement-breakpoint
@@ -236,10 +430,23 @@ CREATE INDEX "enrollments_member" ON "enrollments" USING btree ("member_id","cou
 CREATE INDEX "enrollments_holds" ON "enrollments" USING btree ("hold_expires_at") WHERE "enrollments"."status" = 'pending_payment';--> statement-breakpoint
 CREATE INDEX "enrollments_paid_without_seat" ON "enrollments" USING btree ("institution_id") WHERE "enrollments"."paid_without_seat";--> statement-breakpoint
 CREATE INDEX "payments_open" ON "payments" USING btree ("created_at") WHERE "payments"."status" in ('pending', 'failed');--> statement-breakpoint
+CREATE INDEX "allowances_member" ON "allowances" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "grade_history_work" ON "grade_history" USING btree ("assessment_id","member_id");--> statement-breakpoint
+CREATE INDEX "materials_asset" ON "materials" USING btree ("asset_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_one_join_code" ON "invites" USING btree ("institution_id") WHERE "invites"."is_join_code";--> statement-breakpoint
 CREATE INDEX "invites_by_expiry" ON "invites" USING btree ("institution_id","expires_at","id");--> statement-breakpoint
 CREATE INDEX "members_by_name" ON "members" USING btree ("institution_id",lower("name"),"id");--> statement-breakpoint
+CREATE INDEX "item_progress_member" ON "item_progress" USING btree ("member_id","last_opened_at");--> statement-breakpoint
 CREATE INDEX "sessions_course" ON "sessions" USING btree ("course_id","starts_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_start" ON "sessions" USING btree ("institution_id","starts_at");--> statement-breakpoint
-CREATE INDEX "syllabus_items_course" ON "syllabus_items" USING btree ("course_id","position");--> statement-breakpoint
+CREATE INDEX "answer_files_asset" ON "answer_files" USING btree ("asset_id");--> statement-breakpoint
+CREATE INDEX "answers_feedback_file" ON "answers" USING btree ("feedback_asset_id") WHERE "answers"."feedback_asset_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "submissions_one_draft" ON "submissions" USING btree ("assessment_id","member_id") WHERE "submissions"."status" = 'in_progress';--> statement-breakpoint
+CREATE INDEX "submissions_member" ON "submissions" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "submissions_running" ON "submissions" USING btree ("assessment_id") WHERE "submissions"."status" = 'in_progress';--> statement-breakpoint
+CREATE INDEX "submissions_unreleased" ON "submissions" USING btree ("institution_id","submitted_at","id") WHERE "submissions"."status" <> 'in_progress' and "submissions"."released_at" is null;--> statement-breakpoint
+CREATE INDEX "sections_course" ON "sections" USING btree ("course_id");--> statement-breakpoint
+CREATE INDEX "syllabus_items_course" ON "syllabus_items" USING btree ("course_id");--> statement-breakpoint
+CREATE INDEX "syllabus_items_section" ON "syllabus_items" USING btree ("section_id");--> statement-breakpoint
+CREATE INDEX "syllabus_items_session" ON "syllabus_items" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created" ON "idempotency_keys" USING btree ("created_at");

@@ -1,15 +1,21 @@
 import { accountJobs } from './features/accounts/jobs.ts';
 import { accountHandlers } from './features/accounts/routes.ts';
+import { assessmentFileUses } from './features/assessments/files.ts';
+import { assessmentHandlers } from './features/assessments/routes.ts';
 import { assetJobs } from './features/assets/jobs.ts';
 import { logoUse } from './features/assets/logo.ts';
 import { assetHandlers } from './features/assets/routes.ts';
 import { courseHandlers } from './features/courses/routes.ts';
 import { enrollmentJobs } from './features/enrollments/jobs.ts';
 import { enrollmentHandlers } from './features/enrollments/routes.ts';
+import { gradingHandlers } from './features/grading/routes.ts';
 import { homeHandlers } from './features/home/routes.ts';
 import { institutionHandlers } from './features/institutions/routes.ts';
 import { memberHandlers } from './features/members/routes.ts';
 import { sessionHandlers } from './features/sessions/routes.ts';
+import { submissionFileUses } from './features/submissions/files.ts';
+import { submissionJobs } from './features/submissions/jobs.ts';
+import { submissionHandlers } from './features/submissions/routes.ts';
 import { syllabusJobs } from './features/syllabus/jobs.ts';
 import { syllabusHandlers } from './features/syllabus/routes.ts';
 import { systemHandlers } from './features/system/routes.ts';
@@ -22,13 +28,16 @@ import { forgetOldKeys } from './platform/once.ts';
 
 export const handlers: AllHandlers = {
   accounts: accountHandlers,
+  assessments: assessmentHandlers,
   assets: assetHandlers,
   courses: courseHandlers,
   enrollments: enrollmentHandlers,
+  grading: gradingHandlers,
   home: homeHandlers,
   institutions: institutionHandlers,
   members: memberHandlers,
   sessions: sessionHandlers,
+  submissions: submissionHandlers,
   syllabus: syllabusHandlers,
   system: systemHandlers,
 };
@@ -37,8 +46,9 @@ export const jobs: Job<Context>[] = [
   ...accountJobs,
   ...assetJobs,
   ...enrollmentJobs,
+  ...submissionJobs,
   ...syllabusJobs,
   { name: 'forget-idempotency-keys', cron: '27 * * * *', run: forgetOldKeys },
 ];
 
-export const assetUses: AssetUse[] = [logoUse];
+export const assetUses: AssetUse[] = [logoUse, ...submissionFileUses, ...assessmentFileUses];

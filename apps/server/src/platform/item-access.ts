@@ -1,4 +1,5 @@
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { assessments } from '../features/assessments/tables.ts';
 import { isKept, sections, syllabusItems } from '../features/syllabus/tables.ts';
 import type { Caller, Context } from './context.ts';
 import { openTo, visibleTo, type Viewer } from './course-access.ts';
@@ -14,8 +15,11 @@ export function viewerNow({ clock }: Context, caller: Caller): ViewerNow {
 
 /** Whether the item exists for participants yet. */
 export function isReleased(now: Date | Placeholder): SQL {
-  return sql`(${isKept} and not exists (select from ${sections}
-    where ${sections.id} = ${syllabusItems.sectionId} and ${sections.releaseAt} > ${now}))`;
+  const waitsForItsSection = sql`exists (select from ${sections}
+    where ${sections.id} = ${syllabusItems.sectionId} and ${sections.releaseAt} > ${now})`;
+  const isDraft = sql`${syllabusItems.kind} = 'assessment' and exists (select from ${assessments}
+    where ${assessments.id} = ${syllabusItems.id} and ${assessments.isDraft})`;
+  return sql`(${isKept} and not ${waitsForItsSection} and not (${isDraft}))`;
 }
 
 /** Whether the viewer sees the item listed, given that they see its course. */

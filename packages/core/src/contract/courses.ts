@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { assessmentSummary } from './assessments.ts';
 import { enrollment } from './enrollments.ts';
 import { currency, flag, id, instant, page, paging, text, wholeNumber } from './fields.ts';
 import { material } from './materials.ts';
@@ -48,6 +49,7 @@ const course = courseSummary.extend({
   sections: z.array(section),
   sessions: z.array(session),
   materials: z.array(material),
+  assessments: z.array(assessmentSummary),
 });
 
 const participantCourse = course.extend({ view: z.literal('participant').default('participant') });

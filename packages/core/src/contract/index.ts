@@ -1,24 +1,30 @@
 import { accountProblems, accounts } from './accounts.ts';
+import { assessmentProblems, assessments } from './assessments.ts';
 import { assetProblems, assets } from './assets.ts';
 import { courseProblems, courses } from './courses.ts';
 import { enrollmentProblems, enrollments } from './enrollments.ts';
+import { grading, gradingProblems } from './grading.ts';
 import { home } from './home.ts';
 import { institutionProblems, institutions } from './institutions.ts';
 import { memberProblems, members } from './members.ts';
 import { sessionProblems, sessions } from './sessions.ts';
+import { submissionProblems, submissions } from './submissions.ts';
 import { syllabus, syllabusProblems } from './syllabus.ts';
 import { system, systemProblems } from './system.ts';
 
 /** Every route, by feature. Validation, access, the client and OpenAPI all come from here. */
 export const contract = {
   accounts,
+  assessments,
   assets,
   courses,
   enrollments,
+  grading,
   home,
   institutions,
   members,
   sessions,
+  submissions,
   syllabus,
   system,
 } as const;
@@ -26,12 +32,15 @@ export type Contract = typeof contract;
 
 export const problems = {
   ...accountProblems,
+  ...assessmentProblems,
   ...assetProblems,
   ...courseProblems,
   ...enrollmentProblems,
+  ...gradingProblems,
   ...institutionProblems,
   ...memberProblems,
   ...sessionProblems,
+  ...submissionProblems,
   ...syllabusProblems,
   ...systemProblems,
 } as const;

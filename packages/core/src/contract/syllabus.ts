@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { id, instant, instantInput, text } from './fields.ts';
 import type { Problems, Routes } from './route.ts';
 
-export const itemKinds = ['session', 'material'] as const;
+export const itemKinds = ['session', 'material', 'assessment'] as const;
 export type ItemKind = (typeof itemKinds)[number];
 
 export const MAX_ITEMS = 2000;

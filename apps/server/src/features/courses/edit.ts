@@ -5,6 +5,7 @@ import { lockEditableCourse } from '../../platform/course-access.ts';
 import { hasChanges, only } from '../../platform/database/queries.ts';
 import type { InputOf } from '../../platform/http/router.ts';
 import { invalidField, Problem } from '../../platform/problem.ts';
+import { addFeedbackSurvey } from '../assessments/feedback-survey.ts';
 import { readInstitution } from '../institutions/settings.ts';
 import { members } from '../members/tables.ts';
 import { lacksPayout } from './publish.ts';
@@ -44,7 +45,7 @@ export async function createCourse(
 ): Promise<string> {
   const { institutionId } = caller;
   const currency = fields.currency ?? (await readInstitution(context, institutionId)).currency;
-  const { id } = only(
+  const course = only(
     await context.db
       .insert(courses)
       .values({
@@ -56,8 +57,9 @@ export async function createCourse(
       })
       .returning(),
   );
-  await setTrainers(context, caller, id, trainerIds ?? [caller.memberId]);
-  return id;
+  await setTrainers(context, caller, course.id, trainerIds ?? [caller.memberId]);
+  await addFeedbackSurvey(context, caller, course);
+  return course.id;
 }
 
 export async function updateCourse(

@@ -4,6 +4,7 @@ import type { Caller, Context } from '../../platform/context.ts';
 import { Problem } from '../../platform/problem.ts';
 import { attendance } from '../attendance/tables.ts';
 import type { CourseRow } from '../courses/tables.ts';
+import { submissions } from '../submissions/tables.ts';
 import { lockItem, resolvePlace, withAttached } from './items.ts';
 import { lockSection } from './sections.ts';
 import { isKept, sections, syllabusItems } from './tables.ts';
@@ -36,6 +37,9 @@ async function deleteItems(
   }
   if (await db.$count(attendance, inArray(attendance.sessionId, ids))) {
     throw new Problem('session_has_attendance');
+  }
+  if (await db.$count(submissions, inArray(submissions.assessmentId, ids))) {
+    throw new Problem('has_submissions');
   }
 }
 

@@ -1,5 +1,5 @@
 import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { PgDialect, type PgColumn } from 'drizzle-orm/pg-core';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Db } from './open.ts';
 
@@ -89,4 +89,20 @@ export function hasChanges(changes: object): boolean {
 /** An instant from a request, for a column. Null still clears it, and undefined leaves it. */
 export function toDate<Absent extends null | undefined>(instant: string | Absent): Date | Absent {
   return typeof instant === 'string' ? new Date(instant) : instant;
+}
+
+/** A hand-written statement that can be prepared, for what Drizzle's builders cannot say. */
+export function rawQuery<Row extends Record<string, unknown>>(
+  db: Db,
+  query: SQL,
+): { prepare(name: string): { execute(values: Record<string, unknown>): Promise<Row[]> } } {
+  return {
+    prepare(name) {
+      const built = new PgDialect({ casing: 'snake_case' }).sqlToQuery(query);
+      const statement = db._.session.prepareQuery(built, undefined, name, false);
+      return {
+        execute: async (values) => ((await statement.execute(values)) as { rows: Row[] }).rows,
+      };
+    },
+  };
 }

@@ -1,0 +1,65 @@
+import { hasPassed, isBeyondArrival, secondsLate } from '@lectern/core/rules/deadlines';
+import { datesOf } from '@lectern/core/rules/standing';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Caller, Context } from '../../platform/context.ts';
+import { inTransaction } from '../../platform/database/transaction.ts';
+import { Problem } from '../../platform/problem.ts';
+import { assessments } from '../assessments/tables.ts';
+import { deadlineOf, lockAttempt, selectAttempts, type Attempt } from './attempt.ts';
+import { settleScores } from './score.ts';
+import { isRunning, submissions, type SubmissionRow } from './tables.ts';
+
+/** Ends a locked, running attempt. One that is past its deadline ends as of the deadline. */
+export async function finishAttempt(
+  context: Context,
+  attempt: Attempt,
+  how: Partial<Pick<SubmissionRow, 'abandoned' | 'source' | 'submittedAt'>> = {},
+): Promise<void> {
+  const { submission, assessment } = attempt;
+  const deadlineAt = deadlineOf(attempt);
+  const now = context.clock.now();
+  const submittedAt = how.submittedAt ?? (deadlineAt && deadlineAt < now ? deadlineAt : now);
+  const lateSeconds = secondsLate(datesOf(attempt).dueAt, submittedAt);
+  const { latePolicy } = assessment;
+  await settleScores(context, assessment, [
+    { ...submission, ...how, deadlineAt, submittedAt, lateSeconds, latePolicy },
+  ]);
+}
+
+export async function handIn(context: Context, caller: Caller, id: string): Promise<void> {
+  const attempt = await lockAttempt(context, caller, id);
+  const { status, abandoned } = attempt.submission;
+  if (abandoned) {
+    await context.db.update(submissions).set({ abandoned: false }).where(eq(submissions.id, id));
+  }
+  if (status !== 'in_progress') return;
+
+  const isUntimed = deadlineOf(attempt) === null;
+  if (isUntimed && hasPassed(datesOf(attempt).closesAt, context.clock.now())) {
+    throw new Problem('assessment_closed');
+  }
+  await finishAttempt(context, attempt);
+}
+
+export function isAbandoned(attempt: Attempt, now: Date): boolean {
+  return attempt.submission.status === 'in_progress' && isBeyondArrival(deadlineOf(attempt), now);
+}
+
+/** Hands in the attempts whose time ran out with nobody there to do it. */
+export async function finishAbandoned(outer: Context, which?: SQL): Promise<void> {
+  const againstTheClock = sql`(${assessments.timeLimitMin} is not null
+    or (${assessments.kind} = 'exam' and ${assessments.closesAt} is not null))`;
+  const running = await selectAttempts(outer.db, and(isRunning, againstTheClock, which));
+
+  for (const { submission } of running.filter((attempt) =>
+    isAbandoned(attempt, outer.clock.now()),
+  )) {
+    await inTransaction(outer, async (context) => {
+      const thisOne = selectAttempts(context.db, eq(submissions.id, submission.id));
+      const [attempt] = await thisOne.for('no key update', { of: submissions });
+      if (attempt && isAbandoned(attempt, context.clock.now())) {
+        await finishAttempt(context, attempt, { abandoned: true });
+      }
+    });
+  }
+}
