@@ -1,25 +1,31 @@
 import type { Contract } from '@lectern/core/contract';
 import type { Cases } from '../case.ts';
 import { accountCases } from './accounts.ts';
+import { assessmentCases } from './assessments.ts';
 import { assetCases } from './assets.ts';
 import { courseCases } from './courses.ts';
 import { enrollmentCases } from './enrollments.ts';
+import { gradingCases } from './grading.ts';
 import { homeCases } from './home.ts';
 import { institutionCases } from './institutions.ts';
 import { memberCases } from './members.ts';
 import { sessionCases } from './sessions.ts';
+import { submissionCases } from './submissions.ts';
 import { syllabusCases } from './syllabus.ts';
 import { systemCases } from './system.ts';
 
 export const cases: { [Feature in keyof Contract]: Cases<Contract[Feature]> } = {
   accounts: accountCases,
+  assessments: assessmentCases,
   assets: assetCases,
   courses: courseCases,
   enrollments: enrollmentCases,
+  grading: gradingCases,
   home: homeCases,
   institutions: institutionCases,
   members: memberCases,
   sessions: sessionCases,
+  submissions: submissionCases,
   syllabus: syllabusCases,
   system: systemCases,
 };
