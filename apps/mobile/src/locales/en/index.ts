@@ -9,6 +9,7 @@ import { people } from './people';
 import { platform, problems } from './platform';
 import { sessions } from './sessions';
 import { settings } from './settings';
+import { syllabus } from './syllabus';
 
 /** One file for each area of the app, used as `t('common.retry')`. */
 export const en = {
@@ -24,4 +25,5 @@ export const en = {
   problems,
   sessions,
   settings,
+  syllabus,
 } as const;

@@ -1,0 +1,77 @@
+import type { AssessmentKind, AssessmentSummary } from '@lectern/core/contract/assessments';
+import type { MaterialKind } from '@lectern/core/contract/materials';
+import type { Session } from '@lectern/core/contract/sessions';
+import type { Entry } from '@lectern/core/rules/outline';
+import { sessionIcons, sessionTitle, sessionTypeLabel } from '@/features/sessions/labels';
+import type { Formats } from '@/platform/format';
+import { i18n } from '@/platform/i18n';
+import type { IconName } from '@/ui/icon';
+
+export interface EntryDescription {
+  icon: IconName;
+  title: string;
+  /** "Live · Tue 2 Mar, 19:00 · 90 min", or "Homework · due Sun 7 Mar, 23:59". */
+  detail: string;
+}
+
+export const assessmentIcons: Record<AssessmentKind, IconName> = {
+  homework: 'create-outline',
+  exam: 'school-outline',
+  survey: 'chatbox-ellipses-outline',
+};
+
+const materialIcons: Record<MaterialKind, IconName> = {
+  video: 'film-outline',
+  document: 'document-text-outline',
+  link: 'link-outline',
+  page: 'reader-outline',
+};
+
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+function sessionDetail({ type, location, startsAt, durationMin }: Session, format: Formats) {
+  return joinDetails(
+    type === 'inPerson' && location ? location : sessionTypeLabel(type),
+    startsAt && format.dateTime(startsAt),
+    i18n.t('sessions.minutes', { count: durationMin }),
+  );
+}
+
+/** The one date that matters most. */
+function keyDate({ dueAt, closesAt, opensAt, isFeedback }: AssessmentSummary, format: Formats) {
+  if (dueAt) return i18n.t('syllabus.due', { date: format.dateTime(dueAt) });
+  if (closesAt) return i18n.t('syllabus.closes', { date: format.dateTime(closesAt) });
+  if (opensAt) return i18n.t('syllabus.opens', { date: format.dateTime(opensAt) });
+  return isFeedback && i18n.t('syllabus.afterLastSession');
+}
+
+function assessmentDetail(assessment: AssessmentSummary, format: Formats): string {
+  const { kind, timeLimitMin } = assessment;
+  return joinDetails(
+    i18n.t(`syllabus.kinds.${kind}`),
+    keyDate(assessment, format),
+    timeLimitMin !== null && i18n.t('sessions.minutes', { count: timeLimitMin }),
+  );
+}
+
+/** How a row of any syllabus shows an item. `format` comes from `useFormat()`. */
+export function describeEntry({ kind, item }: Entry, format: Formats): EntryDescription {
+  switch (kind) {
+    case 'session':
+      return {
+        icon: sessionIcons[item.type],
+        title: sessionTitle(item),
+        detail: sessionDetail(item, format),
+      };
+    case 'material':
+      return { icon: materialIcons[item.kind], title: item.title, detail: '' };
+    case 'assessment':
+      return {
+        icon: assessmentIcons[item.kind],
+        title: item.title,
+        detail: assessmentDetail(item, format),
+      };
+  }
+}
