@@ -16,7 +16,7 @@ export interface ActionOptions<Result> {
   refresh?: boolean;
 }
 
-export interface Action<Input> {
+interface Action<Input> {
   /** Never rejects. A second call with the same input is ignored while the first is under way. */
   run: (input: Input) => Promise<void>;
   /** Lasts until the screen shows the write's effect. */

@@ -4,7 +4,7 @@ import type { ProblemDocument } from '@lectern/core/contract/system';
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { network } from './device';
 
-export interface Received {
+interface Received {
   url: string;
   /** The body, or the query's parameters. */
   input: unknown;
