@@ -12,6 +12,7 @@ import { gradingHandlers } from './features/grading/routes.ts';
 import { homeHandlers } from './features/home/routes.ts';
 import { institutionHandlers } from './features/institutions/routes.ts';
 import { memberHandlers } from './features/members/routes.ts';
+import { recordingUse } from './features/sessions/recording.ts';
 import { sessionHandlers } from './features/sessions/routes.ts';
 import { submissionFileUses } from './features/submissions/files.ts';
 import { submissionJobs } from './features/submissions/jobs.ts';
@@ -51,4 +52,9 @@ export const jobs: Job<Context>[] = [
   { name: 'forget-idempotency-keys', cron: '27 * * * *', run: forgetOldKeys },
 ];
 
-export const assetUses: AssetUse[] = [logoUse, ...submissionFileUses, ...assessmentFileUses];
+export const assetUses: AssetUse[] = [
+  logoUse,
+  recordingUse,
+  ...submissionFileUses,
+  ...assessmentFileUses,
+];

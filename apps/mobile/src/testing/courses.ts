@@ -20,6 +20,9 @@ export function makeSession(changes: Partial<Session> = {}): Session {
     status: 'scheduled',
     notes: null,
     meetingUrl: null,
+    recordingAssetId: null,
+    videoUrl: null,
+    cancelReason: null,
     ...changes,
   };
 }

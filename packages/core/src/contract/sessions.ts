@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { httpsUrl, instant, instantInput, optionalText, wholeNumber } from './fields.ts';
+import { httpsUrl, id, instant, instantInput, optionalText, wholeNumber } from './fields.ts';
 import type { Problems, Routes } from './route.ts';
 import { inSection, syllabusItem } from './syllabus.ts';
 
@@ -20,6 +20,12 @@ export const session = syllabusItem.extend({
   notes: z.string().nullable(),
   /** Null for someone who is not enrolled. */
   meetingUrl: z.string().nullable(),
+  /** An archive's video, or a past session's recording, as a file. Null while locked. */
+  recordingAssetId: id.nullable(),
+  /** The same as a link. Null while locked. */
+  videoUrl: z.string().nullable(),
+  /** Null for someone who is not enrolled. */
+  cancelReason: z.string().nullable(),
 });
 export type Session = z.output<typeof session>;
 
@@ -33,6 +39,8 @@ export const sessionFields = z.object({
   roomName: optionalText(120),
   notes: optionalText(20_000),
   meetingUrl: httpsUrl.nullable(),
+  recordingAssetId: id.nullable(),
+  videoUrl: httpsUrl.nullable(),
 });
 
 export const sessionProblems = {

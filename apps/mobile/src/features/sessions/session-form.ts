@@ -10,7 +10,9 @@ const schedule = z.discriminatedUnion('type', [
   z.object({ type: type.exclude(['archive']), day: dayInput, time: z.iso.time('Choose a time.') }),
 ]);
 
-export const sessionForm = sessionFields.omit({ startsAt: true, roomName: true }).and(schedule);
+export const sessionForm = sessionFields
+  .omit({ startsAt: true, roomName: true, recordingAssetId: true, videoUrl: true })
+  .and(schedule);
 
 type Values = z.input<typeof sessionForm>;
 
@@ -35,7 +37,7 @@ export function toFormValues(session: Session | undefined, timeZone: string): Va
 export function toSessionFields(
   values: z.output<typeof sessionForm>,
   timeZone: string,
-): Omit<z.output<typeof sessionFields>, 'roomName'> {
+): Omit<z.output<typeof sessionFields>, 'roomName' | 'recordingAssetId' | 'videoUrl'> {
   const { type, title, durationMin, meetingUrl, notes } = values;
   const startsAt = values.type === 'archive' ? null : fromWallClock(values, timeZone).toISOString();
   const location = type === 'inPerson' ? values.location : null;

@@ -1,6 +1,8 @@
 import { problems as contractProblems, type ProblemCode } from '@lectern/core/contract';
 
 export const platform = {
+  timeOf: '{{label}} at',
+  inZone: 'Times are in {{zone}}, your institution’s time zone.',
   unreachable: 'The server cannot be reached. Try again.',
   unexpected: 'Something went wrong. Try again.',
   notCachedTitle: 'Not available offline',

@@ -8,6 +8,7 @@ import { invalidField } from '../../platform/problem.ts';
 import { addItem, lockItem } from '../syllabus/items.ts';
 import { readerFor } from '../syllabus/reader.ts';
 import { readSession } from './read.ts';
+import { assertAttachableVideo } from './recording.ts';
 import { sessions } from './tables.ts';
 
 function assertScheduled({ type, startsAt }: { type: string; startsAt?: unknown }): void {
@@ -22,6 +23,7 @@ export async function createSession(
 ): Promise<string> {
   const course = await lockEditableCourse(context, caller, courseId);
   assertScheduled(input);
+  await assertAttachableVideo(context, caller, input.recordingAssetId);
   const id = await addItem(context, course, 'session', { sectionId });
   await context.db.insert(sessions).values({
     ...input,
@@ -42,6 +44,7 @@ export async function updateSession(
   await lockItem(context, caller, sessionId);
   const session = await readSession(context, readerFor(context, caller), sessionId);
   assertScheduled({ ...session, ...changes });
+  await assertAttachableVideo(context, caller, changes.recordingAssetId);
   if (!hasChanges(changes)) return;
   await context.db
     .update(sessions)

@@ -26,10 +26,12 @@ const findByCourse = prepared<Reader & { courseId: string }>()((db, values) =>
   selectSessions(db, values, eq(syllabusItems.courseId, values.courseId)),
 );
 
-/** A free preview opens a session's notes. The meeting link always needs an enrollment. */
+/** A free preview opens a session's notes and video. The meeting link always needs an enrollment. */
 function asSeenBy(reader: Reader, session: SessionView): SessionView {
   if (reader.hasAccess) return session;
-  return { ...session, meetingUrl: null, notes: session.locked ? null : session.notes };
+  const previewed = { ...session, meetingUrl: null, cancelReason: null };
+  if (!session.locked) return previewed;
+  return { ...previewed, notes: null, recordingAssetId: null, videoUrl: null };
 }
 
 export async function listSessions(

@@ -2,6 +2,7 @@ import { sessionStatuses, sessionTypes } from '@lectern/core/contract/sessions';
 import { index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/database/columns.ts';
 import { sameInstitution } from '../../platform/database/tenancy.ts';
+import { assets } from '../assets/tables.ts';
 import { courses } from '../courses/tables.ts';
 import { syllabusItems } from '../syllabus/tables.ts';
 
@@ -19,12 +20,17 @@ export const sessions = pgTable(
     roomName: text(),
     notes: text(),
     meetingUrl: text(),
+    recordingAssetId: uuid(),
+    videoUrl: text(),
     status: text({ enum: sessionStatuses }).notNull().default('scheduled'),
+    cancelReason: text(),
   },
   (table) => [
     unique('sessions_tenant').on(table.institutionId, table.id),
     sameInstitution(table, table.id, syllabusItems).onDelete('cascade'),
     sameInstitution(table, table.courseId, courses).onDelete('cascade'),
+    sameInstitution(table, table.recordingAssetId, assets),
+    index('sessions_recording').on(table.recordingAssetId),
     index('sessions_course').on(table.courseId, table.startsAt),
     index('sessions_by_start').on(table.institutionId, table.startsAt),
   ],
