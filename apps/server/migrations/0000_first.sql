@@ -266,7 +266,10 @@ CREATE TABLE "sessions" (
 	"room_name" text,
 	"notes" text,
 	"meeting_url" text,
+	"recording_asset_id" uuid,
+	"video_url" text,
 	"status" text DEFAULT 'scheduled' NOT NULL,
+	"cancel_reason" text,
 	CONSTRAINT "sessions_tenant" UNIQUE("institution_id","id")
 );
 --> statement-breakpoint
@@ -405,6 +408,7 @@ ALTER TABLE "item_progress" ADD CONSTRAINT "item_progress_item_id_fk" FOREIGN KE
 ALTER TABLE "item_progress" ADD CONSTRAINT "item_progress_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_id_fk" FOREIGN KEY ("institution_id","id") REFERENCES "public"."syllabus_items"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_recording_asset_id_fk" FOREIGN KEY ("institution_id","recording_asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answer_files" ADD CONSTRAINT "answer_files_submission_id_fk" FOREIGN KEY ("institution_id","submission_id") REFERENCES "public"."submissions"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answer_files" ADD CONSTRAINT "answer_files_asset_id_fk" FOREIGN KEY ("institution_id","asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answers" ADD CONSTRAINT "answers_submission_id_fk" FOREIGN KEY ("institution_id","submission_id") REFERENCES "public"."submissions"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -437,6 +441,7 @@ CREATE UNIQUE INDEX "invites_one_join_code" ON "invites" USING btree ("instituti
 CREATE INDEX "invites_by_expiry" ON "invites" USING btree ("institution_id","expires_at","id");--> statement-breakpoint
 CREATE INDEX "members_by_name" ON "members" USING btree ("institution_id",lower("name"),"id");--> statement-breakpoint
 CREATE INDEX "item_progress_member" ON "item_progress" USING btree ("member_id","last_opened_at");--> statement-breakpoint
+CREATE INDEX "sessions_recording" ON "sessions" USING btree ("recording_asset_id");--> statement-breakpoint
 CREATE INDEX "sessions_course" ON "sessions" USING btree ("course_id","starts_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_start" ON "sessions" USING btree ("institution_id","starts_at");--> statement-breakpoint
 CREATE INDEX "answer_files_asset" ON "answer_files" USING btree ("asset_id");--> statement-breakpoint
