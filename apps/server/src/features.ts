@@ -5,6 +5,7 @@ import { assessmentHandlers } from './features/assessments/routes.ts';
 import { assetJobs } from './features/assets/jobs.ts';
 import { logoUse } from './features/assets/logo.ts';
 import { assetHandlers } from './features/assets/routes.ts';
+import { coverUse } from './features/courses/cover.ts';
 import { courseHandlers } from './features/courses/routes.ts';
 import { enrollmentJobs } from './features/enrollments/jobs.ts';
 import { enrollmentHandlers } from './features/enrollments/routes.ts';
@@ -54,6 +55,7 @@ export const jobs: Job<Context>[] = [
 
 export const assetUses: AssetUse[] = [
   logoUse,
+  coverUse,
   recordingUse,
   ...submissionFileUses,
   ...assessmentFileUses,

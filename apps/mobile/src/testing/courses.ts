@@ -34,7 +34,12 @@ export function makeCourse(changes: Partial<ParticipantCourse> = {}): Participan
     id: 'data',
     institutionId: 'northside',
     title: 'Data Analysis',
+    seriesId: 'data',
     description: '',
+    outcomes: [],
+    coverAssetId: null,
+    coverUrl: null,
+    salesCloseAt: null,
     mode: 'online',
     priceMinor: 4900,
     currency: 'EUR',
@@ -54,7 +59,9 @@ export function makeCourse(changes: Partial<ParticipantCourse> = {}): Participan
 }
 
 export function makeStaffCourse(changes: Partial<StaffCourse> = {}): StaffCourse {
-  return { ...makeCourse(), view: 'staff', seatsTaken: 0, blockers: [], ...changes };
+  const course = makeCourse();
+  const completionRule = { ...course.completionRule, examIds: null };
+  return { ...course, completionRule, view: 'staff', seatsTaken: 0, blockers: [], ...changes };
 }
 
 export function makeEnrollment(status: EnrollmentDetail['status']): EnrollmentDetail {

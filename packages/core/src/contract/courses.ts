@@ -1,7 +1,18 @@
 import * as z from 'zod';
 import { assessmentSummary } from './assessments.ts';
 import { enrollment } from './enrollments.ts';
-import { currency, flag, id, instant, page, paging, text, wholeNumber } from './fields.ts';
+import {
+  currency,
+  editBase,
+  flag,
+  id,
+  instant,
+  instantInput,
+  page,
+  paging,
+  text,
+  wholeNumber,
+} from './fields.ts';
 import { material } from './materials.ts';
 import type { Problems, Routes } from './route.ts';
 import { session } from './sessions.ts';
@@ -20,10 +31,18 @@ const completionRule = z.object({
   minScorePct: wholeNumber(0, 100),
 });
 
+/** The exams whose scores count. Null for all of them. */
+const examIds = z.array(id).min(1, 'Choose at least one exam.').max(200).nullable();
+
+export const MAX_OUTCOMES = 20;
+
 export const courseSummary = z.object({
   id,
   institutionId: id,
+  /** The runs of one course share it. */
+  seriesId: id,
   title: z.string(),
+  coverUrl: z.string().nullable(),
   mode,
   priceMinor: z.int(),
   currency: z.string(),
@@ -31,6 +50,7 @@ export const courseSummary = z.object({
   /** Null where the course has no capacity. */
   seatsLeft: z.int().nullable(),
   status: z.enum(courseStatuses),
+  salesCloseAt: instant.nullable(),
   /** When the first session starts. */
   startsAt: instant.nullable(),
   sessionCount: z.int(),
@@ -43,7 +63,10 @@ export const courseSummary = z.object({
 export type CourseSummary = z.output<typeof courseSummary>;
 
 const course = courseSummary.extend({
+  /** Markdown. */
   description: z.string(),
+  outcomes: z.array(z.string()),
+  coverAssetId: id.nullable(),
   completionRule,
   trainerIds: z.array(id),
   sections: z.array(section),
@@ -55,11 +78,15 @@ const course = courseSummary.extend({
 const participantCourse = course.extend({ view: z.literal('participant').default('participant') });
 export type ParticipantCourse = z.output<typeof participantCourse>;
 
+export const previewAudiences = ['visitor', 'participant'] as const;
+export type PreviewAudience = (typeof previewAudiences)[number];
+
 export const publishBlockers = ['no_sessions', 'payout_not_ready'] as const;
 export type PublishBlocker = (typeof publishBlockers)[number];
 
 const staffCourse = course.extend({
   view: z.literal('staff').default('staff'),
+  completionRule: completionRule.extend({ examIds }),
   blockers: z.array(z.enum(publishBlockers)),
 });
 export type StaffCourse = z.output<typeof staffCourse>;
@@ -69,11 +96,14 @@ export type Course = StaffCourse | ParticipantCourse;
 export const courseFields = z.object({
   title: text(3, 120),
   description: text(0, 20_000),
+  outcomes: z.array(text(1, 200)).max(MAX_OUTCOMES, `List at most ${MAX_OUTCOMES} outcomes.`),
+  coverAssetId: id.nullable(),
   mode,
   priceMinor: wholeNumber(0, 2_000_000_000),
   currency,
   capacity: wholeNumber(1, 100_000).nullable(),
-  completionRule,
+  salesCloseAt: instantInput.nullable(),
+  completionRule: completionRule.extend({ examIds: examIds.optional() }),
   trainerIds: z.array(id).max(50),
 });
 
@@ -81,6 +111,8 @@ export const courseProblems = {
   no_sessions: [409, 'Add a session before you publish.'],
   payout_not_ready: [409, 'A paid course can be published only when payout is set up.'],
   course_archived: [409, 'This course is archived. Restore it to change it.'],
+  course_not_draft: [409, 'Only a draft can be deleted. Unpublish or archive this course.'],
+  course_had_enrollments: [409, 'People have enrolled in this course. Archive it instead.'],
 } as const satisfies Problems;
 
 export const courses = {
@@ -119,7 +151,7 @@ export const courses = {
     path: '/courses/:id',
     summary: 'Change a course',
     access: 'staff',
-    input: courseFields.partial(),
+    input: courseFields.partial().extend(editBase),
     output: staffCourse,
   },
   publish: {
@@ -135,5 +167,33 @@ export const courses = {
     summary: 'Stop sales. Enrolled people keep access',
     access: 'staff',
     output: staffCourse,
+  },
+  archive: {
+    method: 'POST',
+    path: '/courses/:id/archive',
+    summary: 'Stop sales and make a course read-only',
+    access: 'staff',
+    output: staffCourse,
+  },
+  restore: {
+    method: 'POST',
+    path: '/courses/:id/restore',
+    summary: 'Make an archived course a draft again',
+    access: 'staff',
+    output: staffCourse,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/courses/:id',
+    summary: 'Delete a draft for good, unless it ever had an enrollment',
+    access: 'staff',
+  },
+  preview: {
+    method: 'GET',
+    path: '/courses/:id/preview',
+    summary: 'Read a course as someone would before enrolling, or after',
+    access: 'staff',
+    input: z.object({ as: z.enum(previewAudiences) }),
+    output: participantCourse,
   },
 } as const satisfies Routes;

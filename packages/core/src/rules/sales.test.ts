@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { isEnrolled, offerOf } from './sales.ts';
 
 const onSale = { status: 'published', priceMinor: 4900, seatsLeft: 1, enrollment: null };
+const now = new Date('2027-03-01T23:59:40Z');
 const held = { status: 'pending_payment' };
 
 test.each([
@@ -14,8 +15,11 @@ test.each([
   [{ seatsLeft: 0, enrollment: held }, 'continuePayment'],
   [{ status: 'draft', enrollment: held }, 'closed'],
   [{ status: 'archived' }, 'closed'],
+  [{ salesCloseAt: '2027-03-01T23:59:00Z' }, 'buy'],
+  [{ salesCloseAt: '2027-03-01T23:58:00Z' }, 'closed'],
+  [{ salesCloseAt: '2027-03-01T23:58:00Z', enrollment: held }, 'continuePayment'],
 ])('a course with %j offers "%s"', (difference, offer) => {
-  expect(offerOf({ ...onSale, ...difference })).toBe(offer);
+  expect(offerOf({ ...onSale, ...difference }, now)).toBe(offer);
 });
 
 test('someone enrolled stays so, whatever becomes of the course', () => {
@@ -25,7 +29,7 @@ test('someone enrolled stays so, whatever becomes of the course', () => {
     seatsLeft: fc.option(fc.nat(2)),
     enrollment: fc.record({ status: fc.constantFrom('active', 'completed') }),
   });
-  fc.assert(fc.property(anyCourse, (course) => offerOf(course) === 'enrolled'));
+  fc.assert(fc.property(anyCourse, (course) => offerOf(course, now) === 'enrolled'));
 });
 
 test('a held, refunded or cancelled seat opens nothing', () => {

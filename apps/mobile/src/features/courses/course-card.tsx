@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EnrollmentBadge } from '@/features/enrollments/enrollment-badge';
+import { serverNow } from '@/platform/clock';
 import { useFormat } from '@/platform/format';
 import { useMe } from '@/platform/sign-in';
 import { Badge } from '@/ui/badge';
@@ -32,7 +33,11 @@ export function CourseCard({ course }: { course: CourseSummary }): ReactNode {
   function badge(): ReactNode {
     if (manages) return <StatusBadge status={status} />;
     if (enrollment) return <EnrollmentBadge status={enrollment.status} />;
-    return offerOf(course) === 'full' && <Badge tone="bad" label={t('enrollments.offer.full')} />;
+    return (
+      offerOf(course, serverNow()) === 'full' && (
+        <Badge tone="bad" label={t('enrollments.offer.full')} />
+      )
+    );
   }
 
   return (

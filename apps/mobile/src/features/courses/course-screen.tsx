@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { OfferFooter } from '@/features/enrollments/offer-footer';
 import { OpenRoomNotice, SessionList } from '@/features/sessions/session-list';
 import { api } from '@/platform/api';
+import { serverNow } from '@/platform/clock';
 import { useFormat } from '@/platform/format';
 import { isOnline } from '@/platform/network';
 import { useApiQuery } from '@/platform/queries';
@@ -39,7 +40,7 @@ function CourseDetail(props: { course: Course; onRefresh: () => unknown }): Reac
   const format = useFormat();
   const isWide = useIsWide();
   const manages = course.view === 'staff';
-  const offer = offerOf(course);
+  const offer = offerOf(course, serverNow());
   const mayJoin = (manages || offer === 'enrolled') && course.status !== 'archived';
 
   const actions = manages ? (

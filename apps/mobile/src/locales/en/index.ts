@@ -4,6 +4,7 @@ import { common } from './common';
 import { courses } from './courses';
 import { enrollments } from './enrollments';
 import { home } from './home';
+import { markdown } from './markdown';
 import { navigation } from './navigation';
 import { people } from './people';
 import { platform, problems } from './platform';
@@ -19,6 +20,7 @@ export const en = {
   courses,
   enrollments,
   home,
+  markdown,
   navigation,
   people,
   platform,

@@ -2,13 +2,17 @@ import type { Contract } from '@lectern/core/contract';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { lockEditableCourse } from '../../platform/course-access.ts';
-import { hasChanges, only } from '../../platform/database/queries.ts';
+import { hasChanges, only, toDate } from '../../platform/database/queries.ts';
 import type { InputOf } from '../../platform/http/router.ts';
 import { invalidField, Problem } from '../../platform/problem.ts';
+import { assertNotStale } from '../../platform/stale-edits.ts';
 import { addFeedbackSurvey } from '../assessments/feedback-survey.ts';
+import { assessments } from '../assessments/tables.ts';
+import { assertAttachableImage } from '../assets/access.ts';
 import { readInstitution } from '../institutions/settings.ts';
 import { members } from '../members/tables.ts';
 import { lacksPayout } from './publish.ts';
+import { readDetails } from './read.ts';
 import { courses, courseTrainers } from './tables.ts';
 
 async function setTrainers(
@@ -38,12 +42,24 @@ async function setTrainers(
     .values(named.map((memberId) => ({ institutionId, courseId, memberId })));
 }
 
+async function assertExamsOf({ db }: Context, courseId: string, examIds: string[]): Promise<void> {
+  const named = and(
+    eq(assessments.courseId, courseId),
+    eq(assessments.kind, 'exam'),
+    inArray(assessments.id, examIds),
+  );
+  if ((await db.$count(assessments, named)) < new Set(examIds).size) {
+    throw invalidField('completionRule.examIds', 'Choose exams of this course.');
+  }
+}
+
 export async function createCourse(
   context: Context,
   caller: Caller,
   { trainerIds, completionRule, ...fields }: InputOf<Contract['courses']['create']>,
 ): Promise<string> {
   const { institutionId } = caller;
+  if (fields.coverAssetId) await assertAttachableImage(context, caller, fields.coverAssetId);
   const currency = fields.currency ?? (await readInstitution(context, institutionId)).currency;
   const course = only(
     await context.db
@@ -51,12 +67,14 @@ export async function createCourse(
       .values({
         ...fields,
         ...completionRule,
+        salesCloseAt: toDate(fields.salesCloseAt),
         currency,
         institutionId,
         createdAt: context.clock.now(),
       })
       .returning(),
   );
+  if (course.examIds) await assertExamsOf(context, course.id, course.examIds);
   await setTrainers(context, caller, course.id, trainerIds ?? [caller.memberId]);
   await addFeedbackSurvey(context, caller, course);
   return course.id;
@@ -66,15 +84,20 @@ export async function updateCourse(
   context: Context,
   caller: Caller,
   id: string,
-  { trainerIds, completionRule, ...fields }: InputOf<Contract['courses']['update']>,
+  { base, ...edit }: InputOf<Contract['courses']['update']>,
 ): Promise<void> {
   const course = await lockEditableCourse(context, caller, id);
+  if (base) assertNotStale(await readDetails(context, caller, id), edit, base);
+
+  const { trainerIds, completionRule, ...fields } = edit;
   const goesPaid = course.status === 'published' && course.priceMinor === 0;
   if (goesPaid && (await lacksPayout(context, { ...course, ...fields }))) {
     throw new Problem('payout_not_ready', { field: 'priceMinor' });
   }
+  if (fields.coverAssetId) await assertAttachableImage(context, caller, fields.coverAssetId);
+  if (completionRule?.examIds) await assertExamsOf(context, id, completionRule.examIds);
 
-  const changes = { ...fields, ...completionRule };
+  const changes = { ...fields, ...completionRule, salesCloseAt: toDate(fields.salesCloseAt) };
   if (hasChanges(changes)) await context.db.update(courses).set(changes).where(eq(courses.id, id));
   if (trainerIds) await setTrainers(context, caller, id, trainerIds);
 }

@@ -1,13 +1,16 @@
+import { assetUrl } from '@lectern/core/contract/assets';
 import { and, eq, getTableColumns, ne, sql, type Placeholder } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
-import type { Viewer } from '../../platform/course-access.ts';
 import { jsonRow, jsonRows, scalar, type Bindable } from '../../platform/database/queries.ts';
 import { seatsLeft, seatsTaken } from '../enrollments/seats.ts';
 import { enrollments, payments, takesSeat } from '../enrollments/tables.ts';
 import { members } from '../members/tables.ts';
 import { sessions } from '../sessions/tables.ts';
+import type { Reader } from '../syllabus/reader.ts';
 import { isKept, syllabusItems } from '../syllabus/tables.ts';
 import { courses, courseTrainers } from './tables.ts';
+
+type Looking = Bindable<Omit<Reader, 'hasAccess'>>;
 
 const heldSessions = sql`from ${sessions} join ${syllabusItems} on ${eq(syllabusItems.id, sessions.id)}
   where ${and(eq(sessions.courseId, courses.id), isKept, ne(sessions.status, 'cancelled'))}`;
@@ -20,24 +23,27 @@ const trainers = jsonRows(
   members.name,
 );
 
-function ownSeat(memberId: string | Placeholder, now: Date | Placeholder) {
+function ownSeat(memberId: Looking['memberId'], now: Date | Placeholder) {
   return jsonRow(
     { ...getTableColumns(enrollments), paymentId: sql<string | null>`${payments.id}` },
     sql`from ${enrollments} left join ${payments} on ${eq(payments.enrollmentId, enrollments.id)}
-      where ${and(eq(enrollments.courseId, courses.id), eq(enrollments.memberId, memberId))}
+      where ${eq(enrollments.courseId, courses.id)} and ${enrollments.memberId} = ${memberId}
         and ${takesSeat(now)}`,
   );
 }
 
-const columnsFor = ({ memberId, role, now }: Bindable<Viewer & { now: Date }>) => ({
+const columnsFor = ({ memberId, role, now }: Looking) => ({
   id: courses.id,
   institutionId: courses.institutionId,
+  seriesId: courses.seriesId,
   title: courses.title,
+  coverUrl: sql<string | null>`${assetUrl('')}::text || ${courses.coverAssetId}`,
   mode: courses.mode,
   priceMinor: courses.priceMinor,
   currency: courses.currency,
   capacity: courses.capacity,
   status: courses.status,
+  salesCloseAt: courses.salesCloseAt,
   seatsLeft: seatsLeft(now),
   seatsTaken: scalar<number | null>(
     sql`case when ${role} <> 'participant' then ${seatsTaken(now)} end`,
@@ -52,6 +58,6 @@ type SummaryColumns = ReturnType<typeof columnsFor>;
 export type SummaryRow = SelectResultFields<SummaryColumns>;
 
 /** What a list shows of a course, for a query on `courses`. */
-export function summaryColumns(viewer: Bindable<Viewer & { now: Date }>): SummaryColumns {
+export function summaryColumns(viewer: Looking): SummaryColumns {
   return columnsFor(viewer);
 }

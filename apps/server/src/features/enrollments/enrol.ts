@@ -31,14 +31,14 @@ export async function ensureEnrollment(
   if (seat) return seat.id;
 
   const seatsLeft = await countSeatsLeft(context, courseId);
-  const offer = offerOf({ ...course, seatsLeft, enrollment: null });
+  const now = context.clock.now();
+  const offer = offerOf({ ...course, seatsLeft, enrollment: null }, now);
   if (offer === 'closed') throw new Problem('not_on_sale');
   if (offer === 'full') throw new Problem('course_full');
   if (offer === 'buy' && !(await readPayout(context, institutionId)).ready) {
     throw new Problem('payments_unavailable');
   }
 
-  const now = context.clock.now();
   const created = await context.db
     .insert(enrollments)
     .values({

@@ -22,7 +22,7 @@ async function shop(fields = {}) {
 
 const hold = ({ api }, id) => api.enrollments.enrol({ id });
 const read = ({ api }, { id }) => api.enrollments.get({ id });
-const offerTo = async ({ api }, id) => offerOf(await api.courses.get({ id }));
+const offerTo = async ({ api }, id) => offerOf(await api.courses.get({ id }), context.clock.now());
 const deliver = (event) => handlePaymentReport(context, event);
 const countChanges = ({ id }) =>
   context.db.$count(enrollmentHistory, eq(enrollmentHistory.enrollmentId, id));

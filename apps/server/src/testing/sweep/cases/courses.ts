@@ -22,4 +22,20 @@ export const courseCases: Cases<Contract['courses']> = {
     owner: trainer,
     request: { id: (await newCourse()).id },
   }),
+  archive: async ({ trainer, newCourse }) => ({
+    owner: trainer,
+    request: { id: (await newCourse()).id },
+  }),
+  async restore({ trainer, newCourse }) {
+    const { id } = await trainer.api.courses.archive({ id: (await newCourse()).id });
+    return { owner: trainer, request: { id } };
+  },
+  async remove({ trainer }) {
+    const { id } = await trainer.api.courses.create({ title: 'Pottery' });
+    return { owner: trainer, request: { id } };
+  },
+  preview: ({ trainer, course }) => ({
+    owner: trainer,
+    request: { id: course.id, as: 'participant' },
+  }),
 };
