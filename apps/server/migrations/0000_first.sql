@@ -115,15 +115,20 @@ CREATE TABLE "course_trainers" (
 CREATE TABLE "courses" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"institution_id" uuid NOT NULL,
+	"series_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"title" text NOT NULL,
 	"description" text DEFAULT '' NOT NULL,
+	"outcomes" text[] DEFAULT '{}' NOT NULL,
+	"cover_asset_id" uuid,
 	"mode" text DEFAULT 'online' NOT NULL,
 	"price_minor" integer DEFAULT 0 NOT NULL,
 	"currency" text NOT NULL,
 	"capacity" integer,
+	"sales_close_at" timestamp (3) with time zone,
 	"status" text DEFAULT 'draft' NOT NULL,
 	"min_attendance_pct" integer DEFAULT 0 NOT NULL,
 	"min_score_pct" integer DEFAULT 0 NOT NULL,
+	"exam_ids" uuid[],
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "courses_tenant" UNIQUE("institution_id","id"),
 	CONSTRAINT "courses_price" CHECK ("courses"."price_minor" >= 0)
@@ -273,6 +278,10 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_tenant" UNIQUE("institution_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "storefronts" (
+	"institution_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "answer_files" (
 	"institution_id" uuid NOT NULL,
 	"submission_id" uuid NOT NULL,
@@ -387,6 +396,7 @@ ALTER TABLE "attendance" ADD CONSTRAINT "attendance_member_id_fk" FOREIGN KEY ("
 ALTER TABLE "course_trainers" ADD CONSTRAINT "course_trainers_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "course_trainers" ADD CONSTRAINT "course_trainers_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "courses" ADD CONSTRAINT "courses_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "courses" ADD CONSTRAINT "courses_cover_asset_id_fk" FOREIGN KEY ("institution_id","cover_asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrollment_history" ADD CONSTRAINT "enrollment_history_enrollment_id_fk" FOREIGN KEY ("institution_id","enrollment_id") REFERENCES "public"."enrollments"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrollment_history" ADD CONSTRAINT "enrollment_history_actor_id_fk" FOREIGN KEY ("institution_id","actor_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -409,6 +419,7 @@ ALTER TABLE "item_progress" ADD CONSTRAINT "item_progress_member_id_fk" FOREIGN 
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_id_fk" FOREIGN KEY ("institution_id","id") REFERENCES "public"."syllabus_items"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_recording_asset_id_fk" FOREIGN KEY ("institution_id","recording_asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "storefronts" ADD CONSTRAINT "storefronts_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answer_files" ADD CONSTRAINT "answer_files_submission_id_fk" FOREIGN KEY ("institution_id","submission_id") REFERENCES "public"."submissions"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answer_files" ADD CONSTRAINT "answer_files_asset_id_fk" FOREIGN KEY ("institution_id","asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answers" ADD CONSTRAINT "answers_submission_id_fk" FOREIGN KEY ("institution_id","submission_id") REFERENCES "public"."submissions"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -427,6 +438,8 @@ CREATE INDEX "assets_uploader" ON "assets" USING btree ("uploader_id");--> state
 CREATE INDEX "attendance_member" ON "attendance" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "course_trainers_member" ON "course_trainers" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "courses_newest" ON "courses" USING btree ("institution_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "courses_cover" ON "courses" USING btree ("cover_asset_id");--> statement-breakpoint
+CREATE INDEX "courses_series" ON "courses" USING btree ("series_id");--> statement-breakpoint
 CREATE INDEX "enrollment_history_enrollment" ON "enrollment_history" USING btree ("enrollment_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "enrollments_one_seat" ON "enrollments" USING btree ("course_id","member_id") WHERE "enrollments"."status" in ('pending_payment', 'active', 'completed');--> statement-breakpoint
 CREATE INDEX "enrollments_seats" ON "enrollments" USING btree ("course_id","status","hold_expires_at");--> statement-breakpoint
