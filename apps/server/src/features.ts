@@ -13,7 +13,9 @@ import { gradingHandlers } from './features/grading/routes.ts';
 import { homeHandlers } from './features/home/routes.ts';
 import { institutionHandlers } from './features/institutions/routes.ts';
 import { memberHandlers } from './features/members/routes.ts';
+import { scheduleHandlers } from './features/schedule/routes.ts';
 import { recordingUse } from './features/sessions/recording.ts';
+import { progressHandlers } from './features/progress/routes.ts';
 import { sessionHandlers } from './features/sessions/routes.ts';
 import { submissionFileUses } from './features/submissions/files.ts';
 import { submissionJobs } from './features/submissions/jobs.ts';
@@ -38,6 +40,8 @@ export const handlers: AllHandlers = {
   home: homeHandlers,
   institutions: institutionHandlers,
   members: memberHandlers,
+  progress: progressHandlers,
+  schedule: scheduleHandlers,
   sessions: sessionHandlers,
   submissions: submissionHandlers,
   syllabus: syllabusHandlers,

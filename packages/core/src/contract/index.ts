@@ -7,6 +7,8 @@ import { grading, gradingProblems } from './grading.ts';
 import { home } from './home.ts';
 import { institutionProblems, institutions } from './institutions.ts';
 import { memberProblems, members } from './members.ts';
+import { progress, progressProblems } from './progress.ts';
+import { schedule } from './schedule.ts';
 import { sessionProblems, sessions } from './sessions.ts';
 import { submissionProblems, submissions } from './submissions.ts';
 import { syllabus, syllabusProblems } from './syllabus.ts';
@@ -23,6 +25,8 @@ export const contract = {
   home,
   institutions,
   members,
+  progress,
+  schedule,
   sessions,
   submissions,
   syllabus,
@@ -39,6 +43,7 @@ export const problems = {
   ...gradingProblems,
   ...institutionProblems,
   ...memberProblems,
+  ...progressProblems,
   ...sessionProblems,
   ...submissionProblems,
   ...syllabusProblems,

@@ -1,4 +1,13 @@
-import { index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import type { Part } from '@lectern/core/contract/progress';
+import {
+  doublePrecision,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/database/columns.ts';
 import { sameInstitution } from '../../platform/database/tenancy.ts';
 import { members } from '../members/tables.ts';
@@ -14,6 +23,13 @@ export const itemProgress = pgTable(
     firstOpenedAt: instant().notNull(),
     lastOpenedAt: instant().notNull(),
     doneAt: instant(),
+    /** The asset id or link of the video that the columns below are about. */
+    source: text(),
+    played: jsonb().$type<Part[]>().notNull().default([]),
+    /** Null where nothing was played, or the playing happened in another site's player. */
+    watchedPct: doublePrecision(),
+    positionSec: doublePrecision().notNull().default(0),
+    positionAt: instant(),
   },
   (table) => [
     primaryKey({ columns: [table.itemId, table.memberId] }),
@@ -22,3 +38,4 @@ export const itemProgress = pgTable(
     index('item_progress_member').on(table.memberId, table.lastOpenedAt),
   ],
 );
+export type ProgressRow = typeof itemProgress.$inferSelect;

@@ -1,3 +1,4 @@
+import { embedOrigins } from '@lectern/core/rules/video-links';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Config } from '../config.ts';
@@ -10,7 +11,9 @@ export function securityHeaders(config: Config): RequestHandler {
       directives: {
         connectSrc: ["'self'", 'blob:', 'data:', ...sentry],
         imgSrc: ["'self'", 'blob:', 'data:'],
-        mediaSrc: ["'self'", 'blob:'],
+        // A trainer may link a video file on any https site.
+        mediaSrc: ["'self'", 'blob:', 'https:'],
+        frameSrc: ["'self'", ...Object.values(embedOrigins)],
         fontSrc: ["'self'", 'data:'],
         styleSrc: ["'self'", "'unsafe-inline'"],
         upgradeInsecureRequests: overHttps ? [] : null,

@@ -9,6 +9,8 @@ import { gradingCases } from './grading.ts';
 import { homeCases } from './home.ts';
 import { institutionCases } from './institutions.ts';
 import { memberCases } from './members.ts';
+import { progressCases } from './progress.ts';
+import { scheduleCases } from './schedule.ts';
 import { sessionCases } from './sessions.ts';
 import { submissionCases } from './submissions.ts';
 import { syllabusCases } from './syllabus.ts';
@@ -24,6 +26,8 @@ export const cases: { [Feature in keyof Contract]: Cases<Contract[Feature]> } = 
   home: homeCases,
   institutions: institutionCases,
   members: memberCases,
+  progress: progressCases,
+  schedule: scheduleCases,
   sessions: sessionCases,
   submissions: submissionCases,
   syllabus: syllabusCases,
