@@ -256,7 +256,19 @@ CREATE TABLE "item_progress" (
 	"first_opened_at" timestamp (3) with time zone NOT NULL,
 	"last_opened_at" timestamp (3) with time zone NOT NULL,
 	"done_at" timestamp (3) with time zone,
+	"source" text,
+	"played" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"watched_pct" double precision,
+	"position_sec" double precision DEFAULT 0 NOT NULL,
+	"position_at" timestamp (3) with time zone,
 	CONSTRAINT "item_progress_item_id_member_id_pk" PRIMARY KEY("item_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_feeds" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "calendar_feeds_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -416,6 +428,7 @@ ALTER TABLE "members" ADD CONSTRAINT "members_institution_id_institutions_id_fk"
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_progress" ADD CONSTRAINT "item_progress_item_id_fk" FOREIGN KEY ("institution_id","item_id") REFERENCES "public"."syllabus_items"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_progress" ADD CONSTRAINT "item_progress_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_id_fk" FOREIGN KEY ("institution_id","id") REFERENCES "public"."syllabus_items"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_recording_asset_id_fk" FOREIGN KEY ("institution_id","recording_asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
