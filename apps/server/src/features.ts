@@ -6,6 +6,7 @@ import { assetJobs } from './features/assets/jobs.ts';
 import { logoUse } from './features/assets/logo.ts';
 import { assetHandlers } from './features/assets/routes.ts';
 import { coverUse } from './features/courses/cover.ts';
+import { copyHandlers } from './features/copies/routes.ts';
 import { courseHandlers } from './features/courses/routes.ts';
 import { enrollmentJobs } from './features/enrollments/jobs.ts';
 import { enrollmentHandlers } from './features/enrollments/routes.ts';
@@ -34,6 +35,7 @@ export const handlers: AllHandlers = {
   accounts: accountHandlers,
   assessments: assessmentHandlers,
   assets: assetHandlers,
+  copies: copyHandlers,
   courses: courseHandlers,
   enrollments: enrollmentHandlers,
   grading: gradingHandlers,

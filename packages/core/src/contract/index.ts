@@ -1,6 +1,7 @@
 import { accountProblems, accounts } from './accounts.ts';
 import { assessmentProblems, assessments } from './assessments.ts';
 import { assetProblems, assets } from './assets.ts';
+import { copies } from './copies.ts';
 import { courseProblems, courses } from './courses.ts';
 import { enrollmentProblems, enrollments } from './enrollments.ts';
 import { grading, gradingProblems } from './grading.ts';
@@ -19,6 +20,7 @@ export const contract = {
   accounts,
   assessments,
   assets,
+  copies,
   courses,
   enrollments,
   grading,

@@ -5,8 +5,10 @@ import type { Caller, Context } from '../../platform/context.ts';
 import { only } from '../../platform/database/queries.ts';
 import { SIGN_IN_DAYS, type Claims } from '../../platform/http/tokens.ts';
 import { found, Problem } from '../../platform/problem.ts';
-import { foundInstitution, joinByCode } from '../members/join.ts';
+import { ensureMember, foundInstitution, joinByCode } from '../members/join.ts';
 import { members } from '../members/tables.ts';
+import { readListing } from '../storefront/access.ts';
+import { endFeedsOf } from '../schedule/feeds.ts';
 import { signIns, users, type User } from './tables.ts';
 import { lockOwnUser } from './users.ts';
 
@@ -23,12 +25,15 @@ async function lastActiveMember({ db }: Context, user: User): Promise<string> {
   return place.id;
 }
 
-function memberAt(context: Context, user: User, destination: Destination): Promise<string> {
-  const { institution, inviteCode } = destination;
-  if (institution && inviteCode) throw new Problem('destination_needed');
+async function memberAt(context: Context, user: User, destination: Destination): Promise<string> {
+  const { institution, inviteCode, coursePage } = destination;
+  const named = [institution, inviteCode, coursePage].filter(Boolean);
+  if (named.length > 1) throw new Problem('destination_needed');
   if (institution) return foundInstitution(context, user, institution);
   if (inviteCode) return joinByCode(context, user, inviteCode);
-  return lastActiveMember(context, user);
+  if (!coursePage) return lastActiveMember(context, user);
+  const { seller } = await readListing(context, coursePage);
+  return ensureMember(context, user, seller.id);
 }
 
 async function rememberMember({ db }: Context, userId: string, memberId: string): Promise<void> {
@@ -74,13 +79,15 @@ export async function endSignIn({ db }: Context, signInId: string): Promise<void
   await db.delete(signIns).where(eq(signIns.id, signInId));
 }
 
+/** A calendar feed is a way in too, so it ends with them. */
 export async function endSignInsOf(
-  { db }: Context,
+  context: Context,
   userId: string,
   except?: string,
 ): Promise<void> {
   const others = except ? ne(signIns.id, except) : undefined;
-  await db.delete(signIns).where(and(eq(signIns.userId, userId), others));
+  await context.db.delete(signIns).where(and(eq(signIns.userId, userId), others));
+  await endFeedsOf(context, userId);
 }
 
 export async function forgetExpiredSignIns({ db, clock }: Context): Promise<void> {

@@ -79,8 +79,11 @@ const findAttempts = prepared<{ memberId: string; assessmentIds: string[] }>()((
     .orderBy(...attemptOrder),
 );
 
-const describe = (row: Listed, own: SubmissionRow[], { memberId, now }: Reader) => {
-  const attempts = own.map((attempt) => withVerdict(withoutHeldGrade(attempt), row.passPct));
+const describe = (row: Listed, own: SubmissionRow[], { memberId, hasAccess, now }: Reader) => {
+  // That a zero for missing work exists is all there is to know about its grade.
+  const attempts = own
+    .filter(({ source, releasedAt }) => source !== 'missing' || releasedAt)
+    .map((attempt) => withVerdict(withoutHeldGrade(attempt), row.passPct));
   const work = { assessment: row, allowance: row.allowance, attempts };
   const dates = datesOf(work);
   return {
@@ -88,7 +91,7 @@ const describe = (row: Listed, own: SubmissionRow[], { memberId, now }: Reader) 
     ...dates,
     attempts,
     status: statusOf({ ...row, ...dates }, now),
-    standing: memberId ? standingOf(work, now) : null,
+    standing: memberId && hasAccess ? standingOf(work, now) : null,
     obstacle: obstacleToStarting(work, now),
     scorePct: countingScore(work),
   };
@@ -124,7 +127,7 @@ export async function findAssessment(
   return found(await withOwnWork(context, reader, rows));
 }
 
-export async function listMyWork(context: Context, caller: Caller): Promise<AssessmentView[]> {
+export async function listMyWork(context: Context, caller: Viewer): Promise<AssessmentView[]> {
   const reader = readerFor(context, caller);
   const rows = await findInRunningCourses(context.db, valuesOf({ reader, caller }));
   const work = await withOwnWork(context, reader, rows);

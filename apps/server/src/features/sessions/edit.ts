@@ -7,7 +7,8 @@ import type { InputOf } from '../../platform/http/router.ts';
 import { invalidField } from '../../platform/problem.ts';
 import { addItem, lockItem } from '../syllabus/items.ts';
 import { readerFor } from '../syllabus/reader.ts';
-import { readSession } from './read.ts';
+import { moveFollowers } from './move.ts';
+import { readSession, type SessionView } from './read.ts';
 import { assertAttachableVideo } from './recording.ts';
 import { sessions } from './tables.ts';
 
@@ -35,17 +36,30 @@ export async function createSession(
   return id;
 }
 
+/** Locks the course of a session that the caller may change. */
+export async function lockSession(
+  context: Context,
+  caller: Caller,
+  id: string,
+): Promise<SessionView> {
+  await lockItem(context, caller, id);
+  return readSession(context, readerFor(context, caller), id);
+}
+
 export async function updateSession(
   context: Context,
   caller: Caller,
   sessionId: string,
-  changes: InputOf<Contract['sessions']['update']>,
+  { moveScope = 'one', ...changes }: InputOf<Contract['sessions']['update']>,
 ): Promise<void> {
-  await lockItem(context, caller, sessionId);
-  const session = await readSession(context, readerFor(context, caller), sessionId);
+  const session = await lockSession(context, caller, sessionId);
   assertScheduled({ ...session, ...changes });
   await assertAttachableVideo(context, caller, changes.recordingAssetId);
+  if (changes.type === 'archive' && session.status === 'cancelled') {
+    throw invalidField('type', 'Reinstate the session before you make it an archive.');
+  }
   if (!hasChanges(changes)) return;
+  if (changes.startsAt) await moveFollowers(context, caller, session, changes.startsAt, moveScope);
   await context.db
     .update(sessions)
     .set({ ...changes, startsAt: toDate(changes.startsAt) })

@@ -51,6 +51,15 @@ export async function readSession(
   return asSeenBy(reader, found(await selectSessions(db, reader, eq(sessions.id, id))));
 }
 
+export async function listManagedSessions(
+  context: Context,
+  caller: Caller,
+  courseId: string,
+): Promise<SessionView[]> {
+  await assertManagesCourse(context, caller, courseId);
+  return listSessions(context, readerFor(context, caller), courseId);
+}
+
 export async function readManagedSession(
   context: Context,
   caller: Caller,

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
-import type { Caller, Context } from '../../platform/context.ts';
+import type { Context } from '../../platform/context.ts';
+import type { Viewer } from '../../platform/course-access.ts';
 import { scalar, type Bindable } from '../../platform/database/queries.ts';
 import type { ViewerNow } from '../../platform/item-access.ts';
 import { isDoneBy } from '../progress/done.ts';
@@ -13,7 +14,7 @@ export interface Reader extends Pick<ViewerNow, 'role' | 'now'> {
   hasAccess: boolean;
 }
 
-export function readerFor({ clock }: Context, caller: Caller, hasAccess = true): Reader {
+export function readerFor({ clock }: Context, caller: Viewer, hasAccess = true): Reader {
   const { role, memberId } = caller;
   return { role, memberId: role === 'participant' ? memberId : null, hasAccess, now: clock.now() };
 }

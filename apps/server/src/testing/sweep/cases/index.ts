@@ -3,6 +3,7 @@ import type { Cases } from '../case.ts';
 import { accountCases } from './accounts.ts';
 import { assessmentCases } from './assessments.ts';
 import { assetCases } from './assets.ts';
+import { copyCases } from './copies.ts';
 import { courseCases } from './courses.ts';
 import { enrollmentCases } from './enrollments.ts';
 import { gradingCases } from './grading.ts';
@@ -20,6 +21,7 @@ export const cases: { [Feature in keyof Contract]: Cases<Contract[Feature]> } = 
   accounts: accountCases,
   assessments: assessmentCases,
   assets: assetCases,
+  copies: copyCases,
   courses: courseCases,
   enrollments: enrollmentCases,
   grading: gradingCases,

@@ -20,6 +20,29 @@ export const sessionCases: Cases<Contract['sessions']> = {
     owner: world.trainer,
     request: { id: await sessionStartingNow(world), title: 'Charts' },
   }),
+  createSeries: async (world) => ({
+    owner: world.trainer,
+    request: {
+      id: (await world.newCourse()).id,
+      startsOn: '2027-04-05',
+      weeks: 2,
+      slots: [{ weekday: 2, time: '19:00', type: 'live' }],
+      durationMin: 60,
+    },
+  }),
+  findClashes: ({ trainer, course }) => ({
+    owner: trainer,
+    request: { id: course.id, bookings: [] },
+  }),
+  cancel: async (world) => ({
+    owner: world.trainer,
+    request: { id: await sessionStartingNow(world), reason: 'Snow' },
+  }),
+  reinstate: async (world) => {
+    const id = await sessionStartingNow(world);
+    await world.trainer.api.sessions.cancel({ id, reason: 'Snow' });
+    return { owner: world.trainer, request: { id } };
+  },
   remove: async (world) => ({
     owner: world.trainer,
     request: { id: await sessionStartingNow(world) },
