@@ -1,4 +1,5 @@
 import type { CourseSummary } from '@lectern/core/contract/courses';
+import type { CourseProgress } from '@lectern/core/contract/progress';
 import { isStaff } from '@lectern/core/contract/route';
 import { isEnrolled, offerOf } from '@lectern/core/rules/sales';
 import { router } from 'expo-router';
@@ -6,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EnrollmentBadge } from '@/features/enrollments/enrollment-badge';
+import { ProgressLine } from '@/features/progress/progress-summary';
 import { serverNow } from '@/platform/clock';
 import { useFormat } from '@/platform/format';
 import { useMe } from '@/platform/sign-in';
@@ -18,7 +20,12 @@ import { colors, sizes, space } from '@/ui/theme';
 import { modeIcons, modeLabel, priceLabel, seatsLabel, startLabel } from './labels';
 import { StatusBadge } from './status-badge';
 
-export function CourseCard({ course }: { course: CourseSummary }): ReactNode {
+interface Props {
+  course: CourseSummary;
+  progress?: CourseProgress;
+}
+
+export function CourseCard({ course, progress }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const manages = isStaff(useMe().member.role);
@@ -56,6 +63,7 @@ export function CourseCard({ course }: { course: CourseSummary }): ReactNode {
           <Text variant="detail">{`${modeLabel(mode)} · ${startLabel(course, format)}`}</Text>
         </Stack>
       </Inline>
+      {progress && <ProgressLine {...progress} />}
       <Inline wrap justify="space-between" style={styles.foot}>
         <Text variant="detail">{[sessions, seatsLabel(course)].filter(Boolean).join(' · ')}</Text>
         {!isEnrolled(enrollment) && <Text variant="cardTitle">{priceLabel(course, format)}</Text>}

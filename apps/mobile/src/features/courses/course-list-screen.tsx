@@ -1,5 +1,6 @@
 import type { RequestOf } from '@lectern/core/client';
 import type { Contract } from '@lectern/core/contract';
+import type { CourseProgress } from '@lectern/core/contract/progress';
 import type { ReactNode } from 'react';
 import { api } from '@/platform/api';
 import { usePagedQuery } from '@/platform/queries';
@@ -12,17 +13,19 @@ import { CourseCard } from './course-card';
 type Props = ScreenFrameProps & {
   filter: RequestOf<Contract['courses']['list']>;
   empty: ReactNode;
+  /** By course id. */
+  progress?: Map<string, CourseProgress>;
 };
 
 /** What the catalogue, My courses and the staff's list have in common. */
-export function CourseListScreen({ filter, ...screen }: Props): ReactNode {
+export function CourseListScreen({ filter, progress, ...screen }: Props): ReactNode {
   return (
     <QueryListScreen
       {...screen}
       query={usePagedQuery(api.courses.list, filter)}
       subtitle={useMe().institution.name}
       columns={useIsWide() ? 2 : 1}
-      renderItem={(course) => <CourseCard course={course} />}
+      renderItem={(course) => <CourseCard course={course} progress={progress?.get(course.id)} />}
     />
   );
 }

@@ -1,15 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { api } from '@/platform/api';
+import { useApiQuery } from '@/platform/queries';
 import { EmptyState } from '@/ui/empty-state';
 import { CourseListScreen } from './course-list-screen';
 
 export function MyCoursesScreen(): ReactNode {
   const { t } = useTranslation();
+  const { data } = useApiQuery(api.progress.mine);
   return (
     <CourseListScreen
       title={t('navigation.myCourses')}
       filter={{ enrolled: true }}
+      progress={new Map(data?.courses.map((progress) => [progress.courseId, progress]))}
       empty={
         <EmptyState
           icon="book-outline"

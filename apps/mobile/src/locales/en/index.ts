@@ -1,4 +1,5 @@
 import { accounts } from './accounts';
+import { autosave } from './autosave';
 import { branding } from './branding';
 import { common } from './common';
 import { courses } from './courses';
@@ -8,6 +9,7 @@ import { markdown } from './markdown';
 import { navigation } from './navigation';
 import { people } from './people';
 import { platform, problems } from './platform';
+import { progress } from './progress';
 import { sessions } from './sessions';
 import { settings } from './settings';
 import { syllabus } from './syllabus';
@@ -15,6 +17,7 @@ import { syllabus } from './syllabus';
 /** One file for each area of the app, used as `t('common.retry')`. */
 export const en = {
   accounts,
+  autosave,
   branding,
   common,
   courses,
@@ -25,6 +28,7 @@ export const en = {
   people,
   platform,
   problems,
+  progress,
   sessions,
   settings,
   syllabus,
