@@ -13,11 +13,14 @@ import { enrollmentHandlers } from './features/enrollments/routes.ts';
 import { gradingHandlers } from './features/grading/routes.ts';
 import { homeHandlers } from './features/home/routes.ts';
 import { institutionHandlers } from './features/institutions/routes.ts';
+import { materialFileUse } from './features/materials/files.ts';
+import { materialHandlers } from './features/materials/routes.ts';
 import { memberHandlers } from './features/members/routes.ts';
 import { scheduleHandlers } from './features/schedule/routes.ts';
 import { recordingUse } from './features/sessions/recording.ts';
 import { progressHandlers } from './features/progress/routes.ts';
 import { sessionHandlers } from './features/sessions/routes.ts';
+import { storefrontHandlers } from './features/storefront/routes.ts';
 import { submissionFileUses } from './features/submissions/files.ts';
 import { submissionJobs } from './features/submissions/jobs.ts';
 import { submissionHandlers } from './features/submissions/routes.ts';
@@ -41,10 +44,12 @@ export const handlers: AllHandlers = {
   grading: gradingHandlers,
   home: homeHandlers,
   institutions: institutionHandlers,
+  materials: materialHandlers,
   members: memberHandlers,
   progress: progressHandlers,
   schedule: scheduleHandlers,
   sessions: sessionHandlers,
+  storefront: storefrontHandlers,
   submissions: submissionHandlers,
   syllabus: syllabusHandlers,
   system: systemHandlers,
@@ -61,6 +66,7 @@ export const jobs: Job<Context>[] = [
 
 export const assetUses: AssetUse[] = [
   logoUse,
+  materialFileUse,
   coverUse,
   recordingUse,
   ...submissionFileUses,

@@ -46,7 +46,8 @@ export function useAction<Input = void, Result = unknown>(
 
   function fail(error: unknown): void {
     if (onError) onError(error);
-    else toast(errorText(error));
+    else
+      toast(errorText(error), { action: error instanceof DeviceError ? error.remedy : undefined });
     if (!(error instanceof ApiError || error instanceof DeviceError)) reportCrash(error);
     // A conflict means that the screen is out of date, as when the last seat has just gone.
     const isConflict = error instanceof ApiError && [404, 409].includes(error.status);

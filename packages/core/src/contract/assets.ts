@@ -58,6 +58,20 @@ export const assets = {
     access: 'member',
     bytes: TUS_CHUNK,
   },
+  describe: {
+    method: 'GET',
+    path: '/assets/:id/details',
+    summary: 'Read the name, type and size of a file that I may download',
+    access: 'member',
+    output: asset,
+  },
+  storage: {
+    method: 'GET',
+    path: '/storage',
+    summary: "Read how much of the institution's storage is used",
+    access: 'admin',
+    output: z.object({ usedBytes: z.number(), limitBytes: z.number() }),
+  },
   download: {
     method: 'GET',
     path: '/assets/:id',

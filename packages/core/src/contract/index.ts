@@ -7,10 +7,12 @@ import { enrollmentProblems, enrollments } from './enrollments.ts';
 import { grading, gradingProblems } from './grading.ts';
 import { home } from './home.ts';
 import { institutionProblems, institutions } from './institutions.ts';
+import { materials } from './materials.ts';
 import { memberProblems, members } from './members.ts';
 import { progress, progressProblems } from './progress.ts';
 import { schedule } from './schedule.ts';
 import { sessionProblems, sessions } from './sessions.ts';
+import { storefront } from './storefront.ts';
 import { submissionProblems, submissions } from './submissions.ts';
 import { syllabus, syllabusProblems } from './syllabus.ts';
 import { system, systemProblems } from './system.ts';
@@ -26,10 +28,12 @@ export const contract = {
   grading,
   home,
   institutions,
+  materials,
   members,
   progress,
   schedule,
   sessions,
+  storefront,
   submissions,
   syllabus,
   system,

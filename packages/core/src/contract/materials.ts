@@ -1,6 +1,8 @@
 import * as z from 'zod';
-import { id } from './fields.ts';
-import { syllabusItem } from './syllabus.ts';
+import { asset } from './assets.ts';
+import { editBase, httpsUrl, id, text } from './fields.ts';
+import type { Routes } from './route.ts';
+import { inSection, syllabusItem } from './syllabus.ts';
 
 export const materialKinds = ['video', 'document', 'link', 'page'] as const;
 export type MaterialKind = (typeof materialKinds)[number];
@@ -18,3 +20,48 @@ export const material = syllabusItem.extend({
   mediaType: z.string().nullable(),
 });
 export type Material = z.output<typeof material>;
+
+export const materialDetail = material.extend({
+  /** A page's Markdown. Null while locked, like `asset`. */
+  body: z.string().nullable(),
+  asset: asset.nullable(),
+});
+export type MaterialDetail = z.output<typeof materialDetail>;
+
+export const MAX_TITLE_LENGTH = 200;
+
+export const materialFields = z.object({
+  title: text(1, MAX_TITLE_LENGTH),
+  assetId: id,
+  url: httpsUrl,
+  body: text(1, 50_000),
+  /** Tells a linked video from a plain link. Any other kind follows from the content. */
+  kind: z.enum(materialKinds),
+});
+
+export const materials = {
+  create: {
+    method: 'POST',
+    path: '/courses/:id/materials',
+    summary: 'Add a file (`assetId`), a link or linked video (`url`), or a page (`body`)',
+    access: 'staff',
+    input: materialFields.partial().extend({ ...inSection, sessionId: id.nullable().optional() }),
+    output: materialDetail,
+    status: 201,
+  },
+  get: {
+    method: 'GET',
+    path: '/materials/:id',
+    summary: 'Read a material of a course that I manage',
+    access: 'staff',
+    output: materialDetail,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/materials/:id',
+    summary: 'Rename a material, or replace its file, link or text',
+    access: 'staff',
+    input: materialFields.partial().extend(editBase),
+    output: materialDetail,
+  },
+} as const satisfies Routes;

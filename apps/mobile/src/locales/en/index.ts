@@ -1,11 +1,13 @@
 import { accounts } from './accounts';
 import { autosave } from './autosave';
+import { assets } from './assets';
 import { branding } from './branding';
 import { common } from './common';
 import { courses } from './courses';
 import { enrollments } from './enrollments';
 import { home } from './home';
 import { markdown } from './markdown';
+import { materials } from './materials';
 import { navigation } from './navigation';
 import { people } from './people';
 import { platform, problems } from './platform';
@@ -18,12 +20,14 @@ import { syllabus } from './syllabus';
 export const en = {
   accounts,
   autosave,
+  assets,
   branding,
   common,
   courses,
   enrollments,
   home,
   markdown,
+  materials,
   navigation,
   people,
   platform,

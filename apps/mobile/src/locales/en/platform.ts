@@ -15,6 +15,8 @@ export const platform = {
   discard: 'Discard',
   keepEditing: 'Keep editing',
   allowFiles: 'Allow files to upload',
+  openSettings: 'Open Settings',
+  unreadableFile: 'This file could not be read. Choose it again.',
   uploadCancelled: 'The upload was cancelled.',
   unreadableImage: 'This picture could not be read. Choose another.',
 } as const;

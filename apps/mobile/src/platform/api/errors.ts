@@ -25,7 +25,10 @@ export class ApiError extends Error {
 }
 
 /** A failure on this device, whose message is written for the user. */
-export class DeviceError extends Error {}
+export class DeviceError extends Error {
+  /** What the user can do about it, offered beside the message. */
+  remedy?: { label: string; onPress: () => void };
+}
 
 export function hasCode(error: unknown, ...codes: ErrorCode[]): boolean {
   return error instanceof ApiError && codes.some((code) => code === error.code);

@@ -13,7 +13,7 @@ interface SignInState {
 let state: SignInState = { me: null };
 const listeners = new Set<() => void>();
 
-function subscribe(listener: () => void): () => void {
+export function watchSignIn(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
@@ -28,7 +28,7 @@ export function setSignInState(next: SignInState): void {
 }
 
 export function useSignInState(): SignInState {
-  return useSyncExternalStore(subscribe, signInState);
+  return useSyncExternalStore(watchSignIn, signInState);
 }
 
 /** Who is signed in, and where. For screens behind the sign-in, which never draw without it. */

@@ -2,8 +2,8 @@ import type { UploadOptions } from 'tus-js-client';
 import type { LocalFile } from './local-file';
 
 export const fileReader: NonNullable<UploadOptions['fileReader']> = {
-  async openFile({ uri }: LocalFile) {
-    const blob = await (await fetch(uri)).blob();
+  async openFile(file: LocalFile) {
+    const blob = file.blob ?? (await (await fetch(file.uri)).blob());
     return {
       size: blob.size,
       slice: (start: number, end: number) =>

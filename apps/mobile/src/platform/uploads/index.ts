@@ -1,3 +1,6 @@
 export type { LocalFile } from './local-file';
-export { pickImage } from './pick-image';
+export { pickDocuments } from './pick-documents';
+export { pickImage, pickPhotos } from './pick-image';
+export type { Upload } from './queue';
 export { uploadFile } from './upload-file';
+export { useUploads, type Uploads } from './use-uploads';

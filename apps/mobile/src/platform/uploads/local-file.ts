@@ -3,4 +3,8 @@ export interface LocalFile {
   uri: string;
   name: string;
   mediaType: string;
+  /** Unknown for a picture that has just been shrunk, and so is small. */
+  sizeBytes?: number;
+  /** On the web, the file itself, which is read a chunk at a time. */
+  blob?: Blob;
 }

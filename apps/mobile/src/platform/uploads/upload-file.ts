@@ -2,7 +2,7 @@ import { contract } from '@lectern/core/contract';
 import type { DetailedError } from 'tus-js-client';
 import { ApiError, DeviceError } from '../api';
 import { callerHeaders, currentCaller } from '../api/caller';
-import { RETRY_DELAYS_MS } from '../api/http';
+import { http, RETRY_DELAYS_MS } from '../api/http';
 import { serverUrl, usesCookie } from '../api/server';
 import { i18n } from '../i18n';
 import { fileReader } from './file-reader';
@@ -12,7 +12,7 @@ const CHUNK_BYTES = 5 * 1024 * 1024;
 
 interface UploadSettings {
   /** From 0 to 1. */
-  onProgress?: (fraction: number) => void;
+  onProgress?: (fraction: number, sizeBytes: number) => void;
   signal?: AbortSignal;
 }
 
@@ -45,7 +45,7 @@ export async function uploadFile(
       onUploadUrlAvailable() {
         if (upload.url) unfinishedUploads.set(file, upload.url);
       },
-      onProgress: (sentBytes, totalBytes) => onProgress?.(sentBytes / totalBytes),
+      onProgress: (sentBytes, totalBytes) => onProgress?.(sentBytes / totalBytes, totalBytes),
       onError: (error) => reject(toApiError(error)),
       onSuccess() {
         unfinishedUploads.delete(file);
@@ -64,8 +64,15 @@ export async function uploadFile(
   });
 }
 
+/** Frees the storage that an unfinished upload holds. If this fails, the server clears it later. */
+export function abandonUpload(file: LocalFile): void {
+  const url = unfinishedUploads.get(file);
+  unfinishedUploads.delete(file);
+  if (url) http.delete(url).catch(() => undefined);
+}
+
 function toApiError(error: Error | DetailedError): Error {
-  if (!('originalRequest' in error)) return error;
+  if (!('originalRequest' in error)) return new DeviceError(i18n.t('platform.unreadableFile'));
   try {
     return new ApiError(JSON.parse(error.originalResponse?.getBody() ?? ''));
   } catch {

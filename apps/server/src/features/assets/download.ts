@@ -1,11 +1,11 @@
-import { isImage, isVideo } from '@lectern/core/rules/files';
+import { isImage, isPdf, isVideo } from '@lectern/core/rules/files';
 import { create as contentDisposition } from 'content-disposition';
 import type { Response } from 'express';
 import type { Context } from '../../platform/context.ts';
 import type { AssetRow } from './tables.ts';
 
 function isShownInPlace(mediaType: string): boolean {
-  return isImage(mediaType) || isVideo(mediaType) || mediaType === 'application/pdf';
+  return isImage(mediaType) || isVideo(mediaType) || isPdf(mediaType);
 }
 
 /** Anything that could run as a page goes out as plain bytes, to be saved. */

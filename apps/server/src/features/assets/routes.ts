@@ -3,7 +3,7 @@ import type { Handlers } from '../../platform/http/router.ts';
 import { findReadableAsset } from './access.ts';
 import { sendAsset } from './download.ts';
 import { serveTus } from './tus.ts';
-import { cancelUpload, ensureFinished, findOwnUpload } from './upload.ts';
+import { cancelUpload, ensureFinished, findOwnUpload, readStorage } from './upload.ts';
 
 export const assetHandlers: Handlers<Contract['assets']> = {
   startUpload: serveTus,
@@ -24,6 +24,10 @@ export const assetHandlers: Handlers<Contract['assets']> = {
     if (removedId) await context.adapters.storage.remove(removedId);
     response.set('Tus-Resumable', '1.0.0').status(204).end();
   },
+
+  describe: (context, { caller, params }) => findReadableAsset(context, caller, params.id),
+
+  storage: (context, { caller }) => readStorage(context, caller),
 
   async download(context, { caller, params, response }) {
     await sendAsset(context, await findReadableAsset(context, caller, params.id), response);

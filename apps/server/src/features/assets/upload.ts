@@ -1,9 +1,9 @@
 import { text } from '@lectern/core/contract/fields';
 import { isStaff } from '@lectern/core/contract/route';
-import { sizeLimit } from '@lectern/core/rules/files';
+import { expectedType, sizeLimit, UNKNOWN_TYPE } from '@lectern/core/rules/files';
 import type { Upload } from '@tus/server';
 import { subDays } from 'date-fns/subDays';
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { only } from '../../platform/database/queries.ts';
 import { inTransaction } from '../../platform/database/transaction.ts';
@@ -14,7 +14,6 @@ import { assets, type AssetRow } from './tables.ts';
 const GB = 1024 ** 3;
 /** So that one participant cannot use up the whole institution's storage. */
 const PARTICIPANT_BYTES_PER_DAY = 4 * GB;
-const UNKNOWN_TYPE = 'application/octet-stream';
 
 const filenameField = text(1, 255);
 
@@ -22,26 +21,32 @@ function tooLarge(mediaType: string): Problem {
   return new Problem('file_too_large', { values: { limit: sizeLimit(mediaType).label } });
 }
 
+async function bytesOf({ db }: Context, which: SQL | undefined): Promise<number> {
+  const bytes = sql`coalesce(sum(${assets.sizeBytes}), 0)`.mapWith(Number);
+  return only(await db.select({ bytes }).from(assets).where(which)).bytes;
+}
+
+/** Uploads under way count in full. */
+export async function readStorage(
+  context: Context,
+  caller: Caller,
+): Promise<{ usedBytes: number; limitBytes: number }> {
+  return {
+    usedBytes: await bytesOf(context, eq(assets.institutionId, caller.institutionId)),
+    limitBytes: context.config.STORAGE_LIMIT_GB * GB,
+  };
+}
+
 async function assertRoomFor(context: Context, caller: Caller, sizeBytes: number): Promise<void> {
+  const { usedBytes, limitBytes } = await readStorage(context, caller);
+  if (usedBytes + sizeBytes > limitBytes) throw new Problem('storage_full');
+  if (isStaff(caller.role)) return;
+
   const mineToday = and(
     eq(assets.uploaderId, caller.memberId),
     gt(assets.createdAt, subDays(context.clock.now(), 1)),
   );
-  const used = only(
-    await context.db
-      .select({
-        byAll: sql`coalesce(sum(${assets.sizeBytes}), 0)`.mapWith(Number),
-        byMe: sql`coalesce(sum(${assets.sizeBytes}) filter (where ${mineToday}), 0)`.mapWith(
-          Number,
-        ),
-      })
-      .from(assets)
-      .where(eq(assets.institutionId, caller.institutionId)),
-  );
-  if (used.byAll + sizeBytes > context.config.STORAGE_LIMIT_GB * GB) {
-    throw new Problem('storage_full');
-  }
-  if (!isStaff(caller.role) && used.byMe + sizeBytes > PARTICIPANT_BYTES_PER_DAY) {
+  if ((await bytesOf(context, mineToday)) + sizeBytes > PARTICIPANT_BYTES_PER_DAY) {
     throw new Problem('daily_upload_limit');
   }
 }
@@ -51,10 +56,10 @@ export async function beginUpload(outer: Context, caller: Caller, upload: Upload
   const { id, size: sizeBytes, metadata } = upload;
   if (sizeBytes === undefined) throw invalidField('Upload-Length', "Give the file's size.");
   if (sizeBytes === 0) throw new Problem('file_empty');
-  const claimedType = metadata?.filetype ?? UNKNOWN_TYPE;
-  if (sizeBytes > sizeLimit(claimedType).bytes) throw tooLarge(claimedType);
   const filename = filenameField.safeParse(metadata?.filename ?? 'file').data;
   if (!filename) throw invalidField('filename', 'Use a file name of 1 to 255 characters.');
+  const claimedType = expectedType(filename, metadata?.filetype);
+  if (sizeBytes > sizeLimit(claimedType).bytes) throw tooLarge(claimedType);
 
   await inTransaction(outer, async (context) => {
     await lockInstitution(context, caller.institutionId);

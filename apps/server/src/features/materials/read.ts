@@ -1,11 +1,13 @@
-import type { Material } from '@lectern/core/contract/materials';
+import type { Material, MaterialDetail } from '@lectern/core/contract/materials';
 import { and, eq, type SQL } from 'drizzle-orm';
-import type { Context } from '../../platform/context.ts';
+import type { Caller, Context } from '../../platform/context.ts';
+import { assertManagesCourse } from '../../platform/course-access.ts';
 import type { Db } from '../../platform/database/open.ts';
 import { prepared, type Bindable } from '../../platform/database/queries.ts';
 import { shownTo } from '../../platform/item-access.ts';
+import { found } from '../../platform/problem.ts';
 import { assets } from '../assets/tables.ts';
-import { itemColumns, type Reader } from '../syllabus/reader.ts';
+import { itemColumns, readerFor, type Reader } from '../syllabus/reader.ts';
 import { syllabusItems } from '../syllabus/tables.ts';
 import { materials } from './tables.ts';
 
@@ -43,4 +45,31 @@ export async function listMaterials(
   courseId: string,
 ): Promise<Material[]> {
   return (await findByCourse(db, { ...reader, courseId })).map(withoutLockedContent);
+}
+
+/** With its page text and its file. Access to its course is for the caller to check. */
+export async function readMaterial(
+  { db }: Context,
+  reader: Reader,
+  id: string,
+): Promise<MaterialDetail> {
+  const material = found(await selectMaterials(db, reader, eq(materials.id, id)));
+  if (material.locked) return { ...withoutLockedContent(material), body: null, asset: null };
+
+  const content = await db
+    .select({ body: materials.body, asset: assets })
+    .from(materials)
+    .leftJoin(assets, eq(assets.id, materials.assetId))
+    .where(eq(materials.id, id));
+  return { ...material, ...found(content) };
+}
+
+export async function readManagedMaterial(
+  context: Context,
+  caller: Caller,
+  id: string,
+): Promise<MaterialDetail> {
+  const material = await readMaterial(context, readerFor(context, caller), id);
+  await assertManagesCourse(context, caller, material.courseId);
+  return material;
 }

@@ -1,0 +1,55 @@
+import { headers } from '@lectern/core/contract/system';
+import { router } from 'expo-router';
+import { useAction } from '@/platform/actions';
+import { api } from '@/platform/api';
+import { queryClient } from '@/platform/cache';
+import { pickDocuments, useUploads, type LocalFile, type Uploads } from '@/platform/uploads';
+
+export interface Place {
+  sectionId?: string | null;
+  sessionId?: string | null;
+}
+
+interface AddMaterial {
+  /** Opens the picker, unless it is given files that were dropped. */
+  addFiles: (place: Place, files?: LocalFile[]) => void;
+  addLink: (place: Place) => void;
+  addPage: (place: Place) => void;
+  /** Each one's `tag` is its place. */
+  uploads: Uploads<Place>;
+}
+
+export function useAddMaterial({ courseId }: { courseId: string }): AddMaterial {
+  const uploads = useUploads<Place>({
+    key: `materials/${courseId}`,
+    async onUploaded(asset, place) {
+      // Keyed by the file, so that Retry after a lost reply adds no second material.
+      const once = { headers: { [headers.idempotencyKey]: asset.id } };
+      await api.materials.create({ id: courseId, assetId: asset.id, ...place }, once);
+      await queryClient.invalidateQueries();
+    },
+  });
+  const pick = useAction(
+    async (place: Place) => uploads.add(await pickDocuments({ multiple: true }), place),
+    { refresh: false },
+  );
+
+  function write(kind: 'link' | 'page', { sectionId, sessionId }: Place): void {
+    router.push({
+      pathname: '/courses/[id]/materials/new',
+      params: {
+        id: courseId,
+        kind,
+        ...(sectionId && { sectionId }),
+        ...(sessionId && { sessionId }),
+      },
+    });
+  }
+
+  return {
+    addFiles: (place, files) => (files ? uploads.add(files, place) : void pick.run(place)),
+    addLink: (place) => write('link', place),
+    addPage: (place) => write('page', place),
+    uploads,
+  };
+}
