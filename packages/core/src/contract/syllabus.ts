@@ -7,6 +7,7 @@ export type ItemKind = (typeof itemKinds)[number];
 
 export const MAX_ITEMS = 2000;
 export const MAX_SECTIONS = 200;
+export const MAX_TITLE = 120;
 
 /** What every item of a syllabus has, whatever its kind. */
 export const syllabusItem = z.object({
@@ -32,13 +33,17 @@ export const section = z.object({
 });
 export type Section = z.output<typeof section>;
 
-export const sectionFields = z.object({ title: text(1, 120), releaseAt: instantInput.nullable() });
+export const sectionFields = z.object({
+  title: text(1, MAX_TITLE),
+  releaseAt: instantInput.nullable(),
+});
 
 /** Where a new item goes: at the end of this section, or of the items that are in none. */
 export const inSection = { sectionId: id.nullable().optional() };
 
 export const syllabusProblems = {
   syllabus_full: [409, 'A course holds at most {{limit}} of these.'],
+  feedback_survey_stays: [409, 'A course has one feedback survey, and it stays last.'],
   place_gone: [409, 'That place in the syllabus is no longer there.'],
 } as const satisfies Problems;
 

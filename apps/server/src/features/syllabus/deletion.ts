@@ -5,8 +5,8 @@ import { Problem } from '../../platform/problem.ts';
 import { attendance } from '../attendance/tables.ts';
 import type { CourseRow } from '../courses/tables.ts';
 import { submissions } from '../submissions/tables.ts';
-import { lockItem, resolvePlace, withAttached } from './items.ts';
-import { lockSection } from './sections.ts';
+import { assertItemsFit, lockItem, lockLooseItem, resolvePlace, withAttached } from './items.ts';
+import { assertSectionsFit, lockSection } from './sections.ts';
 import { isKept, sections, syllabusItems } from './tables.ts';
 
 const UNDO_DAYS = 30;
@@ -43,15 +43,16 @@ async function deleteItems(
   }
 }
 
-async function restoreItems({ db }: Context, course: CourseRow, deletedWith: string) {
-  await db
+async function restoreItems(context: Context, course: CourseRow, deletedWith: string) {
+  await context.db
     .update(syllabusItems)
     .set({ deletedAt: null, deletedWith: null })
     .where(and(eq(syllabusItems.courseId, course.id), eq(syllabusItems.deletedWith, deletedWith)));
+  await assertItemsFit(context, course.id);
 }
 
 export async function deleteItem(context: Context, caller: Caller, id: string): Promise<void> {
-  const { course } = await lockItem(context, caller, id);
+  const { course } = await lockLooseItem(context, caller, id);
   await deleteItems(context, course, withAttached(id), id);
 }
 
@@ -74,6 +75,7 @@ export async function deleteSection(context: Context, caller: Caller, id: string
 export async function restoreSection(context: Context, caller: Caller, id: string): Promise<void> {
   const { course } = await lockSection(context, caller, id, DELETED_OR_NOT);
   await context.db.update(sections).set({ deletedAt: null }).where(eq(sections.id, id));
+  await assertSectionsFit(context, course.id);
   await restoreItems(context, course, id);
 }
 

@@ -6,6 +6,7 @@ import type { Caller, Context } from '../../platform/context.ts';
 import { lockEditableCourse } from '../../platform/course-access.ts';
 import type { InputOf } from '../../platform/http/router.ts';
 import { found, Problem } from '../../platform/problem.ts';
+import { assessments } from '../assessments/tables.ts';
 import type { CourseRow } from '../courses/tables.ts';
 import { LAST, renumber } from './order.ts';
 import { isKept, sections, syllabusItems, type ItemRow } from './tables.ts';
@@ -33,7 +34,12 @@ export async function resolvePlace(
     if (!item) throw new Problem('place_gone');
     return item;
   };
-  const position = beforeId ? (await itemWith(beforeId)).position - 0.5 : LAST;
+  const next = beforeId ? await itemWith(beforeId) : null;
+  // A colleague has moved the neighbour away.
+  if (next && (next.sessionId !== sessionId || (!sessionId && next.sectionId !== sectionId))) {
+    throw new Problem('place_gone');
+  }
+  const position = next ? next.position - 0.5 : LAST;
 
   if (sessionId) {
     const session = await itemWith(sessionId);
@@ -51,6 +57,11 @@ export async function resolvePlace(
 
 type NewItem = Omit<typeof syllabusItems.$inferInsert, 'institutionId' | 'courseId'>;
 
+export async function assertItemsFit({ db }: Context, courseId: string, more = 0): Promise<void> {
+  const held = await db.$count(syllabusItems, and(eq(syllabusItems.courseId, courseId), isKept));
+  if (held + more > MAX_ITEMS) throw new Problem('syllabus_full', { values: { limit: MAX_ITEMS } });
+}
+
 /** Adds items to a locked course in one go. Their places must be in it; positions may be fractions. */
 export async function insertItems(
   context: Context,
@@ -60,10 +71,7 @@ export async function insertItems(
   if (items.length === 0) return;
   const { db } = context;
   const { institutionId, id: courseId } = course;
-  const held = await db.$count(syllabusItems, and(eq(syllabusItems.courseId, courseId), isKept));
-  if (held + items.length > MAX_ITEMS) {
-    throw new Problem('syllabus_full', { values: { limit: MAX_ITEMS } });
-  }
+  await assertItemsFit(context, courseId, items.length);
   await db
     .insert(syllabusItems)
     .values(items.map((item) => ({ ...item, institutionId, courseId })));
@@ -97,6 +105,21 @@ export async function lockItem(
   return { course, item: await read() };
 }
 
+/** As `lockItem`, for moving, deleting or duplicating, none of which the feedback survey allows. */
+export async function lockLooseItem(
+  context: Context,
+  caller: Caller,
+  itemId: string,
+): ReturnType<typeof lockItem> {
+  const locked = await lockItem(context, caller, itemId);
+  if (
+    await context.db.$count(assessments, and(eq(assessments.id, itemId), assessments.isFeedback))
+  ) {
+    throw new Problem('feedback_survey_stays');
+  }
+  return locked;
+}
+
 /** An item and, if it is a session, the materials attached to it. */
 export function withAttached(itemId: string): SQL | undefined {
   return or(eq(syllabusItems.id, itemId), eq(syllabusItems.sessionId, itemId));
@@ -109,7 +132,7 @@ export async function moveItem(
   place: InputOf<Contract['syllabus']['moveItem']>,
 ): Promise<void> {
   const { db } = context;
-  const { course, item } = await lockItem(context, caller, itemId);
+  const { course, item } = await lockLooseItem(context, caller, itemId);
   if (place.sessionId && item.kind !== 'material') throw new Problem('place_gone');
   const { sectionId, ...spot } = await resolvePlace(context, course, place);
   await db.update(syllabusItems).set(spot).where(eq(syllabusItems.id, itemId));

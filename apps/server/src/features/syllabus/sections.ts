@@ -46,6 +46,16 @@ export async function lockSection(
   return { course, section: await read() };
 }
 
+export async function assertSectionsFit(
+  context: Context,
+  courseId: string,
+  more = 0,
+): Promise<void> {
+  if ((await listSections(context, courseId)).length + more > MAX_SECTIONS) {
+    throw new Problem('syllabus_full', { values: { limit: MAX_SECTIONS } });
+  }
+}
+
 /** Adds sections to a locked course in one go. Positions may be fractions. */
 export async function insertSections(
   context: Context,
@@ -54,9 +64,7 @@ export async function insertSections(
 ): Promise<void> {
   if (added.length === 0) return;
   const { institutionId, id: courseId } = course;
-  if ((await listSections(context, courseId)).length + added.length > MAX_SECTIONS) {
-    throw new Problem('syllabus_full', { values: { limit: MAX_SECTIONS } });
-  }
+  await assertSectionsFit(context, courseId, added.length);
   await context.db
     .insert(sections)
     .values(added.map((row) => ({ ...row, institutionId, courseId })));

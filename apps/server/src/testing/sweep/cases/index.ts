@@ -13,6 +13,7 @@ import { memberCases } from './members.ts';
 import { progressCases } from './progress.ts';
 import { scheduleCases } from './schedule.ts';
 import { sessionCases } from './sessions.ts';
+import { storefrontCases } from './storefront.ts';
 import { submissionCases } from './submissions.ts';
 import { syllabusCases } from './syllabus.ts';
 import { systemCases } from './system.ts';
@@ -31,6 +32,7 @@ export const cases: { [Feature in keyof Contract]: Cases<Contract[Feature]> } = 
   progress: progressCases,
   schedule: scheduleCases,
   sessions: sessionCases,
+  storefront: storefrontCases,
   submissions: submissionCases,
   syllabus: syllabusCases,
   system: systemCases,
