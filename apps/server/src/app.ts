@@ -2,6 +2,7 @@ import { headers } from '@lectern/core/contract/system';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
 import { assetUses, handlers } from './features.ts';
+import { serveStorefront } from './features/storefront/site.ts';
 import type { Context } from './platform/context.ts';
 import { sendProblems } from './platform/http/errors.ts';
 import { createRouter } from './platform/http/router.ts';
@@ -34,6 +35,7 @@ export async function buildApp(parts: Parts): Promise<{ app: Express; context: C
     .disable('etag')
     .use(securityHeaders(config))
     .use('/api', logRequests(log), otherOrigins, apiHeaders, createRouter(context, handlers))
+    .use(serveStorefront(context))
     .use(serveWebApp(config))
     .use(sendProblems(log));
   return { app, context };

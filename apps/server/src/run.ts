@@ -12,8 +12,10 @@ import { StartupError } from './platform/startup-error.ts';
 
 interface Variation {
   adapters?: Partial<Adapters>;
-  /** Runs before the first request is taken. Its lines are printed with the address. */
-  prepare?(context: Context): Promise<string[]>;
+  /** Runs before the first request is taken. */
+  prepare?(context: Context): Promise<void>;
+  /** Lines to print under the address. */
+  notes?(context: Context, url: string): Promise<string[]>;
 }
 
 async function serve(environment: Environment, variation: Variation): Promise<void> {
@@ -30,12 +32,13 @@ async function serve(environment: Environment, variation: Variation): Promise<vo
   try {
     const clock = { now: () => new Date() };
     const { app, context } = await buildApp({ db, clock, adapters, config, log });
-    const notes = (await variation.prepare?.(context)) ?? [];
+    await variation.prepare?.(context);
     const listener = await listen(app, config);
     const stopAsked = new Promise((resolve) =>
       process.on('SIGINT', resolve).on('SIGTERM', resolve),
     );
 
+    const notes = (await variation.notes?.(context, listener.url)) ?? [];
     const data = url ? `PostgreSQL, with files in ${DATA_DIR}` : DATA_DIR;
     const address = config.PUBLIC_URL ? `${config.PUBLIC_URL} (${listener.url})` : listener.url;
     console.log([`Lectern is running at ${address}`, `Data: ${data}`, ...notes].join('\n'));

@@ -3,6 +3,7 @@ import { email, id, phone, text } from './fields.ts';
 import { institution, newInstitution } from './institutions.ts';
 import { inviteCode, member } from './members.ts';
 import { roles, type Problems, type Routes } from './route.ts';
+import { coursePage } from './storefront.ts';
 
 const personName = text(1, 100);
 
@@ -22,8 +23,11 @@ const oneTimeCode = text(1, 12)
   .overwrite((code) => code.replace(/\s/g, ''))
   .regex(/^\d{6}$/, 'Enter the 6 digits.');
 
-/** Where someone who signs up or in wants to land: a new institution, or one they are invited to. */
-const destination = z.object({ institution: newInstitution, inviteCode }).partial();
+/**
+ * Where someone who signs up or in wants to land: a new institution, one they are invited to, or
+ * the one that sells the course of a public page.
+ */
+const destination = z.object({ institution: newInstitution, inviteCode, coursePage }).partial();
 export type Destination = z.output<typeof destination>;
 
 const contact = z.object({ channel: z.enum(['email', 'sms']), address: text(1, 254) });
@@ -60,7 +64,7 @@ export const accounts = {
   register: {
     method: 'POST',
     path: '/auth/register',
-    summary: 'Create an account, with either a new institution or an invite code',
+    summary: 'Create an account, with a new institution, an invite code or a public course page',
     access: 'public',
     input: destination.extend({ name: personName, email, password: newPassword }),
     output: signedIn,
@@ -108,7 +112,7 @@ export const accounts = {
   logout: {
     method: 'POST',
     path: '/auth/logout',
-    summary: "End the request's token, if it has one",
+    summary: "End the request's token, if it has one and it is the expected member's",
     access: 'public',
   },
   switchInstitution: {
@@ -125,6 +129,14 @@ export const accounts = {
     summary: 'Join another institution by invite or join code, and switch to it',
     access: 'member',
     input: z.object({ code: inviteCode }),
+    output: signedIn,
+  },
+  joinForCourse: {
+    method: 'POST',
+    path: '/auth/join',
+    summary: 'Join the institution that sells the course of a public page, and switch to it',
+    access: 'member',
+    input: z.object({ coursePage }),
     output: signedIn,
   },
   foundInstitution: {
@@ -182,5 +194,19 @@ export const accounts = {
     summary: 'Anonymise my account everywhere, keeping payments. Needs my password if I have one',
     access: 'member',
     input: z.object({ currentPassword: typedPassword.optional() }),
+  },
+  deleteByPassword: {
+    method: 'POST',
+    path: '/auth/delete',
+    summary: 'Delete my account without signing in, as someone deactivated everywhere has to',
+    access: 'public',
+    input: z.object({ email, password: typedPassword }),
+  },
+  deleteByCode: {
+    method: 'POST',
+    path: '/auth/otp/delete',
+    summary: 'Delete my account without signing in, with a one-time code',
+    access: 'public',
+    input: z.object({ phone, code: oneTimeCode }),
   },
 } as const satisfies Routes;

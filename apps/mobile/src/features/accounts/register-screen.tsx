@@ -1,4 +1,3 @@
-import { contract } from '@lectern/core/contract';
 import { newInstitution } from '@lectern/core/contract/institutions';
 import { inviteCode } from '@lectern/core/contract/members';
 import { router } from 'expo-router';
@@ -9,9 +8,7 @@ import * as z from 'zod';
 import { ColorField } from '@/features/institutions/color-field';
 import { LogoField } from '@/features/institutions/logo-field';
 import { saveLogo } from '@/features/institutions/save-logo';
-import { api } from '@/platform/api';
 import { FormError, useApiForm } from '@/platform/forms';
-import { signIn } from '@/platform/sign-in';
 import type { LocalFile } from '@/platform/uploads';
 import { Button } from '@/ui/button';
 import { ChoiceField } from '@/ui/choice-field';
@@ -20,22 +17,16 @@ import { Notice } from '@/ui/notice';
 import { useToast } from '@/ui/overlay-provider';
 import { ThemeProvider } from '@/ui/theme-provider';
 import { AuthScreen } from './auth-screen';
-import { AccountField, blankCredentials, PhoneCodeFields, WayField } from './fields';
+import { CredentialFields, newPerson, signUpWith } from './credentials';
+import { AccountField, blankCredentials } from './fields';
 import { blankInstitution } from './new-institution';
-
-const { register, verifyCode } = contract.accounts;
-
-const credentials = z.discriminatedUnion('way', [
-  register.input.pick({ email: true, password: true }).extend({ way: z.literal('email') }),
-  verifyCode.input.pick({ phone: true, code: true }).extend({ way: z.literal('phone') }),
-]);
 
 const destination = z.discriminatedUnion('goal', [
   z.object({ goal: z.literal('create'), institution: newInstitution }),
   z.object({ goal: z.literal('join'), inviteCode }),
 ]);
 
-const schema = register.input.pick({ name: true }).and(credentials).and(destination);
+const schema = newPerson.and(destination);
 
 export interface TextedCode {
   phone: string;
@@ -55,9 +46,7 @@ export function RegisterScreen({ invite, newNumber, onBack }: Props): ReactNode 
   const [logo, setLogo] = useState<LocalFile | null>(null);
 
   async function createAccount(values: z.output<typeof schema>): Promise<void> {
-    await signIn(() =>
-      values.way === 'email' ? api.accounts.register(values) : api.accounts.verifyCode(values),
-    );
+    await signUpWith(values);
     // Only a member may upload, so the logo follows the account, while Home is already showing.
     if (logo && values.goal === 'create') {
       await saveLogo(logo).catch(() => toast(t('accounts.register.logoFailed')));
@@ -79,9 +68,9 @@ export function RegisterScreen({ invite, newNumber, onBack }: Props): ReactNode 
     problemFields: { email_taken: 'email', wrong_code: 'code', invite_invalid: 'inviteCode' },
   });
   const { control } = form;
-  const [way, goal, color] = useWatch({
+  const [goal, color] = useWatch({
     control,
-    name: ['way', 'goal', 'institution.primaryColor'],
+    name: ['goal', 'institution.primaryColor'],
   });
 
   const toSignIn = (): void => router.dismissTo({ pathname: '/sign-in', params: { code: invite } });
@@ -101,20 +90,7 @@ export function RegisterScreen({ invite, newNumber, onBack }: Props): ReactNode 
         {newNumber && <Notice message={t('accounts.register.newNumber')} />}
         <Stack gap="lg">
           <AccountField form={form} name="name" as="name" />
-          <WayField control={control} name="way" />
-          {way === 'email' ? (
-            <>
-              <AccountField form={form} name="email" as="email" />
-              <AccountField
-                form={form}
-                name="password"
-                as="newPassword"
-                label={t('accounts.fields.password')}
-              />
-            </>
-          ) : (
-            <PhoneCodeFields form={form} phone="phone" code="code" />
-          )}
+          <CredentialFields form={form} password="newPassword" />
         </Stack>
         <Stack gap="lg">
           <ChoiceField

@@ -1,47 +1,40 @@
-import { contract } from '@lectern/core/contract';
 import { inviteCode } from '@lectern/core/contract/members';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { api, hasCode } from '@/platform/api';
+import { hasCode } from '@/platform/api';
 import { FormError, useApiForm } from '@/platform/forms';
-import { signIn } from '@/platform/sign-in';
 import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
 import { AuthScreen } from './auth-screen';
-import { AccountField, blankCredentials, PhoneCodeFields, WayField } from './fields';
+import { CredentialFields, knownPerson, signInWith, type Credentials } from './credentials';
+import { AccountField, blankCredentials } from './fields';
+import { LockedOutDeletion } from './locked-out-deletion';
 import { RegisterScreen, type TextedCode } from './register-screen';
 
-const { login, verifyCode } = contract.accounts;
-
-const schema = z
-  .discriminatedUnion('way', [
-    login.input.pick({ email: true, password: true }).extend({ way: z.literal('email') }),
-    verifyCode.input.pick({ phone: true, code: true }).extend({ way: z.literal('phone') }),
-  ])
-  .and(z.object({ inviteCode: inviteCode.nullable().transform((code) => code ?? undefined) }));
-
-function send(values: z.output<typeof schema>): Promise<void> {
-  return signIn(() =>
-    values.way === 'email' ? api.accounts.login(values) : api.accounts.verifyCode(values),
-  );
-}
+const schema = knownPerson.and(
+  z.object({ inviteCode: inviteCode.nullable().transform((code) => code ?? undefined) }),
+);
 
 export function SignInScreen({ invite }: { invite?: string }): ReactNode {
   const { t } = useTranslation();
   const [asksForInvite, setAsksForInvite] = useState(Boolean(invite));
   const [newNumber, setNewNumber] = useState<TextedCode>();
+  const [lockedOut, setLockedOut] = useState<Credentials>();
 
   const defaultValues = { ...blankCredentials, inviteCode: invite ?? null };
   const form = useApiForm({
     schema,
     defaultValues,
-    submit: send,
+    submit: signInWith,
     problemFields: { wrong_code: 'code', invite_invalid: 'inviteCode' },
     refresh: false,
     onError(error) {
+      // With an invite, the refusal is that one institution's, and others may still be open.
+      const isLockedOut = hasCode(error, 'deactivated') && !form.getValues('inviteCode');
+      setLockedOut(isLockedOut ? knownPerson.safeParse(form.getValues()).data : undefined);
       if (hasCode(error, 'deactivated', 'destination_needed')) setAsksForInvite(true);
       if (hasCode(error, 'sign_up_needed')) {
         setNewNumber({ phone: form.getValues('phone'), code: form.getValues('code') });
@@ -49,6 +42,13 @@ export function SignInScreen({ invite }: { invite?: string }): ReactNode {
     },
   });
   const way = useWatch({ control: form.control, name: 'way' });
+
+  function startOver(): void {
+    setLockedOut(undefined);
+    setAsksForInvite(false);
+    form.showError(undefined);
+    form.reset(defaultValues);
+  }
 
   // Shown in place, because a one-time code does not belong in an address.
   if (newNumber) {
@@ -67,18 +67,11 @@ export function SignInScreen({ invite }: { invite?: string }): ReactNode {
       }}
     >
       <Stack gap="lg">
-        <WayField control={form.control} name="way" />
-        {way === 'email' ? (
-          <>
-            <AccountField form={form} name="email" as="email" />
-            <AccountField form={form} name="password" as="password" />
-          </>
-        ) : (
-          <PhoneCodeFields form={form} phone="phone" code="code" />
-        )}
+        <CredentialFields form={form} password="password" />
         {asksForInvite && <AccountField form={form} name="inviteCode" as="inviteCode" nullable />}
         <FormError error={form.error} />
         <Button label={t('accounts.signIn.title')} busy={form.busy} onPress={form.submit} />
+        {lockedOut && <LockedOutDeletion credentials={lockedOut} onDeleted={startOver} />}
         {way === 'email' && (
           <Button
             variant="link"

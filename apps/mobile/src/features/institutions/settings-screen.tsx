@@ -1,6 +1,7 @@
 import { institutionFields, type InstitutionSettings } from '@lectern/core/contract/institutions';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PublicPagesPanel } from '@/features/storefront/public-pages-panel';
 import { api } from '@/platform/api';
 import { FormError, useApiForm } from '@/platform/forms';
 import { useMenuLeaveGuard } from '@/platform/navigation/use-leave-guard';
@@ -16,7 +17,7 @@ import { useIsWide } from '@/ui/use-is-wide';
 import { InstitutionFields } from './institution-fields';
 import { PayoutPanel } from './payout-panel';
 
-const TABS = ['institution', 'payout'] as const;
+const TABS = ['institution', 'payout', 'public'] as const;
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -77,6 +78,7 @@ function Settings({ settings }: { settings: InstitutionSettings }): ReactNode {
         <InstitutionFields control={form.control} logoUrl={settings.logoUrl} />
       )}
       {tab === 'payout' && <PayoutPanel payout={settings.payout} />}
+      {tab === 'public' && <PublicPagesPanel />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { autosave } from './autosave';
 import { assets } from './assets';
 import { branding } from './branding';
 import { common } from './common';
+import { copies } from './copies';
 import { courses } from './courses';
 import { enrollments } from './enrollments';
 import { home } from './home';
@@ -14,6 +15,7 @@ import { platform, problems } from './platform';
 import { progress } from './progress';
 import { sessions } from './sessions';
 import { settings } from './settings';
+import { storefront } from './storefront';
 import { syllabus } from './syllabus';
 
 /** One file for each area of the app, used as `t('common.retry')`. */
@@ -23,6 +25,7 @@ export const en = {
   assets,
   branding,
   common,
+  copies,
   courses,
   enrollments,
   home,
@@ -35,5 +38,6 @@ export const en = {
   progress,
   sessions,
   settings,
+  storefront,
   syllabus,
 } as const;

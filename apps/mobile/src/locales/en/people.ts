@@ -54,7 +54,6 @@ export const people = {
   code: {
     copy: 'Copy code',
     copied: 'Code copied',
-    notCopied: 'Copying was refused. Select the code and copy it yourself.',
     share: 'Share link',
     invitation: 'Join {{institution}}: {{link}}\nOr enter the code {{code}} in the app.',
     invitationCopied: 'Invitation copied. Paste it into a message.',

@@ -5,6 +5,7 @@ export const platform = {
   inZone: 'Times are in {{zone}}, your institution’s time zone.',
   unreachable: 'The server cannot be reached. Try again.',
   unexpected: 'Something went wrong. Try again.',
+  notCopied: 'Copying was refused. Select the text and copy it yourself.',
   notCachedTitle: 'Not available offline',
   notCachedMessage: 'This loads as soon as you are back online.',
   crashTitle: 'Something went wrong',

@@ -1,5 +1,5 @@
 export const settings = {
-  tabs: { institution: 'Institution', payout: 'Payout' },
+  tabs: { institution: 'Institution', payout: 'Payout', public: 'Public pages' },
   brand: 'Brand',
   name: 'Institution name',
   logoSaved: 'Logo updated',

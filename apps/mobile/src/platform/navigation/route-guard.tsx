@@ -17,11 +17,13 @@ const PREFETCH_AFTER_MS = 1500;
 
 /**
  * A navigator's `screenLayout`. A route's folder says who may open it: `(auth)` is for the signed
- * out, `(admin)`, `(staff)` and `(participant)` are for those roles, and the rest for any member.
+ * out, `(public)` for anyone, `(admin)`, `(staff)` and `(participant)` for those roles, and the
+ * rest for any member.
  */
 export function guardRoute(screen: { route: { name: string }; children: ReactNode }): ReactElement {
   const { route, children } = screen;
   if (route.name === '(auth)') return <SignedOutOnly>{children}</SignedOutOnly>;
+  if (route.name.startsWith('(public)')) return <>{children}</>;
   return <MembersOnly routeName={route.name}>{children}</MembersOnly>;
 }
 

@@ -10,7 +10,7 @@ import { setSignInState, signInState, type Ending } from './state';
 import { loadToken, saveToken, watchOtherTabs } from './token';
 
 const ME_KEY = 'lectern.me';
-/** Set from a sign-out until the server has ended the token. */
+/** Names who signed out, until the server has ended their token. */
 const SIGNING_OUT_KEY = 'lectern.signingOut';
 
 let isSigningIn = false;
@@ -46,7 +46,8 @@ export async function signIn(call: () => Promise<SignedIn>): Promise<void> {
 
 /** Locks the app at once, online or not. The token ends as soon as the server can be reached. */
 export async function signOut(): Promise<void> {
-  await AsyncStorage.setItem(SIGNING_OUT_KEY, 'true');
+  const { memberId } = currentCaller();
+  await AsyncStorage.setItem(SIGNING_OUT_KEY, JSON.stringify({ memberId }));
   await leave('onPurpose');
   endTokenIfPossible();
 }
@@ -113,10 +114,21 @@ function endToken(): Promise<void> {
 }
 
 async function sendSignOut(): Promise<void> {
-  if (!(await AsyncStorage.getItem(SIGNING_OUT_KEY))) return;
-  await api.accounts.logout({}, { caller: { token: await loadToken() } });
+  const mark = await AsyncStorage.getItem(SIGNING_OUT_KEY);
+  if (!mark) return;
+  const { memberId } = JSON.parse(mark) as Caller;
+  const cookieIsAnothers = await api.accounts
+    .logout({}, { caller: { memberId, token: await loadToken() } })
+    .then(() => false, passMismatch);
   await saveToken(undefined);
   await AsyncStorage.removeItem(SIGNING_OUT_KEY);
+  // Their sign-in stands, so the browser must not look as if nobody were signed in.
+  if (cookieIsAnothers) await askWhoIsSignedIn();
+}
+
+function passMismatch(error: unknown): true {
+  if (hasCode(error, 'member_mismatch')) return true;
+  throw error;
 }
 
 /** After a failure the mark stays, for the next reconnect, start or sign-in. */

@@ -54,19 +54,33 @@ export async function register(
   });
 }
 
-export async function signInByPassword(
+/** Runs a write as the user whose e-mail and password these are. */
+export async function withPassword<Result extends Claims | void>(
+  outer: Context,
+  once: Once,
+  { email, password }: { email: string; password: string },
+  work: (context: Context, user: User) => Promise<Result>,
+): Promise<Result> {
+  const hash = (await findUser(outer, eq(users.email, email)))?.passwordHash ?? null;
+  const isRight = await isRightGuess(outer, email, password, hash);
+  return once(async (context) => {
+    // Refused in here, since a repeat of a deletion that went through finds no account.
+    if (!isRight) throw new Problem('wrong_credentials');
+    // A reset may have replaced the password while it was being compared.
+    const user = await lockUser(context, eq(users.email, email));
+    if (user?.passwordHash !== hash) throw new Problem('wrong_credentials');
+    return work(context, user);
+  });
+}
+
+export function signInByPassword(
   outer: Context,
   once: Once,
   { email, password, ...destination }: Input<'login'>,
 ): Promise<Claims> {
-  const hash = (await findUser(outer, eq(users.email, email)))?.passwordHash ?? null;
-  if (!(await isRightGuess(outer, email, password, hash))) throw new Problem('wrong_credentials');
-  return once(async (context) => {
-    // A reset may have replaced the password while it was being compared.
-    const user = await lockUser(context, eq(users.email, email));
-    if (user?.passwordHash !== hash) throw new Problem('wrong_credentials');
-    return startSignIn(context, user, destination);
-  });
+  return withPassword(outer, once, { email, password }, (context, user) =>
+    startSignIn(context, user, destination),
+  );
 }
 
 export async function changePassword(

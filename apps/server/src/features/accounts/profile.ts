@@ -47,7 +47,7 @@ export async function updateProfile(
   await setNotifications(context, caller, switches);
 }
 
-export async function deleteAccount(context: Context, { userId }: Caller): Promise<void> {
+export async function deleteAccount(context: Context, userId: string): Promise<void> {
   const user = await lockOwnUser(context, userId);
   await anonymiseMembers(context, userId);
   await endSignInsOf(context, userId);

@@ -1,5 +1,6 @@
 import type { Contract } from '@lectern/core/contract';
 import type { Context } from '../../platform/context.ts';
+import { assertExpectedMember } from '../../platform/http/caller.ts';
 import type { Handlers } from '../../platform/http/router.ts';
 import {
   clearTokenCookie,
@@ -22,6 +23,7 @@ import {
 import { signInByCode } from './by-phone.ts';
 import { sendCode } from './codes.ts';
 import { proveContact, requestContactCode } from './contacts.ts';
+import { deleteByCode, deleteByPassword } from './locked-out.ts';
 import { deleteAccount, readMe, updateProfile } from './profile.ts';
 import { endSignIn, moveSignIn, switchMember } from './sign-ins.ts';
 
@@ -75,7 +77,10 @@ export const accountHandlers: Handlers<Contract['accounts']> = {
 
   async logout(context, call) {
     const claims = readClaims(context, call.request);
-    if (claims) await endSignIn(context, claims.signInId);
+    if (claims) {
+      assertExpectedMember(call.request, claims.memberId);
+      await endSignIn(context, claims.signInId);
+    }
     clearTokenCookie(context, call);
   },
 
@@ -87,6 +92,11 @@ export const accountHandlers: Handlers<Contract['accounts']> = {
     letIn(context, exchange, input.code, () =>
       once((inside) => moveSignIn(inside, caller, { inviteCode: input.code })),
     ),
+
+  async joinForCourse(context, { caller, input, once, ...exchange }) {
+    const claims = await once((inside) => moveSignIn(inside, caller, input));
+    return replySignedIn(context, exchange, claims);
+  },
 
   async foundInstitution(context, { caller, input, once, ...exchange }) {
     const claims = await once((inside) => moveSignIn(inside, caller, { institution: input }));
@@ -115,7 +125,11 @@ export const accountHandlers: Handlers<Contract['accounts']> = {
 
   async deleteAccount(context, { caller, input, once, ...exchange }) {
     if (!(await confirmsPassword(context, caller, input.currentPassword))) throw wrongPassword();
-    await once((inside) => deleteAccount(inside, caller));
+    await once((inside) => deleteAccount(inside, caller.userId));
     clearTokenCookie(context, exchange);
   },
+
+  deleteByPassword: (context, { input, once }) => deleteByPassword(context, once, input),
+
+  deleteByCode: (_context, { input, once }) => once((inside) => deleteByCode(inside, input)),
 };

@@ -7,7 +7,7 @@ import { Problem } from '../../platform/problem.ts';
 import type { User } from '../accounts/tables.ts';
 import { createInstitution } from '../institutions/settings.ts';
 import { isUsable, replaceJoinCode } from './invites.ts';
-import { invites, members } from './tables.ts';
+import { invites, members, type MemberRow } from './tables.ts';
 
 // Callers hold the user's row lock, so that one person cannot join twice at once.
 
@@ -18,6 +18,20 @@ async function addMember(
 ): Promise<string> {
   const values = { ...place, userId, name, email, phone, createdAt: clock.now() };
   return only(await db.insert(members).values(values).returning()).id;
+}
+
+/** A deactivated member is refused, whichever way they come back by. */
+async function findOwnMember(
+  { db }: Context,
+  user: User,
+  institutionId: string,
+): Promise<MemberRow | undefined> {
+  const [member] = await db
+    .select()
+    .from(members)
+    .where(and(eq(members.userId, user.id), eq(members.institutionId, institutionId)));
+  if (member && !member.active) throw new Problem('deactivated');
+  return member;
 }
 
 function outranks(role: Role, other: Role): boolean {
@@ -36,6 +50,16 @@ export async function foundInstitution(
   return memberId;
 }
 
+/** Gives the user's member id, with the role that they have, or else as a new participant. */
+export async function ensureMember(
+  context: Context,
+  user: User,
+  institutionId: string,
+): Promise<string> {
+  const member = await findOwnMember(context, user, institutionId);
+  return member?.id ?? addMember(context, user, { institutionId, role: 'participant' });
+}
+
 /** Gives the user's member id. An invite that adds nothing to what they have is not used up. */
 export async function joinByCode(context: Context, user: User, code: string): Promise<string> {
   const { db, clock } = context;
@@ -44,11 +68,7 @@ export async function joinByCode(context: Context, user: User, code: string): Pr
   if (!invite) throw new Problem('invite_invalid', { field: 'inviteCode' });
 
   const { institutionId, role } = invite;
-  const [member] = await db
-    .select()
-    .from(members)
-    .where(and(eq(members.userId, user.id), eq(members.institutionId, institutionId)));
-  if (member && !member.active) throw new Problem('deactivated');
+  const member = await findOwnMember(context, user, institutionId);
   if (member && !outranks(role, member.role)) return member.id;
 
   if (!invite.isJoinCode) {

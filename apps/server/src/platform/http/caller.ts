@@ -31,6 +31,12 @@ const findCaller = prepared<Claims & { now: Date }>()((db, { signInId, memberId,
     ),
 );
 
+/** Tabs share one cookie, so a tab that still shows someone else must not act with it. */
+export function assertExpectedMember(request: Request, memberId: string): void {
+  const expected = request.get(headers.expectedMember);
+  if (expected && expected !== memberId) throw new Problem('member_mismatch');
+}
+
 /** The signed-in member, if the route's access rule admits them. */
 export async function admitCaller(
   context: Context,
@@ -44,8 +50,7 @@ export async function admitCaller(
   const [caller] = await findCaller(context.db, { ...claims, now: context.clock.now() });
   if (!caller) throw new Problem('signed_out');
 
-  const expected = request.get(headers.expectedMember);
-  if (expected && expected !== caller.memberId) throw new Problem('member_mismatch');
+  assertExpectedMember(request, caller.memberId);
 
   const admitted: readonly Role[] = admittedRoles[access];
   if (!admitted.includes(caller.role)) throw new Problem('not_allowed');

@@ -1,6 +1,7 @@
 import type { Contract } from '@lectern/core/contract';
 import { PASSWORD, uniqueEmail } from '../../../scenario/people.ts';
-import { foundSchool } from '../../../scenario/school.ts';
+import { foundSchool, publishCourse } from '../../../scenario/school.ts';
+import { shareCourse } from '../../../scenario/storefront.ts';
 import { CODE, uniquePhone } from '../../phones.ts';
 import type { Cases } from '../case.ts';
 import type { World } from '../world.ts';
@@ -48,6 +49,11 @@ export const accountCases: Cases<Contract['accounts']> = {
     const { code } = await admin.api.members.joinCode();
     return { owner: await invite('participant'), request: { code: String(code) } };
   },
+  async joinForCourse({ server, invite }) {
+    const { admin } = await foundSchool(server.url, institution);
+    const { coursePage } = await shareCourse(admin, (await publishCourse(admin)).id);
+    return { owner: await invite('participant'), request: { coursePage } };
+  },
   foundInstitution: async ({ invite }) => ({
     owner: await invite('participant'),
     request: institution,
@@ -73,4 +79,15 @@ export const accountCases: Cases<Contract['accounts']> = {
     request: { currentPassword: PASSWORD },
     repeat: { status: 401, because: 'the first request ended the token, as the app expects' },
   }),
+  deleteByPassword: async (world) => ({
+    owner: world.server.visitor,
+    request: { email: await registeredEmail(world), password: PASSWORD },
+  }),
+  async deleteByCode({ server: { visitor } }) {
+    const proof = { phone: uniquePhone(), code: CODE };
+    await visitor.api.accounts.requestCode(proof);
+    await visitor.api.accounts.verifyCode({ ...proof, name: 'Ada Obi', institution });
+    await visitor.api.accounts.requestCode(proof);
+    return { owner: visitor, request: proof };
+  },
 };
