@@ -17,6 +17,8 @@ jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: ()
 
 jest.mock('expo-secure-store', () => require('./src/testing/device').secureStore);
 jest.mock('expo-network', () => require('./src/testing/device').network);
+jest.mock('expo-video', () => require('./src/testing/video'));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-crypto', () => ({ getRandomValues: (array) => crypto.getRandomValues(array) }));
 
 // FlashList draws only the rows that fit, and nothing has a size under Jest.

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import type { SampleFile } from '../scenario/uploads.ts';
 
 /** A white disc on blue, 32 pixels square. */
@@ -16,3 +17,10 @@ export function fakeVideo(sizeBytes: number): SampleFile {
   bytes.write('\0\0\0\x18ftypmp42', 'latin1');
   return { name: 'lesson.mp4', type: 'video/mp4', bytes };
 }
+
+/** Thirty silent seconds of a growing bar, which a browser really plays. */
+export const sampleVideo: SampleFile = {
+  name: 'lesson.webm',
+  type: 'video/webm',
+  bytes: readFileSync(new URL('sample-video.webm', import.meta.url)),
+};

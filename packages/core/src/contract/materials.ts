@@ -56,6 +56,13 @@ export const materials = {
     access: 'staff',
     output: materialDetail,
   },
+  content: {
+    method: 'GET',
+    path: '/materials/:id/content',
+    summary: 'Read a material that I may open, with its page text or its file',
+    access: 'member',
+    output: materialDetail,
+  },
   update: {
     method: 'PATCH',
     path: '/materials/:id',

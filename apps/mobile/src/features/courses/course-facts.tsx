@@ -1,12 +1,9 @@
 import type { CourseSummary } from '@lectern/core/contract/courses';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormat } from '@/platform/format';
 import { Card } from '@/ui/card';
-import { Icon, type IconName } from '@/ui/icon';
-import { Inline } from '@/ui/layout';
-import { Text } from '@/ui/text';
+import { Fact } from '@/ui/fact';
 import { modeIcons, modeLabel, seatsLabel, startLabel } from './labels';
 
 export function CourseFacts({ course }: { course: CourseSummary }): ReactNode {
@@ -23,17 +20,3 @@ export function CourseFacts({ course }: { course: CourseSummary }): ReactNode {
     </Card>
   );
 }
-
-function Fact({ icon, text }: { icon: IconName; text: string | null }): ReactNode {
-  if (!text) return null;
-  return (
-    <Inline>
-      <Icon name={icon} tone="primary" />
-      <Text style={styles.text}>{text}</Text>
-    </Inline>
-  );
-}
-
-const styles = StyleSheet.create({
-  text: { flex: 1 },
-});

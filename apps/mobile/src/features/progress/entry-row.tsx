@@ -17,19 +17,21 @@ interface Props {
   /** Whether a free preview is worth pointing out, which it is not once everything opens. */
   marksPreview?: boolean;
   isRoomOpen?: boolean;
-  inner?: boolean;
+  /** The item that the viewer is showing. */
+  isCurrent?: boolean;
   navigate?: (href: Href) => void;
 }
 
 /** An item as the people of a course see it, with where they stand. */
 export function EntryRow(props: Props): ReactNode {
-  const { entry, marksPreview, isRoomOpen, inner = true, navigate = router.push } = props;
+  const { entry, marksPreview, isRoomOpen, isCurrent, navigate = router.push } = props;
   const { t } = useTranslation();
   const { icon, title, detail } = describeEntry(entry, useFormat());
   const { kind, item } = entry;
   const isCancelled = kind === 'session' && item.status === 'cancelled';
 
   function badge(): ReactNode {
+    if (isCurrent) return <Badge tone="note" label={t('progress.viewer.current')} />;
     if (isCancelled) return <Badge tone="bad" label={t('sessions.cancelled')} />;
     if (item.locked) return <Mark label={t('progress.locked')} locked />;
     if (kind === 'assessment' && item.standing) return <StandingBadge standing={item.standing} />;
@@ -39,13 +41,13 @@ export function EntryRow(props: Props): ReactNode {
 
   return (
     <ListRow
-      inner={inner}
+      inner
       icon={icon}
       title={title}
       detail={isCancelled && item.cancelReason ? `${detail}\n${item.cancelReason}` : detail}
       badge={badge()}
       trailing={kind === 'session' && isRoomOpen && <JoinButton compact session={item} />}
-      onPress={item.locked ? undefined : () => navigate(entryHref(entry))}
+      onPress={item.locked || isCurrent ? undefined : () => navigate(entryHref(entry))}
     />
   );
 }

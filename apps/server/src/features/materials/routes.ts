@@ -1,5 +1,6 @@
 import type { Contract } from '@lectern/core/contract';
 import type { Handlers } from '../../platform/http/router.ts';
+import { readOpenableMaterial } from './content.ts';
 import { createMaterial, updateMaterial } from './edit.ts';
 import { readManagedMaterial } from './read.ts';
 
@@ -10,6 +11,8 @@ export const materialHandlers: Handlers<Contract['materials']> = {
   },
 
   get: (context, { caller, params }) => readManagedMaterial(context, caller, params.id),
+
+  content: (context, { caller, params }) => readOpenableMaterial(context, caller, params.id),
 
   async update(context, { caller, params, input, once }) {
     await once((inside) => updateMaterial(inside, caller, params.id, input));

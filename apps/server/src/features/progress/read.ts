@@ -45,7 +45,7 @@ const findOpenable = prepared<ViewerNow & { id: string }>()((db, values) =>
 
 export type OpenableItem = Awaited<ReturnType<typeof findOpenable>>[number];
 
-export async function findItem(
+export async function findOpenableItem(
   context: Context,
   caller: Caller,
   id: string,
@@ -62,7 +62,7 @@ export async function readItemProgress(
   caller: Caller,
   id: string,
 ): Promise<ItemProgress> {
-  const item = await findItem(context, caller, id);
+  const item = await findOpenableItem(context, caller, id);
   // A position in a video that has since been replaced means nothing in the new one.
   const saved = item.saved?.source === sourceOf(item) ? item.saved : null;
   return { ...item, positionSec: saved?.positionSec ?? 0, watchedPct: saved?.watchedPct ?? null };

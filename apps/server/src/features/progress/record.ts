@@ -7,7 +7,7 @@ import type { Caller, Context } from '../../platform/context.ts';
 import { only } from '../../platform/database/queries.ts';
 import type { InputOf } from '../../platform/http/router.ts';
 import { Problem } from '../../platform/problem.ts';
-import { findItem, sourceOf, type OpenableItem } from './read.ts';
+import { findOpenableItem, sourceOf, type OpenableItem } from './read.ts';
 import { itemProgress, type ProgressRow } from './tables.ts';
 
 /** Whether its video plays in our own player, which reports what is watched. */
@@ -43,7 +43,7 @@ async function visit(
 }
 
 export async function recordOpening(context: Context, caller: Caller, id: string): Promise<void> {
-  const item = await findItem(context, caller, id);
+  const item = await findOpenableItem(context, caller, id);
   // Who looked at a survey, and when, could tie its answers to a person.
   if (!item.isTracked || item.kind === 'assessment') return;
   await visit(context, caller, id, isDoneByOpening(item));
@@ -56,7 +56,7 @@ export async function recordWatching(
   report: InputOf<Contract['progress']['watch']>,
 ): Promise<void> {
   const { source, durationSec } = report;
-  const item = await findItem(context, caller, id);
+  const item = await findOpenableItem(context, caller, id);
   if (!isMeasured(item) || source !== sourceOf(item)) throw new Problem('video_replaced');
   if (!item.isTracked) return;
 

@@ -1,0 +1,62 @@
+import type { Entry } from '@lectern/core/rules/outline';
+import { neighboursOf } from '@lectern/core/rules/progress';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { describeEntry } from '@/features/syllabus/describe-entry';
+import { useFormat } from '@/platform/format';
+import { Button } from '@/ui/button';
+import { Inline } from '@/ui/layout';
+import { useIsWide } from '@/ui/use-is-wide';
+import { entryHref } from './entry-href';
+
+interface Props {
+  /** The course's `readingOrder`. */
+  entries: Entry[];
+  current: { id: string; courseId: string };
+}
+
+/** Previous and Next. Each takes this screen's place, so that Back still leads to the course. */
+export function ItemPager({ entries, current }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const grow = !useIsWide();
+  const { previous, next } = neighboursOf(entries, current.id);
+  return (
+    <Inline justify={previous ? 'space-between' : 'flex-end'}>
+      {previous && (
+        <Button
+          variant="secondary"
+          icon="chevron-back"
+          label={t('progress.viewer.previous')}
+          accessibilityLabel={t('progress.viewer.previousNamed', {
+            title: describeEntry(previous, format).title,
+          })}
+          onPress={() => router.replace(entryHref(previous))}
+        />
+      )}
+      {next ? (
+        <Button
+          grow={grow}
+          label={t('progress.viewer.next')}
+          accessibilityLabel={t('progress.viewer.nextNamed', {
+            title: describeEntry(next, format).title,
+          })}
+          onPress={() => router.replace(entryHref(next))}
+          style={styles.forward}
+        />
+      ) : (
+        <Button
+          grow={grow}
+          label={t('progress.viewer.backToCourse')}
+          onPress={() => router.dismissTo(`/courses/${current.courseId}`)}
+        />
+      )}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  forward: { minWidth: 160 },
+});
