@@ -44,11 +44,32 @@ export async function addLiveSession(
 export async function deleteSession(page: Page, title: string): Promise<void> {
   await row(page, title).click();
   await button(page, 'Delete session').click();
-  await button(page, 'Delete').click();
 }
 
-export async function saveCourse(page: Page): Promise<void> {
-  await button(page, 'Save').click();
+/** On the series screen, with a field's label for each of `fields`. It ends in the editor. */
+export async function makeSeries(
+  page: Page,
+  days: string[],
+  fields: Record<string, string> = {},
+  skip: string[] = [],
+): Promise<void> {
+  const toggle = (name: string) => page.getByRole('checkbox', { name, exact: true }).click();
+  for (const day of days) await toggle(day);
+  await fill(page, fields);
+  for (const date of skip) await toggle(date);
+  await button(page, /^Add \d+ sessions?$/).click();
+  await page.waitForURL(/\/courses\/[^/]+\/edit/);
+}
+
+/** Chooses from the editor's menu, and says yes to its question. */
+export async function pickCourseAction(page: Page, action: string): Promise<void> {
+  await button(page, 'Course actions').click();
+  await button(page, action).click();
+  await expect(button(page, 'Cancel')).toBeVisible();
+  await button(page, action).click();
+}
+
+export async function expectSaved(page: Page): Promise<void> {
   await expect(shown(page, /· Saved$/)).toBeVisible();
 }
 

@@ -13,10 +13,10 @@ import { ErrorState } from '@/ui/error-state';
 import { HeroCard } from '@/ui/hero-card';
 import { Stack } from '@/ui/layout';
 import { LoadingState } from '@/ui/loading-state';
+import { Markdown } from '@/ui/markdown';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
 import { sessionTitle } from './labels';
 import { MeetingLinkButton } from './meeting-link-button';
 import { useSessionSummary } from './session-row';
@@ -85,7 +85,7 @@ function Room({ session, courseTitle }: { session: Session; courseTitle: string 
       </Stack>
       {notes && (
         <Section title={t('sessions.room.notes')}>
-          <Text selectable>{notes}</Text>
+          <Markdown text={notes} />
         </Section>
       )}
     </Screen>

@@ -1,11 +1,13 @@
 import { sessionTypes, type Session } from '@lectern/core/contract/sessions';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
+import { serverNow } from '@/platform/clock';
 import { FormError, useApiForm } from '@/platform/forms';
+import { InstantField } from '@/platform/instant-field';
 import { useLeaveGuard } from '@/platform/navigation/use-leave-guard';
 import { useApiQuery } from '@/platform/queries';
 import { QueryScreen } from '@/platform/query-view';
@@ -13,82 +15,103 @@ import { useMe } from '@/platform/sign-in';
 import { useSavedValues } from '@/platform/use-saved-values';
 import { Button } from '@/ui/button';
 import { ChoiceField } from '@/ui/choice-field';
-import { DateField, TimeField } from '@/ui/date-field';
 import { IconButton } from '@/ui/icon-button';
-import { Inline, Stack } from '@/ui/layout';
-import { NumberField } from '@/ui/number-field';
-import { useConfirm } from '@/ui/overlay-provider';
+import { Stack } from '@/ui/layout';
+import { MarkdownField } from '@/ui/markdown-field';
+import { useToast } from '@/ui/overlay-provider';
 import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
+import { CancelButton, CancelledNotice } from './cancellation';
+import { USUAL_TIME, type Planned } from './defaults';
 import { sessionTitle, sessionTypeLabel } from './labels';
-import { sessionForm, toFormValues, toSessionFields } from './session-form';
+import { MoveField } from './move-field';
+import { changesFrom, savedValues, sessionForm, suggestedValues } from './session-form';
+import { DurationField, LocationField, MeetingLinkField } from './shared-fields';
+import { VideoFields } from './video-fields';
+
+const FRAME = { back: '/courses', width: 'narrow' } as const;
 
 export function EditSessionScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const query = useApiQuery(api.sessions.get, { id });
   return (
-    <QueryScreen
-      query={query}
-      title={t('sessions.editor.editTitle')}
-      back="/courses"
-      width="narrow"
-    >
+    <QueryScreen {...FRAME} query={query} title={t('sessions.editor.editTitle')}>
       {(session) => <SessionEditorScreen courseId={session.courseId} session={session} />}
     </QueryScreen>
   );
 }
 
 interface Props {
-  courseId: string;
   /** Left out for a new one. */
   session?: Session;
+  /** Where a new one goes. */
+  sectionId?: string;
 }
 
-export function SessionEditorScreen({ courseId, session }: Props): ReactNode {
+export function SessionEditorScreen({
+  courseId,
+  ...props
+}: Props & { courseId: string }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const { timeZone } = useMe().institution;
-  const course = useApiQuery(api.courses.get, { id: courseId });
-  const syllabus = `/courses/${courseId}/edit` as const;
-  const close = (): void => router.dismissTo(syllabus);
+  const query = useApiQuery(api.courses.get, { id: courseId });
+  const title = props.session ? t('sessions.editor.editTitle') : t('sessions.editor.newTitle');
+  return (
+    <QueryScreen {...FRAME} query={query} title={title}>
+      {(course) => <SessionForm {...props} course={course} title={title} />}
+    </QueryScreen>
+  );
+}
 
-  const saved = toFormValues(session, timeZone);
+function mayHaveRecording({ startsAt, recordingAssetId, videoUrl }: Session): boolean {
+  const hasBegun = startsAt !== null && new Date(startsAt) <= serverNow();
+  return hasBegun || Boolean(recordingAssetId ?? videoUrl);
+}
+
+function SessionForm({
+  course,
+  title,
+  session,
+  sectionId,
+}: Props & { course: Planned; title: string }): ReactNode {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const [isUploading, setUploading] = useState(false);
+  const { timeZone } = useMe().institution;
+  const syllabus = `/courses/${course.id}/edit` as const;
+  const close = (): void => (router.canGoBack() ? router.back() : router.replace(syllabus));
+
+  const saved = session ? savedValues(session) : suggestedValues(course, timeZone, serverNow());
   const form = useApiForm({
     schema: sessionForm,
     defaultValues: saved,
-    submit(values) {
-      const fields = toSessionFields(values, timeZone);
-      if (session) return api.sessions.update({ id: session.id, ...fields });
-      return api.sessions.create({ id: courseId, ...fields });
-    },
+    submit: (values) =>
+      session
+        ? api.sessions.update({ id: session.id, ...changesFrom(saved, values) })
+        : api.sessions.create({ id: course.id, sectionId, ...values }),
     onSuccess: close,
   });
   useSavedValues(form, saved);
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
 
-  const remove = useAction(api.sessions.remove, {
-    confirmation: t('sessions.editor.deleted'),
-    onSuccess: close,
-    onError: form.showError,
-  });
-  useLeaveGuard(form.unsaved && !remove.busy);
+  const restore = useAction(api.syllabus.restoreItem);
+  const remove = useAction(
+    async (id: string) => {
+      await api.sessions.remove({ id });
+      const undo = { label: t('common.undo'), onPress: () => void restore.run({ id }) };
+      toast(t('sessions.editor.deleted'), { action: undo });
+    },
+    { onSuccess: close, onError: form.showError },
+  );
+  useLeaveGuard((form.unsaved || isUploading) && !remove.busy);
 
-  async function askToDelete(doomed: Session): Promise<void> {
-    const isSure = await confirm({
-      title: t('sessions.editor.deleteTitle', { title: sessionTitle(doomed) }),
-      message: t('sessions.editor.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (isSure) await remove.run({ id: doomed.id });
-  }
+  const isCancelled = session?.status === 'cancelled';
+  const hasVideo = type === 'archive' || (session && mayHaveRecording(session));
 
   return (
     <Screen
-      title={session ? t('sessions.editor.editTitle') : t('sessions.editor.newTitle')}
-      subtitle={course.data?.title}
+      title={title}
+      subtitle={course.title}
       back={syllabus}
       width="narrow"
       actions={
@@ -98,23 +121,30 @@ export function SessionEditorScreen({ courseId, session }: Props): ReactNode {
             tone="bad"
             label={t('sessions.editor.delete')}
             disabled={remove.busy}
-            onPress={() => void askToDelete(session)}
+            onPress={() => void remove.run(session.id)}
           />
         )
       }
       footer={
         <>
           <FormError error={form.error} />
-          <Button label={t('common.save')} busy={form.busy} onPress={form.submit} />
+          <Button
+            label={isUploading ? t('sessions.editor.uploading') : t('common.save')}
+            disabled={isUploading}
+            busy={form.busy}
+            onPress={form.submit}
+          />
         </>
       }
     >
+      {isCancelled && <CancelledNotice session={session} />}
       <Stack gap="lg">
         <ChoiceField
           control={control}
           name="type"
           label={t('sessions.editor.type')}
           options={sessionTypes.map((value) => ({ value, label: sessionTypeLabel(value) }))}
+          disabled={isUploading}
         />
         <TextField
           nullable
@@ -124,48 +154,36 @@ export function SessionEditorScreen({ courseId, session }: Props): ReactNode {
           placeholder={sessionTitle({ title: null, type })}
         />
         {type !== 'archive' && (
-          <Stack gap="sm">
-            <Inline align="flex-start">
-              <DateField grow control={control} name="day" label={t('sessions.editor.date')} />
-              <TimeField grow control={control} name="time" label={t('sessions.editor.time')} />
-            </Inline>
-            <Text variant="detail">
-              {t('sessions.editor.zone', { zone: timeZone.replaceAll('_', ' ') })}
-            </Text>
-          </Stack>
+          <>
+            <InstantField
+              control={control}
+              name="startsAt"
+              label={t('sessions.editor.date')}
+              timeLabel={t('sessions.editor.time')}
+              defaultTime={USUAL_TIME}
+            />
+            <MoveField control={control} course={course} session={session} />
+          </>
         )}
-        <NumberField
-          control={control}
-          name="durationMin"
-          label={t('sessions.editor.duration')}
-          suffix={t('sessions.editor.minutesUnit')}
-        />
-        {type === 'inPerson' && (
-          <TextField
-            nullable
+        <DurationField control={control} name="durationMin" />
+        {type === 'inPerson' && <LocationField control={control} name="location" />}
+        {type === 'live' && <MeetingLinkField control={control} name="meetingUrl" />}
+        {hasVideo && (
+          <VideoFields
             control={control}
-            name="location"
-            label={t('sessions.editor.location')}
+            isArchive={type === 'archive'}
+            isUploading={isUploading}
+            onUploadingChange={setUploading}
           />
         )}
-        <TextField
-          nullable
-          kind="url"
-          control={control}
-          name="meetingUrl"
-          label={t('sessions.editor.meetingUrl')}
-          hint={t('sessions.editor.meetingUrlHint')}
-          placeholder={t('sessions.editor.meetingUrlPlaceholder')}
-        />
-        <TextField
-          nullable
-          multiline
+        <MarkdownField
           control={control}
           name="notes"
           label={t('sessions.editor.notes')}
           hint={t('sessions.editor.notesHint')}
         />
       </Stack>
+      {session && session.type !== 'archive' && !isCancelled && <CancelButton session={session} />}
     </Screen>
   );
 }

@@ -1,45 +1,72 @@
-import { dayInput } from '@lectern/core/contract/fields';
 import { sessionFields, type Session } from '@lectern/core/contract/sessions';
-import { fromWallClock, toWallClock } from '@lectern/core/rules/time';
+import { moveScopes, type MoveScope } from '@lectern/core/rules/schedule';
+import type { Control } from 'react-hook-form';
 import * as z from 'zod';
+import { nextInRhythm, USUAL_MINUTES, usualType, type Planned } from './defaults';
 
-const { type } = sessionFields.shape;
+const fields = sessionFields.omit({ roomName: true }).extend({ moveScope: z.enum(moveScopes) });
 
-const schedule = z.discriminatedUnion('type', [
-  z.object({ type: type.extract(['archive']) }),
-  z.object({ type: type.exclude(['archive']), day: dayInput, time: z.iso.time('Choose a time.') }),
-]);
+export type SessionValues = z.input<typeof fields> & { videoSource: 'file' | 'link' };
+type SessionOutput = z.output<typeof fields>;
+export type SessionControl = Control<SessionValues, unknown, SessionOutput>;
 
-export const sessionForm = sessionFields
-  .omit({ startsAt: true, roomName: true, recordingAssetId: true, videoUrl: true })
-  .and(schedule);
-
-type Values = z.input<typeof sessionForm>;
-
-const blankSession = {
-  type: 'live',
-  title: null,
-  startsAt: null,
-  durationMin: 60,
-  location: null,
-  meetingUrl: null,
-  notes: null,
-} as const;
-
-export function toFormValues(session: Session | undefined, timeZone: string): Values {
-  const { type, title, startsAt, durationMin, location, meetingUrl, notes } =
-    session ?? blankSession;
-  const start = startsAt ? toWallClock(startsAt, timeZone) : { day: '', time: '' };
-  return { type, title, durationMin, location, meetingUrl, notes, ...start };
+/** Empties what the chosen type and video source hide, so that it is neither checked nor saved. */
+function withoutHidden({ videoSource, ...values }: SessionValues): z.input<typeof fields> {
+  const { type } = values;
+  return {
+    ...values,
+    // No schema accepts '', so a missing start is reported beside its field.
+    startsAt: type === 'archive' ? null : (values.startsAt ?? ''),
+    location: type === 'inPerson' ? values.location : null,
+    meetingUrl: type === 'live' ? values.meetingUrl : null,
+    recordingAssetId: videoSource === 'file' ? values.recordingAssetId : null,
+    videoUrl: videoSource === 'link' ? values.videoUrl : null,
+  };
 }
 
-/** Leaves out what the chosen type hides: an archive has no start, and only a room has a place. */
-export function toSessionFields(
-  values: z.output<typeof sessionForm>,
-  timeZone: string,
-): Omit<z.output<typeof sessionFields>, 'roomName' | 'recordingAssetId' | 'videoUrl'> {
-  const { type, title, durationMin, meetingUrl, notes } = values;
-  const startsAt = values.type === 'archive' ? null : fromWallClock(values, timeZone).toISOString();
-  const location = type === 'inPerson' ? values.location : null;
-  return { type, title, startsAt, durationMin, location, meetingUrl, notes };
+export const sessionForm = z.custom<SessionValues>().transform(withoutHidden).pipe(fields);
+
+const ONLY_THIS: MoveScope = 'one';
+
+export function savedValues(session: Session): SessionValues {
+  const { type, title, startsAt, durationMin, location, meetingUrl, notes } = session;
+  const { recordingAssetId, videoUrl } = session;
+  return {
+    type,
+    title,
+    startsAt,
+    durationMin,
+    location,
+    meetingUrl,
+    notes: notes ?? '',
+    recordingAssetId,
+    videoUrl,
+    videoSource: videoUrl && !recordingAssetId ? 'link' : 'file',
+    moveScope: ONLY_THIS,
+  };
+}
+
+export function suggestedValues(course: Planned, timeZone: string, now: Date): SessionValues {
+  const next = nextInRhythm(course.sessions, timeZone, now);
+  return {
+    type: next?.type ?? usualType(course.mode),
+    title: null,
+    startsAt: next?.startsAt ?? null,
+    durationMin: next?.durationMin ?? USUAL_MINUTES,
+    location: next?.location ?? null,
+    meetingUrl: next?.meetingUrl ?? null,
+    notes: '',
+    recordingAssetId: null,
+    videoUrl: null,
+    videoSource: 'file',
+    moveScope: ONLY_THIS,
+  };
+}
+
+/** Only what was edited is sent, so that a colleague's change to another field stays. */
+export function changesFrom(saved: SessionValues, edited: SessionOutput): Partial<SessionOutput> {
+  const before: Record<string, unknown> = { ...withoutHidden(saved), notes: saved.notes || null };
+  return Object.fromEntries(
+    Object.entries(edited).filter(([name, value]) => value !== before[name]),
+  );
 }

@@ -13,6 +13,7 @@ import { navigation } from './navigation';
 import { people } from './people';
 import { platform, problems } from './platform';
 import { progress } from './progress';
+import { schedule } from './schedule';
 import { sessions } from './sessions';
 import { settings } from './settings';
 import { storefront } from './storefront';
@@ -36,6 +37,7 @@ export const en = {
   platform,
   problems,
   progress,
+  schedule,
   sessions,
   settings,
   storefront,

@@ -3,6 +3,7 @@ export const navigation = {
   closeMenu: 'Close menu',
   home: 'Home',
   courses: 'Courses',
+  schedule: 'Schedule',
   people: 'People',
   settings: 'Settings',
   account: 'Account',

@@ -15,9 +15,12 @@ export interface MenuEntry {
 
 const home: MenuEntry = { href: '/', label: 'home', icon: 'home-outline' };
 
+const schedule: MenuEntry = { href: '/schedule', label: 'schedule', icon: 'calendar-outline' };
+
 const staffWork: MenuEntry[] = [
   home,
   { href: '/courses', label: 'courses', icon: 'library-outline', covers: ['/sessions'] },
+  schedule,
   { href: '/people', label: 'people', icon: 'people-outline' },
 ];
 
@@ -39,6 +42,7 @@ const menus: Record<Role, MenuEntry[]> = {
       icon: 'book-outline',
       covers: ['/courses', '/sessions'],
     },
+    schedule,
     { href: '/profile', label: 'profile', icon: 'person-outline' },
   ],
 };
