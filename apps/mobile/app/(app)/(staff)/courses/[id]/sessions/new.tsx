@@ -3,6 +3,6 @@ import type { ReactNode } from 'react';
 import { SessionEditorScreen } from '@/features/sessions/session-editor-screen';
 
 export default function NewSessionRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <SessionEditorScreen courseId={id} />;
+  const { id, sectionId } = useLocalSearchParams<{ id: string; sectionId?: string }>();
+  return <SessionEditorScreen courseId={id} sectionId={sectionId} />;
 }
