@@ -12,6 +12,7 @@ import {
 import type { AxiosRequestConfig } from 'axios';
 import { useIsFocused } from 'expo-router';
 import { api } from './api';
+import { queryClient } from './cache';
 import { useMe } from './sign-in';
 
 type Call<Request, Reply> = (request: Request, config?: AxiosRequestConfig) => Promise<Reply>;
@@ -55,6 +56,19 @@ export function useApiQuery<Request, Reply>(
     ...useScope(call, request),
     queryFn: ({ signal }) => call(request as Request, { signal }),
   });
+}
+
+/** Gives a function that puts a write's reply in place of a read, which saves reading again. */
+export function useReplyCache<Request, Reply>(
+  call: Call<Request, Reply>,
+  request: NoInfer<Request>,
+): (reply: Reply) => void {
+  const { queryKey } = useScope(call, request);
+  return (reply) => {
+    queryClient.setQueryData(queryKey, reply);
+    // A read under way may be older than the reply.
+    if (queryClient.isFetching({ queryKey })) void queryClient.invalidateQueries({ queryKey });
+  };
 }
 
 /** Reads a list page by page. `data` holds the items so far, and stays while a filter changes. */

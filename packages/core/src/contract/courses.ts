@@ -35,6 +35,7 @@ const completionRule = z.object({
 const examIds = z.array(id).min(1, 'Choose at least one exam.').max(200).nullable();
 
 export const MAX_OUTCOMES = 20;
+export const MAX_OUTCOME_LENGTH = 200;
 
 export const courseSummary = z.object({
   id,
@@ -96,7 +97,9 @@ export type Course = StaffCourse | ParticipantCourse;
 export const courseFields = z.object({
   title: text(3, 120),
   description: text(0, 20_000),
-  outcomes: z.array(text(1, 200)).max(MAX_OUTCOMES, `List at most ${MAX_OUTCOMES} outcomes.`),
+  outcomes: z
+    .array(text(1, MAX_OUTCOME_LENGTH))
+    .max(MAX_OUTCOMES, `List at most ${MAX_OUTCOMES} outcomes.`),
   coverAssetId: id.nullable(),
   mode,
   priceMinor: wholeNumber(0, 2_000_000_000),

@@ -2,12 +2,14 @@ import type { CourseSummary } from '@lectern/core/contract/courses';
 import type { CourseProgress } from '@lectern/core/contract/progress';
 import { isStaff } from '@lectern/core/contract/route';
 import { isEnrolled, offerOf } from '@lectern/core/rules/sales';
+import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EnrollmentBadge } from '@/features/enrollments/enrollment-badge';
 import { ProgressLine } from '@/features/progress/progress-summary';
+import { assetSource } from '@/platform/api';
 import { serverNow } from '@/platform/clock';
 import { useFormat } from '@/platform/format';
 import { useMe } from '@/platform/sign-in';
@@ -16,7 +18,7 @@ import { Card, cardSurface } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Inline, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { colors, sizes, space } from '@/ui/theme';
+import { colors, radius, space } from '@/ui/theme';
 import { modeIcons, modeLabel, priceLabel, seatsLabel, startLabel } from './labels';
 import { StatusBadge } from './status-badge';
 
@@ -40,27 +42,31 @@ export function CourseCard({ course, progress }: Props): ReactNode {
   function badge(): ReactNode {
     if (manages) return <StatusBadge status={status} />;
     if (enrollment) return <EnrollmentBadge status={enrollment.status} />;
-    return (
-      offerOf(course, serverNow()) === 'full' && (
-        <Badge tone="bad" label={t('enrollments.offer.full')} />
-      )
-    );
+    const offer = offerOf(course, serverNow());
+    if (offer === 'closed') return <Badge tone="neutral" label={t('courses.salesClosed')} />;
+    return offer === 'full' && <Badge tone="bad" label={t('enrollments.offer.full')} />;
   }
 
   return (
     <Card onPress={open} style={styles.card}>
       <Inline align="flex-start" style={styles.top}>
-        <View style={[cardSurface(true), styles.mark]}>
-          <Icon name={modeIcons[mode]} size={22} tone="primary" />
-        </View>
+        {course.coverUrl ? (
+          <Image
+            accessible={false}
+            alt=""
+            recyclingKey={id}
+            source={assetSource(course.coverUrl)}
+            style={styles.picture}
+          />
+        ) : (
+          <View style={[cardSurface(true), styles.picture]}>
+            <Icon name={modeIcons[mode]} size={26} tone="primary" />
+          </View>
+        )}
         <Stack grow style={styles.words}>
-          <Inline align="flex-start">
-            <Text variant="cardTitle" style={styles.title}>
-              {course.title}
-            </Text>
-            {badge()}
-          </Inline>
+          <Text variant="cardTitle">{course.title}</Text>
           <Text variant="detail">{`${modeLabel(mode)} · ${startLabel(course, format)}`}</Text>
+          <Inline>{badge()}</Inline>
         </Stack>
       </Inline>
       {progress && <ProgressLine {...progress} />}
@@ -76,8 +82,13 @@ const styles = StyleSheet.create({
   // Cards side by side grow to one height.
   card: { flexGrow: 1, justifyContent: 'space-between', gap: 12 },
   top: { gap: 12 },
-  mark: { width: sizes.tap, height: sizes.tap, alignItems: 'center', justifyContent: 'center' },
-  title: { flex: 1 },
-  words: { gap: 2 },
+  picture: {
+    width: 88,
+    height: 66,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.inner,
+  },
+  words: { gap: 3 },
   foot: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
 });

@@ -1,6 +1,5 @@
-import { courseFields, type Course } from '@lectern/core/contract/courses';
-import { isAmbiguousPrice, parsePrice, priceText } from '@lectern/core/rules/money';
-import type { Control } from 'react-hook-form';
+import { courseFields } from '@lectern/core/contract/courses';
+import { isAmbiguousPrice, parsePrice } from '@lectern/core/rules/money';
 import * as z from 'zod';
 
 function priceMistake(typed: string, priceMinor: number | null): string {
@@ -11,7 +10,7 @@ function priceMistake(typed: string, priceMinor: number | null): string {
 }
 
 /** Turns the price as typed into minor units. An empty one is free. */
-const pricing = courseFields
+export const pricing = courseFields
   .pick({ currency: true })
   .extend({ price: z.string().trim() })
   .transform(({ price, currency }, context) => {
@@ -22,27 +21,7 @@ const pricing = courseFields
     return z.NEVER;
   });
 
-export const courseForm = courseFields
-  .omit({ priceMinor: true, currency: true, trainerIds: true })
-  .and(pricing);
+export const newCourseForm = courseFields.pick({ title: true, mode: true }).and(pricing);
 
-export type CourseValues = z.input<typeof courseForm>;
-export type CourseControl = Control<CourseValues, unknown, z.output<typeof courseForm>>;
-
-export function blankCourse(currency: string): CourseValues {
-  return {
-    title: '',
-    description: '',
-    mode: 'online',
-    price: '',
-    currency,
-    capacity: null,
-    completionRule: { minAttendancePct: 80, minScorePct: 0 },
-  };
-}
-
-export function toFormValues(course: Course): CourseValues {
-  const { title, description, mode, priceMinor, currency, capacity, completionRule } = course;
-  const price = priceMinor === 0 ? '' : priceText(priceMinor, currency);
-  return { title, description, mode, price, currency, capacity, completionRule };
-}
+/** What the New course screen and the editor both ask for. */
+export type CourseBasics = z.input<typeof newCourseForm>;

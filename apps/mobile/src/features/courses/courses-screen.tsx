@@ -7,7 +7,7 @@ import { useIsWide } from '@/ui/use-is-wide';
 import { CourseFilter, NoMatches } from './course-filter';
 import { CourseListScreen } from './course-list-screen';
 
-const STATUSES = ['published', 'draft'] as const;
+const STATUSES = ['published', 'draft', 'archived'] as const;
 
 export function CoursesScreen(): ReactNode {
   const { t } = useTranslation();

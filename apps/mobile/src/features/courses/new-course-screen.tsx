@@ -9,14 +9,16 @@ import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { PriceField, TitleAndModeFields } from './course-fields';
-import { blankCourse, courseForm } from './course-form';
+import { newCourseForm } from './course-form';
+
+const USUAL_RULE = { minAttendancePct: 80, minScorePct: 0 };
 
 export function NewCourseScreen(): ReactNode {
   const { t } = useTranslation();
   const form = useApiForm({
-    schema: courseForm,
-    defaultValues: blankCourse(useMe().institution.currency),
-    submit: (values) => api.courses.create(values),
+    schema: newCourseForm,
+    defaultValues: { title: '', mode: 'online', price: '', currency: useMe().institution.currency },
+    submit: (values) => api.courses.create({ ...values, completionRule: USUAL_RULE }),
     onSuccess: ({ id }) => router.replace(`/courses/${id}/edit`),
   });
   useLeaveGuard(form.unsaved);
@@ -29,7 +31,7 @@ export function NewCourseScreen(): ReactNode {
       width="narrow"
     >
       <Stack gap="lg">
-        <TitleAndModeFields control={form.control} autoFocus />
+        <TitleAndModeFields control={form.control} autoFocus onSubmit={form.submit} />
         <PriceField control={form.control} onSubmit={form.submit} />
       </Stack>
       <FormError error={form.error} />

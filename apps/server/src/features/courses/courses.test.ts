@@ -1,10 +1,8 @@
-import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { enrol, FIRST_SESSION, foundSchool, publishCourse } from '../../scenario/school.ts';
 import { outcomesOf, refusal, serverForTests } from '../../testing/api-tests.ts';
-import { courses } from './tables.ts';
 
-const { url, clock, context } = await serverForTests();
+const { url, clock } = await serverForTests();
 
 const titlesOf = ({ items }) => items.map(({ title }) => title);
 
@@ -118,7 +116,7 @@ describe('publishing', () => {
   test('an archived course is read-only', async () => {
     const { admin } = await foundSchool(url);
     const { id, sessions } = await publishCourse(admin);
-    await context.db.update(courses).set({ status: 'archived' }).where(eq(courses.id, id));
+    await admin.api.courses.archive({ id });
     const changes = [
       admin.api.courses.update({ id, title: 'Statistics' }),
       admin.api.courses.publish({ id }),

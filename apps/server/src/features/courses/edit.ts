@@ -88,6 +88,10 @@ export async function updateCourse(
 ): Promise<void> {
   const course = await lockEditableCourse(context, caller, id);
   if (base) assertNotStale(await readDetails(context, caller, id), edit, base);
+  // A draft's price is saved as it is typed, so this one may be half a price.
+  if (edit.priceMinor !== undefined && base?.status === 'draft' && course.status !== 'draft') {
+    throw new Problem('edit_conflict');
+  }
 
   const { trainerIds, completionRule, ...fields } = edit;
   const goesPaid = course.status === 'published' && course.priceMinor === 0;

@@ -73,7 +73,7 @@ export async function readCourseThrough(
   context: Context,
   reader: Reader,
   id: string,
-): Promise<Omit<CourseResult, 'blockers'>> {
+): Promise<Omit<CourseResult, 'blockers' | 'view'>> {
   const course = withTrainerIds(found(await findAny(context.db, { ...reader, id })));
   return { ...course, ...(await readSyllabus(context, reader, id)) };
 }

@@ -1,93 +1,92 @@
 import type { StaffCourse } from '@lectern/core/contract/courses';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { api } from '@/platform/api';
 import { useFormat } from '@/platform/format';
-import { FormError, useApiForm } from '@/platform/forms';
-import { useLeaveGuard } from '@/platform/navigation/use-leave-guard';
 import { useTabParam } from '@/platform/navigation/use-tab-param';
 import { useApiQuery } from '@/platform/queries';
 import { QueryScreen } from '@/platform/query-view';
-import { useSavedValues } from '@/platform/use-saved-values';
-import { Button } from '@/ui/button';
 import { ChipGroup } from '@/ui/chip';
-import { Columns, Inline, Stack } from '@/ui/layout';
+import { Columns, Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/use-is-wide';
 import { CourseFacts } from '../course-facts';
-import { courseForm, toFormValues } from '../course-form';
 import { priceLabel } from '../labels';
 import { StatusBadge } from '../status-badge';
-import { PublishButton, PublishingNotices } from './publishing';
-import { editorTabs, tabNames } from './tabs';
+import { Blockers, Checklist, ChecklistLine } from './checklist';
+import { EditorActions } from './editor-actions';
+import { EditorMenu } from './editor-menu';
+import { SaveNotice } from './save-notice';
+import { editorTabs, places, tabNames, type Place, type Spot } from './tabs';
+import { useCourseForm } from './use-course-form';
 
 export function EditorScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const query = useApiQuery(api.courses.get, { id });
   return (
     <QueryScreen query={query} title={t('courses.editor.title')} back="/courses">
-      {(course) => course.view === 'staff' && <Editor course={course} />}
+      {(course) =>
+        course.view === 'staff' && <Editor key={course.id} course={course} reload={query.refetch} />
+      }
     </QueryScreen>
   );
 }
 
-function Editor({ course }: { course: StaffCourse }): ReactNode {
+function Editor({
+  course,
+  reload,
+}: {
+  course: StaffCourse;
+  reload: () => Promise<unknown>;
+}): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const isWide = useIsWide();
-  const [tab, showTab] = useTabParam(tabNames);
-  const { Body } = editorTabs[tab];
+  const editor = useCourseForm(course, reload);
+  const { control, setFocus } = editor.form;
+  const scrollRef = useRef<ScrollView>(null);
+  const [tab, setTab] = useTabParam(tabNames);
+  const [sought, setSought] = useState<Spot>();
+  const Body = editorTabs[tab];
+  const isArchived = course.status === 'archived';
 
-  const saved = toFormValues(course);
-  const form = useApiForm({
-    schema: courseForm,
-    defaultValues: saved,
-    submit: (values) => api.courses.update({ id: course.id, ...values }),
-    problemFields: { payout_not_ready: 'price' },
-  });
-  useSavedValues(form, saved);
-  useLeaveGuard(form.unsaved);
+  // A box can take the focus only once its tab is drawn.
+  useEffect(() => {
+    if (sought?.focus && sought.tab === tab) setFocus(sought.focus);
+  }, [sought, tab, setFocus]);
 
-  const { errors } = useFormState({ control: form.control });
-  const faultyTab = tabNames.find((name) => editorTabs[name].fields.some((field) => errors[field]));
-  const needsSaving = form.unsaved || form.busy;
-  const saveState = needsSaving ? t('courses.editor.unsaved') : t('common.saved');
+  function go(to: Spot): void {
+    setTab(to.tab);
+    setSought({ ...to });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
+  const show = (place: Place): void => go(places[place]);
 
-  const actions = (
+  const actions = <EditorActions course={course} editor={editor} />;
+  const saveNotice = editor.status === 'notSaved' && (
+    <SaveNotice course={course} editor={editor} onShow={show} />
+  );
+  const phoneFooter = (
     <>
-      <FormError error={form.error} />
-      {faultyTab && faultyTab !== tab && (
-        <Notice
-          tone="bad"
-          message={t('courses.editor.checkTab', { tab: t(`courses.editor.tabs.${faultyTab}`) })}
-          onPress={() => showTab(faultyTab)}
-        />
-      )}
-      <Inline>
-        <Button
-          variant="secondary"
-          icon="eye-outline"
-          label={t('courses.editor.view')}
-          onPress={() => router.dismissTo(`/courses/${course.id}`)}
-        />
-        {needsSaving ? (
-          <Button grow label={t('common.save')} busy={form.busy} onPress={form.submit} />
-        ) : (
-          <PublishButton course={course} />
-        )}
-      </Inline>
+      {saveNotice || (!isArchived && <ChecklistLine course={course} onShow={show} />)}
+      {actions}
     </>
   );
 
   return (
     <Screen
       title={course.title}
-      subtitle={`${priceLabel(course, format)} · ${saveState}`}
+      subtitle={`${priceLabel(course, format)} · ${t(`autosave.status.${editor.status}`)}`}
       back="/courses"
-      actions={<StatusBadge status={course.status} />}
+      scrollRef={scrollRef}
+      actions={
+        <>
+          <StatusBadge status={course.status} />
+          <EditorMenu course={course} editor={editor} />
+        </>
+      }
       toolbar={
         <ChipGroup
           tabs
@@ -97,18 +96,25 @@ function Editor({ course }: { course: StaffCourse }): ReactNode {
             label: t(`courses.editor.tabs.${name}`),
           }))}
           value={tab}
-          onChange={showTab}
+          onChange={(name) => go({ tab: name })}
         />
       }
-      footer={!isWide && actions}
+      footer={isWide ? saveNotice : phoneFooter}
     >
+      {isArchived && (
+        <Notice tone="neutral" icon="archive-outline" message={t('courses.publishing.archived')} />
+      )}
       <Columns weights={[3, 2]}>
-        <Body course={course} control={form.control} />
-        <Stack>
-          {isWide && <CourseFacts course={course} />}
-          <PublishingNotices course={course} />
-          {isWide && actions}
-        </Stack>
+        <Body course={course} control={control} disabled={isArchived} />
+        {isWide ? (
+          <Stack>
+            {actions}
+            {!isArchived && <Checklist course={course} onShow={show} />}
+            <CourseFacts course={course} />
+          </Stack>
+        ) : (
+          <Stack>{!isArchived && <Blockers course={course} />}</Stack>
+        )}
       </Columns>
     </Screen>
   );

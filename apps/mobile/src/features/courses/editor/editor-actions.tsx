@@ -1,0 +1,62 @@
+import type { StaffCourse } from '@lectern/core/contract/courses';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ShareButton } from '@/features/storefront/share-button';
+import { useAction } from '@/platform/actions';
+import { api, DeviceError } from '@/platform/api';
+import { useIsOnline } from '@/platform/network';
+import { Button } from '@/ui/button';
+import { Inline } from '@/ui/layout';
+import type { CourseForm } from './use-course-form';
+
+/** Preview, and the course's next step: Publish, then Share, or Restore. */
+export function EditorActions({
+  course,
+  editor,
+}: {
+  course: StaffCourse;
+  editor: CourseForm;
+}): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { id, status, blockers } = course;
+
+  const publish = useAction(async () => {
+    if (!(await editor.flush())) throw new DeviceError(t('courses.publishing.saveFirst'));
+    await api.courses.publish({ id });
+  });
+  const restore = useAction(() => api.courses.restore({ id }), {
+    confirmation: t('courses.publishing.restored'),
+  });
+
+  return (
+    <Inline>
+      <Button
+        variant="secondary"
+        icon="eye-outline"
+        label={t('courses.preview.title')}
+        onPress={() => void editor.flush().then(() => router.push(`/courses/${id}/preview`))}
+      />
+      {status === 'draft' && (
+        <Button
+          grow
+          label={t('courses.publishing.publish')}
+          busy={publish.busy}
+          disabled={!isOnline || blockers.length > 0}
+          onPress={publish.run}
+        />
+      )}
+      {status === 'published' && <ShareButton course={course} />}
+      {status === 'archived' && (
+        <Button
+          grow
+          label={t('courses.publishing.restore')}
+          busy={restore.busy}
+          disabled={!isOnline}
+          onPress={restore.run}
+        />
+      )}
+    </Inline>
+  );
+}

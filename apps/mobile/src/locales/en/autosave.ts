@@ -1,0 +1,17 @@
+export const autosave = {
+  status: { saved: 'Saved', saving: 'Saving…', notSaved: 'Not saved' },
+  offline: 'Kept on this device until you are back online',
+  keptOnDevice: 'Some changes are not saved. They are kept on this device for your next visit.',
+  failed: '{{label}} is not saved',
+  invalid: '{{label}} needs another look',
+  conflict: 'A colleague has also changed {{label}}',
+  compare: 'Compare the two versions',
+  twoVersions: '{{label}}: two versions',
+  mine: 'Yours, not saved',
+  theirs: 'Theirs, saved',
+  keepMine: 'Keep mine',
+  takeTheirs: 'Take theirs',
+  keptMine: 'Your version replaces theirs',
+  tookTheirs: 'Their version replaces yours',
+  discard: 'Discard',
+} as const;
