@@ -1,14 +1,22 @@
 import type { AssessmentKind, LatePolicy } from '../contract/assessments.ts';
 import { isChoice, type AnswerValue, type Question } from '../contract/questions.ts';
-import { choicePoints, isBlank, latePenalty, percentOf, sum } from './scoring.ts';
+import { choicePoints, isBlank, latePenalty, percentOf, rubricPoints, sum } from './scoring.ts';
 
-type Scored = Pick<Question, 'id' | 'type' | 'correct' | 'points'>;
+type Scored = Pick<Question, 'id' | 'type' | 'correct' | 'points'> &
+  Partial<Pick<Question, 'rubric'>>;
+
+interface MarkedAnswer {
+  questionId: string;
+  value: AnswerValue;
+  manualPoints: number | null;
+  rubricPicks?: number[] | null;
+}
 
 export interface Attempt {
   kind: AssessmentKind;
   source: 'online' | 'paper' | 'missing';
   questions: Scored[];
-  answers: { questionId: string; value: AnswerValue; manualPoints: number | null }[];
+  answers: MarkedAnswer[];
   lateSeconds: number;
   /** Null if there is none, or it has been waived. */
   latePolicy: LatePolicy | null;
@@ -33,14 +41,22 @@ function automaticPoints(attempt: Attempt, question: Scored, value: AnswerValue)
   return attempt.kind === 'exam' && isBlank(value) ? 0 : null;
 }
 
+/** A regrade can change what a question is worth: a rubric's mark follows, and a typed one is capped. */
+function pointsByHand(question: Scored, answer: MarkedAnswer | undefined): number | null {
+  if (!answer || answer.manualPoints === null) return null;
+  const { rubric, points } = question;
+  if (rubric && answer.rubricPicks) return rubricPoints(rubric, answer.rubricPicks, points);
+  return Math.min(answer.manualPoints, points);
+}
+
 /** A person's mark overrides the automatic one. */
 export function scoreAttempt(attempt: Attempt): Score {
   const answers = new Map(attempt.answers.map((answer) => [answer.questionId, answer]));
   const marks = attempt.questions.map((question) => {
-    const { value = null, manualPoints = null } = answers.get(question.id) ?? {};
-    return manualPoints === null
-      ? { byHand: false, points: automaticPoints(attempt, question, value) }
-      : { byHand: true, points: Math.min(manualPoints, question.points) };
+    const answer = answers.get(question.id);
+    const given = pointsByHand(question, answer);
+    const points = given ?? automaticPoints(attempt, question, answer?.value ?? null);
+    return { byHand: given !== null, points };
   });
   const pointsOf = (byHand: boolean) =>
     marks.filter((mark) => mark.byHand === byHand).map((mark) => mark.points ?? 0);
@@ -60,17 +76,20 @@ export function scoreAttempt(attempt: Attempt): Score {
   };
 }
 
-function keyInOldOrder(asked: Question, current: Question): number[] {
-  const sameOrder = current.correct.every(
-    (index) => asked.options[index] === current.options[index],
-  );
-  const byText = current.correct.map((index) =>
-    asked.options.indexOf(current.options[index] ?? ''),
-  );
-  if (!sameOrder && !byText.includes(-1)) return byText;
-  return asked.options.length === current.options.length || sameOrder
-    ? current.correct
-    : asked.correct;
+/** Where one of today's options stood when the question was asked; -1 if it was not offered. */
+function indexAsAsked(asked: string[], current: string[], index: number): number {
+  const [before, now] = [asked[index], current[index]];
+  if (before === now) return index;
+  const movedFrom = asked.findIndex((option) => option === now);
+  if (movedFrom !== -1) return movedFrom;
+  const wasReworded = before !== undefined && !current.includes(before);
+  return wasReworded ? index : -1;
+}
+
+/** A key that names an option nobody could pick does not apply, and the old one stays. */
+function keyAsAsked(asked: Question, current: Question): number[] {
+  const key = current.correct.map((index) => indexAsAsked(asked.options, current.options, index));
+  return key.includes(-1) ? asked.correct : [...new Set(key)].sort((a, b) => a - b);
 }
 
 /**
@@ -88,6 +107,6 @@ export function questionsForRegrade<Asked extends Question>(
     const { points, outcomeTag, explanation } = now;
     const comparable = isChoice(old.type) ? isChoice(now.type) : now.type === old.type;
     if (!comparable) return [old];
-    return [{ ...old, points, outcomeTag, explanation, correct: keyInOldOrder(old, now) }];
+    return [{ ...old, points, outcomeTag, explanation, correct: keyAsAsked(old, now) }];
   });
 }

@@ -18,6 +18,12 @@ export function lastMomentOf(deadline: Date): Date {
   return onTheMinute ? new Date(deadline.getTime() + 59_999) : deadline;
 }
 
+/** The latest deadline that has passed by now. */
+export function justPassed(now: Date): Date {
+  const moment = new Date(now.getTime() - 1);
+  return hasPassed(moment, now) ? moment : new Date(moment.getTime() - 1);
+}
+
 export function hasPassed(deadline: Date | null, now: Date): boolean {
   return deadline !== null && now > lastMomentOf(deadline);
 }

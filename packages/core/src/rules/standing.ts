@@ -52,7 +52,7 @@ export function obstacleToStarting(
 export function standingOf(work: Work, now: Date): Standing {
   if (work.allowance?.excused) return 'excused';
   const { opensAt, dueAt, closesAt } = datesOf(work);
-  const isOverdue = hasPassed(dueAt ?? closesAt, now);
+  const isOverdue = hasPassed(dueAt, now) || hasPassed(closesAt, now);
   const hasDraft = work.attempts.some((attempt) => attempt.status === 'in_progress');
   const last = work.attempts.filter(isHandIn).at(-1);
 

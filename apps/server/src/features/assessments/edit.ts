@@ -1,5 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Contract } from '@lectern/core/contract';
-import { hasPassed } from '@lectern/core/rules/deadlines';
+import { hasPassed, justPassed, type Dates } from '@lectern/core/rules/deadlines';
+import { min } from 'date-fns/min';
 import { eq } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { lockEditableCourse } from '../../platform/course-access.ts';
@@ -13,6 +15,7 @@ import { replaceAttachments } from './files.ts';
 import { replaceQuestions } from './questions.ts';
 import { readForStaff } from './read.ts';
 import { assessments, type AssessmentRow } from './tables.ts';
+import { statusOf } from './work.ts';
 
 type Changes = Omit<InputOf<Contract['assessments']['update']>, 'base'>;
 
@@ -28,7 +31,7 @@ export async function lockAssessment(
   );
 }
 
-function assertDatesInOrder({ opensAt, dueAt, closesAt }: AssessmentRow): void {
+function assertDatesInOrder({ opensAt, dueAt, closesAt }: Dates): void {
   if (opensAt && dueAt && dueAt < opensAt) {
     throw invalidField('dueAt', 'Choose a due date after it opens.');
   }
@@ -40,20 +43,28 @@ function assertDatesInOrder({ opensAt, dueAt, closesAt }: AssessmentRow): void {
   }
 }
 
+function editDates(stored: Dates, changes: Changes): Dates {
+  const edited = (field: keyof Dates) =>
+    changes[field] === undefined ? stored[field] : toDate(changes[field]);
+  const dates = {
+    opensAt: edited('opensAt'),
+    dueAt: edited('dueAt'),
+    closesAt: edited('closesAt'),
+  };
+  // Closing by hand may have left the due date after the close, which must not block other edits.
+  if (!isDeepStrictEqual({ ...stored, ...dates }, stored)) assertDatesInOrder(dates);
+  return dates;
+}
+
 /** Being closed is only ever a matter of `closesAt`, so closing and reopening by hand move that. */
-function datesForStatus(
-  stored: AssessmentRow,
-  changes: Changes,
-  now: Date,
-): Partial<AssessmentRow> {
-  const isClosed = hasPassed(stored.closesAt, now);
-  if (changes.status === 'closed' && !isClosed) {
-    const closesAt = new Date(now.getTime() - 1);
-    const noLater = (date: Date | null) => (date && date > closesAt ? closesAt : date);
-    return { closesAt, opensAt: noLater(stored.opensAt), dueAt: noLater(stored.dueAt) };
-  }
-  const reopens = changes.status === 'open' && isClosed && !stored.isDraft;
-  return reopens && changes.closesAt === undefined ? { closesAt: null } : {};
+function datesAfter(stored: AssessmentRow, changes: Changes, now: Date): Dates {
+  const wasClosed = statusOf(stored, now) === 'closed';
+  const reopens = wasClosed && changes.status === 'open';
+  const dates = editDates(reopens ? { ...stored, closesAt: null } : stored, changes);
+  if (wasClosed || changes.status !== 'closed' || hasPassed(dates.closesAt, now)) return dates;
+
+  const closesAt = justPassed(now);
+  return { ...dates, closesAt, opensAt: dates.opensAt && min([dates.opensAt, closesAt]) };
 }
 
 async function applyChanges(
@@ -63,33 +74,22 @@ async function applyChanges(
   changes: Changes,
 ) {
   const { db, clock } = context;
-  const { questions, attachmentIds, status, opensAt, dueAt, closesAt, ...settings } = changes;
-  const thisOne = eq(assessments.id, stored.id);
-  if (questions) await replaceQuestions(context, caller, stored, questions);
-  if (attachmentIds) await replaceAttachments(context, caller, stored.id, attachmentIds);
-
-  const updated = only(
-    await db
-      .update(assessments)
-      .set({
-        ...settings,
-        isDraft: status ? status === 'draft' : stored.isDraft,
-        opensAt: toDate(opensAt),
-        dueAt: toDate(dueAt),
-        closesAt: toDate(closesAt),
-        ...datesForStatus(stored, changes, clock.now()),
-      })
-      .where(thisOne)
-      .returning(),
-  );
-  assertDatesInOrder(updated);
-  if (!updated.isDraft && updated.questionCount === 0) throw new Problem('no_questions');
-  if (
-    status === 'draft' &&
-    (await db.$count(submissions, eq(submissions.assessmentId, stored.id)))
-  ) {
+  const { questions, attachmentIds, status, ...settings } = changes;
+  const dates = datesAfter(stored, changes, clock.now());
+  const isDraft = status ? status === 'draft' : stored.isDraft;
+  if (isDraft && (await db.$count(submissions, eq(submissions.assessmentId, stored.id)))) {
     throw new Problem('has_submissions');
   }
+  if (!isDraft && (questions?.length ?? stored.questionCount) === 0) {
+    throw new Problem('no_questions');
+  }
+
+  if (questions) await replaceQuestions(context, caller, stored, questions);
+  if (attachmentIds) await replaceAttachments(context, caller, stored.id, attachmentIds);
+  await db
+    .update(assessments)
+    .set({ ...settings, ...dates, isDraft })
+    .where(eq(assessments.id, stored.id));
 }
 
 export async function createAssessment(

@@ -10,7 +10,7 @@ import { invalidField } from '../../platform/problem.ts';
 import type { Terms } from '../assessments/work.ts';
 import { markReturned } from '../submissions/corrections.ts';
 import { settleScores } from '../submissions/score.ts';
-import { isHandedIn, submissions, type SubmissionRow } from '../submissions/tables.ts';
+import { submissions, type SubmissionRow } from '../submissions/tables.ts';
 import { changeOf, recordChanges } from './history.ts';
 import { lockHandedIn } from './mark.ts';
 import { findWork, lockGraded } from './roster.ts';
@@ -31,7 +31,8 @@ async function grant(
     .onConflictDoUpdate({ target: [allowances.assessmentId, allowances.memberId], set: granted });
 }
 
-export function lockHandIns(
+/** Running attempts too, so that a hand-in under way either is seen here or sees this change. */
+export function lockAttempts(
   { db }: Context,
   assessmentId: string,
   memberId?: string,
@@ -40,7 +41,7 @@ export function lockHandIns(
   return db
     .select()
     .from(submissions)
-    .where(and(eq(submissions.assessmentId, assessmentId), isHandedIn, whose))
+    .where(and(eq(submissions.assessmentId, assessmentId), whose))
     .orderBy(submissions.id)
     .for('no key update');
 }
@@ -60,23 +61,16 @@ async function extend(
   memberId: string,
   extendedTo: Date | null,
 ) {
+  const attempts = await lockAttempts(context, assessment.id, memberId);
   await grant(context, assessment, memberId, { extendedTo });
+
   const { dueAt } = extendDates(assessment, extendedTo);
-  const late = (await lockHandIns(context, assessment.id, memberId)).filter(
-    (attempt) => attempt.lateSeconds > 0,
-  );
-  const settled = await settleScores(
-    context,
-    assessment,
-    late.map((attempt) => forgiveLateness(attempt, dueAt)),
-  );
+  const late = attempts.filter((attempt) => attempt.lateSeconds > 0);
+  const forgiven = late.map((attempt) => forgiveLateness(attempt, dueAt));
+  const settled = await settleScores(context, assessment, forgiven);
   const changes = settled.map((attempt, index) => changeOf(attempt, late[index]?.scorePct));
-  await recordChanges(
-    context,
-    caller,
-    'extended',
-    changes.length > 0 ? changes : [{ assessmentId: assessment.id, memberId }],
-  );
+  const noGradeChanged = [{ assessmentId: assessment.id, memberId }];
+  await recordChanges(context, caller, 'extended', changes.length > 0 ? changes : noGradeChanged);
 }
 
 export async function setAllowance(
@@ -87,13 +81,13 @@ export async function setAllowance(
 ): Promise<void> {
   const assessment = await lockGraded(context, caller, assessmentId);
   const { allowance } = await findWork(context, assessment, memberId);
-  if (extendedTo !== undefined)
+  if (extendedTo !== undefined) {
     await extend(context, caller, assessment, memberId, toDate(extendedTo));
+  }
   if (excused === undefined || excused === (allowance?.excused ?? false)) return;
   await grant(context, assessment, memberId, { excused });
-  await recordChanges(context, caller, excused ? 'excused' : 'unexcused', [
-    { assessmentId, memberId },
-  ]);
+  const event = excused ? 'excused' : 'unexcused';
+  await recordChanges(context, caller, event, [{ assessmentId, memberId }]);
 }
 
 /** Returned work can always be redone: it brings the attempt and the time that this takes. */

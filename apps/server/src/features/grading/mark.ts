@@ -11,6 +11,7 @@ import { findAttachableAsset } from '../assets/access.ts';
 import { lockAttempt, type Attempt } from '../submissions/attempt.ts';
 import { promoteLateAnswers, storeMark, type Mark } from '../submissions/corrections.ts';
 import { listAnswers, settleScores } from '../submissions/score.ts';
+import type { AnswerRow } from '../submissions/tables.ts';
 import { changeOf, recordChanges } from './history.ts';
 
 type MarkInput = InputOf<Contract['grading']['mark']>;
@@ -29,9 +30,16 @@ function pointsGiven(question: Question, { points, rubricPicks }: MarkInput): Pa
     return { manualPoints: earned, rubricPicks };
   }
   if (points === undefined) return {};
-  if (points > question.points)
+  if (points > question.points) {
     throw invalidField('points', `Enter points from 0 to ${question.points}.`);
+  }
   return { manualPoints: points, rubricPicks: null };
+}
+
+/** Carries the newer mark, and the version with which to save over it all the same. */
+function conflictWith({ points, gradeVersion }: AnswerRow): Problem {
+  const values = { gradeVersion, ...(points !== null && { points }) };
+  return new Problem('grade_conflict', { values });
 }
 
 export async function markAnswer(
@@ -43,24 +51,23 @@ export async function markAnswer(
   const { submission, assessment } = await lockHandedIn(context, caller, id);
   const questions = await listQuestions(context, assessment.id, submission.edition);
   const question = found(questions.filter((asked) => asked.id === questionId));
-  const answer = found(
-    (await listAnswers(context, [id])).filter((row) => row.questionId === questionId),
-  );
+  const answers = await listAnswers(context, [id]);
+  const answer = found(answers.filter((row) => row.questionId === questionId));
 
   const {
     gradeVersion = answer.gradeVersion,
     feedback = answer.feedback,
     feedbackAssetId = answer.feedbackAssetId,
   } = input;
-  if (gradeVersion !== answer.gradeVersion) throw new Problem('grade_conflict');
+  if (gradeVersion !== answer.gradeVersion) throw conflictWith(answer);
   if (feedbackAssetId && feedbackAssetId !== answer.feedbackAssetId) {
     await findAttachableAsset(context, caller, feedbackAssetId);
   }
 
-  const mark = { ...answer, ...pointsGiven(question, input), feedback, feedbackAssetId };
-  await storeMark(context, mark);
+  const given = pointsGiven(question, input);
+  await storeMark(context, { ...answer, ...given, feedback, feedbackAssetId });
   await settleScores(context, assessment, [submission]);
-  const after = mark.manualPoints ?? answer.points;
+  const after = given.manualPoints ?? answer.points;
   await recordChanges(context, caller, 'marked', [
     { ...changeOf(submission), questionId, before: answer.points, after },
   ]);
@@ -90,6 +97,7 @@ export async function acceptLateAnswers(
   id: string,
 ): Promise<void> {
   const attempt = await lockHandedIn(context, caller, id);
-  if (await promoteLateAnswers(context, id))
+  if (await promoteLateAnswers(context, id)) {
     await rescore(context, caller, attempt, 'lateAnswersAccepted');
+  }
 }

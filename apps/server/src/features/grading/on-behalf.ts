@@ -29,8 +29,9 @@ export async function recordOnPaper(
 ): Promise<string> {
   const assessment = await lockOpened(context, caller, assessmentId);
   const { attempts } = await findWork(context, assessment, memberId);
-  if (submittedAt > context.clock.now())
+  if (submittedAt > context.clock.now()) {
     throw invalidField('submittedAt', 'Choose a time that has passed.');
+  }
 
   const draft = attempts.find((attempt) => attempt.status === 'in_progress');
   const { id } = draft ?? only(await insertAttempts(context, assessment, 'paper', [memberId]));
@@ -48,27 +49,15 @@ export async function zeroMissing(
 ): Promise<number> {
   const assessment = await lockOpened(context, caller, assessmentId);
   const now = context.clock.now();
-  const missing = (await listWork(context, assessment)).filter(
-    (work) =>
-      standingOf(work, now) === 'missing' &&
-      !work.attempts.some(({ source }) => source === 'missing'),
-  );
-  const zeros = await insertAttempts(
-    context,
-    assessment,
-    'missing',
-    missing.map(({ id }) => id),
-  );
-  const settled = await settleScores(
-    context,
-    assessment,
-    zeros.map((zero) => ({ ...zero, submittedAt: now })),
-  );
-  await recordChanges(
-    context,
-    caller,
-    'zeroForMissing',
-    settled.map((zero) => changeOf(zero, null)),
-  );
+  const memberIds = (await listWork(context, assessment))
+    .filter((work) => standingOf(work, now) === 'missing')
+    .filter((work) => !work.attempts.some(({ source }) => source === 'missing'))
+    .map(({ id }) => id);
+
+  const inserted = await insertAttempts(context, assessment, 'missing', memberIds);
+  const zeros = inserted.map((zero) => ({ ...zero, submittedAt: now }));
+  const settled = await settleScores(context, assessment, zeros);
+  const changes = settled.map((zero) => changeOf(zero, null));
+  await recordChanges(context, caller, 'zeroForMissing', changes);
   return settled.length;
 }

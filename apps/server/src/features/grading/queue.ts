@@ -46,16 +46,9 @@ const oldestFirst = keyset(submissions.submittedAt, submissions.id);
 export async function listQueue(
   { db }: Context,
   caller: Caller,
-  {
-    state,
-    courseId,
-    assessmentId,
-    questionId,
-    late,
-    cursor,
-    limit,
-  }: InputOf<Contract['grading']['queue']>,
+  filters: InputOf<Contract['grading']['queue']>,
 ): Promise<ResultOf<Contract['grading']['queue']>> {
+  const { state, courseId, assessmentId, questionId, late, cursor, limit } = filters;
   const rows = await db
     .select({
       ...getTableColumns(submissions),
@@ -81,10 +74,8 @@ export async function listQueue(
     )
     .orderBy(...oldestFirst.orderBy)
     .limit(limit + 1);
-  return toPage(
-    rows.map((row) => withVerdict(row, row.passPct)),
-    limit,
-  );
+  const entries = rows.map((row) => withVerdict(row, row.passPct));
+  return toPage(entries, limit);
 }
 
 export function listWorkload({ db }: Context, caller: Caller): Promise<Workload[]> {

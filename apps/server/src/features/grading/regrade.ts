@@ -11,7 +11,7 @@ import type { Terms } from '../assessments/work.ts';
 import { selectAttempts } from '../submissions/attempt.ts';
 import { computeScores, settleScores } from '../submissions/score.ts';
 import { submissions, type SubmissionRow } from '../submissions/tables.ts';
-import { forgiveLateness, lockHandIns } from './allowances.ts';
+import { forgiveLateness, lockAttempts } from './allowances.ts';
 import { changeOf, recordChanges } from './history.ts';
 import { lockGraded } from './roster.ts';
 
@@ -25,10 +25,28 @@ async function reviseEditions(context: Context, assessment: Terms, handIns: Subm
     const asked = await read(edition);
     const questions = questionsForRegrade(asked, current);
     // With every question replaced there is nothing to score by, so the attempt keeps its own.
-    if (questions.length > 0 && !isDeepStrictEqual(questions, asked))
+    if (questions.length > 0 && !isDeepStrictEqual(questions, asked)) {
       revised.set(edition, questions);
+    }
   }
   return revised;
+}
+
+/** Stores the revised questions as new editions, and gives the attempts pointing at them. */
+async function moveToRevised(
+  context: Context,
+  assessment: Terms,
+  handIns: SubmissionRow[],
+  revised: Map<number, Question[]>,
+): Promise<SubmissionRow[]> {
+  const successors = new Map<number, number>();
+  for (const [edition, questions] of revised) {
+    successors.set(edition, await addEdition(context, assessment, questions));
+  }
+  return handIns.map((attempt) => ({
+    ...attempt,
+    edition: successors.get(attempt.edition) ?? attempt.edition,
+  }));
 }
 
 /** Applies today's key, points, due date and late policy. Gives the hand-ins whose score changes. */
@@ -39,7 +57,8 @@ export async function regrade(
   dryRun: boolean,
 ): Promise<ResultOf<Contract['grading']['regrade']>['items']> {
   const assessment = await lockGraded(context, caller, assessmentId);
-  const handIns = await lockHandIns(context, assessmentId);
+  const attempts = await lockAttempts(context, assessmentId);
+  const handIns = attempts.filter((attempt) => attempt.status !== 'in_progress');
   const details = await selectAttempts(context.db, eq(submissions.assessmentId, assessmentId));
   const detailOf = new Map(details.map((detail) => [detail.submission.id, detail]));
 
@@ -53,21 +72,10 @@ export async function regrade(
     .filter(({ submission, beforePct }) => submission.scorePct !== beforePct);
 
   if (!dryRun) {
-    const successor = new Map<number, number>();
-    for (const [edition, questions] of revised) {
-      successor.set(edition, await addEdition(context, assessment, questions));
-    }
-    const moved = updated.map((attempt) => ({
-      ...attempt,
-      edition: successor.get(attempt.edition) ?? attempt.edition,
-    }));
+    const moved = await moveToRevised(context, assessment, updated, revised);
     await settleScores(context, assessment, moved);
-    await recordChanges(
-      context,
-      caller,
-      'regraded',
-      changes.map(({ submission, beforePct }) => changeOf(submission, beforePct)),
-    );
+    const history = changes.map(({ submission, beforePct }) => changeOf(submission, beforePct));
+    await recordChanges(context, caller, 'regraded', history);
   }
 
   return changes.map(({ submission, beforePct }) => ({

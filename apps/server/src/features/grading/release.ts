@@ -15,11 +15,7 @@ export async function releaseGrades(
   await lockGraded(context, caller, assessmentId);
   const one = submissionId ? eq(submissions.id, submissionId) : undefined;
   const released = await releaseHeld(context, and(eq(submissions.assessmentId, assessmentId), one));
-  await recordChanges(
-    context,
-    caller,
-    'released',
-    released.map((attempt) => changeOf(attempt)),
-  );
+  const changes = released.map((attempt) => changeOf(attempt));
+  await recordChanges(context, caller, 'released', changes);
   return released.length;
 }

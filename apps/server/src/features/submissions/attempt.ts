@@ -13,7 +13,7 @@ import { courses } from '../courses/tables.ts';
 import { allowances } from '../grading/tables.ts';
 import { members } from '../members/tables.ts';
 import { syllabusItems } from '../syllabus/tables.ts';
-import { submissions } from './tables.ts';
+import { submissions, type SubmissionRow } from './tables.ts';
 
 /** A participant reads their own attempts. Staff read any in their courses but a survey's. */
 export function readableBy(viewer: Bindable<ViewerNow>): SQL | undefined {
@@ -60,11 +60,16 @@ export function selectAttempts(db: Db, which: SQL | undefined): ReturnType<typeo
 }
 
 type Lookup = ViewerNow & { id: string };
-const byId = (db: Db, values: Bindable<Lookup>) =>
-  select(db, and(eq(submissions.id, values.id), readableBy(values)));
-const findById = prepared<Lookup>()(byId);
-const lockById = prepared<Lookup>()((db, values) =>
-  byId(db, values).for('no key update', { of: submissions }),
+const findById = prepared<Lookup>()((db, values) =>
+  select(db, and(eq(submissions.id, values.id), readableBy(values))),
+);
+
+const lockById = prepared<{ id: string; institutionId: string }>()((db, { id, institutionId }) =>
+  db
+    .select({ id: submissions.id })
+    .from(submissions)
+    .where(and(eq(submissions.id, id), eq(submissions.institutionId, institutionId)))
+    .for('no key update'),
 );
 
 export async function findAttempt(context: Context, caller: Caller, id: string): Promise<Attempt> {
@@ -75,9 +80,22 @@ export function assertCourseRuns({ courseStatus }: Pick<Attempt, 'courseStatus'>
   if (courseStatus === 'archived') throw new Problem('course_archived');
 }
 
-/** Waits for answers that are being saved, and keeps further ones out until the commit. */
+/**
+ * Waits for answers that are being saved, and keeps further ones out until the commit. Read the
+ * attempt afterwards: a statement that waits for a lock sees its joined rows as they were before.
+ *
+ * Locks are taken in this order: course or member, assessment, attempts, allowance.
+ */
+export async function lockSubmission(
+  { db }: Context,
+  { id, institutionId }: Pick<SubmissionRow, 'id' | 'institutionId'>,
+): Promise<void> {
+  await lockById(db, { id, institutionId });
+}
+
 export async function lockAttempt(context: Context, caller: Caller, id: string): Promise<Attempt> {
-  const attempt = found(await lockById(context.db, { ...viewerNow(context, caller), id }));
+  await lockSubmission(context, { id, institutionId: caller.institutionId });
+  const attempt = await findAttempt(context, caller, id);
   assertCourseRuns(attempt);
   return attempt;
 }

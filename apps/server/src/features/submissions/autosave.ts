@@ -2,7 +2,7 @@ import type { Contract } from '@lectern/core/contract';
 import type { AnswerValue } from '@lectern/core/contract/questions';
 import { fileIdsIn, fitAnswer } from '@lectern/core/rules/answers';
 import { judgeAnswer } from '@lectern/core/rules/deadlines';
-import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { only, prepared, rawQuery, toDate } from '../../platform/database/queries.ts';
 import type { InputOf, ResultOf } from '../../platform/http/router.ts';
@@ -10,7 +10,7 @@ import { found, invalidField, Problem } from '../../platform/problem.ts';
 import { questions } from '../assessments/tables.ts';
 import { assets } from '../assets/tables.ts';
 import { assertCourseRuns, deadlineOf, findAttempt } from './attempt.ts';
-import { answerFiles } from './tables.ts';
+import { answerFiles, isRunning } from './tables.ts';
 
 type SaveAnswer = Contract['submissions']['saveAnswer'];
 type Write = { id: string; questionId: string; value: string; seq: number };
@@ -31,22 +31,23 @@ const findQuestion = prepared<{ assessmentId: string; edition: number; questionI
 
 /**
  * One statement, which shares the attempt's lock: a hand-in either waits and counts this answer,
- * or has ended the attempt, and then `open` is false.
+ * or has ended the attempt, and then `open` is false. A repeat of the last save is written again.
  */
-function writeInto(valueColumn: string, seqColumn: string, isOpen: string) {
-  const [value, seq] = [sql.raw(valueColumn), sql.raw(seqColumn)];
+function writeInto(column: { value: SQL; seq: SQL }, isOpen: SQL) {
+  const { value, seq } = column;
   return prepared<Write>()((db, given) =>
     rawQuery<{ open: boolean; written: boolean }>(
       db,
       sql`with attempt as (
         select id, institution_id from submissions
-        where id = ${given.id} and (${sql.raw(isOpen)}) for share
+        where id = ${given.id} and (${isOpen}) for share
       ), written as (
         insert into answers (institution_id, submission_id, question_id, ${value}, ${seq})
         select institution_id, id, ${given.questionId}, ${given.value}, ${given.seq} from attempt
         on conflict (submission_id, question_id)
         do update set ${value} = excluded.${value}, ${seq} = excluded.${seq}
-        where greatest(answers.seq, answers.late_seq) < excluded.${seq}
+        where greatest(answers.seq, answers.${seq}) < excluded.${seq}
+          or (answers.${seq}, answers.${value}) = (excluded.${seq}, excluded.${value})
         returning 1
       )
       select exists (select from attempt) as open, exists (select from written) as written`,
@@ -54,8 +55,11 @@ function writeInto(valueColumn: string, seqColumn: string, isOpen: string) {
   );
 }
 
-const writeAnswer = writeInto('value', 'seq', "status = 'in_progress'");
-const writeUnscored = writeInto('late_value', 'late_seq', "status = 'in_progress' or abandoned");
+const writeAnswer = writeInto({ value: sql`value`, seq: sql`seq` }, isRunning);
+const writeUnscored = writeInto(
+  { value: sql`late_value`, seq: sql`late_seq` },
+  sql`${isRunning} or abandoned`,
+);
 
 async function keepFiles(
   { db }: Context,
@@ -65,11 +69,13 @@ async function keepFiles(
 ) {
   const ids = fileIdsIn(value);
   if (ids.length === 0) return;
-  const own = and(inArray(assets.id, ids), eq(assets.uploaderId, caller.memberId));
-  if ((await db.$count(assets, own)) < ids.length) throw new Problem('not_found');
-  if ((await db.$count(assets, and(own, isNotNull(assets.finishedAt)))) < ids.length) {
-    throw new Problem('upload_unfinished');
-  }
+  const files = await db
+    .select({ finishedAt: assets.finishedAt })
+    .from(assets)
+    .where(and(inArray(assets.id, ids), eq(assets.uploaderId, caller.memberId)));
+  if (files.length < ids.length) throw new Problem('not_found');
+  if (files.some((file) => !file.finishedAt)) throw new Problem('upload_unfinished');
+
   const { institutionId } = caller;
   const rows = ids.map((assetId) => ({ institutionId, submissionId, assetId }));
   await db.insert(answerFiles).values(rows).onConflictDoNothing();
@@ -85,10 +91,8 @@ export async function saveAnswer(
   const arrivedAt = clock.now();
   const attempt = await findAttempt(context, caller, id);
   assertCourseRuns(attempt);
-  const value = fitAnswer(
-    found(await findQuestion(db, { ...attempt.submission, questionId })),
-    given,
-  );
+  const question = found(await findQuestion(db, { ...attempt.submission, questionId }));
+  const value = fitAnswer(question, given);
   if (value === undefined) throw invalidField('value', 'This answer does not fit the question.');
 
   const verdict = judgeAnswer(deadlineOf(attempt), toDate(answeredAt), arrivedAt);

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { prepared } from '../../platform/database/queries.ts';
 import { answers, submissions, type AnswerRow, type SubmissionRow } from './tables.ts';
@@ -40,7 +40,7 @@ export async function promoteLateAnswers({ db }: Context, submissionId: string):
       lateValue: null,
       lateSeq: null,
     })
-    .where(and(eq(answers.submissionId, submissionId), isNotNull(answers.lateSeq)));
+    .where(and(eq(answers.submissionId, submissionId), gt(answers.lateSeq, answers.seq)));
   return promoted.rowCount ?? 0;
 }
 

@@ -2,7 +2,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { min } from 'date-fns/min';
 import { eq, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
-import { deadlineOf, findAttempt } from './attempt.ts';
+import { assertCourseRuns, deadlineOf, findAttempt } from './attempt.ts';
 import { submissions } from './tables.ts';
 
 /** The app's count is capped at the time for which the attempt has run. */
@@ -13,7 +13,10 @@ export async function recordFocus(
   reportedSeconds: number,
 ): Promise<void> {
   const attempt = await findAttempt(context, caller, id);
-  if (!attempt.assessment.timeLimitMin) return;
+  assertCourseRuns(attempt);
+  const { kind, timeLimitMin } = attempt.assessment;
+  if (kind !== 'exam' || !timeLimitMin) return;
+
   const { startedAt, submittedAt } = attempt.submission;
   const endedAt = submittedAt ?? min([context.clock.now(), deadlineOf(attempt) ?? startedAt]);
   const seconds = Math.min(reportedSeconds, differenceInSeconds(endedAt, startedAt));

@@ -5,7 +5,13 @@ import type { Caller, Context } from '../../platform/context.ts';
 import { inTransaction } from '../../platform/database/transaction.ts';
 import { Problem } from '../../platform/problem.ts';
 import { assessments } from '../assessments/tables.ts';
-import { deadlineOf, lockAttempt, selectAttempts, type Attempt } from './attempt.ts';
+import {
+  deadlineOf,
+  lockAttempt,
+  lockSubmission,
+  selectAttempts,
+  type Attempt,
+} from './attempt.ts';
 import { settleScores } from './score.ts';
 import { isRunning, submissions, type SubmissionRow } from './tables.ts';
 
@@ -29,6 +35,7 @@ export async function finishAttempt(
 export async function handIn(context: Context, caller: Caller, id: string): Promise<void> {
   const attempt = await lockAttempt(context, caller, id);
   const { status, abandoned } = attempt.submission;
+  // An explicit submit ends the allowance for answers that are still on their way.
   if (abandoned) {
     await context.db.update(submissions).set({ abandoned: false }).where(eq(submissions.id, id));
   }
@@ -50,13 +57,12 @@ export async function finishAbandoned(outer: Context, which?: SQL): Promise<void
   const againstTheClock = sql`(${assessments.timeLimitMin} is not null
     or (${assessments.kind} = 'exam' and ${assessments.closesAt} is not null))`;
   const running = await selectAttempts(outer.db, and(isRunning, againstTheClock, which));
+  const abandoned = running.filter((attempt) => isAbandoned(attempt, outer.clock.now()));
 
-  for (const { submission } of running.filter((attempt) =>
-    isAbandoned(attempt, outer.clock.now()),
-  )) {
+  for (const { submission } of abandoned) {
     await inTransaction(outer, async (context) => {
-      const thisOne = selectAttempts(context.db, eq(submissions.id, submission.id));
-      const [attempt] = await thisOne.for('no key update', { of: submissions });
+      await lockSubmission(context, submission);
+      const [attempt] = await selectAttempts(context.db, eq(submissions.id, submission.id));
       if (attempt && isAbandoned(attempt, context.clock.now())) {
         await finishAttempt(context, attempt, { abandoned: true });
       }

@@ -23,11 +23,16 @@ async function findSettled(context: Context, caller: Caller, id: string): Promis
   return findAttempt(context, caller, id);
 }
 
+/** After an extension, a newer answer can count in the place of one that was kept unscored. */
+function withoutOvertaken(answer: AnswerRow): AnswerRow {
+  const isNewest = answer.lateSeq !== null && answer.lateSeq > answer.seq;
+  return isNewest ? answer : { ...answer, lateValue: null };
+}
+
 async function readPaper(context: Context, { submission }: Attempt) {
   const questions = await listQuestions(context, submission.assessmentId, submission.edition);
-  const given = new Map(
-    (await listAnswers(context, [submission.id])).map((row) => [row.questionId, row]),
-  );
+  const stored = await listAnswers(context, [submission.id]);
+  const given = new Map(stored.map((answer) => [answer.questionId, withoutOvertaken(answer)]));
   return { questions, answers: questions.flatMap(({ id }) => given.get(id) ?? []) };
 }
 
@@ -42,7 +47,8 @@ async function listFiles({ db }: Context, answers: AnswerRow[]) {
 
 function headOf(attempt: Attempt, submission: SubmissionRow) {
   const { courseId, title, kind, passPct } = attempt.assessment;
-  const { submittedAt, deadlineAt } = submission;
+  const { source, submittedAt, deadlineAt } = submission;
+  const ranOutOfTime = submittedAt !== null && deadlineAt !== null && submittedAt >= deadlineAt;
   return {
     ...withVerdict(submission, passPct),
     courseId,
@@ -50,7 +56,7 @@ function headOf(attempt: Attempt, submission: SubmissionRow) {
     kind,
     passPct,
     deadlineAt: deadlineOf(attempt),
-    autoSubmitted: Boolean(submittedAt && deadlineAt && submittedAt >= deadlineAt),
+    autoSubmitted: source === 'online' && ranOutOfTime,
   };
 }
 

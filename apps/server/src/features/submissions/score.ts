@@ -37,11 +37,8 @@ export async function computeScores(
     if (questionsByEdition.has(edition)) continue;
     questionsByEdition.set(edition, await listQuestions(context, assessment.id, edition));
   }
-  const given = await listAnswers(
-    context,
-    attempts.map(({ id }) => id),
-  );
-  const answersOf = groupBy(given, (answer) => answer.submissionId);
+  const ids = attempts.map(({ id }) => id);
+  const answersOf = groupBy(await listAnswers(context, ids), (answer) => answer.submissionId);
   const now = context.clock.now();
 
   return attempts.map((attempt) => {

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { openTo } from '../../platform/course-access.ts';
 import { only } from '../../platform/database/queries.ts';
@@ -15,7 +15,15 @@ import { submissions, type SubmissionRow } from './tables.ts';
 
 type Paper = Pick<Terms, 'id' | 'institutionId' | 'edition' | 'totalPoints'>;
 
-/** Numbers attempts, so the caller holds the member's lock or the assessment's. */
+function nextNumber(assessmentId: string, memberId: string): SQL {
+  return sql`(select coalesce(max(attempt), 0) + 1 from submissions
+    where assessment_id = ${assessmentId} and member_id = ${memberId})`;
+}
+
+/**
+ * Numbers attempts, so the caller holds the member's lock or the assessment's. A zero for missing
+ * work is number 0, and leaves number 1 to the first real attempt.
+ */
 export async function insertAttempts(
   { db, clock }: Context,
   { id: assessmentId, institutionId, edition, totalPoints }: Paper,
@@ -35,8 +43,7 @@ export async function insertAttempts(
     ...common,
     memberId,
     status: source === 'missing' ? ('submitted' as const) : ('in_progress' as const),
-    attempt: sql`(select coalesce(max(attempt), 0) + 1 from submissions
-      where assessment_id = ${assessmentId} and member_id = ${memberId})`,
+    attempt: source === 'missing' ? 0 : nextNumber(assessmentId, memberId),
   }));
   return db.insert(submissions).values(rows).returning();
 }

@@ -6,8 +6,8 @@ import type { World } from '../world.ts';
 import { newHomework } from './assessments.ts';
 
 async function newDraft(world: World): Promise<{ id: string; questionId: string }> {
-  const homeworkId = await newHomework(world, { timeLimitMin: 30 });
-  const { id, questions } = await draft(world.participant, homeworkId);
+  const examId = await newHomework(world, { kind: 'exam', timeLimitMin: 30 });
+  const { id, questions } = await draft(world.participant, examId);
   return { id, questionId: only(questions).id };
 }
 
