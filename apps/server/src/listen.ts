@@ -16,6 +16,9 @@ export async function listen(app: Express, { HOST, PORT }: Config): Promise<List
   const server = app.listen(PORT, HOST);
   // Longer than the idle time of proxies and phones, so that they close first and lose no request.
   server.keepAliveTimeout = 75_000;
+  // Node's five minutes would cut an upload's chunk on a slow line. A silent client still goes soon.
+  server.requestTimeout = 60 * 60_000;
+  server.timeout = 120_000;
   await once(server, 'listening').catch((error: Error) => {
     throw new StartupError(`Cannot listen on ${HOST}:${PORT}. Set PORT or HOST. ${error.message}`);
   });

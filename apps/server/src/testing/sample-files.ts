@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { makePdf } from '../scenario/pdf.ts';
 import type { SampleFile } from '../scenario/uploads.ts';
 
 /** A white disc on blue, 32 pixels square. */
@@ -10,6 +11,11 @@ export const samplePng: SampleFile = {
     'base64',
   ),
 };
+
+export const samplePdf: SampleFile = makePdf('notes.pdf', [
+  ['Tidy tables', 'One row for each observation.', 'One column for each variable.'],
+  ['Exercises', 'Find the duplicates in column C.'],
+]);
 
 /** Starts as an MP4 does, which is all that the server looks at. It does not play. */
 export function fakeVideo(sizeBytes: number): SampleFile {

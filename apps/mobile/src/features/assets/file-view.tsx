@@ -1,5 +1,5 @@
 import type { Asset } from '@lectern/core/contract/assets';
-import { isImage } from '@lectern/core/rules/files';
+import { isImage, isPdf } from '@lectern/core/rules/files';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -8,6 +8,7 @@ import { Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { FileRow } from './file-row';
 import { ImageView } from './image-view';
+import { PdfView } from './pdf/pdf-view';
 
 /** Leaves room around the file by which to scroll the screen itself. */
 const SHARE_OF_WINDOW = 0.66;
@@ -36,5 +37,6 @@ export function FileView({ asset }: { asset: Asset }): ReactNode {
 
   const view = { asset, maxHeight, onError: () => setFailedId(asset.id) };
   if (isImage(asset.mediaType)) return <ImageView key={asset.id} {...view} />;
+  if (isPdf(asset.mediaType)) return <PdfView key={asset.id} {...view} />;
   return <FileRow asset={asset} />;
 }

@@ -1,23 +1,17 @@
-import { assetUrl, type Asset } from '@lectern/core/contract/assets';
+import { assetUrl } from '@lectern/core/contract/assets';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { assetSource } from '@/platform/api';
-import { ViewerFrame, type Look } from './viewer-frame';
+import { ViewerFrame, type FileViewProps, type Look } from './viewer-frame';
 
-interface Props {
-  asset: Asset;
-  maxHeight: number;
-  onError: () => void;
-}
-
-export function ImageView(props: Props): ReactNode {
+export function ImageView(props: FileViewProps): ReactNode {
   return (
     <ViewerFrame asset={props.asset}>{(look) => <Picture {...props} {...look} />}</ViewerFrame>
   );
 }
 
-function Picture({ asset, maxHeight, onError, zoom, degrees }: Props & Look): ReactNode {
+function Picture({ asset, maxHeight, onError, zoom, degrees }: FileViewProps & Look): ReactNode {
   const [frameWidth, setFrameWidth] = useState(0);
   const [ratio, setRatio] = useState(4 / 3);
 

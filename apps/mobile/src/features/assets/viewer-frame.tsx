@@ -18,6 +18,12 @@ export interface Look {
   degrees: number;
 }
 
+export interface FileViewProps {
+  asset: Asset;
+  maxHeight: number;
+  onError: () => void;
+}
+
 interface Props {
   asset: Asset;
   caption?: string;

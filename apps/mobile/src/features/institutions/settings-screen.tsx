@@ -2,6 +2,7 @@ import { institutionFields, type InstitutionSettings } from '@lectern/core/contr
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PublicPagesPanel } from '@/features/storefront/public-pages-panel';
+import { StoragePanel } from '@/features/assets/storage-panel';
 import { api } from '@/platform/api';
 import { FormError, useApiForm } from '@/platform/forms';
 import { useMenuLeaveGuard } from '@/platform/navigation/use-leave-guard';
@@ -17,7 +18,7 @@ import { useIsWide } from '@/ui/use-is-wide';
 import { InstitutionFields } from './institution-fields';
 import { PayoutPanel } from './payout-panel';
 
-const TABS = ['institution', 'payout', 'public'] as const;
+const TABS = ['institution', 'payout', 'public', 'storage'] as const;
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -79,6 +80,7 @@ function Settings({ settings }: { settings: InstitutionSettings }): ReactNode {
       )}
       {tab === 'payout' && <PayoutPanel payout={settings.payout} />}
       {tab === 'public' && <PublicPagesPanel />}
+      {tab === 'storage' && <StoragePanel />}
     </Screen>
   );
 }

@@ -16,9 +16,10 @@ export const materials = {
   fileHint: 'Documents up to 50 MB, videos up to 2 GB. A replacement is saved once it has arrived.',
   freePreview: 'Free preview',
   freePreviewHint: 'People can open it before they enrol.',
-  view: 'View as it is saved',
+  view: 'Preview the saved version',
   conflict: 'A colleague has changed this meanwhile',
-  conflictHint: 'Their version is below. Yours is still in the form, to copy from or to keep.',
+  conflictHint: 'Their version is shown under yours. Choose which to keep.',
+  theirVersion: 'Their version',
   keepMine: 'Save mine',
   takeTheirs: 'Use theirs',
 } as const;

@@ -1,5 +1,10 @@
 export const settings = {
-  tabs: { institution: 'Institution', payout: 'Payout', public: 'Public pages' },
+  tabs: {
+    institution: 'Institution',
+    payout: 'Payout',
+    storage: 'Storage',
+    public: 'Public pages',
+  },
   brand: 'Brand',
   name: 'Institution name',
   logoSaved: 'Logo updated',

@@ -1,7 +1,7 @@
 import { contract } from '@lectern/core/contract';
 import type { DetailedError } from 'tus-js-client';
 import { ApiError, DeviceError } from '../api';
-import { callerHeaders, currentCaller } from '../api/caller';
+import { callerHeaders, currentCaller, type Caller } from '../api/caller';
 import { http, RETRY_DELAYS_MS } from '../api/http';
 import { serverUrl, usesCookie } from '../api/server';
 import { i18n } from '../i18n';
@@ -9,6 +9,8 @@ import { fileReader } from './file-reader';
 import type { LocalFile } from './local-file';
 
 const CHUNK_BYTES = 5 * 1024 * 1024;
+/** A connection can die without a word, as when a phone changes networks. */
+const STALLED_AFTER_MS = 60_000;
 
 interface UploadSettings {
   /** From 0 to 1. */
@@ -16,7 +18,7 @@ interface UploadSettings {
   signal?: AbortSignal;
 }
 
-const unfinishedUploads = new WeakMap<LocalFile, string>();
+const unfinishedUploads = new WeakMap<LocalFile, { url: string; caller: Caller }>();
 
 /** Gives the asset's id. Called again with the same `file` after a failure, it resumes. */
 export async function uploadFile(
@@ -26,11 +28,13 @@ export async function uploadFile(
   const caller = currentCaller();
   const { Upload } = await import('tus-js-client');
 
-  return new Promise((resolve, reject) => {
+  let stallTimer: ReturnType<typeof setTimeout> | undefined;
+
+  return new Promise<string>((resolve, reject) => {
     // tus only hands its input to `fileReader`, but its types know nothing of that.
     const upload = new Upload(file as unknown as Blob, {
       endpoint: `${serverUrl}/api${contract.assets.startUpload.path}`,
-      uploadUrl: unfinishedUploads.get(file),
+      uploadUrl: unfinishedUploads.get(file)?.url,
       metadata: { filename: file.name, filetype: file.mediaType },
       headers: callerHeaders(caller),
       fileReader,
@@ -39,13 +43,17 @@ export async function uploadFile(
       fingerprint: () => Promise.resolve(file.uri),
       storeFingerprintForResuming: false,
       onBeforeRequest(request) {
+        expectProgress();
         if (currentCaller() !== caller) cancel();
         if (usesCookie) (request.getUnderlyingObject() as XMLHttpRequest).withCredentials = true;
       },
       onUploadUrlAvailable() {
-        if (upload.url) unfinishedUploads.set(file, upload.url);
+        if (upload.url) unfinishedUploads.set(file, { url: upload.url, caller });
       },
-      onProgress: (sentBytes, totalBytes) => onProgress?.(sentBytes / totalBytes, totalBytes),
+      onProgress(sentBytes, totalBytes) {
+        expectProgress();
+        onProgress?.(sentBytes / totalBytes, totalBytes);
+      },
       onError: (error) => reject(toApiError(error)),
       onSuccess() {
         unfinishedUploads.delete(file);
@@ -53,22 +61,31 @@ export async function uploadFile(
       },
     });
 
-    function cancel(): void {
+    function giveUp(reason: Error): void {
       void upload.abort();
-      reject(new DeviceError(i18n.t('platform.uploadCancelled')));
+      reject(reason);
+    }
+
+    function cancel(): void {
+      giveUp(new DeviceError(i18n.t('platform.uploadCancelled')));
+    }
+
+    function expectProgress(): void {
+      clearTimeout(stallTimer);
+      stallTimer = setTimeout(() => giveUp(new ApiError()), STALLED_AFTER_MS);
     }
 
     signal?.addEventListener('abort', cancel);
     if (signal?.aborted) cancel();
     else upload.start();
-  });
+  }).finally(() => clearTimeout(stallTimer));
 }
 
 /** Frees the storage that an unfinished upload holds. If this fails, the server clears it later. */
 export function abandonUpload(file: LocalFile): void {
-  const url = unfinishedUploads.get(file);
+  const begun = unfinishedUploads.get(file);
   unfinishedUploads.delete(file);
-  if (url) http.delete(url).catch(() => undefined);
+  if (begun?.caller === currentCaller()) http.delete(begun.url).catch(() => undefined);
 }
 
 function toApiError(error: Error | DetailedError): Error {

@@ -32,6 +32,12 @@ export async function findAttachableAsset(
   caller: Caller,
   assetId: string,
 ): Promise<AssetRow> {
+  // Keeps the job that clears unused files away from it until the caller's transaction ends.
+  await context.db
+    .select({ id: assets.id })
+    .from(assets)
+    .where(eq(assets.id, assetId))
+    .for('key share');
   const asset = await findReadableAsset(context, caller, assetId);
   if (asset.uploaderId !== caller.memberId && !isStaff(caller.role)) throw new Problem('not_found');
   return asset;

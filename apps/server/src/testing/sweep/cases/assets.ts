@@ -9,6 +9,10 @@ async function begunUpload({ participant }: World): Promise<Attempt<{ id: string
   return { owner: participant, request: { id }, config: { headers: TUS_VERSION } };
 }
 
+async function ownFile({ participant }: World): Promise<Attempt<{ id: string }>> {
+  return { owner: participant, request: { id: await upload(participant, samplePng) } };
+}
+
 const FIRST_CHUNK = { 'Upload-Offset': 0, 'Content-Type': 'application/offset+octet-stream' };
 
 export const assetCases: Cases<Contract['assets']> = {
@@ -25,8 +29,7 @@ export const assetCases: Cases<Contract['assets']> = {
     repeat: { status: 409, because: 'tus refuses a stale offset, and the client asks for it anew' },
   }),
   cancelUpload: begunUpload,
-  download: async ({ participant }) => ({
-    owner: participant,
-    request: { id: await upload(participant, samplePng) },
-  }),
+  describe: ownFile,
+  storage: ({ admin }) => ({ owner: admin, request: {} }),
+  download: ownFile,
 };

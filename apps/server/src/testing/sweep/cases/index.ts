@@ -9,6 +9,7 @@ import { enrollmentCases } from './enrollments.ts';
 import { gradingCases } from './grading.ts';
 import { homeCases } from './home.ts';
 import { institutionCases } from './institutions.ts';
+import { materialCases } from './materials.ts';
 import { memberCases } from './members.ts';
 import { progressCases } from './progress.ts';
 import { scheduleCases } from './schedule.ts';
@@ -28,6 +29,7 @@ export const cases: { [Feature in keyof Contract]: Cases<Contract[Feature]> } = 
   grading: gradingCases,
   home: homeCases,
   institutions: institutionCases,
+  materials: materialCases,
   members: memberCases,
   progress: progressCases,
   schedule: scheduleCases,

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '@/platform/api';
+import { FormError, type ApiForm } from '@/platform/forms';
+import { useLeaveGuard } from '@/platform/navigation/use-leave-guard';
+import { useApiQuery } from '@/platform/queries';
+import { Button } from '@/ui/button';
+import { ChoiceField } from '@/ui/choice-field';
+import { MarkdownField } from '@/ui/markdown-field';
+import { Screen } from '@/ui/screen';
+import { TextField } from '@/ui/text-field';
+import type { Shape, Values } from './material-form';
+
+const LINK_KINDS = ['link', 'video'] as const;
+
+interface Props {
+  form: ApiForm<Values, Values>;
+  shape: Shape;
+  courseId: string;
+  title: string;
+  submitLabel: string;
+  actions?: ReactNode;
+  /** Takes the place of the button. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function leaveEditor(courseId: string): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(`/courses/${courseId}/edit`);
+}
+
+/** What adding and editing a material share. */
+export function MaterialFormScreen({
+  form,
+  shape,
+  courseId,
+  submitLabel,
+  footer,
+  children,
+  ...header
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const course = useApiQuery(api.courses.get, { id: courseId });
+  const { control } = form;
+  useLeaveGuard(form.unsaved);
+
+  return (
+    <Screen
+      {...header}
+      subtitle={course.data?.title}
+      back={`/courses/${courseId}/edit`}
+      width="narrow"
+      footer={
+        footer ?? (
+          <>
+            <FormError error={form.error} />
+            <Button label={submitLabel} busy={form.busy} onPress={form.submit} />
+          </>
+        )
+      }
+    >
+      <TextField control={control} name="title" label={t('materials.title')} />
+      {shape === 'link' && (
+        <>
+          <TextField
+            kind="url"
+            control={control}
+            name="url"
+            label={t('materials.url')}
+            hint={t('materials.urlHint')}
+          />
+          <ChoiceField
+            control={control}
+            name="kind"
+            label={t('materials.linkKind')}
+            options={LINK_KINDS.map((value) => ({
+              value,
+              label: t(`materials.linkKinds.${value}`),
+            }))}
+          />
+        </>
+      )}
+      {shape === 'page' && (
+        <MarkdownField control={control} name="body" label={t('materials.body')} />
+      )}
+      {children}
+    </Screen>
+  );
+}

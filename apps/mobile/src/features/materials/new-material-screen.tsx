@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '@/platform/api';
+import { useApiForm } from '@/platform/forms';
+import { schemas, type Values } from './material-form';
+import { leaveEditor, MaterialFormScreen } from './material-form-screen';
+import type { Place } from './use-add-material';
+
+const BLANK: Record<Props['shape'], Values> = {
+  link: { title: '', url: '', kind: 'link' },
+  page: { title: '', body: '' },
+};
+
+interface Props {
+  courseId: string;
+  shape: 'link' | 'page';
+  place: Place;
+}
+
+export function NewMaterialScreen({ courseId, shape, place }: Props): ReactNode {
+  const { t } = useTranslation();
+  const form = useApiForm({
+    schema: schemas[shape],
+    defaultValues: BLANK[shape],
+    submit: (values) => api.materials.create({ id: courseId, ...place, ...values }),
+    confirmation: t(`materials.added.${shape}`),
+    onSuccess: () => leaveEditor(courseId),
+  });
+  return (
+    <MaterialFormScreen
+      form={form}
+      shape={shape}
+      courseId={courseId}
+      title={t(`materials.new.${shape}`)}
+      submitLabel={t(`materials.add.${shape}`)}
+    />
+  );
+}
