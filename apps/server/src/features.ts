@@ -5,6 +5,7 @@ import { assessmentHandlers } from './features/assessments/routes.ts';
 import { assetJobs } from './features/assets/jobs.ts';
 import { logoUse } from './features/assets/logo.ts';
 import { assetHandlers } from './features/assets/routes.ts';
+import { attendanceHandlers } from './features/attendance/routes.ts';
 import { coverUse } from './features/courses/cover.ts';
 import { copyHandlers } from './features/copies/routes.ts';
 import { courseHandlers } from './features/courses/routes.ts';
@@ -19,6 +20,7 @@ import { memberHandlers } from './features/members/routes.ts';
 import { scheduleHandlers } from './features/schedule/routes.ts';
 import { recordingUse } from './features/sessions/recording.ts';
 import { progressHandlers } from './features/progress/routes.ts';
+import { reportHandlers } from './features/reports/routes.ts';
 import { sessionHandlers } from './features/sessions/routes.ts';
 import { storefrontHandlers } from './features/storefront/routes.ts';
 import { submissionFileUses } from './features/submissions/files.ts';
@@ -38,6 +40,7 @@ export const handlers: AllHandlers = {
   accounts: accountHandlers,
   assessments: assessmentHandlers,
   assets: assetHandlers,
+  attendance: attendanceHandlers,
   copies: copyHandlers,
   courses: courseHandlers,
   enrollments: enrollmentHandlers,
@@ -48,6 +51,7 @@ export const handlers: AllHandlers = {
   members: memberHandlers,
   progress: progressHandlers,
   schedule: scheduleHandlers,
+  reports: reportHandlers,
   sessions: sessionHandlers,
   storefront: storefrontHandlers,
   submissions: submissionHandlers,

@@ -2,6 +2,7 @@ import { accountProblems, accounts } from './accounts.ts';
 import { assessmentProblems, assessments } from './assessments.ts';
 import { assetProblems, assets } from './assets.ts';
 import { copies } from './copies.ts';
+import { attendance, attendanceProblems } from './attendance.ts';
 import { courseProblems, courses } from './courses.ts';
 import { enrollmentProblems, enrollments } from './enrollments.ts';
 import { grading, gradingProblems } from './grading.ts';
@@ -11,6 +12,7 @@ import { materials } from './materials.ts';
 import { memberProblems, members } from './members.ts';
 import { progress, progressProblems } from './progress.ts';
 import { schedule } from './schedule.ts';
+import { reports } from './reports.ts';
 import { sessionProblems, sessions } from './sessions.ts';
 import { storefront } from './storefront.ts';
 import { submissionProblems, submissions } from './submissions.ts';
@@ -22,6 +24,7 @@ export const contract = {
   accounts,
   assessments,
   assets,
+  attendance,
   copies,
   courses,
   enrollments,
@@ -32,6 +35,7 @@ export const contract = {
   members,
   progress,
   schedule,
+  reports,
   sessions,
   storefront,
   submissions,
@@ -44,6 +48,7 @@ export const problems = {
   ...accountProblems,
   ...assessmentProblems,
   ...assetProblems,
+  ...attendanceProblems,
   ...courseProblems,
   ...enrollmentProblems,
   ...gradingProblems,

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, instant, page, paging, text } from './fields.ts';
+import { id, instant, optionalText, page, paging, text } from './fields.ts';
 import { roles, type Problems, type Routes } from './route.ts';
 
 const role = z.enum(roles, 'Choose a role.');
@@ -37,6 +37,10 @@ export const inviteCode = text(1, 20)
 /** `code` is null while joining by code is switched off. */
 const joinCode = z.object({ code: z.string().nullable() });
 
+const notes = z.object({
+  items: z.array(z.object({ id, text: z.string(), authorName: z.string(), createdAt: instant })),
+});
+
 export const memberProblems = {
   invite_invalid: [400, 'This code is wrong, used or expired. Ask for a new one.'],
   deactivated: [403, 'Your access has been switched off. Ask your institution.'],
@@ -63,6 +67,42 @@ export const members = {
     access: 'admin',
     input: z.object({ role, active: z.boolean() }).partial(),
     output: member,
+  },
+  setGroup: {
+    method: 'PUT',
+    path: '/members/:id/group',
+    summary: 'Give a participant a label by which reports can be filtered, or take it away',
+    access: 'staff',
+    input: z.object({ group: optionalText(80) }),
+  },
+  groups: {
+    method: 'GET',
+    path: '/groups',
+    summary: 'List the group labels in use',
+    access: 'staff',
+    output: z.object({ items: z.array(z.object({ name: z.string(), count: z.int() })) }),
+  },
+  notes: {
+    method: 'GET',
+    path: '/members/:id/notes',
+    summary: 'List the private notes on a participant, newest first. A trainer sees their own',
+    access: 'staff',
+    output: notes,
+  },
+  addNote: {
+    method: 'POST',
+    path: '/members/:id/notes',
+    summary: 'Write a private note on a participant',
+    access: 'staff',
+    input: z.object({ text: text(1, 5000) }),
+    output: notes,
+    status: 201,
+  },
+  removeNote: {
+    method: 'DELETE',
+    path: '/notes/:id',
+    summary: 'Delete a private note',
+    access: 'staff',
   },
   invite: {
     method: 'POST',

@@ -31,6 +31,8 @@ export interface Route {
   output?: z.ZodType | OutputByAudience;
   /** The media type of a route that exchanges bytes; its handler writes the reply itself. */
   bytes?: string;
+  /** With `format=csv`, its handler writes the reply as a table itself. */
+  csv?: true;
   status?: 201;
 }
 

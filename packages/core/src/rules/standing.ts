@@ -69,12 +69,20 @@ export function standingOf(work: Work, now: Date): Standing {
 }
 
 /** An exam counts its best graded attempt, and homework its latest. Excused work is left out. */
-export function countingScore({ assessment, allowance, attempts }: Work): number | null {
+export function countingAttempt<Attempt extends PastAttempt>(
+  work: Work & { attempts: Attempt[] },
+): Attempt | undefined {
+  if (work.allowance?.excused) return undefined;
+  const attempts: Attempt[] = work.attempts;
   const handIns = attempts.filter(isHandIn);
   // A zero for missing work stands only until something is handed in.
-  const scores = (handIns.length > 0 ? handIns : attempts).flatMap(
-    (attempt) => attempt.scorePct ?? [],
+  const graded = (handIns.length > 0 ? handIns : attempts).filter(
+    ({ scorePct }) => scorePct !== null,
   );
-  if (allowance?.excused || scores.length === 0) return null;
-  return assessment.kind === 'exam' ? Math.max(...scores) : (scores.at(-1) ?? null);
+  if (work.assessment.kind !== 'exam') return graded.at(-1);
+  return graded.sort((one, other) => (other.scorePct ?? 0) - (one.scorePct ?? 0))[0];
+}
+
+export function countingScore(work: Work): number | null {
+  return countingAttempt(work)?.scorePct ?? null;
 }

@@ -42,7 +42,9 @@ export function statusOf(
 }
 
 /** Until a grade is released, its owner sees work that has merely been handed in. */
-export function withoutHeldGrade(attempt: SubmissionRow): SubmissionRow {
+export function withoutHeldGrade<Attempt extends Pick<SubmissionRow, 'status' | 'releasedAt'>>(
+  attempt: Attempt,
+): Attempt {
   if (attempt.releasedAt || attempt.status === 'in_progress') return attempt;
   const hidden = { autoScore: null, manualScore: null, penalty: null, scorePct: null };
   return { ...attempt, ...hidden, status: 'submitted' };

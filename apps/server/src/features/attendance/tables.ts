@@ -1,6 +1,7 @@
-import { sql } from 'drizzle-orm';
+import { attendedMarks, registerMarks } from '@lectern/core/rules/completion';
 import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../platform/database/columns.ts';
+import { isOneOf } from '../../platform/database/queries.ts';
 import { sameInstitution } from '../../platform/database/tenancy.ts';
 import { members } from '../members/tables.ts';
 import { sessions } from '../sessions/tables.ts';
@@ -12,8 +13,8 @@ export const attendance = pgTable(
     institutionId: uuid().notNull(),
     sessionId: uuid().notNull(),
     memberId: uuid().notNull(),
-    method: text({ enum: ['live', 'checkin', 'replay'] }).notNull(),
-    status: text({ enum: ['present', 'late', 'absent', 'excused'] }).notNull(),
+    method: text({ enum: ['live', 'checkin'] }).notNull(),
+    status: text({ enum: registerMarks }).notNull(),
     joinedAt: instant().notNull(),
   },
   (table) => [
@@ -24,4 +25,4 @@ export const attendance = pgTable(
   ],
 );
 
-export const attended = sql`${attendance.status} in ('present', 'late')`;
+export const attended = isOneOf(attendance.status, attendedMarks);

@@ -12,6 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../platform/database/columns.ts';
+import { isOneOf } from '../../platform/database/queries.ts';
 import { sameInstitution } from '../../platform/database/tenancy.ts';
 import { courses } from '../courses/tables.ts';
 import { members } from '../members/tables.ts';
@@ -49,10 +50,7 @@ export const enrollments = pgTable(
 );
 export type EnrollmentRow = typeof enrollments.$inferSelect;
 
-// Literals, not parameters, so that a prepared plan can use the partial indexes.
-export const isEnrolled = sql`${enrollments.status} in (${sql.raw(
-  enrolledStatuses.map((status) => `'${status}'`).join(', '),
-)})`;
+export const isEnrolled = isOneOf(enrollments.status, enrolledStatuses);
 
 export const isPending = sql`${enrollments.status} = 'pending_payment'`;
 

@@ -13,7 +13,8 @@ import { members, type MemberRow } from './tables.ts';
 
 const isOnStaff = ne(members.role, 'participant');
 
-function knownTo({ db }: Context, caller: Caller): SQL | undefined {
+/** The members whom staff may see. */
+export function knownTo({ db }: Context, caller: Caller): SQL | undefined {
   const inInstitution = eq(members.institutionId, caller.institutionId);
   if (caller.role === 'admin') return inInstitution;
   const taught = db

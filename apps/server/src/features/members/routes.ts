@@ -10,6 +10,7 @@ import {
   revokeInvite,
 } from './invites.ts';
 import { listMembers, readKnownMember } from './list.ts';
+import { addNote, listGroups, listNotes, removeNote, setGroup } from './profile.ts';
 import { updateMember } from './update.ts';
 
 export const memberHandlers: Handlers<Contract['members']> = {
@@ -19,6 +20,21 @@ export const memberHandlers: Handlers<Contract['members']> = {
     await once((inside) => updateMember(inside, caller, params.id, input));
     return readKnownMember(context, caller, params.id);
   },
+
+  setGroup: (context, { caller, params, input }) =>
+    setGroup(context, caller, params.id, input.group),
+
+  groups: async (context, { caller }) => ({ items: await listGroups(context, caller) }),
+
+  notes: (context, { caller, params }) => listNotes(context, caller, params.id),
+
+  async addNote(context, { caller, params, input, once }) {
+    await once((inside) => addNote(inside, caller, params.id, input.text));
+    return listNotes(context, caller, params.id);
+  },
+
+  removeNote: (_context, { caller, params, once }) =>
+    once((inside) => removeNote(inside, caller, params.id)),
 
   async invite(context, { caller, input, once }) {
     const id = await once((inside) => createInvite(inside, caller, input.role));

@@ -18,6 +18,8 @@ export const members = pgTable(
     name: text().notNull(),
     email: text(),
     phone: text(),
+    /** A label for reports, such as the company that sends them. */
+    group: text(),
     notifyEmail: boolean().notNull().default(true),
     notifySms: boolean().notNull().default(true),
     active: boolean().notNull().default(true),
@@ -51,5 +53,23 @@ export const invites = pgTable(
       .on(table.institutionId)
       .where(sql`${table.isJoinCode}`),
     index('invites_by_expiry').on(table.institutionId, table.expiresAt, table.id),
+  ],
+);
+
+/** What staff write about a participant, who never sees it. */
+export const notes = pgTable(
+  'notes',
+  {
+    id: primaryId(),
+    institutionId: uuid().notNull(),
+    memberId: uuid().notNull(),
+    authorId: uuid().notNull(),
+    text: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    sameInstitution(table, table.memberId, members),
+    sameInstitution(table, table.authorId, members),
+    index('notes_member').on(table.memberId),
   ],
 );

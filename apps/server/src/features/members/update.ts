@@ -5,7 +5,7 @@ import { lockInstitution } from '../../platform/institution-lock.ts';
 import { found, Problem } from '../../platform/problem.ts';
 import type { User } from '../accounts/tables.ts';
 import { removeJoinCode, revokeInvitesBy } from './invites.ts';
-import { members, type MemberRow } from './tables.ts';
+import { members, notes, type MemberRow } from './tables.ts';
 
 const DELETED_NAME = 'Deleted account';
 
@@ -63,9 +63,17 @@ export async function anonymiseMembers(context: Context, userId: string): Promis
     if (others.admins === 0 && others.people > 0) throw new Problem('last_admin');
     if (others.people === 0) await removeJoinCode(context, member.institutionId);
     await revokeInvitesBy(context, member.id);
+    await db.delete(notes).where(eq(notes.memberId, member.id));
   }
   await db
     .update(members)
-    .set({ name: DELETED_NAME, email: null, phone: null, active: false, deletedAt: clock.now() })
+    .set({
+      name: DELETED_NAME,
+      email: null,
+      phone: null,
+      group: null,
+      active: false,
+      deletedAt: clock.now(),
+    })
     .where(own);
 }

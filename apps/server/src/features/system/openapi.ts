@@ -16,13 +16,14 @@ const problemReply = {
   content: { 'application/problem+json': { schema: problemDocument.meta({ id: 'Problem' }) } },
 };
 
-function successReply({ method, output, bytes, status }: Route): RouteConfig['responses'] {
+function successReply({ method, output, bytes, csv, status }: Route): RouteConfig['responses'] {
   if (bytes && method === 'GET') {
     return { 200: { description: 'The content', content: { [bytes]: { schema: {} } } } };
   }
   if (!output) return { [status ?? (method === 'HEAD' ? 200 : 204)]: { description: 'Done' } };
   const schema = isByAudience(output) ? z.union([output.staff, output.participant]) : output;
-  return { [status ?? 200]: { description: 'Done', content: { 'application/json': { schema } } } };
+  const content = { 'application/json': { schema }, ...(csv && { 'text/csv': { schema: {} } }) };
+  return { [status ?? 200]: { description: 'Done', content } };
 }
 
 function describeRoute(feature: string, name: string, route: Route): RouteConfig {

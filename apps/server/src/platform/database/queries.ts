@@ -106,3 +106,8 @@ export function rawQuery<Row extends Record<string, unknown>>(
     },
   };
 }
+
+/** With our own constants as literals, not parameters, so that a prepared plan can use partial indexes. */
+export function isOneOf(column: SQLWrapper, constants: readonly string[]): SQL {
+  return sql`${column} in (${sql.raw(constants.map((constant) => `'${constant}'`).join(', '))})`;
+}

@@ -3,6 +3,7 @@ import type { Cases } from '../case.ts';
 import { accountCases } from './accounts.ts';
 import { assessmentCases } from './assessments.ts';
 import { assetCases } from './assets.ts';
+import { attendanceCases } from './attendance.ts';
 import { copyCases } from './copies.ts';
 import { courseCases } from './courses.ts';
 import { enrollmentCases } from './enrollments.ts';
@@ -13,6 +14,7 @@ import { materialCases } from './materials.ts';
 import { memberCases } from './members.ts';
 import { progressCases } from './progress.ts';
 import { scheduleCases } from './schedule.ts';
+import { reportCases } from './reports.ts';
 import { sessionCases } from './sessions.ts';
 import { storefrontCases } from './storefront.ts';
 import { submissionCases } from './submissions.ts';
@@ -23,6 +25,7 @@ export const cases: { [Feature in keyof Contract]: Cases<Contract[Feature]> } = 
   accounts: accountCases,
   assessments: assessmentCases,
   assets: assetCases,
+  attendance: attendanceCases,
   copies: copyCases,
   courses: courseCases,
   enrollments: enrollmentCases,
@@ -33,6 +36,7 @@ export const cases: { [Feature in keyof Contract]: Cases<Contract[Feature]> } = 
   members: memberCases,
   progress: progressCases,
   schedule: scheduleCases,
+  reports: reportCases,
   sessions: sessionCases,
   storefront: storefrontCases,
   submissions: submissionCases,

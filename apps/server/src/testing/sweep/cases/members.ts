@@ -7,6 +7,23 @@ export const memberCases: Cases<Contract['members']> = {
     const { member } = await invite('participant');
     return { owner: admin, request: { id: member.id, role: 'trainer' } };
   },
+  setGroup: ({ trainer, participant }) => ({
+    owner: trainer,
+    request: { id: participant.member.id, group: 'Acme' },
+  }),
+  groups: ({ trainer }) => ({ owner: trainer, request: {} }),
+  notes: ({ trainer, participant }) => ({ owner: trainer, request: { id: participant.member.id } }),
+  addNote: ({ trainer, participant }) => ({
+    owner: trainer,
+    request: { id: participant.member.id, text: 'Works nights' },
+  }),
+  async removeNote({ trainer, classmate }) {
+    const { items } = await trainer.api.members.addNote({
+      id: classmate.member.id,
+      text: 'Call back',
+    });
+    return { owner: trainer, request: { id: items[0]?.id ?? '' } };
+  },
   invite: ({ trainer }) => ({ owner: trainer, request: { role: 'participant' } }),
   async listInvites({ trainer }) {
     await trainer.api.members.invite({ role: 'participant' });

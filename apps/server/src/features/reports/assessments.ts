@@ -1,0 +1,151 @@
+import { isChoice } from '@lectern/core/contract/questions';
+import { groupBy } from '@lectern/core/rules/lists';
+import { meets, percentOf, rubricPoints, sum } from '@lectern/core/rules/scoring';
+import { isHandIn } from '@lectern/core/rules/standing';
+import {
+  adviceOn,
+  discrimination,
+  distributionOf,
+  mean,
+  median,
+  reliability,
+  standardDeviation,
+} from '@lectern/core/rules/statistics';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../platform/context.ts';
+import { found } from '../../platform/problem.ts';
+import { assessments, type QuestionRow } from '../assessments/tables.ts';
+import { cellOf, loadCoursework, scoresIn, type Piece, type SetWork } from './coursework.ts';
+import { countPicks, loadEditions } from './editions.ts';
+import { loadMarks, type Marked } from './marks.ts';
+import type { Report } from './reply.ts';
+import { listSeats, type Scope } from './scope.ts';
+
+function firstHandIns(pieces: Piece[]) {
+  return pieces.flatMap((piece) => piece.attempts.find(isHandIn) ?? []);
+}
+
+function isExpected({ inPeriod, standing }: Piece): boolean {
+  return inPeriod && standing !== 'excused';
+}
+
+function resultsOf(assessment: SetWork, expected: Piece[]): Report<'assessments'>['rows'][number] {
+  const handIns = firstHandIns(expected);
+  const scores = scoresIn(expected);
+  const isOut = expected.some(({ standing }) => standing !== 'upcoming');
+  return {
+    ...assessment,
+    expected: expected.length,
+    handedIn: handIns.length,
+    handInPct: isOut ? percentOf(handIns.length, expected.length) : null,
+    onTimePct: percentOf(
+      handIns.filter(({ lateSeconds }) => lateSeconds === 0).length,
+      handIns.length,
+    ),
+    meanPct: mean(scores),
+    medianPct: median(scores),
+    deviationPct: standardDeviation(scores),
+    passRatePct: percentOf(
+      scores.filter((score) => meets(score, assessment.passPct)).length,
+      scores.length,
+    ),
+  };
+}
+
+export async function reportAssessments(
+  context: Context,
+  scope: Scope,
+): Promise<Report<'assessments'>> {
+  const coursework = await loadCoursework(context, scope);
+  const pieces = (await listSeats(context, scope)).flatMap(coursework.piecesOf).filter(isExpected);
+  const piecesOf = groupBy(pieces, (piece) => piece.assessment);
+  const set = scope.courses.flatMap(({ id }) => coursework.assessmentsOf(id));
+  return { rows: set.map((assessment) => resultsOf(assessment, piecesOf.get(assessment) ?? [])) };
+}
+
+function criteriaOf({ rubric }: QuestionRow, marks: Marked[]) {
+  return (rubric ?? []).map(({ title }) => {
+    const percents = marks.flatMap(({ asked, rubricPicks }) => {
+      const index = asked.rubric?.findIndex((criterion) => criterion.title === title) ?? -1;
+      const [criterion, pick] = [asked.rubric?.[index], rubricPicks?.[index]];
+      return criterion && pick !== undefined ? (rubricPoints([criterion], [pick], 100) ?? []) : [];
+    });
+    return { title, averagePct: mean(percents) };
+  });
+}
+
+function describeQuestion(question: QuestionRow, marks: (Marked & { total: number })[]) {
+  const scored = marks.filter(({ asked }) => asked.points > 0);
+  const figures = {
+    facility: mean(scored.map(({ points, asked }) => points / asked.points)),
+    discrimination: discrimination(
+      scored.map(({ points }) => points),
+      scored.map(({ total }) => total),
+    ),
+  };
+  return {
+    ...question,
+    ...figures,
+    advice: adviceOn({ ...figures, hasKey: isChoice(question.type) }),
+    options: countPicks(question, marks),
+    criteria: criteriaOf(question, marks),
+  };
+}
+
+/** Each attempt is judged by the questions that it was asked. Alpha needs those asked all of today's. */
+function analyseQuestions(current: QuestionRow[], attempts: Marked[][]) {
+  const totals = attempts.map((marks) => sum(marks.map(({ points }) => points)));
+  const marksOn = groupBy(
+    attempts.flatMap((marks, index) =>
+      marks.map((mark) => ({ ...mark, total: totals[index] ?? 0 })),
+    ),
+    ({ asked }) => asked.id,
+  );
+  const scoredIds = current.filter(({ points }) => points > 0).map(({ id }) => id);
+  const comparable = attempts
+    .map((marks) => new Map(marks.map(({ asked, points }) => [asked.id, points])))
+    .map((pointsOn) => scoredIds.flatMap((id) => pointsOn.get(id) ?? []))
+    .filter((marks) => marks.length === scoredIds.length);
+
+  return {
+    ...reliability(comparable),
+    attemptCount: attempts.length,
+    mean: mean(totals),
+    sd: standardDeviation(totals),
+    questions: current.map((question) =>
+      describeQuestion(question, marksOn.get(question.id) ?? []),
+    ),
+  };
+}
+
+export async function reportAssessment(
+  context: Context,
+  scope: Scope,
+  assessmentId: string,
+): Promise<Report<'assessment'>> {
+  const coursework = await loadCoursework(context, scope, eq(assessments.id, assessmentId));
+  const assessment = found(scope.courses.flatMap(({ id }) => coursework.assessmentsOf(id)));
+  const people = (await listSeats(context, scope)).flatMap((seat) =>
+    coursework.piecesOf(seat).flatMap((piece) => (piece.inPeriod ? [{ seat, piece }] : [])),
+  );
+  const expected = people.map(({ piece }) => piece).filter(isExpected);
+  const handIns = firstHandIns(expected);
+
+  const editions = await loadEditions(context, [assessment]);
+  const marks = await loadMarks(
+    context,
+    editions,
+    handIns.filter(({ status }) => status === 'graded'),
+  );
+  const minutes = handIns.flatMap(({ source, secondsTaken }) =>
+    source === 'online' && secondsTaken !== null ? [secondsTaken / 60] : [],
+  );
+  return {
+    ...resultsOf(assessment, expected),
+    ...analyseQuestions(editions.of(assessment.id, assessment.edition), [...marks.values()]),
+    passPct: assessment.passPct,
+    distribution: distributionOf(scoresIn(expected)),
+    medianMinutes: median(minutes),
+    people: people.map(({ seat, piece }) => ({ ...seat, ...cellOf(piece) })),
+  };
+}

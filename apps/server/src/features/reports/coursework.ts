@@ -1,0 +1,158 @@
+import type { Standing } from '@lectern/core/contract/assessments';
+import type { GradeCell } from '@lectern/core/contract/reports';
+import { groupBy } from '@lectern/core/rules/lists';
+import { isWithin } from '@lectern/core/rules/periods';
+import {
+  countingAttempt,
+  datesOf,
+  isHandIn,
+  obstacleToStarting,
+  standingOf,
+} from '@lectern/core/rules/standing';
+import { and, eq, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../platform/context.ts';
+import { isReleased } from '../../platform/item-access.ts';
+import { assessments } from '../assessments/tables.ts';
+import { attemptOrder, termsColumns, withoutHeldGrade, type Terms } from '../assessments/work.ts';
+import { allowances } from '../grading/tables.ts';
+import { isRunning, submissions, type SubmissionRow } from '../submissions/tables.ts';
+import { isKept, syllabusItems } from '../syllabus/tables.ts';
+import { isAnyOf, isScopedMember, type Scope, type Seat } from './scope.ts';
+
+const attemptColumns = {
+  id: submissions.id,
+  assessmentId: submissions.assessmentId,
+  memberId: submissions.memberId,
+  status: submissions.status,
+  source: submissions.source,
+  submittedAt: submissions.submittedAt,
+  lateSeconds: submissions.lateSeconds,
+  returnedAt: submissions.returnedAt,
+  scorePct: submissions.scorePct,
+  releasedAt: submissions.releasedAt,
+  focusedSeconds: submissions.focusedSeconds,
+};
+
+export type PastWork = Pick<SubmissionRow, keyof typeof attemptColumns> & {
+  secondsTaken: number | null;
+};
+
+export type SetWork = Terms & { isReleased: boolean };
+
+/** One person's work on one homework or exam, as it stood at the end of the period. */
+export interface Piece {
+  assessment: SetWork;
+  attempts: PastWork[];
+  counting: PastWork | undefined;
+  standing: Standing;
+  /** Whether they can still take it, or it waits for a grade. */
+  isPending: boolean;
+  /** By its hand-in, or else its deadline. */
+  inPeriod: boolean;
+}
+
+export interface Coursework {
+  assessmentsOf(courseId: string): SetWork[];
+  piecesOf(seat: Seat): Piece[];
+}
+
+function listSetWork({ db }: Context, scope: Scope, which: SQL | undefined): Promise<SetWork[]> {
+  return db
+    .select({ ...termsColumns, isReleased: sql<boolean>`${isReleased(scope.asOf)}` })
+    .from(assessments)
+    .innerJoin(syllabusItems, eq(syllabusItems.id, assessments.id))
+    .where(
+      and(
+        isAnyOf(assessments.courseId, scope.courses),
+        isKept,
+        ne(assessments.kind, 'survey'),
+        eq(assessments.isDraft, false),
+        which,
+      ),
+    )
+    .orderBy(syllabusItems.position);
+}
+
+async function listAttempts({ db }: Context, scope: Scope, set: SetWork[]): Promise<PastWork[]> {
+  const rows = await db
+    .select({
+      ...attemptColumns,
+      secondsTaken: sql<
+        number | null
+      >`extract(epoch from ${submissions.submittedAt} - ${submissions.startedAt})::float8`,
+    })
+    .from(submissions)
+    .where(
+      and(
+        isAnyOf(submissions.assessmentId, set),
+        isScopedMember(scope, submissions.memberId),
+        or(
+          lte(submissions.submittedAt, scope.asOf),
+          and(isRunning, lte(submissions.startedAt, scope.asOf)),
+        ),
+      ),
+    )
+    .orderBy(...attemptOrder);
+  return scope.caller.role === 'participant' ? rows.map(withoutHeldGrade) : rows;
+}
+
+export async function loadCoursework(
+  context: Context,
+  scope: Scope,
+  which?: SQL,
+): Promise<Coursework> {
+  const set = await listSetWork(context, scope, which);
+  const attemptsOf = groupBy(
+    await listAttempts(context, scope, set),
+    (attempt) => attempt.memberId,
+  );
+  const granted = await context.db
+    .select()
+    .from(allowances)
+    .where(and(isAnyOf(allowances.assessmentId, set), isScopedMember(scope, allowances.memberId)));
+  const allowancesOf = groupBy(granted, (allowance) => allowance.memberId);
+  const byCourse = groupBy(set, (assessment) => assessment.courseId);
+  const assessmentsOf = (courseId: string) => byCourse.get(courseId) ?? [];
+
+  function piecesOf({ courseId, memberId }: Seat): Piece[] {
+    const own = groupBy(attemptsOf.get(memberId) ?? [], (attempt) => attempt.assessmentId);
+    return assessmentsOf(courseId).map((assessment) => {
+      const attempts = own.get(assessment.id) ?? [];
+      const allowance = allowancesOf
+        .get(memberId)
+        ?.find((row) => row.assessmentId === assessment.id);
+      const work = { assessment, allowance, attempts };
+      const counting = countingAttempt(work);
+      const standing =
+        assessment.isReleased || attempts.length > 0 ? standingOf(work, scope.asOf) : 'upcoming';
+
+      const { dueAt, closesAt } = datesOf(work);
+      const handedInAt = (counting ?? attempts.findLast(isHandIn))?.submittedAt;
+      const datedAt = handedInAt ?? dueAt ?? closesAt;
+      const inPeriod = datedAt ? isWithin(scope.period, datedAt) : true;
+      const obstacle = obstacleToStarting(work, scope.asOf);
+      const isUngraded = attempts.some((attempt) => attempt.status !== 'graded');
+      const isPending =
+        standing !== 'excused' && (isUngraded || obstacle === null || obstacle === 'not_open_yet');
+      return { assessment, attempts, counting, standing, isPending, inPeriod };
+    });
+  }
+  return { assessmentsOf, piecesOf };
+}
+
+/** The scores that count within the period. */
+export function scoresIn(pieces: Piece[]): number[] {
+  return pieces.flatMap(({ inPeriod, counting }) => (inPeriod ? (counting?.scorePct ?? []) : []));
+}
+
+export function cellOf({ attempts, counting, standing }: Piece): GradeCell {
+  const latest = attempts.findLast(isHandIn);
+  // Work that waits for a grade is what a trainer wants to open.
+  const shown = latest?.status === 'submitted' ? latest : (counting ?? latest);
+  return {
+    standing,
+    scorePct: counting?.scorePct ?? null,
+    late: (shown?.lateSeconds ?? 0) > 0,
+    submissionId: shown?.id ?? null,
+  };
+}

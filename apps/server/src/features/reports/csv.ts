@@ -1,0 +1,50 @@
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { contract, type Contract } from '@lectern/core/contract';
+import { stringify } from 'csv-stringify';
+import type { Response } from 'express';
+import type { Context } from '../../platform/context.ts';
+import type { Call } from '../../platform/http/router.ts';
+import { readInstitution } from '../institutions/settings.ts';
+import type { Report } from './reply.ts';
+import { sheets, type Sheet, type SheetName, type SheetOptions } from './sheets.ts';
+
+async function sendCsv(response: Response, name: string, { header, rows }: Sheet): Promise<void> {
+  response.attachment(`${name}.csv`).type('text/csv; charset=utf-8');
+  // The byte-order mark tells Excel that it is UTF-8; `escape_formulas` keeps "=1+1" text.
+  const csv = stringify({
+    bom: true,
+    record_delimiter: 'windows',
+    escape_formulas: true,
+    quoted_match: /[\r\n;\t]/,
+  });
+  await pipeline(Readable.from([header, ...rows]), csv, response);
+}
+
+/** A report as a table, from the very reply that the screen gets. */
+export function sheetFor<Name extends SheetName>(
+  name: Name,
+  report: Report<Name>,
+  options: SheetOptions,
+): Sheet {
+  const reply = contract.reports[name].output.parse(report);
+  return sheets[name](reply as Parameters<(typeof sheets)[Name]>[0], options);
+}
+
+type Handler<Name extends SheetName> = (
+  context: Context,
+  call: Call<Contract['reports'][Name]>,
+) => Promise<Report<Name>>;
+
+/** Lets a report's handler also answer `format=csv`. */
+export function withCsv<Name extends SheetName>(name: Name, handler: Handler<Name>): Handler<Name> {
+  return async (context, call) => {
+    const report = await handler(context, call);
+    const { caller, input, response } = call as Call<Contract['reports']['institution']>;
+    if (input.format === 'csv') {
+      const { timeZone } = await readInstitution(context, caller.institutionId);
+      await sendCsv(response, name, sheetFor(name, report, { timeZone, table: input.table }));
+    }
+    return report;
+  };
+}

@@ -1,0 +1,52 @@
+import type { AnswerValue } from '@lectern/core/contract/questions';
+import { groupBy } from '@lectern/core/rules/lists';
+import type { Context } from '../../platform/context.ts';
+import { questions, type QuestionRow } from '../assessments/tables.ts';
+import { isAnyOf } from './scope.ts';
+
+/** The questions of some assessments, in every edition that an attempt has used. */
+export interface Editions {
+  all: QuestionRow[];
+  of(assessmentId: string, edition: number): QuestionRow[];
+  asked(assessmentId: string, edition: number, questionId: string): QuestionRow | undefined;
+}
+
+export async function loadEditions(
+  { db }: Context,
+  assessments: { id: string }[],
+): Promise<Editions> {
+  const all = await db
+    .select()
+    .from(questions)
+    .where(isAnyOf(questions.assessmentId, assessments))
+    .orderBy(questions.order);
+  const byEdition = groupBy(all, (question) => question.assessmentId + question.edition);
+  const byId = new Map(
+    all.map((question) => [question.assessmentId + question.id + question.edition, question]),
+  );
+  return {
+    all,
+    of: (assessmentId, edition) => byEdition.get(assessmentId + edition) ?? [],
+    asked: (assessmentId, edition, questionId) => byId.get(assessmentId + questionId + edition),
+  };
+}
+
+/** Picks are stored by index, so those made on an older edition are matched by their text first. */
+export function countPicks(
+  current: QuestionRow,
+  given: { asked: QuestionRow | undefined; value: AnswerValue }[],
+): { text: string; correct: boolean; picks: number }[] {
+  const picked = given.flatMap(({ asked, value }) => {
+    const indexes = Array.isArray(value) ? value.filter((pick) => typeof pick === 'number') : [];
+    if (asked === current) return indexes;
+    return indexes.map((index) => {
+      const moved = current.options.indexOf(asked?.options[index] ?? '');
+      return moved === -1 && asked?.options.length === current.options.length ? index : moved;
+    });
+  });
+  return current.options.map((text, index) => ({
+    text,
+    correct: current.correct.includes(index),
+    picks: picked.filter((pick) => pick === index).length,
+  }));
+}

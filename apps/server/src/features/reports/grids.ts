@@ -1,0 +1,73 @@
+import { tallyAttendance } from '@lectern/core/rules/completion';
+import { isWithin } from '@lectern/core/rules/periods';
+import { percentOf } from '@lectern/core/rules/scoring';
+import { mean } from '@lectern/core/rules/statistics';
+import type { Context } from '../../platform/context.ts';
+import { cellOf, loadCoursework, scoresIn } from './coursework.ts';
+import { loadRegister, markOf, type HeldSession, type SeatSitting } from './register.ts';
+import type { Report } from './reply.ts';
+import { listSeats, type Scope } from './scope.ts';
+
+// The two reports that set one course's participants against its assessments or its sessions.
+
+export async function reportGradebook(
+  context: Context,
+  scope: Scope,
+): Promise<Report<'gradebook'>> {
+  const coursework = await loadCoursework(context, scope);
+  const rows = (await listSeats(context, scope)).map((seat) => ({
+    seat,
+    pieces: coursework.piecesOf(seat),
+  }));
+  const columns = scope.courses
+    .flatMap(({ id }) => coursework.assessmentsOf(id))
+    .map((assessment, index) => ({
+      assessment,
+      index,
+      pieces: rows.flatMap((row) => row.pieces[index] ?? []),
+    }))
+    .filter(({ pieces }) => pieces.length === 0 || pieces.some((piece) => piece.inPeriod));
+
+  return {
+    assessments: columns.map(({ assessment, pieces }) => ({
+      ...assessment,
+      averageScorePct: mean(scoresIn(pieces)),
+    })),
+    rows: rows.map(({ seat, pieces }) => ({
+      ...seat,
+      averageScorePct: mean(scoresIn(pieces)),
+      cells: columns.map(({ index }) => (pieces[index]?.inPeriod ? cellOf(pieces[index]) : null)),
+    })),
+  };
+}
+
+function rateOf(sittings: SeatSitting[]) {
+  const { attended, held } = tallyAttendance(sittings);
+  return { attended, attendancePct: percentOf(attended, held) };
+}
+
+export async function reportAttendance(
+  context: Context,
+  scope: Scope,
+): Promise<Report<'attendance'>> {
+  const register = await loadRegister(context, scope);
+  const isShown = (session: HeldSession) =>
+    session.hasBegun && isWithin(scope.period, session.startsAt);
+  const rows = (await listSeats(context, scope)).map((seat) => ({
+    seat,
+    sittings: register.sittingsOf(seat).filter(({ session }) => isShown(session)),
+  }));
+  const sessions = scope.courses.flatMap(({ id }) => register.sessionsOf(id)).filter(isShown);
+
+  return {
+    sessions: sessions.map((session, index) => ({
+      ...session,
+      ...rateOf(rows.flatMap((row) => row.sittings[index] ?? [])),
+    })),
+    rows: rows.map(({ seat, sittings }) => ({
+      ...seat,
+      ...rateOf(sittings),
+      marks: sittings.map(markOf),
+    })),
+  };
+}

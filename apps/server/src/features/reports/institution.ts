@@ -1,0 +1,127 @@
+import { groupBy } from '@lectern/core/rules/lists';
+import {
+  bucketOf,
+  bucketsOver,
+  daysBefore,
+  isWithin,
+  periodOf,
+  stepFor,
+  type Bucket,
+  type Period,
+} from '@lectern/core/rules/periods';
+import { isEnrolled as isStanding } from '@lectern/core/rules/sales';
+import { sum } from '@lectern/core/rules/scoring';
+import { toWallClock } from '@lectern/core/rules/time';
+import { min } from 'date-fns/min';
+import { and, sql } from 'drizzle-orm';
+import type { Context } from '../../platform/context.ts';
+import { enrollments, isEnrolled } from '../enrollments/tables.ts';
+import { members } from '../members/tables.ts';
+import { activityIn } from './activity.ts';
+import type { Report } from './reply.ts';
+import { listSales, type Sale } from './sales.ts';
+import { isInGroup, isInPeriod, type Scope } from './scope.ts';
+import { compareCourses } from './summary.ts';
+import { reportTrainers } from './trainers.ts';
+
+type Trend = Report<'institution'>['enrollments'];
+
+interface Timeline {
+  current: Period;
+  previous: Period | null;
+  buckets: Bucket[];
+}
+
+function timelineOf({ period, asOf, timeZone, courses }: Scope) {
+  const first = period.start ?? min([asOf, ...courses.map((course) => course.createdAt)]);
+  const last = period.end ? new Date(period.end.getTime() - 1) : asOf;
+  const [from, to] = [toWallClock(first, timeZone).day, toWallClock(last, timeZone).day];
+  const step = stepFor(from, to);
+  return {
+    step,
+    current: period,
+    previous: period.start && from <= to ? periodOf(daysBefore(from, to), timeZone) : null,
+    buckets: bucketsOver(first, asOf, step, timeZone),
+  };
+}
+
+function trendOf(
+  { current, previous, buckets }: Timeline,
+  sales: Sale[],
+  amountOf: (sale: Sale) => number,
+): Trend {
+  const totalOf = (some: Sale[] = []) => sum(some.map(amountOf));
+  const salesIn = (period: Period) =>
+    sales.filter(({ enrolledAt }) => isWithin(period, enrolledAt));
+  const byBucket = groupBy(salesIn(current), ({ enrolledAt }) => bucketOf(buckets, enrolledAt));
+  return {
+    current: totalOf(salesIn(current)),
+    previous: previous && totalOf(salesIn(previous)),
+    series: buckets.map((bucket) => totalOf(byBucket.get(bucket))),
+  };
+}
+
+/** A person counts once in a period, however many courses they are active in. */
+async function countActive(
+  { db }: Context,
+  scope: Scope,
+  { current, previous, buckets }: Timeline,
+): Promise<Trend> {
+  const starts = sql.param(buckets.map(({ start }) => start));
+  const isCurrent = isInPeriod(current, sql`at`) ?? sql`true`;
+  const { rows } = await db.execute<{
+    is_current: boolean;
+    bucket: number | null;
+    people: number;
+  }>(sql`
+    select is_current, bucket, count(distinct member_id)::int as people
+    from (
+      select distinct activity.member_id, ${isCurrent} as is_current,
+        width_bucket(at, ${starts}::timestamptz[]) as bucket
+      from ${activityIn(scope)} activity
+      join ${enrollments} on (${enrollments.courseId}, ${enrollments.memberId}) = (activity.course_id, activity.member_id)
+      join ${members} on ${members.id} = activity.member_id
+      where ${and(isEnrolled, isInGroup(scope), isInPeriod({ ...current, start: previous?.start ?? current.start }, sql`at`))}
+    ) active
+    group by is_current, rollup (bucket)`);
+
+  const people = (isNow: boolean, bucket: number | null) =>
+    rows.find((row) => row.is_current === isNow && row.bucket === bucket)?.people ?? 0;
+  return {
+    current: people(true, null),
+    previous: previous && people(false, null),
+    series: buckets.map((_bucket, index) => people(true, index + 1)),
+  };
+}
+
+export async function reportInstitution(
+  context: Context,
+  scope: Scope,
+): Promise<Report<'institution'>> {
+  const timeline = timelineOf(scope);
+  const { current, previous, step, buckets } = timeline;
+  const sales = await listSales(context, scope, {
+    ...current,
+    start: previous?.start ?? current.start,
+  });
+  const paid = groupBy(sales, ({ payment }) => payment && `${payment.isTest} ${payment.currency}`);
+  const revenue = [...paid.values()].flatMap((same) => {
+    const payment = same[0]?.payment;
+    return payment
+      ? [{ ...payment, ...trendOf(timeline, same, (sale) => sale.payment?.amountMinor ?? 0) }]
+      : [];
+  });
+
+  return {
+    step,
+    days: buckets.map(({ day }) => day),
+    activeParticipants: await countActive(context, scope, timeline),
+    enrollments: trendOf(timeline, sales.filter(isStanding), () => 1),
+    revenue: revenue.sort(
+      (one, other) =>
+        Number(one.isTest) - Number(other.isTest) || one.currency.localeCompare(other.currency),
+    ),
+    courses: await compareCourses(context, scope),
+    trainers: await reportTrainers(context, scope),
+  };
+}

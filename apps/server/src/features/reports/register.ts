@@ -1,0 +1,80 @@
+import type { SessionType } from '@lectern/core/contract/sessions';
+import type { RegisterMark, Sitting } from '@lectern/core/rules/completion';
+import { groupBy } from '@lectern/core/rules/lists';
+import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import type { Context } from '../../platform/context.ts';
+import { scalar } from '../../platform/database/queries.ts';
+import { attendance } from '../attendance/tables.ts';
+import { sessions } from '../sessions/tables.ts';
+import { isKept, syllabusItems } from '../syllabus/tables.ts';
+import { isAnyOf, isScopedMember, type Scope, type Seat } from './scope.ts';
+
+export interface HeldSession {
+  id: string;
+  courseId: string;
+  type: SessionType;
+  title: string | null;
+  startsAt: Date;
+  hasBegun: boolean;
+  hasRegister: boolean;
+}
+
+export type SeatSitting = Sitting & { session: HeldSession };
+
+/** The live and in-person sessions that are not cancelled, in the order of time, and who was there. */
+export interface Register {
+  sessionsOf(courseId: string): HeldSession[];
+  sittingsOf(seat: Seat): SeatSitting[];
+}
+
+export async function loadRegister({ db }: Context, scope: Scope): Promise<Register> {
+  const atSession = eq(attendance.sessionId, sessions.id);
+  const rows = await db
+    .select({
+      id: sessions.id,
+      courseId: sessions.courseId,
+      type: sessions.type,
+      title: sessions.title,
+      startsAt: sql`${sessions.startsAt}`.mapWith(sessions.startsAt),
+      // Excusing someone ahead of a session is not taking its register.
+      hasRegister: scalar<boolean>(
+        sql`exists (select from ${attendance} where ${atSession} and ${attendance.status} <> 'excused')`,
+      ),
+      // One value a session, since a row for each mark costs several times as much to read.
+      marks: scalar<Record<string, RegisterMark> | null>(
+        sql`select json_object_agg(${attendance.memberId}, ${attendance.status}) from ${attendance}
+          where ${and(atSession, isScopedMember(scope, attendance.memberId))}`,
+      ),
+    })
+    .from(sessions)
+    .innerJoin(syllabusItems, eq(syllabusItems.id, sessions.id))
+    .where(
+      and(
+        isAnyOf(sessions.courseId, scope.courses),
+        isKept,
+        ne(sessions.type, 'archive'),
+        ne(sessions.status, 'cancelled'),
+        isNotNull(sessions.startsAt),
+      ),
+    )
+    .orderBy(sessions.startsAt, sessions.id);
+
+  const held = rows.map((row) => ({ ...row, hasBegun: row.startsAt <= scope.asOf }));
+  const byCourse = groupBy(held, (session) => session.courseId);
+  const sessionsOf = (courseId: string) => byCourse.get(courseId) ?? [];
+  return {
+    sessionsOf,
+    sittingsOf: ({ courseId, memberId }) =>
+      sessionsOf(courseId).map((session) => ({
+        session,
+        hasBegun: session.hasBegun,
+        hasRegister: session.hasRegister,
+        mark: session.marks?.[memberId],
+      })),
+  };
+}
+
+/** Someone with no mark in a register that was taken was absent. */
+export function markOf({ mark, hasRegister }: Sitting): RegisterMark | null {
+  return mark ?? (hasRegister ? 'absent' : null);
+}

@@ -1,0 +1,120 @@
+import type { ReportFilter } from '@lectern/core/contract/report-parts';
+import { periodOf, type Period } from '@lectern/core/rules/periods';
+import { and, eq, gte, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Caller, Context } from '../../platform/context.ts';
+import { openTo } from '../../platform/course-access.ts';
+import { found, invalidField } from '../../platform/problem.ts';
+import { courses } from '../courses/tables.ts';
+import { enrollments, isEnrolled } from '../enrollments/tables.ts';
+import { readInstitution } from '../institutions/settings.ts';
+import { members } from '../members/tables.ts';
+
+const courseColumns = {
+  id: courses.id,
+  seriesId: courses.seriesId,
+  title: courses.title,
+  status: courses.status,
+  capacity: courses.capacity,
+  minAttendancePct: courses.minAttendancePct,
+  minScorePct: courses.minScorePct,
+  examIds: courses.examIds,
+  createdAt: courses.createdAt,
+};
+export type ReportedCourse = Pick<typeof courses.$inferSelect, keyof typeof courseColumns>;
+
+/** What a report is about. Its courses are only ever ones that the caller may see into. */
+export interface Scope {
+  caller: Caller;
+  courses: ReportedCourse[];
+  timeZone: string;
+  period: Period;
+  /** The period's last moment, or now if that is sooner. Nothing later has happened yet. */
+  asOf: Date;
+  group?: string;
+  memberId?: string;
+}
+
+export function listCourses(
+  { db }: Context,
+  caller: Caller,
+  which?: SQL,
+): Promise<ReportedCourse[]> {
+  return db
+    .select(courseColumns)
+    .from(courses)
+    .where(and(openTo(caller), which))
+    .orderBy(courses.createdAt, courses.id);
+}
+
+export async function openScope(
+  context: Context,
+  caller: Caller,
+  { courseId, group, ...days }: ReportFilter,
+): Promise<Scope> {
+  if (days.from && days.to && days.to < days.from) {
+    throw invalidField('to', 'Choose an end that is not before the start.');
+  }
+  const listed = await listCourses(
+    context,
+    caller,
+    courseId ? eq(courses.id, courseId) : undefined,
+  );
+  if (courseId) found(listed);
+
+  const { timeZone } = await readInstitution(context, caller.institutionId);
+  const period = periodOf(days, timeZone);
+  const now = context.clock.now();
+  const asOf = period.end && period.end <= now ? new Date(period.end.getTime() - 1) : now;
+  const memberId = caller.role === 'participant' ? caller.memberId : undefined;
+  return { caller, courses: listed, timeZone, period, asOf, group, memberId };
+}
+
+/** One array parameter, however many ids. */
+export function isAnyOf(column: SQLWrapper, rows: { id: string }[]): SQL {
+  return sql`${column} = any(${sql.param(rows.map(({ id }) => id))}::uuid[])`;
+}
+
+export function isScopedMember({ memberId }: Scope, column: SQLWrapper): SQL | undefined {
+  return memberId ? eq(column, memberId) : undefined;
+}
+
+/** For a query that has `members` in it. */
+export function isInGroup({ group }: Scope): SQL | undefined {
+  return group ? sql`lower(${members.group}) = lower(${group})` : undefined;
+}
+
+export function isInPeriod({ start, end }: Period, column: SQLWrapper): SQL | undefined {
+  return and(start ? gte(column, start) : undefined, end ? lt(column, end) : undefined);
+}
+
+/** One person in one course. */
+export interface Seat {
+  courseId: string;
+  memberId: string;
+  name: string;
+  group: string | null;
+  enrolledAt: Date;
+}
+
+/** Everyone with an active or completed enrollment, by name. */
+export function listSeats({ db }: Context, scope: Scope): Promise<Seat[]> {
+  return db
+    .select({
+      courseId: enrollments.courseId,
+      memberId: members.id,
+      name: members.name,
+      group: members.group,
+      enrolledAt: enrollments.createdAt,
+    })
+    .from(enrollments)
+    .innerJoin(members, eq(members.id, enrollments.memberId))
+    .where(
+      and(
+        isAnyOf(enrollments.courseId, scope.courses),
+        isEnrolled,
+        isInGroup(scope),
+        isScopedMember(scope, members.id),
+      ),
+    )
+    .orderBy(sql`lower(${members.name})`, members.id);
+}
