@@ -240,6 +240,7 @@ CREATE TABLE "members" (
 	"name" text NOT NULL,
 	"email" text,
 	"phone" text,
+	"group" text,
 	"notify_email" boolean DEFAULT true NOT NULL,
 	"notify_sms" boolean DEFAULT true NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
@@ -247,6 +248,15 @@ CREATE TABLE "members" (
 	"deleted_at" timestamp (3) with time zone,
 	CONSTRAINT "members_tenant" UNIQUE("institution_id","id"),
 	CONSTRAINT "members_user" UNIQUE("user_id","institution_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "item_progress" (
@@ -426,6 +436,8 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_users_id_fk" FOREIGN KEY (
 ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_fk" FOREIGN KEY ("institution_id","created_by") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_author_id_fk" FOREIGN KEY ("institution_id","author_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_progress" ADD CONSTRAINT "item_progress_item_id_fk" FOREIGN KEY ("institution_id","item_id") REFERENCES "public"."syllabus_items"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_progress" ADD CONSTRAINT "item_progress_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -466,6 +478,7 @@ CREATE INDEX "materials_asset" ON "materials" USING btree ("asset_id");--> state
 CREATE UNIQUE INDEX "invites_one_join_code" ON "invites" USING btree ("institution_id") WHERE "invites"."is_join_code";--> statement-breakpoint
 CREATE INDEX "invites_by_expiry" ON "invites" USING btree ("institution_id","expires_at","id");--> statement-breakpoint
 CREATE INDEX "members_by_name" ON "members" USING btree ("institution_id",lower("name"),"id");--> statement-breakpoint
+CREATE INDEX "notes_member" ON "notes" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "item_progress_member" ON "item_progress" USING btree ("member_id","last_opened_at");--> statement-breakpoint
 CREATE INDEX "sessions_recording" ON "sessions" USING btree ("recording_asset_id");--> statement-breakpoint
 CREATE INDEX "sessions_course" ON "sessions" USING btree ("course_id","starts_at");--> statement-breakpoint
