@@ -1,11 +1,14 @@
 import type { AssessmentKind, AssessmentSummary } from '@lectern/core/contract/assessments';
-import type { MaterialKind } from '@lectern/core/contract/materials';
 import type { Session } from '@lectern/core/contract/sessions';
 import type { Entry } from '@lectern/core/rules/outline';
+import { materialDetail, materialIcon } from '@/features/materials/labels';
 import { sessionIcons, sessionTitle, sessionTypeLabel } from '@/features/sessions/labels';
 import type { Formats } from '@/platform/format';
 import { i18n } from '@/platform/i18n';
 import type { IconName } from '@/ui/icon';
+
+/** An entry, whether or not a session's materials come with it. */
+export type Listed<Of = Entry> = Of extends Entry ? Pick<Of, 'kind' | 'item'> : never;
 
 export interface EntryDescription {
   icon: IconName;
@@ -18,13 +21,6 @@ export const assessmentIcons: Record<AssessmentKind, IconName> = {
   homework: 'create-outline',
   exam: 'school-outline',
   survey: 'chatbox-ellipses-outline',
-};
-
-const materialIcons: Record<MaterialKind, IconName> = {
-  video: 'film-outline',
-  document: 'document-text-outline',
-  link: 'link-outline',
-  page: 'reader-outline',
 };
 
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
@@ -57,7 +53,7 @@ function assessmentDetail(assessment: AssessmentSummary, format: Formats): strin
 }
 
 /** How a row of any syllabus shows an item. `format` comes from `useFormat()`. */
-export function describeEntry({ kind, item }: Entry, format: Formats): EntryDescription {
+export function describeEntry({ kind, item }: Listed, format: Formats): EntryDescription {
   switch (kind) {
     case 'session':
       return {
@@ -66,7 +62,7 @@ export function describeEntry({ kind, item }: Entry, format: Formats): EntryDesc
         detail: sessionDetail(item, format),
       };
     case 'material':
-      return { icon: materialIcons[item.kind], title: item.title, detail: '' };
+      return { icon: materialIcon(item), title: item.title, detail: materialDetail(item) };
     case 'assessment':
       return {
         icon: assessmentIcons[item.kind],

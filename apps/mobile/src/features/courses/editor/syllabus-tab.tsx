@@ -1,51 +1,26 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { SessionRow } from '@/features/sessions/session-row';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { EmptyState } from '@/ui/empty-state';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/theme';
+import { lazy, Suspense, type ReactNode } from 'react';
+import { Stack } from '@/ui/layout';
+import { LoadingState } from '@/ui/loading-state';
+import { OtherRuns } from './other-runs';
 import type { TabProps } from './tab-props';
 
-export function SyllabusTab({ course }: TabProps): ReactNode {
-  const { t } = useTranslation();
-  const { id, sessions } = course;
-  const add = {
-    icon: 'add',
-    label: t('courses.editor.addSession'),
-    onPress: () => router.push(`/courses/${id}/sessions/new`),
-  } as const;
-
-  if (sessions.length === 0) {
-    return (
-      <EmptyState
-        icon="calendar-outline"
-        title={t('courses.detail.noSessions')}
-        message={t('courses.editor.emptySyllabus')}
-        action={add}
-      />
-    );
-  }
-  return (
-    <Card>
-      <Text variant="section" level={2}>
-        {t('courses.sessionCount', { count: sessions.length })}
-      </Text>
-      {sessions.map((session) => (
-        <SessionRow
-          key={session.id}
-          session={session}
-          onPress={() => router.push(`/sessions/${session.id}/edit`)}
-        />
-      ))}
-      <Button {...add} variant="link" style={styles.add} />
-    </Card>
-  );
+/** Dragging needs two large libraries, which this keeps out of the web app's first download. */
+async function loadEditor() {
+  return { default: (await import('@/features/syllabus/editor/syllabus-editor')).SyllabusEditor };
 }
 
-const styles = StyleSheet.create({
-  add: { alignSelf: 'flex-start', marginVertical: -space.sm },
-});
+const SyllabusEditor = lazy(loadEditor);
+
+// Fetched along with the course editor, so that it also opens once the network has gone.
+void Promise.allSettled([loadEditor()]);
+
+export function SyllabusTab({ course }: TabProps): ReactNode {
+  return (
+    <Stack gap="xl">
+      <Suspense fallback={<LoadingState />}>
+        <SyllabusEditor course={course} />
+      </Suspense>
+      <OtherRuns courseId={course.id} />
+    </Stack>
+  );
+}
