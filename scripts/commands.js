@@ -25,6 +25,12 @@ async function serve(entry) {
 }
 
 /** @type {Command} */
+async function bench(args) {
+  await ensureServerBuilt();
+  await run('tsx', ['bench/main.ts', ...args]);
+}
+
+/** @type {Command} */
 function exportPhones(args) {
   const platforms = ['--platform', 'ios', '--platform', 'android'];
   // The Hermes compiler has no build for Linux on Arm.
@@ -39,6 +45,7 @@ export const commands = {
   demo: () => serve('demo.js'),
   dev: develop,
   build,
+  bench,
   check,
   format: () => run('prettier', ['--write', '--log-level', 'warn', '.']),
   test: testEverything,
