@@ -7,6 +7,7 @@ import { logoUse } from './features/assets/logo.ts';
 import { assetHandlers } from './features/assets/routes.ts';
 import { attendanceHandlers } from './features/attendance/routes.ts';
 import { coverUse } from './features/courses/cover.ts';
+import { commentHandlers } from './features/comments/routes.ts';
 import { copyHandlers } from './features/copies/routes.ts';
 import { courseHandlers } from './features/courses/routes.ts';
 import { enrollmentJobs } from './features/enrollments/jobs.ts';
@@ -41,6 +42,7 @@ export const handlers: AllHandlers = {
   assessments: assessmentHandlers,
   assets: assetHandlers,
   attendance: attendanceHandlers,
+  comments: commentHandlers,
   copies: copyHandlers,
   courses: courseHandlers,
   enrollments: enrollmentHandlers,

@@ -1,6 +1,7 @@
 import { accountProblems, accounts } from './accounts.ts';
 import { assessmentProblems, assessments } from './assessments.ts';
 import { assetProblems, assets } from './assets.ts';
+import { comments } from './comments.ts';
 import { copies } from './copies.ts';
 import { attendance, attendanceProblems } from './attendance.ts';
 import { courseProblems, courses } from './courses.ts';
@@ -25,6 +26,7 @@ export const contract = {
   assessments,
   assets,
   attendance,
+  comments,
   copies,
   courses,
   enrollments,

@@ -43,6 +43,8 @@ const participantSubmission = submission.extend({
   view: z.literal('participant').default('participant'),
   questions: z.array(askedQuestion),
   answers: z.array(answer),
+  /** Counted so far in a timed exam, so that another device can count on from it. */
+  focusedSeconds: z.int().nullable(),
   /** Null until the key may be seen. */
   key: z.array(answerKey.extend({ questionId: id })).nullable(),
 });

@@ -4,6 +4,7 @@ import { accountCases } from './accounts.ts';
 import { assessmentCases } from './assessments.ts';
 import { assetCases } from './assets.ts';
 import { attendanceCases } from './attendance.ts';
+import { commentCases } from './comments.ts';
 import { copyCases } from './copies.ts';
 import { courseCases } from './courses.ts';
 import { enrollmentCases } from './enrollments.ts';
@@ -26,6 +27,7 @@ export const cases: { [Feature in keyof Contract]: Cases<Contract[Feature]> } = 
   assessments: assessmentCases,
   assets: assetCases,
   attendance: attendanceCases,
+  comments: commentCases,
   copies: copyCases,
   courses: courseCases,
   enrollments: enrollmentCases,
