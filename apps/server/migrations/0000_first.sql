@@ -105,6 +105,19 @@ CREATE TABLE "attendance" (
 	CONSTRAINT "attendance_once" UNIQUE("session_id","member_id")
 );
 --> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"assessment_id" uuid NOT NULL,
+	"participant_id" uuid NOT NULL,
+	"submission_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "comments_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"awaits_reply" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "course_trainers" (
 	"institution_id" uuid NOT NULL,
 	"course_id" uuid NOT NULL,
@@ -415,6 +428,10 @@ ALTER TABLE "assets" ADD CONSTRAINT "assets_uploader_id_fk" FOREIGN KEY ("instit
 ALTER TABLE "logos" ADD CONSTRAINT "logos_asset_id_fk" FOREIGN KEY ("institution_id","asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_session_id_fk" FOREIGN KEY ("institution_id","session_id") REFERENCES "public"."sessions"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_assessment_id_fk" FOREIGN KEY ("institution_id","assessment_id") REFERENCES "public"."assessments"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_participant_id_fk" FOREIGN KEY ("institution_id","participant_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_submission_id_fk" FOREIGN KEY ("institution_id","submission_id") REFERENCES "public"."submissions"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_fk" FOREIGN KEY ("institution_id","author_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "course_trainers" ADD CONSTRAINT "course_trainers_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "course_trainers" ADD CONSTRAINT "course_trainers_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "courses" ADD CONSTRAINT "courses_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -461,6 +478,8 @@ CREATE INDEX "attachments_asset" ON "attachments" USING btree ("asset_id");--> s
 CREATE INDEX "questions_image" ON "questions" USING btree ("image_asset_id");--> statement-breakpoint
 CREATE INDEX "assets_uploader" ON "assets" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "attendance_member" ON "attendance" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "comments_thread" ON "comments" USING btree ("assessment_id","participant_id","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "comments_unanswered" ON "comments" USING btree ("institution_id","assessment_id","participant_id") WHERE "comments"."awaits_reply";--> statement-breakpoint
 CREATE INDEX "course_trainers_member" ON "course_trainers" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "courses_newest" ON "courses" USING btree ("institution_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "courses_cover" ON "courses" USING btree ("cover_asset_id");--> statement-breakpoint
