@@ -91,7 +91,8 @@ test('Continue moves on as things are opened, and the course reads offline', asy
   await expect(shown(page, '50%')).toBeVisible();
   await button(page, 'Continue').click();
   await expect(shown(page, 'Three books.')).toBeVisible();
-  await button(page, 'Back to the course').click();
+  await expect(button(page, 'Next: Course feedback')).toBeVisible();
+  await button(page, 'Back').click();
   await expect(shown(page, '3 of 4 done')).toBeVisible();
 
   await button(page, 'Back').click();
@@ -129,13 +130,17 @@ test('a visitor opens a free preview, whose video site hears nothing before the 
   const paid = await api.materials.create({ id, title: 'Workbook', body: 'Exercises' });
 
   await openAs(await school.invite('participant'), `/courses/${id}`);
-  await expect(page.getByRole('img', { name: 'Enrol to open' })).toHaveCount(2);
+  // The session, the workbook and the feedback survey.
+  await expect(page.getByRole('img', { name: 'Enrol to open' })).toHaveCount(3);
   await row(page, 'Taster').click();
   await expect(button(page, 'Back to the course')).toBeVisible();
   expect(outside).toEqual([]);
   await button(page, 'Play video from YouTube').click();
   await expect(page.frameLocator('iframe').getByText('A player')).toBeVisible();
   expect(outside).toEqual([expect.stringContaining('youtube-nocookie.com/embed/abcDEF_12-3')]);
+
+  await button(page, 'Back to the course').click();
+  await expect(button(page, 'Enrol')).toBeVisible();
 
   await page.goto(`/items/${paid.id}?course=${id}`);
   await expect(shown(page, 'This is not open to you')).toBeVisible();

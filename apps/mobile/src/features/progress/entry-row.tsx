@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { JoinButton } from '@/features/sessions/join-button';
+import { StandingBadge } from '@/features/submissions/standing-badge';
 import { describeEntry } from '@/features/syllabus/describe-entry';
 import { useFormat } from '@/platform/format';
 import { Badge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { entryHref } from './entry-href';
-import { StandingBadge } from './standing-badge';
 
 interface Props {
   entry: Entry;

@@ -15,9 +15,11 @@ import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import { entryHref } from './entry-href';
 
-/** Rounded down, so that 100% means that nothing is left. */
+/** 0% means that nothing is done, and 100% that nothing is left. */
 function percentLabel(percent: number): string {
-  return i18n.t('progress.percent', { percent: Math.floor(percent) });
+  return i18n.t('progress.percent', {
+    percent: percent < 1 ? Math.ceil(percent) : Math.floor(percent),
+  });
 }
 
 /** What an enrolled participant's course page leads with. */

@@ -70,7 +70,7 @@ export function Player(props: Props): ReactNode {
         />
       </VideoFrame>
       <Inline wrap>
-        <Inline gap="sm">
+        <Inline justify="center" style={styles.buttons}>
           <IconButton
             icon="play-back-outline"
             label={t('progress.player.back')}
@@ -104,5 +104,7 @@ export function Player(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   video: { width: '100%', height: '100%' },
-  rates: { flexGrow: 1, flexBasis: 300 },
+  // Beside the speeds where there is room, and centred above them where there is not.
+  buttons: { flexGrow: 1 },
+  rates: { flexGrow: 100, flexBasis: 300 },
 });

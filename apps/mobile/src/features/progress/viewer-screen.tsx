@@ -26,7 +26,7 @@ import { partIn } from './part-in-course';
 import { SessionContent } from './session-content';
 import { useRecordOpening } from './use-record-opening';
 
-// How many items the side pane lists around the open one.
+// How many items are listed around the open one.
 const NEARBY_BEFORE = 2;
 const NEARBY_AFTER = 5;
 
@@ -125,7 +125,7 @@ function Viewer({ course, entries, entry }: ViewerProps): ReactNode {
             />
           )}
         </Stack>
-        {isWide && <Nearby entries={entries} id={id} />}
+        {(isWide || entry.kind === 'material') && <Nearby entries={entries} id={id} />}
       </Columns>
     </Screen>
   );

@@ -19,7 +19,7 @@ const schedule: MenuEntry = { href: '/schedule', label: 'schedule', icon: 'calen
 
 const staffWork: MenuEntry[] = [
   home,
-  { href: '/courses', label: 'courses', icon: 'library-outline', covers: ['/sessions'] },
+  { href: '/courses', label: 'courses', icon: 'library-outline', covers: ['/items', '/sessions'] },
   schedule,
   { href: '/people', label: 'people', icon: 'people-outline' },
 ];
@@ -35,12 +35,17 @@ const menus: Record<Role, MenuEntry[]> = {
   trainer: [...staffWork, account],
   participant: [
     home,
-    { href: '/catalogue', label: 'catalogue', icon: 'grid-outline', covers: ['/courses'] },
+    {
+      href: '/catalogue',
+      label: 'catalogue',
+      icon: 'grid-outline',
+      covers: ['/courses', '/items'],
+    },
     {
       href: '/my-courses',
       label: 'myCourses',
       icon: 'book-outline',
-      covers: ['/courses', '/sessions'],
+      covers: ['/courses', '/items', '/sessions'],
     },
     schedule,
     { href: '/profile', label: 'profile', icon: 'person-outline' },

@@ -11,6 +11,11 @@ async function newPage({ trainer, course }: World): Promise<string> {
 export const materialCases: Cases<Contract['materials']> = {
   create: ({ trainer, course }) => ({ owner: trainer, request: { id: course.id, ...PAGE } }),
   get: async (world) => ({ owner: world.trainer, request: { id: await newPage(world) } }),
+  content: async (world) => ({
+    owner: world.participant,
+    request: { id: await newPage(world) },
+    sharedWith: ['classmate'],
+  }),
   update: async (world) => ({
     owner: world.trainer,
     request: { id: await newPage(world), title: 'What to bring' },
