@@ -36,7 +36,7 @@ export function DropZone({ onFiles, disabled, style, children }: DropZoneProps):
     }
     event.preventDefault();
     setIsOver(type === 'dragover' && !isTaken);
-    if (type === 'drop' && !isTaken) onFiles([...dataTransfer.files].map(toLocalFile));
+    if (type === 'drop' && !isTaken) onFiles(Array.from(dataTransfer.files, toLocalFile));
   });
 
   useEffect(() => {

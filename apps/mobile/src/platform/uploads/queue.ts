@@ -27,7 +27,7 @@ export interface Upload<Tag = unknown> {
 interface Entry extends Upload {
   key: string;
   /** Files that were added together are saved in their order. */
-  batch: LocalFile[];
+  batch: unknown;
   save: (asset: Asset) => unknown;
   cancellation: AbortController;
   /** Once every byte has arrived, so that a failed save does not send them again. */
@@ -130,14 +130,17 @@ function reasonToRefuse({ mediaType, sizeBytes }: LocalFile): string | undefined
   return undefined;
 }
 
-export function enqueue(files: LocalFile[], shared: Pick<Entry, 'key' | 'tag' | 'save'>): void {
+export function enqueue(
+  files: LocalFile[],
+  shared: Pick<Entry, 'key' | 'tag' | 'save'> & { batch?: string },
+): void {
   const added = files.map((file): Entry => {
     const problem = reasonToRefuse(file);
     return {
       ...shared,
       id: ++lastId,
       file,
-      batch: files,
+      batch: shared.batch ?? files,
       status: problem ? 'refused' : 'waiting',
       progress: 0,
       problem,

@@ -83,3 +83,11 @@ test('no further chunk is sent once another member has signed in', async () => {
   });
   expect(chunks).toEqual([5 * MB]);
 });
+
+test('a connection that goes silent is given up after a minute, to be resumed', async () => {
+  intercept = () => new Promise(() => undefined);
+  const outcome = uploadFile(lesson()).catch((error) => error);
+  await jest.advanceTimersByTimeAsync(61_000);
+
+  expect(await outcome).toMatchObject({ code: 'unreachable' });
+});

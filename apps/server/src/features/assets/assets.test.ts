@@ -5,14 +5,14 @@ import { describe, expect, test } from 'vitest';
 import { foundSchool } from '../../scenario/school.ts';
 import { sendChunk, startUpload, TUS_VERSION, upload } from '../../scenario/uploads.ts';
 import { outcomesOf, refusal, serverForTests } from '../../testing/api-tests.ts';
-import { fakeVideo, samplePng } from '../../testing/sample-files.ts';
+import { fakeVideo, samplePdf as pdf, samplePng } from '../../testing/sample-files.ts';
+import { assetJobs } from './jobs.ts';
 
 const MB = 1024 ** 2;
 const GB = 1024 ** 3;
 const server = await serverForTests({ settings: { STORAGE_LIMIT_GB: '6' } });
 const { url, clock, context } = server;
 
-const pdf = { name: 'notes.pdf', type: 'application/pdf', bytes: Buffer.from('%PDF-1.7\n%%EOF') };
 const video = fakeVideo(1_000_000);
 
 const newAdmin = async () => (await foundSchool(url)).admin;
@@ -93,6 +93,29 @@ describe('uploads', () => {
     expect((await refusal(startUpload(admin, pdf, 0))).code).toBe('file_empty');
   });
 
+  test.each([
+    ['IMG_0412.MOV', '', '0000001466747970717420200000020071742020', 'video/quicktime'],
+    [
+      'lesson.m4v',
+      'application/octet-stream',
+      '00000020667479704d345620000002004d345620',
+      'video/x-m4v',
+    ],
+    ['screen.mkv', '', '1a45dfa38b4282886d6174726f736b61', 'video/matroska'],
+    ['tab.webm', 'audio/webm', '1a45dfa3874282847765626d', 'video/webm'],
+  ])('%s, declared as %j, counts as a video', async (name, type, header, mediaType) => {
+    const admin = await newAdmin();
+    await startUpload(admin, { name, type }, 2 * GB);
+    const bytes = Buffer.concat([Buffer.from(header, 'hex')], 5000);
+    const id = await upload(admin, { name, type, bytes });
+    expect(await admin.api.assets.describe({ id })).toEqual({
+      id,
+      filename: name,
+      mediaType,
+      sizeBytes: 5000,
+    });
+  });
+
   test('more bytes than were announced are refused', async () => {
     const admin = await newAdmin();
     const id = await startUpload(admin, pdf, 5);
@@ -112,6 +135,8 @@ describe('uploads', () => {
     const id = await startUpload(admin, video, 2 * GB);
     const others = Array.from({ length: 5 }, () => startUpload(admin, video, 2 * GB));
     expect(await outcomesOf(others)).toEqual({ ok: 2, storage_full: 3 });
+
+    expect(await admin.api.assets.storage({})).toEqual({ usedBytes: 6 * GB, limitBytes: 6 * GB });
 
     await admin.http.delete(`/assets/${id}`);
     expect(await isOnDisk(id)).toBe(false);
@@ -143,4 +168,23 @@ test('after two days unused files are cleared, and files in use are kept', async
   expect(await keptAfter(47)).toEqual([true, true, true]);
   expect(await keptAfter(2)).toEqual([true, false, false]);
   expect((await download(admin, ids[1])).status).toBe(404);
+});
+
+test('a file that is attached while the clearing runs is either kept whole or refused', async () => {
+  const admin = await newAdmin();
+  const { id } = await admin.api.courses.create({ title: 'Data Analysis' });
+  const assetIds = await Promise.all(Array.from({ length: 12 }, () => upload(admin, pdf)));
+  clock.advance({ days: 3 });
+
+  const attaching = assetIds.map((assetId) => admin.api.materials.create({ id, assetId }));
+  const clearing = Promise.any(attaching).then(() =>
+    Promise.all(assetJobs.map((job) => job.run(context))),
+  );
+  const { ok, not_found = 0 } = await outcomesOf(attaching);
+  await clearing;
+
+  expect(ok + not_found).toBe(12);
+  const { materials } = await admin.api.courses.get({ id });
+  const kept = await Promise.all(materials.map(({ assetId }) => isOnDisk(assetId)));
+  expect(kept).toEqual(Array(ok).fill(true));
 });

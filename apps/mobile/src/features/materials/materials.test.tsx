@@ -1,0 +1,90 @@
+import { contract } from '@lectern/core/contract';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { serve } from '@/testing/fake-server';
+import { makeMe } from '@/testing/members';
+import { renderApp } from '@/testing/render-app';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  Directory: class {
+    create() {}
+  },
+  File: class {
+    static downloadFileAsync = jest.fn();
+    constructor(_folder, name) {
+      this.uri = `file:///cache/${name}`;
+    }
+  },
+}));
+
+const asset = {
+  id: 'a1',
+  filename: "../Şule'nin ödevi 作业.pdf",
+  mediaType: 'application/pdf',
+  sizeBytes: 2_500_000,
+};
+
+async function openEditor() {
+  serve(contract.assets.describe, asset);
+  serve(contract.materials.get, {
+    id: 'm1',
+    courseId: 'c1',
+    kind: 'document',
+    title: 'Slides',
+    assetId: asset.id,
+    freePreview: false,
+  });
+  await renderApp('/materials/m1/edit', makeMe('trainer'));
+  return screen.findByText('2.4 MB');
+}
+
+test('a file is downloaded with the token under a safe name, and then shared', async () => {
+  File.downloadFileAsync.mockRejectedValueOnce(new Error('404')).mockResolvedValue({});
+  const row = await openEditor();
+
+  fireEvent.press(row);
+  await screen.findByText('The file could not be downloaded. Try again.');
+  expect(shareAsync).not.toHaveBeenCalled();
+
+  fireEvent.press(row);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  expect(shareAsync.mock.lastCall[0]).toBe("file:///cache/__Şule'nin ödevi 作业.pdf");
+  const [address, , { headers }] = File.downloadFileAsync.mock.lastCall;
+  expect([address, headers.Authorization]).toEqual([
+    '/api/assets/a1',
+    expect.stringMatching(/^Bearer ./),
+  ]);
+});
+
+test('refused access to files offers the settings', async () => {
+  getDocumentAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  await openEditor();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Replace' }));
+
+  expect(await screen.findByText('Allow files to upload')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+test('a linked video needs https, and goes into its section', async () => {
+  const created = serve(contract.materials.create, {});
+  await renderApp('/courses/c1/materials/new?kind=link&sectionId=s1', makeMe('trainer'));
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'A talk');
+  fireEvent.changeText(screen.getByLabelText('Link'), 'http://vimeo.com/1');
+  fireEvent.press(screen.getByText('A video'));
+  fireEvent.press(screen.getByRole('button', { name: 'Add link' }));
+  await screen.findByText('Enter a link that starts with https://.');
+
+  fireEvent.changeText(screen.getByLabelText('Link'), 'https://vimeo.com/1');
+  fireEvent.press(screen.getByRole('button', { name: 'Add link' }));
+
+  await screen.findByText('Link added');
+  expect(created.map(({ input }) => input)).toEqual([
+    { title: 'A talk', url: 'https://vimeo.com/1', kind: 'video', sectionId: 's1' },
+  ]);
+});
