@@ -75,3 +75,22 @@ test('closing a sheet with unsaved input asks first', async () => {
 
   expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Mina Okafor');
 });
+
+test('someone deactivated everywhere can delete their account from the sign-in screen', async () => {
+  serve(contract.accounts.login, problem('deactivated'));
+  const deletions = serve(contract.accounts.deleteByPassword);
+  await renderApp('/sign-in');
+
+  await type('E-mail', 'mina@example.com');
+  await type('Password', 'a long password');
+  await press('Sign in');
+  await press('Delete account');
+  expect(deletions).toHaveLength(0);
+  await press('Delete my account');
+
+  expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
+  expect(deletions[0].input).toMatchObject({
+    email: 'mina@example.com',
+    password: 'a long password',
+  });
+});

@@ -1,9 +1,10 @@
 import { isStaff } from '@lectern/core/contract/route';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSignOut } from '@/features/submissions/drafts/use-sign-out';
 import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
-import { signOut, useMe } from '@/platform/sign-in';
+import { useMe } from '@/platform/sign-in';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Columns, Stack } from '@/ui/layout';
@@ -18,6 +19,7 @@ import { Memberships } from './memberships';
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { member, institution } = useMe();
+  const signOut = useSignOut();
   const [isDeleting, setIsDeleting] = useState(false);
 
   return (

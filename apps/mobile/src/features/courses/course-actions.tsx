@@ -2,13 +2,20 @@ import type { Course } from '@lectern/core/contract/courses';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ShareButton } from '@/features/storefront/share-button';
 import { Button } from '@/ui/button';
 import { Inline } from '@/ui/layout';
 import { StatusBadge } from './status-badge';
 
 /** What stands at the end of the course page's header. */
 export function HeaderActions({ course }: { course: Course }): ReactNode {
-  return course.view === 'staff' && <StatusBadge status={course.status} />;
+  if (course.view !== 'staff') return null;
+  return (
+    <Inline>
+      <StatusBadge status={course.status} />
+      <ShareButton course={course} iconOnly />
+    </Inline>
+  );
 }
 
 export function StaffActions({ id }: { id: string }): ReactNode {

@@ -93,6 +93,17 @@ test('a sign-out that has not reached the server is finished before the next sig
   expect([...keychain.values()]).toEqual(['token-Ben']);
 });
 
+test("a sign-out names its member, and gives way to someone else's sign-in", async () => {
+  const logouts = serve(contract.accounts.logout, problem('member_mismatch'));
+  serve(contract.accounts.me, ben);
+
+  await signOut();
+  await settle();
+
+  expect(logouts.map(({ headers }) => headers['X-Expected-Member'])).toEqual(['member-Ada']);
+  expect(signInState().me).toEqual(ben);
+});
+
 test('a wrong password does not sign the member out; an ended token does', async () => {
   serve(contract.accounts.deleteAccount, problem('wrong_password'));
   await expect(api.accounts.deleteAccount()).rejects.toMatchObject({ status: 401 });

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
 import { hasCode } from '@/platform/api';
 import { FormError, useApiForm } from '@/platform/forms';
 import { Button } from '@/ui/button';
@@ -9,6 +10,9 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { CredentialFields, knownPerson, newPerson, signInWith, signUpWith } from '../credentials';
 import { AccountField, blankCredentials } from '../fields';
+
+/** The name is out of sight then, and is not checked. */
+const returningPerson = knownPerson.and(z.object({ name: z.string() }));
 
 interface Props {
   coursePage: string;
@@ -24,12 +28,12 @@ export function AccountForm({ coursePage, submitLabel, onSignedIn }: Props): Rea
 
   const defaultValues = { ...blankCredentials, name: '' };
   const form = useApiForm({
-    schema: isNew ? newPerson : knownPerson,
+    schema: isNew ? newPerson : returningPerson,
     defaultValues,
-    submit: (values) =>
-      'name' in values && typeof values.name === 'string'
-        ? signUpWith({ ...values, name: values.name, coursePage })
-        : signInWith({ ...values, coursePage }),
+    submit: ({ name, ...credentials }) =>
+      isNew
+        ? signUpWith({ ...credentials, name, coursePage })
+        : signInWith({ ...credentials, coursePage }),
     problemFields: { email_taken: 'email', wrong_code: 'code' },
     refresh: false,
     onSuccess: onSignedIn,
