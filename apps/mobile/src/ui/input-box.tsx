@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useInputBox } from './field';
 import { colors, sizes, typography } from './theme';
@@ -16,6 +16,9 @@ export type InputBoxProps = Omit<TextInputProps, 'onChange' | 'onChangeText' | '
   disabled?: boolean;
   ref?: Ref<TextInput>;
 };
+
+/** A phone's multiline input grows with its text; a browser's has to be asked. */
+const GROWS: object = Platform.OS === 'web' ? { fieldSizing: 'content' } : {};
 
 /** The bare text box under `TextInput` and `SearchInput`. */
 export function InputBox({
@@ -51,7 +54,7 @@ export function InputBox({
           setFocused(false);
           onBlur?.();
         }}
-        style={[styles.input, input.multiline && styles.multiline, style]}
+        style={[styles.input, input.multiline && [styles.multiline, GROWS], style]}
       />
       {trailing}
     </View>

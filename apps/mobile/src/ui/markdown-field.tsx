@@ -89,7 +89,7 @@ export function MarkdownInput({ label, hint, grow, ref, ...input }: Props): Reac
             selected.current = nativeEvent.selection;
             setPlaced(undefined);
           }}
-          style={styles.text}
+          style={[styles.text, styles.box]}
         />
       )}
     </Field>
@@ -138,5 +138,7 @@ const styles = StyleSheet.create({
   letter: { width: sizes.tap, height: sizes.tap, alignItems: 'center', justifyContent: 'center' },
   italic: { fontStyle: 'italic', fontWeight: '500' },
   disabled: { opacity: 0.35 },
+  // Beyond this it scrolls, so that the toolbar stays within reach.
+  box: { maxHeight: 2 * LEAST_HEIGHT },
   text: { minHeight: LEAST_HEIGHT },
 });

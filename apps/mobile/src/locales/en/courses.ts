@@ -15,6 +15,7 @@ export const courses = {
   seatsTakenOf: '{{taken}} of {{capacity}} seats taken',
   noSeatsLeft: 'No seats left',
   salesClosed: 'Sales closed',
+  salesClose: 'Sales close {{when}}',
   newCourse: 'New course',
   list: {
     search: 'Search courses',
@@ -107,7 +108,7 @@ export const courses = {
       salesClosedDetail: 'Nobody can buy it or enrol.',
       pastSessions_one: '{{count}} session is in the past',
       pastSessions_other: '{{count}} sessions are in the past',
-      pastSessionsDetail: 'New participants cannot attend, and it counts against them.',
+      pastSessionsDetail: 'Check the dates before people enrol.',
       noVideo_one: '{{count}} archive has no video',
       noVideo_other: '{{count}} archives have no video',
       noVideoDetail: 'Add a file or a link.',

@@ -11,6 +11,7 @@ import { ChipGroup } from '@/ui/chip';
 import { Columns, Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
+import { useIsTyping } from '@/ui/use-is-typing';
 import { useIsWide } from '@/ui/use-is-wide';
 import { CourseFacts } from '../course-facts';
 import { priceLabel } from '../labels';
@@ -44,6 +45,7 @@ function Editor({
   const { t } = useTranslation();
   const format = useFormat();
   const isWide = useIsWide();
+  const isTyping = useIsTyping();
   const editor = useCourseForm(course, reload);
   const { control, setFocus } = editor.form;
   const scrollRef = useRef<ScrollView>(null);
@@ -99,7 +101,7 @@ function Editor({
           onChange={(name) => go({ tab: name })}
         />
       }
-      footer={isWide ? saveNotice : phoneFooter}
+      footer={isWide || isTyping ? saveNotice : phoneFooter}
     >
       {isArchived && (
         <Notice tone="neutral" icon="archive-outline" message={t('courses.publishing.archived')} />

@@ -1,5 +1,5 @@
 import { contract } from '@lectern/core/contract';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { queryClient } from '@/platform/cache';
 import { makeCourse, makeStaffCourse } from '@/testing/courses';
@@ -27,6 +27,12 @@ async function openEditor(tab, fields = {}) {
   });
   await renderApp(`/courses/data/edit?tab=${tab}`, makeMe('trainer'));
   return server;
+}
+
+/** A press that starts a save. */
+async function saveBy(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 const status = (words) => screen.getByText(new RegExp(`· ${words}$`));
@@ -73,7 +79,7 @@ test('a refused save shows why, keeps the input across tabs, and can be retried'
   expect(await screen.findByLabelText('Price')).toHaveDisplayValue('25');
 
   server.reply = undefined;
-  await press('Retry');
+  await saveBy('Retry');
   await waitSeconds(1);
   expect(server.changes).toEqual([{ priceMinor: 2500, currency: 'EUR' }]);
 });
@@ -83,7 +89,7 @@ test('a published course’s price waits to be confirmed', async () => {
   await type('Price', '4');
   await waitSeconds(5);
   await type('Price', '490');
-  await press('Change price to €490.00');
+  await saveBy('Change price to €490.00');
   await waitSeconds(1);
   expect(server.changes).toEqual([{ priceMinor: 49_000, currency: 'EUR' }]);
 });

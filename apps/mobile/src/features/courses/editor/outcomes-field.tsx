@@ -6,7 +6,7 @@ import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { IconButton } from '@/ui/icon-button';
 import { InputBox } from '@/ui/input-box';
-import { space } from '@/ui/theme';
+import { sizes, space } from '@/ui/theme';
 import { useField } from '@/ui/use-field';
 import type { FieldProps } from './tab-props';
 import type { CourseValues } from './use-course-form';
@@ -43,9 +43,14 @@ export function OutcomesField({ control, disabled }: FieldProps): ReactNode {
           maxLength={MAX_OUTCOME_LENGTH}
           disabled={disabled}
           autoFocus={index === addedAt}
+          multiline
+          blurOnSubmit
           returnKeyType="next"
-          onChange={(text) => onChange(lines.map((each, at) => (at === index ? text : each)))}
-          onSubmit={canAdd ? add : undefined}
+          style={styles.line}
+          onChange={(text) =>
+            onChange(lines.map((each, at) => (at === index ? text.replaceAll('\n', ' ') : each)))
+          }
+          onSubmit={() => canAdd && add()}
           trailing={
             !disabled &&
             (line !== '' || index > 0) && (
@@ -74,5 +79,6 @@ export function OutcomesField({ control, disabled }: FieldProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  line: { minHeight: sizes.control - 2 },
   add: { alignSelf: 'flex-start', marginVertical: -space.xs },
 });

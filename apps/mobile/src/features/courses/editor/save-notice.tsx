@@ -70,9 +70,9 @@ export function SaveNotice({ course, editor, onShow }: Props): ReactNode {
     case 'failed':
       return (
         <Notice tone="bad" message={t('autosave.failed', { label })} detail={failureText(failure)}>
-          <Inline>
+          <Inline wrap>
             {discard}
-            <Button compact grow label={t('common.retry')} onPress={() => void editor.flush()} />
+            <Button compact label={t('common.retry')} onPress={() => void editor.flush()} />
           </Inline>
         </Notice>
       );
@@ -90,11 +90,10 @@ function PriceChange({
   const price = priceLabel({ ...course, ...typed }, format);
   return (
     <Notice message={t('courses.editor.priceWaits', { price: priceLabel(course, format) })}>
-      <Inline>
+      <Inline wrap>
         {discard}
         <Button
           compact
-          grow
           label={t('courses.editor.changePrice', { price })}
           onPress={() => editor.confirm('price')}
         />
