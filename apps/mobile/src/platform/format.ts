@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { formatMoney } from '@lectern/core/rules/money';
+import { shownPercent } from '@lectern/core/rules/scoring';
 import { format } from 'date-fns/format';
 import { serverNow } from './clock';
 import { i18n } from './i18n';
@@ -21,6 +22,22 @@ export interface Formats {
   /** "Tue" */
   weekday: (instant: Instant) => string;
   money: (amountMinor: number, currency: string) => string;
+  percent: typeof formatPercent;
+  points: typeof formatPoints;
+}
+
+const NOTHING_TO_SHOW = '–';
+
+/** "89.7%", never rounded up to a threshold that it misses. */
+export function formatPercent(percent: number | null): string {
+  if (percent === null) return NOTHING_TO_SHOW;
+  const style = { style: 'percent', maximumFractionDigits: 1 } as const;
+  return (shownPercent(percent) / 100).toLocaleString(i18n.language, style);
+}
+
+/** "7.5" */
+function formatPoints(points: number | null): string {
+  return points?.toLocaleString(i18n.language, { maximumFractionDigits: 2 }) ?? NOTHING_TO_SHOW;
 }
 
 export function deviceTimeZone(): string {
@@ -50,6 +67,8 @@ export function formatsFor(institutionZone: string, viewerZone: string): Formats
     dayAndMonth: (instant) => show(instant, 'd MMM'),
     weekday: (instant) => show(instant, 'EEE'),
     money: (amountMinor, currency) => formatMoney(amountMinor, currency, i18n.language),
+    percent: formatPercent,
+    points: formatPoints,
   };
 }
 

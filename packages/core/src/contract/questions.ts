@@ -6,6 +6,8 @@ export type QuestionType = (typeof questionTypes)[number];
 
 export const MAX_QUESTIONS = 200;
 const MAX_OPTIONS = 26;
+export const MAX_ANSWER_FILES = 30;
+export const MAX_ANSWER_LENGTH = 100_000;
 
 const POINTS_RANGE = 'Enter points from 0 to 1000.';
 export const points = z.number(POINTS_RANGE).min(0, POINTS_RANGE).max(1000, POINTS_RANGE);
@@ -85,10 +87,10 @@ export type Question = z.output<typeof question>;
 /** Option indexes, text, a rating or asset ids. Null clears an answer. */
 export const answerValue = z.union([
   z.array(z.int()).max(MAX_OPTIONS),
-  z.array(id).max(30),
+  z.array(id).max(MAX_ANSWER_FILES),
   z
     .string()
-    .max(100_000)
+    .max(MAX_ANSWER_LENGTH)
     .regex(/^[^\0]*$/),
   z.int(),
   z.null(),

@@ -25,7 +25,7 @@ export interface Work {
   attempts: PastAttempt[];
 }
 
-export function isHandIn({ status, source }: PastAttempt): boolean {
+export function isHandIn({ status, source }: Pick<PastAttempt, 'status' | 'source'>): boolean {
   return status !== 'in_progress' && source !== 'missing';
 }
 

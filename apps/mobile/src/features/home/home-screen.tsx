@@ -1,3 +1,5 @@
+import { isStaff } from '@lectern/core/contract/route';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, assetSource } from '@/platform/api';
@@ -7,6 +9,7 @@ import { useApiQuery } from '@/platform/queries';
 import { QueryView } from '@/platform/query-view';
 import { useMe } from '@/platform/sign-in';
 import { BrandMark } from '@/ui/brand-mark';
+import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/use-is-wide';
 import { Greeting } from './greeting';
@@ -19,7 +22,8 @@ const REREAD_MS = 60_000;
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { name, logoUrl } = useMe().institution;
+  const { member, institution } = useMe();
+  const { name, logoUrl } = institution;
   const now = useNow(TICK_MS);
   const query = useApiQuery(api.home.get, undefined, { refetchInterval: REREAD_MS });
   // On a wide window the open drawer already carries the brand.
@@ -30,6 +34,16 @@ export function HomeScreen(): ReactNode {
     <Screen
       title={t('navigation.home')}
       header={isWide ? <Greeting /> : brand}
+      actions={
+        !isWide &&
+        !isStaff(member.role) && (
+          <IconButton
+            icon="calendar-outline"
+            label={t('navigation.schedule')}
+            onPress={() => router.navigate('/schedule')}
+          />
+        )
+      }
       onRefresh={() => isOnline() && query.refetch()}
     >
       {!isWide && <Greeting />}

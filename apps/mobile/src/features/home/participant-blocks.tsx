@@ -3,6 +3,7 @@ import { roomState } from '@lectern/core/rules/room';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DueSoon, useDueSoon } from '@/features/submissions/list/due-soon';
 import { EmptyState } from '@/ui/empty-state';
 import { Columns, Stack } from '@/ui/layout';
 import { Section } from '@/ui/section';
@@ -14,6 +15,7 @@ export function ParticipantBlocks({ home, now }: { home: ParticipantHome; now: D
   const { t } = useTranslation();
   const { upcoming, hasCourses } = home;
   const next = upcoming.find((session) => roomState(session, now) === 'open') ?? upcoming[0];
+  const due = useDueSoon(now);
   const later = upcoming.filter((session) => session !== next);
 
   return (
@@ -21,7 +23,8 @@ export function ParticipantBlocks({ home, now }: { home: ParticipantHome; now: D
       <Stack>
         {next && <NextSession session={next} now={now} />}
         <HeldSeats home={home} now={now} />
-        {!next && <NothingAhead hasCourses={hasCourses} />}
+        {!next && due.length === 0 && <NothingAhead hasCourses={hasCourses} />}
+        {due.length > 0 && <DueSoon items={due} />}
       </Stack>
       {later.length > 0 && (
         <Section title={t('home.comingUp')}>

@@ -2,6 +2,7 @@ import { accounts } from './accounts';
 import { autosave } from './autosave';
 import { assets } from './assets';
 import { branding } from './branding';
+import { comments } from './comments';
 import { common } from './common';
 import { copies } from './copies';
 import { courses } from './courses';
@@ -17,6 +18,7 @@ import { schedule } from './schedule';
 import { sessions } from './sessions';
 import { settings } from './settings';
 import { storefront } from './storefront';
+import { submissions } from './submissions';
 import { syllabus } from './syllabus';
 
 /** One file for each area of the app, used as `t('common.retry')`. */
@@ -25,6 +27,7 @@ export const en = {
   autosave,
   assets,
   branding,
+  comments,
   common,
   copies,
   courses,
@@ -41,5 +44,6 @@ export const en = {
   sessions,
   settings,
   storefront,
+  submissions,
   syllabus,
 } as const;

@@ -9,6 +9,7 @@ export const navigation = {
   account: 'Account',
   catalogue: 'Catalogue',
   myCourses: 'My courses',
+  homework: 'Homework',
   profile: 'Profile',
   roles: { admin: 'Admin', trainer: 'Trainer', participant: 'Participant' },
   notFoundTitle: 'Page not found',

@@ -14,17 +14,6 @@ export const progress = {
   emptySection: 'Nothing here yet.',
   showMore: 'Show {{count}} more',
   outcomes: 'What you will learn',
-  standings: {
-    upcoming: 'Not open yet',
-    todo: 'To do',
-    draft: 'Draft saved',
-    handedIn: 'Handed in',
-    late: 'Handed in late',
-    missing: 'Missing',
-    returned: 'Returned',
-    graded: 'Graded',
-    excused: 'Excused',
-  },
   viewer: {
     title: 'Lesson',
     current: 'Now',

@@ -11,6 +11,8 @@ export interface MenuEntry {
   icon: IconName;
   /** Where else this entry is highlighted, besides its own address and those below it. */
   covers?: string[];
+  /** Five tabs are all that fit. On a phone, Home leads to this one. */
+  hasNoTab?: boolean;
 }
 
 const home: MenuEntry = { href: '/', label: 'home', icon: 'home-outline' };
@@ -47,7 +49,13 @@ const menus: Record<Role, MenuEntry[]> = {
       icon: 'book-outline',
       covers: ['/courses', '/items', '/sessions'],
     },
-    schedule,
+    {
+      href: '/homework',
+      label: 'homework',
+      icon: 'create-outline',
+      covers: ['/assessments', '/submissions'],
+    },
+    { ...schedule, hasNoTab: true },
     { href: '/profile', label: 'profile', icon: 'person-outline' },
   ],
 };

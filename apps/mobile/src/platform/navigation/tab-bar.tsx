@@ -18,6 +18,7 @@ export function TabBar(): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { entries, active } = useMenu('participant');
+  const tabs = entries.filter((entry) => !entry.hasNoTab);
 
   return (
     <View
@@ -25,7 +26,7 @@ export function TabBar(): ReactNode {
       aria-label={t('navigation.menu')}
       style={[styles.bar, { paddingBottom: Math.max(bottom, space.xs) }]}
     >
-      {entries.map((entry) => {
+      {tabs.map((entry) => {
         const isActive = entry === active;
         const tone = isActive ? 'primary' : 'muted';
         return (

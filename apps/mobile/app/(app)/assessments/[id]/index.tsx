@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { AssessmentScreen } from '@/features/submissions/brief/assessment-screen';
+
+export default function AssessmentRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <AssessmentScreen id={id} />;
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '@/platform/api';
+import { useApiQuery } from '@/platform/queries';
+import { Section } from '@/ui/section';
+import { matches, type MyWork } from './filters';
+import { WorkRow } from './work-row';
+
+const SHOWN = 4;
+
+/** The most pressing work, soonest first. What is neither open nor dated can wait. */
+export function useDueSoon(now: Date): MyWork[] {
+  const { data } = useApiQuery(api.assessments.mine);
+  const canWait = ({ standing, dueAt, closesAt }: MyWork): boolean =>
+    standing === 'upcoming' && !dueAt && !closesAt;
+  const due = data?.items.filter((work) => matches('open', work, now) && !canWait(work));
+  return due?.slice(0, SHOWN) ?? [];
+}
+
+export function DueSoon({ items }: { items: MyWork[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section
+      title={t('submissions.list.dueSoon')}
+      action={{ label: t('submissions.list.seeAll'), onPress: () => router.navigate('/homework') }}
+    >
+      {items.map((work) => (
+        <WorkRow key={work.id} work={work} />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReplyOf } from '@lectern/core/client';
+import type { Contract } from '@lectern/core/contract';
+import type { Standing } from '@lectern/core/contract/assessments';
+import { isPastDeadline } from '../deadline';
+
+export type MyWork = ReplyOf<Contract['assessments']['mine']>['items'][number];
+
+export const FILTERS = ['open', 'handedIn', 'graded', 'missing'] as const;
+export type Filter = (typeof FILTERS)[number];
+
+const STANDINGS: Record<Filter, Standing[]> = {
+  open: ['upcoming', 'todo', 'draft', 'returned', 'missing'],
+  handedIn: ['handedIn', 'late'],
+  graded: ['graded', 'excused'],
+  missing: ['missing'],
+};
+
+/** Overdue work is still to do for as long as it would be accepted. */
+export function matches(filter: Filter, { standing, closesAt }: MyWork, now: Date): boolean {
+  if (!standing || !STANDINGS[filter].includes(standing)) return false;
+  return !(filter === 'open' && standing === 'missing' && isPastDeadline(closesAt, now));
+}

@@ -1,0 +1,148 @@
+import { contract } from '@lectern/core/contract';
+import { act, screen } from '@testing-library/react-native';
+import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { router } from 'expo-router';
+import { AppState } from 'react-native';
+import { uploadFile } from '@/platform/uploads/upload-file';
+import { setConnected } from '@/testing/device';
+import { serve } from '@/testing/fake-server';
+import { press, type, waitSeconds } from '@/testing/gestures';
+import { makeMe } from '@/testing/members';
+import { renderApp } from '@/testing/render-app';
+import { makeAssignment, makeAttempt, makeQuestion } from '@/testing/submissions';
+
+const mockDisk = new Set();
+
+jest.mock('@/platform/uploads/upload-file');
+jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: {},
+  ImageManipulator: {
+    manipulate: () => ({
+      renderAsync: async () => ({ saveAsync: async () => ({ uri: 'cache/small.jpg' }) }),
+    }),
+  },
+}));
+jest.mock('expo-file-system', () => ({
+  Paths: { document: 'documents' },
+  Directory: class {
+    create() {}
+  },
+  File: class {
+    constructor(...parts) {
+      this.uri = parts.join('/');
+      this.exists = mockDisk.has(this.uri);
+    }
+    move = (place) => mockDisk.add(place.uri);
+    delete = () => mockDisk.delete(this.uri);
+  },
+}));
+
+const { submissions, assessments, comments } = contract;
+const mina = makeMe('participant', 'Mina');
+
+function openAttempt(fields = {}, assignment = {}) {
+  serve(submissions.get, makeAttempt(fields));
+  serve(assessments.get, makeAssignment(assignment));
+  return renderApp('/submissions/try', mina);
+}
+
+test('a photo is kept out of the cache until it has gone up and joined the answer', async () => {
+  const saves = serve(submissions.saveAnswer, { state: 'saved' });
+  let finishUpload;
+  uploadFile.mockReturnValue(new Promise((resolve) => (finishUpload = resolve)));
+  launchCameraAsync.mockResolvedValue({ assets: [{ width: 900, height: 1200 }] });
+  await openAttempt({ questions: [makeQuestion({ type: 'file' })] });
+
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  await press('Take a photo');
+  expect(await screen.findByText('Allow files to upload')).toBeOnTheScreen();
+
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  await press('Take a photo');
+  await screen.findByText('Syncing…');
+  expect([...mockDisk]).toEqual([uploadFile.mock.calls[0][0].uri]);
+  expect([...mockDisk][0]).toMatch(/^documents\/unsent\//);
+
+  finishUpload('page-1');
+  await waitSeconds(2);
+  expect(saves[0].input.value).toEqual(['page-1']);
+  expect(screen.getByRole('button', { name: 'Page 1' })).toBeVisible();
+  expect(mockDisk.size).toBe(0);
+});
+
+test('offline, drafting goes on, Submit is disabled and signing out warns', async () => {
+  await openAttempt();
+  await screen.findByText('Saved');
+  act(() => setConnected(false));
+
+  await type('Your answer', 'Sales rose.');
+
+  expect(screen.getByText('Saved on this device')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+  act(() => router.navigate('/profile'));
+  await press('Sign out');
+  expect(await screen.findByText('Some of your work has not been sent')).toBeOnTheScreen();
+});
+
+test('a timed exam counts the seconds in front, on from those already reported', async () => {
+  const reports = serve(submissions.reportFocus);
+  const moveTo = (state) =>
+    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  AppState.currentState = 'active';
+  await openAttempt({ kind: 'exam', focusedSeconds: 100 }, { timeLimitMin: 30 });
+  await screen.findByText('Saved');
+  await waitSeconds(0);
+
+  await waitSeconds(20);
+  moveTo('background');
+  await waitSeconds(60);
+  moveTo('active');
+  await waitSeconds(20);
+
+  expect(reports).toHaveLength(10);
+  expect(reports.at(-1).input).toEqual({ focusedSeconds: 140 });
+});
+
+test('a result shows a score that agrees with its verdict, the key and the thread', async () => {
+  const body = 'Revise chapter 2.';
+  const comment = { id: 'c', authorName: 'Jonas', body, createdAt: '2027-03-02T09:00:00Z' };
+  serve(comments.list, { items: [comment], nextCursor: null });
+  await openAttempt({
+    status: 'graded',
+    submittedAt: '2027-03-01T10:00:00Z',
+    scorePct: 89.96,
+    passPct: 90,
+    passed: false,
+    questions: [makeQuestion({ type: 'single', options: ['Mean', 'Median'] })],
+    answers: [{ questionId: 'essay', value: [0], points: 0 }],
+    key: [{ questionId: 'essay', correct: [1], explanation: 'Outliers pull the mean.' }],
+  });
+
+  expect(await screen.findByText('89.9%')).toBeVisible();
+  expect(screen.getByText(/^Not passed/)).toBeVisible();
+  expect(screen.getByLabelText('Mean, Picked, Not correct')).toBeVisible();
+  expect(screen.getByText('Outliers pull the mean.')).toBeVisible();
+  expect(await screen.findByText(body)).toBeVisible();
+});
+
+test('closed work is missing but no longer to do, and says why it cannot start', async () => {
+  const closed = makeAssignment({
+    standing: 'missing',
+    closesAt: '2020-01-01T12:00:00Z',
+    obstacle: 'assessment_closed',
+  });
+  serve(assessments.mine, { items: [closed] });
+  serve(assessments.get, closed);
+  await renderApp('/homework', mina);
+  expect(await screen.findByText('Nothing to do')).toBeVisible();
+
+  await press('Missing', 'tab');
+  await press(/Read a table/);
+
+  expect(await screen.findByText(/Ask your trainer for an extension/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+});
