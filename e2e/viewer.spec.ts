@@ -91,8 +91,9 @@ test('Continue moves on as things are opened, and the course reads offline', asy
   await expect(shown(page, '50%')).toBeVisible();
   await button(page, 'Continue').click();
   await expect(shown(page, 'Three books.')).toBeVisible();
-  await expect(button(page, 'Next: Course feedback')).toBeVisible();
-  await button(page, 'Back').click();
+  await button(page, 'Next: Course feedback').click();
+  await expect(button(page, 'Previous: Reading list')).toBeVisible();
+  await button(page, 'Back to the course').click();
   await expect(shown(page, '3 of 4 done')).toBeVisible();
 
   await button(page, 'Back').click();

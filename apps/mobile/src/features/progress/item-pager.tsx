@@ -1,11 +1,13 @@
 import type { Entry } from '@lectern/core/rules/outline';
-import { neighboursOf } from '@lectern/core/rules/progress';
+import { neighboursOf, readingOrder } from '@lectern/core/rules/progress';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { describeEntry } from '@/features/syllabus/describe-entry';
+import { api } from '@/platform/api';
 import { useFormat } from '@/platform/format';
+import { useApiQuery } from '@/platform/queries';
 import { Button } from '@/ui/button';
 import { Inline } from '@/ui/layout';
 import { useIsWide } from '@/ui/use-is-wide';
@@ -15,10 +17,12 @@ interface Props {
   /** The course's `readingOrder`. */
   entries: Entry[];
   current: { id: string; courseId: string };
+  /** Secondary where the screen has a main action of its own. */
+  variant?: 'primary' | 'secondary';
 }
 
 /** Previous and Next. Each takes this screen's place, so that Back still leads to the course. */
-export function ItemPager({ entries, current }: Props): ReactNode {
+export function ItemPager({ entries, current, variant }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const grow = !useIsWide();
@@ -39,6 +43,7 @@ export function ItemPager({ entries, current }: Props): ReactNode {
       {next ? (
         <Button
           grow={grow}
+          variant={variant}
           label={t('progress.viewer.next')}
           accessibilityLabel={t('progress.viewer.nextNamed', {
             title: describeEntry(next, format).title,
@@ -49,11 +54,19 @@ export function ItemPager({ entries, current }: Props): ReactNode {
       ) : (
         <Button
           grow={grow}
+          variant={variant}
           label={t('progress.viewer.backToCourse')}
           onPress={() => router.dismissTo(`/courses/${current.courseId}`)}
         />
       )}
     </Inline>
+  );
+}
+
+export function AssessmentPager({ current }: Pick<Props, 'current'>): ReactNode {
+  const { data: course } = useApiQuery(api.courses.get, { id: current.courseId });
+  return (
+    course && <ItemPager entries={readingOrder(course)} current={current} variant="secondary" />
   );
 }
 

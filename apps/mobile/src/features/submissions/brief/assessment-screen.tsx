@@ -25,7 +25,13 @@ import { Terms } from './terms';
 /** People wait on this screen for an exam to open. */
 const REREAD_UNTIL_OPEN_MS = 10_000;
 
-export function AssessmentScreen({ id }: { id: string }): ReactNode {
+interface Props {
+  id: string;
+  /** Draws the way on through the course, at the foot of the page. */
+  pager: (assessment: ParticipantAssessment) => ReactNode;
+}
+
+export function AssessmentScreen({ id, pager }: Props): ReactNode {
   const { t } = useTranslation();
   const query = useApiQuery(
     api.assessments.get,
@@ -36,7 +42,13 @@ export function AssessmentScreen({ id }: { id: string }): ReactNode {
     <QueryScreen query={query} title={t('navigation.homework')} back="/">
       {(assessment) => {
         if (assessment.view === 'participant') {
-          return <Brief assessment={assessment} onRefresh={() => isOnline() && query.refetch()} />;
+          return (
+            <Brief
+              assessment={assessment}
+              pager={pager(assessment)}
+              onRefresh={() => isOnline() && query.refetch()}
+            />
+          );
         }
         const page = assessment.kind === 'survey' ? 'edit' : 'roster';
         return <Redirect href={`/assessments/${id}/${page}` as Href} />;
@@ -45,8 +57,12 @@ export function AssessmentScreen({ id }: { id: string }): ReactNode {
   );
 }
 
-function Brief(props: { assessment: ParticipantAssessment; onRefresh: () => unknown }): ReactNode {
-  const { assessment, onRefresh } = props;
+function Brief(props: {
+  assessment: ParticipantAssessment;
+  pager: ReactNode;
+  onRefresh: () => unknown;
+}): ReactNode {
+  const { assessment, pager, onRefresh } = props;
   const { t } = useTranslation();
   const { kind, standing, attempts, timeLimitMin } = assessment;
   const latest = attempts.at(-1);
@@ -89,6 +105,7 @@ function Brief(props: { assessment: ParticipantAssessment; onRefresh: () => unkn
           <CommentThread submissionId={latest.id} />
         </>
       )}
+      {pager}
     </Screen>
   );
 }
