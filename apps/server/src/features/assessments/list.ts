@@ -18,7 +18,7 @@ import { submissions, type SubmissionRow } from '../submissions/tables.ts';
 import { itemColumns, readerFor, type Reader } from '../syllabus/reader.ts';
 import { syllabusItems } from '../syllabus/tables.ts';
 import { assessments } from './tables.ts';
-import { attemptOrder, statusOf, termsColumns, withoutHeldGrade, withVerdict } from './work.ts';
+import { asShownToOwner, attemptOrder, statusOf, termsColumns, withVerdict } from './work.ts';
 
 function selectListed(db: Db, reader: Bindable<Reader>, which: SQL | undefined) {
   return db
@@ -80,10 +80,7 @@ const findAttempts = prepared<{ memberId: string; assessmentIds: string[] }>()((
 );
 
 const describe = (row: Listed, own: SubmissionRow[], { memberId, hasAccess, now }: Reader) => {
-  // That a zero for missing work exists is all there is to know about its grade.
-  const attempts = own
-    .filter(({ source, releasedAt }) => source !== 'missing' || releasedAt)
-    .map((attempt) => withVerdict(withoutHeldGrade(attempt), row.passPct));
+  const attempts = asShownToOwner(own).map((attempt) => withVerdict(attempt, row.passPct));
   const work = { assessment: row, allowance: row.allowance, attempts };
   const dates = datesOf(work);
   return {

@@ -50,6 +50,15 @@ export function withoutHeldGrade<Attempt extends Pick<SubmissionRow, 'status' | 
   return { ...attempt, ...hidden, status: 'submitted' };
 }
 
+/** A person's attempts as they may see them. To list a held zero at all would give it away. */
+export function asShownToOwner<
+  Attempt extends Pick<SubmissionRow, 'status' | 'source' | 'releasedAt'>,
+>(attempts: Attempt[]): Attempt[] {
+  return attempts
+    .filter(({ source, releasedAt }) => source !== 'missing' || releasedAt)
+    .map(withoutHeldGrade);
+}
+
 export function withVerdict<Attempt extends { scorePct: number | null }>(
   attempt: Attempt,
   passPct: number,

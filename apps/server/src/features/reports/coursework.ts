@@ -13,7 +13,7 @@ import { and, eq, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { isReleased } from '../../platform/item-access.ts';
 import { assessments } from '../assessments/tables.ts';
-import { attemptOrder, termsColumns, withoutHeldGrade, type Terms } from '../assessments/work.ts';
+import { asShownToOwner, attemptOrder, termsColumns, type Terms } from '../assessments/work.ts';
 import { allowances } from '../grading/tables.ts';
 import { isRunning, submissions, type SubmissionRow } from '../submissions/tables.ts';
 import { isKept, syllabusItems } from '../syllabus/tables.ts';
@@ -93,7 +93,7 @@ async function listAttempts({ db }: Context, scope: Scope, set: SetWork[]): Prom
       ),
     )
     .orderBy(...attemptOrder);
-  return scope.caller.role === 'participant' ? rows.map(withoutHeldGrade) : rows;
+  return scope.caller.role === 'participant' ? asShownToOwner(rows) : rows;
 }
 
 export async function loadCoursework(
