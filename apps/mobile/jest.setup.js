@@ -15,6 +15,7 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 // Icons otherwise load their font after the first render, outside act().
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-secure-store', () => require('./src/testing/device').secureStore);
 jest.mock('expo-network', () => require('./src/testing/device').network);
 jest.mock('expo-video', () => require('./src/testing/video'));

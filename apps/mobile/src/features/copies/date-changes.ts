@@ -1,5 +1,6 @@
 import type { StaffCourse } from '@lectern/core/contract/courses';
 import type { NewDates } from '@lectern/core/rules/new-run';
+import { addMinutes } from 'date-fns/addMinutes';
 import { sessionTitle } from '@/features/sessions/labels';
 import { i18n } from '@/platform/i18n';
 
@@ -18,6 +19,13 @@ export function listChanges(course: StaffCourse, dates: NewDates): DateChange[] 
     return after ? [{ key: `${id} ${event}`, title, event, before: new Date(at), after }] : [];
   }
 
+  // The feedback survey follows the last session by itself, unless it was given a date.
+  const sessionEnds = new Set(
+    course.sessions.map(
+      ({ startsAt, durationMin }) => startsAt && addMinutes(startsAt, durationMin).toISOString(),
+    ),
+  );
+
   return [
     ...change(course.id, i18n.t('copies.sales'), 'closes', course.salesCloseAt),
     ...course.sections.flatMap(({ id, title, releaseAt }) =>
@@ -26,8 +34,8 @@ export function listChanges(course: StaffCourse, dates: NewDates): DateChange[] 
     ...course.sessions.flatMap((session) =>
       change(session.id, sessionTitle(session), 'starts', session.startsAt),
     ),
-    ...course.assessments.flatMap(({ id, title, opensAt, dueAt, closesAt }) => [
-      ...change(id, title, 'opens', opensAt),
+    ...course.assessments.flatMap(({ id, title, isFeedback, opensAt, dueAt, closesAt }) => [
+      ...change(id, title, 'opens', isFeedback && sessionEnds.has(opensAt) ? null : opensAt),
       ...change(id, title, 'due', dueAt),
       ...change(id, title, 'closes', closesAt),
     ]),

@@ -7,9 +7,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useStaffDates } from '@/features/sessions/use-staff-dates';
 import { api } from '@/platform/api';
 import { serverNow } from '@/platform/clock';
-import { formatsFor, type Formats } from '@/platform/format';
+import type { Formats } from '@/platform/format';
 import { FormError, useApiForm } from '@/platform/forms';
 import { useZoneHint } from '@/platform/instant-field';
 import { useLeaveGuard } from '@/platform/navigation/use-leave-guard';
@@ -47,7 +48,7 @@ function RunAgain({ course }: { course: StaffCourse }): ReactNode {
   const isWide = useIsWide();
   const zoneHint = useZoneHint();
   const { timeZone } = useMe().institution;
-  const format = formatsFor(timeZone, timeZone);
+  const format = useStaffDates();
 
   const form = useApiForm({
     schema: newRunFields,

@@ -4,7 +4,7 @@ export const copies = {
   title: 'Title',
   startsOn: 'First session on',
   weekdays: 'Days of the week',
-  weekdaysHint: 'Each lesson takes the next of these days. Weeks off are kept.',
+  weekdaysHint: 'Lessons take these days in turn. Weeks off stay.',
   dates: 'Dates',
   what: 'What',
   before: 'This run',

@@ -82,8 +82,6 @@ export const courses = {
     tabs: { syllabus: 'Syllabus', details: 'Details', price: 'Price', rules: 'Rules' },
     empty: 'Empty',
     ruleSummary: 'Attendance {{minAttendancePct}}%, exam score {{minScorePct}}%',
-    addSession: 'Add session',
-    emptySyllabus: 'Add a live lesson, a class in a room, or a recording.',
     completion: 'Completing the course',
     completionDetail: 'What a participant needs in order to complete it.',
     nothingToAttend: 'Nobody can meet this until the course has a live or in-person session.',

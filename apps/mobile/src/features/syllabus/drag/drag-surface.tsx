@@ -84,7 +84,14 @@ export function DragSurface({ groups, onDrop, children }: Props): ReactNode {
 /** The box of an item or a section. */
 export function DropTarget({ id, ...view }: ViewProps & { id: string }): ReactNode {
   const dragger = use(DraggerContext);
-  return <View {...view} collapsable={false} ref={(box) => dragger?.register(id, box)} />;
+  return (
+    <View
+      {...view}
+      testID={`box-${id}`}
+      collapsable={false}
+      ref={(box) => dragger?.register(id, box)}
+    />
+  );
 }
 
 interface HandleProps extends Subject {

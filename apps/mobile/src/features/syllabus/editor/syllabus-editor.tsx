@@ -2,7 +2,7 @@ import type { StaffCourse } from '@lectern/core/contract/courses';
 import { outlineOf, type Group } from '@lectern/core/rules/outline';
 import type { Move } from '@lectern/core/rules/outline-moves';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DropZone } from '@/features/assets/drop-zone';
 import { UploadList } from '@/features/assets/upload-list';
@@ -97,7 +97,8 @@ export function SyllabusEditor({ course: saved }: { course: StaffCourse }): Reac
             <Button
               variant="link"
               label={t(areAllOpen ? 'syllabus.collapseAll' : 'syllabus.expandAll')}
-              onPress={() => folds.setOpen(sectionIds, !areAllOpen)}
+              // Hundreds of rows are drawn in slices, between which the screen still answers.
+              onPress={() => startTransition(() => folds.setOpen(sectionIds, !areAllOpen))}
             />
           )}
         </Inline>
