@@ -132,6 +132,9 @@ test('a PDF is drawn page by page, and downloads under its own name', async ({
   await expect(page.getByText('Chapter 40')).toBeAttached();
   await expect(page.getByText('Chapter 1', { exact: true })).toHaveCount(0);
 
+  await button(page, 'Zoom in').click();
+  await expect(page.getByText('Page 40 of 40')).toBeVisible();
+
   const downloading = page.waitForEvent('download');
   await button(page, `Download ${pdf.name}`).click();
   const download = await downloading;

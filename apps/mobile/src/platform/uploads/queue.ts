@@ -54,7 +54,8 @@ export function isUnderWay({ status }: Upload): boolean {
 function publish(next: Entry[]): void {
   entries = next;
   listeners.forEach((listener) => listener());
-  advance();
+  // Afterwards, so that the step that made this change is taken before the next.
+  void Promise.resolve().then(advance);
 }
 
 function change(id: number, changes: Partial<Entry>): void {

@@ -15,6 +15,8 @@ export function securityHeaders(config: Config): RequestHandler {
         mediaSrc: ["'self'", 'blob:', 'https:'],
         frameSrc: ["'self'", ...Object.values(embedOrigins)],
         fontSrc: ["'self'", 'data:'],
+        // pdf.js decodes the JPEG 2000 pictures of scanned pages with WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         upgradeInsecureRequests: overHttps ? [] : null,
       },

@@ -2,7 +2,14 @@
 
 import type { DOMProps } from 'expo/dom';
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import type { Look } from '../viewer-frame';
 import { openPdf, type PdfSource } from './open-pdf';
 import { PdfPage } from './pdf-page';
@@ -22,6 +29,8 @@ export default function PdfDocument(props: Props): ReactNode {
   const [opened, setOpened] = useState<{ pdf: PDFDocumentProxy; ratio: number }>();
   const [scroller, setScroller] = useState<HTMLElement | null>(null);
   const [frameWidth, setFrameWidth] = useState(0);
+  const [shownPage, setShownPage] = useState(1);
+  const shareAbove = useRef(0);
   const readRange = useEffectEvent((begin: number, end: number) => props.readRange(begin, end));
   const fail = useEffectEvent(() => props.onFailure());
 
@@ -52,8 +61,31 @@ export default function PdfDocument(props: Props): ReactNode {
 
   const width = Math.min(WIDEST_PAGE, frameWidth - 2 * GUTTER) * zoom;
   const pages = opened?.pdf.numPages ?? 0;
+  const report = useEffectEvent(() => props.onPage(shownPage, pages));
+  useEffect(() => {
+    if (pages > 0) report();
+  }, [shownPage, pages]);
+
+  // Zooming and rotating change every page's height, and must not lose the reader's place.
+  useLayoutEffect(() => {
+    scroller?.scrollTo({ top: shareAbove.current * scroller.scrollHeight });
+  }, [scroller, width, degrees]);
+
+  function notePlace({ scrollTop, scrollHeight, clientHeight }: HTMLElement): void {
+    shareAbove.current = scrollTop / scrollHeight;
+    const shareScrolled = scrollTop / Math.max(1, scrollHeight - clientHeight);
+    setShownPage(Math.max(1, Math.min(pages, Math.ceil(shareScrolled * pages))));
+  }
+
   return (
-    <div ref={setScroller} className="pdf-document" role="document" aria-label={label} tabIndex={0}>
+    <div
+      ref={setScroller}
+      className="pdf-document"
+      role="document"
+      aria-label={label}
+      tabIndex={0}
+      onScroll={({ currentTarget }) => notePlace(currentTarget)}
+    >
       <style>{pdfStyles}</style>
       {opened &&
         scroller &&
@@ -67,7 +99,6 @@ export default function PdfDocument(props: Props): ReactNode {
             scroller={scroller}
             width={width}
             degrees={degrees}
-            onReached={() => props.onPage(index + 1, pages)}
             onFailure={props.onFailure}
           />
         ))}

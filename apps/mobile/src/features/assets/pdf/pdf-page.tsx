@@ -8,7 +8,6 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 /** iOS draws nothing on a larger canvas. */
 const LONGEST_CANVAS_SIDE = 4096;
 const WITHIN_A_SCREEN = '100%';
-const ON_THE_READING_LINE = '-10% 0px -89% 0px';
 
 interface Props {
   pdf: PDFDocumentProxy;
@@ -18,7 +17,6 @@ interface Props {
   scroller: HTMLElement;
   width: number;
   degrees: number;
-  onReached: () => void;
   onFailure: () => void;
 }
 
@@ -27,26 +25,15 @@ export function PdfPage({ pdf, number, scroller, width, degrees, ...props }: Pro
   const sheet = useRef<HTMLDivElement>(null);
   const [isNear, setIsNear] = useState(false);
   const [ratio, setRatio] = useState(props.likelyRatio);
-  const reach = useEffectEvent(() => props.onReached());
   const fail = useEffectEvent(() => props.onFailure());
 
   useEffect(() => {
-    function watch(
-      rootMargin: string,
-      onChange: (isInside: boolean) => void,
-    ): IntersectionObserver {
-      const observer = new IntersectionObserver(
-        (changes) => changes.forEach(({ isIntersecting }) => onChange(isIntersecting)),
-        { root: scroller, rootMargin },
-      );
-      if (sheet.current) observer.observe(sheet.current);
-      return observer;
-    }
-    const observers = [
-      watch(WITHIN_A_SCREEN, setIsNear),
-      watch(ON_THE_READING_LINE, (isInside) => isInside && reach()),
-    ];
-    return () => observers.forEach((observer) => observer.disconnect());
+    const observer = new IntersectionObserver(
+      (changes) => changes.forEach(({ isIntersecting }) => setIsNear(isIntersecting)),
+      { root: scroller, rootMargin: WITHIN_A_SCREEN },
+    );
+    if (sheet.current) observer.observe(sheet.current);
+    return () => observer.disconnect();
   }, [scroller]);
 
   useEffect(() => {

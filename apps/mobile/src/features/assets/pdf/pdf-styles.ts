@@ -5,7 +5,7 @@ export const GUTTER = space.sm;
 /** The rules for `[data-main-rotation]` place the text layer that pdf.js writes. */
 export const pdfStyles = `
   .pdf-document {
-    position: absolute; inset: 0; overflow: auto; scrollbar-gutter: stable;
+    position: absolute; inset: 0; overflow: auto scroll;
     padding: 0 ${GUTTER}px; background: ${colors.track}; outline-offset: -2px;
   }
   .pdf-page { position: relative; margin: ${GUTTER}px auto; overflow: hidden; background: ${colors.page}; }

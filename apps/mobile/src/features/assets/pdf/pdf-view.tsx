@@ -1,9 +1,7 @@
-import { assetUrl } from '@lectern/core/contract/assets';
 import { fromByteArray } from 'base64-js';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { assetSource } from '@/platform/api';
 import { http } from '@/platform/api/http';
 import { LoadingState } from '@/ui/loading-state';
 import { ViewerFrame, type FileViewProps } from '../viewer-frame';
@@ -19,7 +17,7 @@ export function PdfView({ asset, maxHeight, onError }: FileViewProps): ReactNode
 
   // In base64, since only JSON passes into a phone's web view.
   async function readRange(begin: number, end: number): Promise<string> {
-    const { data } = await http.get<ArrayBuffer>(assetSource(assetUrl(asset.id)).uri, {
+    const { data } = await http.get<ArrayBuffer>(`/assets/${asset.id}`, {
       headers: { Range: `bytes=${begin}-${end - 1}` },
       responseType: 'arraybuffer',
       timeout: RANGE_TIMEOUT_MS,
