@@ -52,6 +52,7 @@ test.describe('from another time zone', () => {
     const sessions = async () => (await school.admin.api.courses.get({ id })).sessions;
     await openAs(school.admin, `/courses/${id}/edit`);
 
+    await button(page, 'Add to the syllabus').click();
     await addLiveSession(page, 'Charts', { day: '2027-03-28', time: '09:00' });
     expect((await sessions())[1]?.startsAt).toBe('2027-03-28T07:00:00.000Z');
     await expect(row(page, 'Charts')).toContainText('03:00 GMT-4');
@@ -68,7 +69,8 @@ test.describe('from another time zone', () => {
     await expect(row(page, 'Charts')).toContainText('Room 4');
 
     await deleteSession(page, 'Charts');
-    await expect(shown(page, '1 session')).toBeVisible();
+    await expect(row(page, 'Rows and columns')).toBeVisible();
+    await expect(row(page, 'Charts')).toBeHidden();
     expect(await sessions()).toHaveLength(1);
   });
 });

@@ -1,4 +1,4 @@
-import { button } from '../support/controls.ts';
+import { button, menuLink } from '../support/controls.ts';
 import {
   addLiveSession,
   createCourse,
@@ -30,7 +30,8 @@ test('a published course is in the catalogue, and its last session cannot be del
     completionRule: { minAttendancePct: 80 },
   });
 
-  await openAs(await school.invite('participant'), '/catalogue');
+  await openAs(await school.invite('participant'));
+  await menuLink(page, 'Catalogue').click();
   await expect(row(page, 'Data Analysis')).toContainText('Online · Starts Tue 9 Mar');
   await expect(row(page, 'Data Analysis')).toContainText('Free');
 });

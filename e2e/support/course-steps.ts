@@ -34,7 +34,8 @@ export async function addLiveSession(
   title: string,
   { day = '2027-03-09', time = '19:00' } = {},
 ): Promise<void> {
-  await button(page, 'Add session').click();
+  // The empty syllabus has a button for it. A filled one has a row in its Add menu, once that is open.
+  await button(page, /^(Add session$|Session Live)/).click();
   await fill(page, { Title: title, Date: day, 'Start time': time });
   await button(page, 'Save').click();
   await expect(row(page, title)).toBeVisible();

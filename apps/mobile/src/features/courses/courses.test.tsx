@@ -16,7 +16,7 @@ test('the catalogue shows price, mode and "Full", filtered as its address says',
   await renderApp('/catalogue?mode=online&search=data', mina);
 
   expect(await screen.findByRole('button', { name: /Data Analysis/ })).toHaveTextContent(
-    /Full.*Online.*€49\.00/,
+    /Online.*Full.*€49\.00/,
   );
   expect(requests[0].input).toEqual({ mode: 'online', search: 'data' });
 });
