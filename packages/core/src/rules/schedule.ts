@@ -61,6 +61,33 @@ export function layOutSeries<Slot extends WeeklySlot>(
   );
 }
 
+export type WeekPlace = { sectionId: string } | { number: number };
+
+/**
+ * Where each day of a series belongs: in the section that already holds a session of that calendar
+ * week, or else in a numbered week after the course's own. A week that is all skipped has no number.
+ */
+export function placeInWeeks(
+  dates: readonly Occurrence<unknown>[],
+  held: readonly { sectionId: string | null; startsAt: Date | string | null }[],
+  timeZone: string,
+): Map<string, WeekPlace> {
+  const byMonday = new Map<string, string>();
+  for (const { sectionId, startsAt } of held) {
+    if (sectionId && startsAt)
+      byMonday.set(mondayOf(toWallClock(startsAt, timeZone).day), sectionId);
+  }
+  const weeksSoFar = new Set(byMonday.values()).size;
+
+  const newWeeks = new Set<number>();
+  const places = new Map<string, WeekPlace>();
+  for (const { day, week } of dates.filter(({ skipped }) => !skipped)) {
+    const sectionId = byMonday.get(mondayOf(day));
+    places.set(day, sectionId ? { sectionId } : { number: weeksSoFar + newWeeks.add(week).size });
+  }
+  return places;
+}
+
 /**
  * What moves with a session: nothing, the later ones in its weekly slot (Tuesdays at 19:00, but
  * not Thursdays), or all later ones.

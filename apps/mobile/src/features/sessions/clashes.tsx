@@ -37,7 +37,7 @@ export function ClashNotice({ clashes }: { clashes: DatedClash[] }): ReactNode {
   const dates = useStaffDates();
   if (clashes.length === 0) return null;
 
-  const lines = clashes.slice(0, LISTED).map(({ what, name, courseTitle, startsAt }) =>
+  const lines: string[] = clashes.slice(0, LISTED).map(({ what, name, courseTitle, startsAt }) =>
     t(`sessions.clashes.${what}`, {
       date: dates.date(startsAt),
       name,

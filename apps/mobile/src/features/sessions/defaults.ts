@@ -7,7 +7,7 @@ export const USUAL_TIME = '18:00';
 export const USUAL_MINUTES = 60;
 
 /** What planning a session needs of its course. */
-export type Planned = Pick<StaffCourse, 'id' | 'title' | 'mode' | 'sessions'>;
+export type Planned = Pick<StaffCourse, 'id' | 'title' | 'mode' | 'sections' | 'sessions'>;
 
 export type Meeting = Session & { type: 'live' | 'inPerson'; startsAt: string };
 

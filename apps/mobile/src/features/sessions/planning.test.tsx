@@ -78,8 +78,8 @@ test('a blended series takes turns, skips a tapped date and warns of a clash', a
     skip: ['2099-03-31'],
     location: 'Room 4',
     slots: [
-      { weekday: 2, time: '19:00', type: 'live' },
-      { weekday: 4, time: '19:00', type: 'inPerson' },
+      { weekday: 2, time: '18:00', type: 'live' },
+      { weekday: 4, time: '18:00', type: 'inPerson' },
     ],
   });
 });

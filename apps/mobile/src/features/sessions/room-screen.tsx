@@ -19,7 +19,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { sessionTitle } from './labels';
 import { MeetingLinkButton } from './meeting-link-button';
-import { useSessionSummary } from './session-row';
+import { useSessionSummary } from './use-session-summary';
 
 export function RoomScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,9 @@
 import { groupBy } from '@lectern/core/rules/lists';
+import { placeInWeeks } from '@lectern/core/rules/schedule';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useMe } from '@/platform/sign-in';
 import { Card, cardSurface } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Icon } from '@/ui/icon';
@@ -9,19 +11,22 @@ import { Inline } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { colors, sizes, space, tones } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import type { Planned } from './defaults';
 import { sessionIcons } from './labels';
 import type { SeriesDate } from './series-form';
 import { useStaffDates } from './use-staff-dates';
 
 interface Props {
+  course: Planned;
   dates: SeriesDate[];
   /** The starts, as ISO 8601, at which something would be booked twice. */
   clashing: Set<string>;
   onToggle: (day: string) => void;
 }
 
-export function SeriesPreview({ dates, clashing, onToggle }: Props): ReactNode {
+export function SeriesPreview({ course, dates, clashing, onToggle }: Props): ReactNode {
   const { t } = useTranslation();
+  const { timeZone } = useMe().institution;
   if (dates.length === 0) {
     return (
       <EmptyState
@@ -32,15 +37,21 @@ export function SeriesPreview({ dates, clashing, onToggle }: Props): ReactNode {
     );
   }
 
-  const taught = [...new Set(dates.filter(({ skipped }) => !skipped).map(({ week }) => week))];
+  const places = placeInWeeks(dates, course.sessions, timeZone);
+
+  function nameOf(inWeek: SeriesDate[]): string | undefined {
+    const place = inWeek.map(({ day }) => places.get(day)).find(Boolean);
+    if (!place) return t('sessions.series.weekOff');
+    if ('number' in place) return t('sessions.series.week', place);
+    return course.sections.find(({ id }) => id === place.sectionId)?.title;
+  }
+
   return (
     <Card>
       {[...groupBy(dates, ({ week }) => week)].map(([week, inWeek]) => (
         <Inline key={week} gap="sm">
-          <Text variant="detail" style={styles.week}>
-            {taught.includes(week)
-              ? t('sessions.series.week', { number: taught.indexOf(week) + 1 })
-              : t('sessions.series.weekOff')}
+          <Text variant="detail" numberOfLines={2} style={styles.week}>
+            {nameOf(inWeek)}
           </Text>
           <Inline grow wrap gap="sm">
             {inWeek.map((date) => (
@@ -97,7 +108,7 @@ function DateToggle({
 }
 
 const styles = StyleSheet.create({
-  week: { minWidth: 58 },
+  week: { width: 58 },
   date: {
     flexGrow: 1,
     flexBasis: 112,

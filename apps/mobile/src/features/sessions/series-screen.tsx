@@ -81,16 +81,17 @@ function SeriesForm({ course }: { course: Planned }): ReactNode {
       footer={
         <>
           <FormError error={form.error} />
-          <SeriesSummary dates={dates} clashCount={clashing.size} />
-          <Button
-            label={
-              kept.size > 0
-                ? t('sessions.series.add', { count: kept.size })
-                : t('sessions.series.addUncounted')
-            }
-            busy={form.busy}
-            onPress={form.submit}
-          />
+          <SeriesSummary dates={dates} clashCount={clashing.size}>
+            <Button
+              label={
+                kept.size > 0
+                  ? t('sessions.series.add', { count: kept.size })
+                  : t('sessions.series.addUncounted')
+              }
+              busy={form.busy}
+              onPress={form.submit}
+            />
+          </SeriesSummary>
         </>
       }
     >
@@ -117,7 +118,7 @@ function SeriesForm({ course }: { course: Planned }): ReactNode {
           />
         </Stack>
         <Section title={t('sessions.series.preview')} detail={t('sessions.series.previewDetail')}>
-          <SeriesPreview dates={dates} clashing={clashing} onToggle={toggle} />
+          <SeriesPreview course={course} dates={dates} clashing={clashing} onToggle={toggle} />
           <ClashNotice clashes={clashes} />
         </Section>
       </Columns>

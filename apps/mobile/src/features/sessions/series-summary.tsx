@@ -1,20 +1,53 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Card } from '@/ui/card';
+import { Inline, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { useIsWide } from '@/ui/use-is-wide';
 import { weekdayName } from '@/ui/weekdays-field';
 import type { SeriesDate } from './series-form';
 import { useStaffDates } from './use-staff-dates';
 
-export function SeriesSummary({
-  dates,
-  clashCount,
-}: {
+interface Props {
   dates: SeriesDate[];
   clashCount: number;
-}): ReactNode {
+}
+
+function useIsKeyboardOpen(): boolean {
+  const [isOpen, setOpen] = useState(false);
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', () => setOpen(true));
+    const hidden = Keyboard.addListener('keyboardDidHide', () => setOpen(false));
+    return () => [shown, hidden].forEach((listener) => listener.remove());
+  }, []);
+  return isOpen;
+}
+
+/** The summary box with the form's button. On a phone it gives its room to the keyboard. */
+export function SeriesSummary({ children, ...box }: Props & { children: ReactNode }): ReactNode {
+  const isWide = useIsWide();
+  const isTyping = useIsKeyboardOpen();
+  if (!isWide) {
+    return (
+      <Stack>
+        {!isTyping && <SummaryBox {...box} />}
+        {children}
+      </Stack>
+    );
+  }
+  return (
+    <Inline gap="xxl">
+      <Stack grow>
+        <SummaryBox {...box} />
+      </Stack>
+      <Stack grow>{children}</Stack>
+    </Inline>
+  );
+}
+
+function SummaryBox({ dates, clashCount }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useStaffDates();
   const kept = dates.filter(({ skipped }) => !skipped);

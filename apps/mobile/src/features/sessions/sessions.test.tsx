@@ -52,7 +52,7 @@ test('Join shows by itself ten minutes before the start', async () => {
   const sessions = [makeSession({ startsAt: minutesFromNow(11) })];
   serve(contract.courses.get, makeCourse({ sessions, enrollment: makeEnrollment('active') }));
   await renderApp('/courses/data', mina);
-  await screen.findByText('Rows and columns');
+  await screen.findAllByText('Rows and columns');
   expect(screen.queryByText('Join')).toBeNull();
 
   await waitSeconds(70);

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Series } from '@lectern/core/contract/sessions';
 import { groupBy } from '@lectern/core/rules/lists';
-import { layOutSeries, mondayOf, type Occurrence } from '@lectern/core/rules/schedule';
-import { toWallClock } from '@lectern/core/rules/time';
+import { layOutSeries, placeInWeeks, type WeekPlace } from '@lectern/core/rules/schedule';
 import type { Caller, Context } from '../../platform/context.ts';
 import { lockEditableCourse } from '../../platform/course-access.ts';
 import { Problem } from '../../platform/problem.ts';
@@ -15,48 +14,33 @@ import { insertSections, listSections } from '../syllabus/sections.ts';
 import { listSessions } from './read.ts';
 import { sessions } from './tables.ts';
 
-type NewSession = Occurrence<Series['slots'][number]> & { id: string; sectionId: string | null };
+type NewSession = { id: string; sectionId: string | null; startsAt: Date };
 type DatedSession = { sectionId: string | null; order: number; startsAt: Date };
 
-/**
- * Puts each session in its week's section: the one that already holds a session of that calendar
- * week, or else the next "Week N", which is made unless the course has it.
- */
-async function groupIntoWeeks(
+/** Gives each day's section. A "Week N" is made unless the course has one without sessions. */
+async function ensureWeekSections(
   context: Context,
   course: CourseRow,
-  added: NewSession[],
+  places: Map<string, WeekPlace>,
   held: DatedSession[],
-  timeZone: string,
-): Promise<NewSession[]> {
-  const byMonday = new Map(
-    held
-      .filter(({ sectionId }) => sectionId)
-      .map(({ startsAt, sectionId }) => [mondayOf(toWallClock(startsAt, timeZone).day), sectionId]),
-  );
-  const taken = new Set(byMonday.values());
+): Promise<Map<string, string>> {
+  const taken = new Set(held.map(({ sectionId }) => sectionId));
   const spare = (await listSections(context, course.id)).filter(({ id }) => !taken.has(id));
-  const newWeeks = new Set(
-    added.filter(({ day }) => !byMonday.has(mondayOf(day))).map(({ week }) => week),
-  );
+  const idsByTitle = new Map(spare.map(({ id, title }) => [title, id]));
+  const made: { id: string; title: string; position: number }[] = [];
 
-  const weeks = [...newWeeks].map((week, index) => {
-    const title = `Week ${taken.size + index + 1}`;
-    const existing = spare.find((section) => section.title === title);
-    return { week, title, id: existing?.id ?? randomUUID(), isNew: !existing };
-  });
-  const made = weeks.filter(({ isNew }) => isNew);
-  await insertSections(
-    context,
-    course,
-    made.map(({ id, title }, index) => ({ id, title, position: LAST + index })),
-  );
+  function sectionFor(place: WeekPlace): string {
+    if ('sectionId' in place) return place.sectionId;
+    const title = `Week ${place.number}`;
+    const id = idsByTitle.get(title) ?? randomUUID();
+    if (!idsByTitle.has(title)) made.push({ id, title, position: LAST + made.length });
+    idsByTitle.set(title, id);
+    return id;
+  }
 
-  const byWeek = new Map(weeks.map(({ week, id }) => [week, id]));
-  return added.map((session) => ({
-    ...session,
-    sectionId: byMonday.get(mondayOf(session.day)) ?? byWeek.get(session.week) ?? null,
-  }));
+  const byDay = new Map([...places].map(([day, place]) => [day, sectionFor(place)]));
+  await insertSections(context, course, made);
+  return byDay;
 }
 
 /** Each goes before the first later session of its section, or last. */
@@ -79,18 +63,21 @@ export async function createSeries(
   const course = await lockEditableCourse(context, caller, courseId);
   const { institutionId } = course;
   const { timeZone } = await readInstitution(context, institutionId);
-  const loose = layOutSeries(series, timeZone)
-    .filter(({ skipped }) => !skipped)
-    .map((occurrence) => ({ ...occurrence, id: randomUUID(), sectionId: null }));
-  if (loose.length === 0) throw new Problem('empty_series');
+  const dates = layOutSeries(series, timeZone).filter(({ skipped }) => !skipped);
+  if (dates.length === 0) throw new Problem('empty_series');
 
   const held = (await listSessions(context, readerFor(context, caller), courseId)).flatMap(
     ({ sectionId, order, startsAt }) =>
       startsAt ? [{ sectionId, order, startsAt: new Date(startsAt) }] : [],
   );
-  const added = series.weekSections
-    ? await groupIntoWeeks(context, course, loose, held, timeZone)
-    : loose;
+  const sectionsByDay = series.weekSections
+    ? await ensureWeekSections(context, course, placeInWeeks(dates, held, timeZone), held)
+    : undefined;
+  const added = dates.map((date) => ({
+    ...date,
+    id: randomUUID(),
+    sectionId: sectionsByDay?.get(date.day) ?? null,
+  }));
 
   await insertItems(context, course, inDateOrder(added, held));
   await context.db.insert(sessions).values(
