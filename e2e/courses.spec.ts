@@ -60,11 +60,12 @@ test.describe('from another time zone', () => {
     await row(page, 'Charts').click();
     await expect(shown(page, /Europe\/Berlin/)).toBeVisible();
     await expect(page.getByLabel('Start time')).toHaveValue('09:00');
-    await page.getByRole('radio', { name: 'In person' }).click();
-    await fill(page, { 'Room or location': 'Room 4', 'Meeting link': 'http://example.com' });
+    await fill(page, { 'Meeting link': 'http://example.com' });
     await button(page, 'Save').click();
     await expect(page.getByRole('alert')).toContainText('starts with https://');
     await fill(page, { 'Meeting link': '' });
+    await page.getByRole('radio', { name: 'In person' }).click();
+    await fill(page, { 'Room or location': 'Room 4' });
     await button(page, 'Save').click();
     await expect(row(page, 'Charts')).toContainText('Room 4');
 
