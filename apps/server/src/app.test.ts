@@ -36,7 +36,7 @@ describe('the web app', () => {
     const { headers } = await fetch(url);
     expect(headers.get('content-security-policy').split(';')).toEqual(
       expect.arrayContaining([
-        "script-src 'self'",
+        "script-src 'self' 'wasm-unsafe-eval'",
         "frame-ancestors 'self'",
         expect.stringMatching(/^connect-src .* https:\/\/sentry.example$/),
       ]),

@@ -1,7 +1,8 @@
 import { expectedType } from '@lectern/core/rules/files';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { LocalFile } from '@/platform/uploads';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -25,7 +26,7 @@ export function DropZone({ onFiles, disabled, style, children }: DropZoneProps):
   const view = useRef<View>(null);
   const [isOver, setIsOver] = useState(false);
 
-  const follow = useEffectEvent((event: DragEvent) => {
+  const follow = useLatestCallback((event: DragEvent) => {
     const { type, dataTransfer, relatedTarget } = event;
     if (!dataTransfer?.types.includes('Files')) return;
     const isTaken = event.defaultPrevented;
@@ -45,10 +46,10 @@ export function DropZone({ onFiles, disabled, style, children }: DropZoneProps):
     const zone = view.current as unknown as HTMLElement;
     const listening = new AbortController();
     for (const type of ['dragover', 'dragleave', 'drop'] as const) {
-      zone.addEventListener(type, (event) => follow(event), { signal: listening.signal });
+      zone.addEventListener(type, follow, { signal: listening.signal });
     }
     return () => listening.abort();
-  }, [disabled]);
+  }, [disabled, follow]);
 
   return (
     <View ref={view} style={style}>

@@ -17,7 +17,6 @@ export const assets = {
   chooseVideo: 'Choose a video',
   replace: 'Replace',
   notAVideo: 'Choose a video file.',
-  download: 'Download',
   downloadNamed: 'Download {{name}}',
   downloadFailed: 'The file could not be downloaded. Try again.',
   zoomIn: 'Zoom in',

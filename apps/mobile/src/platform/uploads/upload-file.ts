@@ -26,7 +26,8 @@ export async function uploadFile(
   { onProgress, signal }: UploadSettings = {},
 ): Promise<string> {
   const caller = currentCaller();
-  const { Upload } = await import('tus-js-client');
+  // On the web this is a download of its own, which fails offline as the upload would.
+  const { Upload } = await import('tus-js-client').catch(() => Promise.reject(new ApiError()));
 
   let stallTimer: ReturnType<typeof setTimeout> | undefined;
 

@@ -2,14 +2,8 @@
 
 import type { DOMProps } from 'expo/dom';
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { Look } from '../viewer-frame';
 import { openPdf, type PdfSource } from './open-pdf';
 import { PdfPage } from './pdf-page';
@@ -31,13 +25,13 @@ export default function PdfDocument(props: Props): ReactNode {
   const [frameWidth, setFrameWidth] = useState(0);
   const [shownPage, setShownPage] = useState(1);
   const shareAbove = useRef(0);
-  const readRange = useEffectEvent((begin: number, end: number) => props.readRange(begin, end));
-  const fail = useEffectEvent(() => props.onFailure());
+  const readRange = useLatestCallback(props.readRange);
+  const fail = useLatestCallback(props.onFailure);
 
   useEffect(() => {
     const task = openPdf({
       sizeBytes,
-      readRange: (begin, end) => readRange(begin, end),
+      readRange,
       onFailure,
     });
     function onFailure(): void {
@@ -50,7 +44,7 @@ export default function PdfDocument(props: Props): ReactNode {
       })
       .catch(onFailure);
     return () => void task.destroy();
-  }, [sizeBytes]);
+  }, [sizeBytes, readRange, fail]);
 
   useEffect(() => {
     if (!scroller) return;
@@ -61,10 +55,10 @@ export default function PdfDocument(props: Props): ReactNode {
 
   const width = Math.min(WIDEST_PAGE, frameWidth - 2 * GUTTER) * zoom;
   const pages = opened?.pdf.numPages ?? 0;
-  const report = useEffectEvent(() => props.onPage(shownPage, pages));
+  const report = useLatestCallback(props.onPage);
   useEffect(() => {
-    if (pages > 0) report();
-  }, [shownPage, pages]);
+    if (pages > 0) report(shownPage, pages);
+  }, [shownPage, pages, report]);
 
   // Zooming and rotating change every page's height, and must not lose the reader's place.
   useLayoutEffect(() => {
