@@ -12,7 +12,8 @@ test('a decline keeps the input, Retry succeeds, and no card is stored', async (
   openAs,
 }) => {
   const { id } = await publishCourse(school.admin, lastSeat);
-  await openAs(await school.invite('participant'), `/courses/${id}/checkout`);
+  await openAs(await school.invite('participant'), `/courses/${id}`);
+  await button(page, 'Buy').click();
 
   await payWith(page, '4000000000000002');
   await expect(button(page, 'Retry')).toBeVisible();
@@ -27,9 +28,14 @@ test('a decline keeps the input, Retry succeeds, and no card is stored', async (
   expect(stored).not.toMatch(/4242 ?4242|4000 ?0000/);
 });
 
-test('a link to the checkout of a free course enrols', async ({ page, school, openAs }) => {
+test('a link to checkout enrols nobody without a tap', async ({ page, school, openAs }) => {
   const { id } = await publishCourse(school.admin);
-  await openAs(await school.invite('participant'), `/courses/${id}/checkout`);
+  const mina = await school.invite('participant');
+  await openAs(mina, `/courses/${id}/checkout`);
+  await expect(button(page, 'Enrol')).toBeVisible();
+  expect((await mina.api.courses.get({ id })).enrollment).toBeNull();
+
+  await button(page, 'Enrol').click();
   await expectEnrolled(page, id);
 });
 
@@ -41,7 +47,8 @@ test('a hold that lapses is explained, and can be taken again or given up', asyn
 }) => {
   const { id } = await publishCourse(school.admin, lastSeat);
   const seatsLeft = async () => (await school.admin.api.courses.get({ id })).seatsLeft;
-  await openAs(await school.invite('participant'), `/courses/${id}/checkout`);
+  await openAs(await school.invite('participant'), `/courses/${id}`);
+  await button(page, 'Buy').click();
   await expect(shown(page, 'Your seat is held until 10:30')).toBeVisible();
   expect(await seatsLeft()).toBe(0);
 

@@ -10,12 +10,9 @@ import { StatusBadge } from './status-badge';
 /** What stands at the end of the course page's header. */
 export function HeaderActions({ course }: { course: Course }): ReactNode {
   if (course.view !== 'staff') return null;
-  return (
-    <Inline>
-      <StatusBadge status={course.status} />
-      <ShareButton course={course} iconOnly />
-    </Inline>
-  );
+  // One or the other, since a phone's header has room for little beside the title.
+  if (course.status === 'published') return <ShareButton course={course} iconOnly />;
+  return <StatusBadge status={course.status} />;
 }
 
 export function StaffActions({ id }: { id: string }): ReactNode {

@@ -1,6 +1,7 @@
 import type { EnrollmentDetail } from '@lectern/core/contract/enrollments';
 import { isEnrolled } from '@lectern/core/rules/sales';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { Redirect } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, errorText, hasCode } from '@/platform/api';
@@ -14,11 +15,18 @@ import { LoadingState } from '@/ui/loading-state';
 import { useToast } from '@/ui/overlay-provider';
 import { CheckoutFrame, returnToCourse } from './checkout-frame';
 import { HeldSeat } from './held-seat';
+import { useWasAskedFor } from './open-checkout';
 
 const POLL_MS = 5000;
 
-/** Opening it takes or resumes a seat, so a link can lead straight here. A free course enrols. */
+/** A link or a reload leads to the course instead, where a tap takes or resumes the seat. */
 export function CheckoutScreen({ courseId }: { courseId: string }): ReactNode {
+  const wasAsked = useWasAskedFor(courseId);
+  return wasAsked ? <Checkout courseId={courseId} /> : <Redirect href={`/courses/${courseId}`} />;
+}
+
+/** Takes or resumes a seat as it opens. A free course enrols. */
+function Checkout({ courseId }: { courseId: string }): ReactNode {
   const { result, error, again } = useActionOnOpen(() => api.enrollments.enrol({ id: courseId }));
   if (result) return <Seat taken={result} onHoldAgain={again} />;
   return (

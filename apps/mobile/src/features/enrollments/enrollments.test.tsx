@@ -1,6 +1,6 @@
 import { contract } from '@lectern/core/contract';
 import { screen, waitFor } from '@testing-library/react-native';
-import { makeEnrollment } from '@/testing/courses';
+import { makeCourse, makeEnrollment } from '@/testing/courses';
 import { problem, serve } from '@/testing/fake-server';
 import { press, type, waitSeconds } from '@/testing/gestures';
 import { makeMe } from '@/testing/members';
@@ -14,7 +14,9 @@ async function payAtCheckout() {
   serve(enrollments.enrol, held);
   serve(enrollments.get, held);
   serve(enrollments.startPayment, { clientSecret: 'secret' });
-  const app = await renderApp('/courses/data/checkout', makeMe('participant', 'Mina'));
+  serve(contract.courses.get, makeCourse({ priceMinor: 4900 }));
+  const app = await renderApp('/courses/data', makeMe('participant', 'Mina'));
+  await press('Buy');
   await press('Pay by card');
   await type('Card number', '4242424242424242');
   await type('Expiry', '1230');
@@ -74,4 +76,14 @@ test('an admin sees a test payment as such, and seats someone who paid too late'
   await press('Give a seat to Mina Okafor');
 
   await waitFor(() => expect(seated).toHaveLength(1));
+});
+
+test('a last seat that goes just before the tap is explained at checkout', async () => {
+  serve(contract.courses.get, makeCourse({ priceMinor: 4900 }));
+  serve(enrollments.enrol, problem('course_full'));
+  await renderApp('/courses/data', makeMe('participant', 'Mina'));
+
+  await press('Buy');
+
+  expect(await screen.findByText('This course is full')).toBeOnTheScreen();
 });

@@ -1,6 +1,5 @@
 import type { CourseSummary } from '@lectern/core/contract/courses';
 import { isEnrolled, type Offer } from '@lectern/core/rules/sales';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/platform/actions';
@@ -9,6 +8,7 @@ import { useFormat } from '@/platform/format';
 import { useIsOnline } from '@/platform/network';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
+import { openCheckout } from './open-checkout';
 
 interface Props {
   course: CourseSummary;
@@ -21,7 +21,7 @@ export function OfferFooter({ course, offer }: Props): ReactNode {
   const format = useFormat();
   const isOnline = useIsOnline();
   const { id } = course;
-  const toCheckout = (): void => router.push(`/courses/${id}/checkout`);
+  const toCheckout = (): void => openCheckout(id);
 
   const enrol = useAction(api.enrollments.enrol, {
     onSuccess(enrollment) {

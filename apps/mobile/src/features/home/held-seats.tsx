@@ -1,9 +1,9 @@
 import type { ParticipantHome } from '@lectern/core/contract/home';
 import { isAfter } from 'date-fns/isAfter';
 import { isSameDay } from 'date-fns/isSameDay';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { openCheckout } from '@/features/enrollments/open-checkout';
 import { useFormat } from '@/platform/format';
 import { Notice } from '@/ui/notice';
 
@@ -20,7 +20,7 @@ export function HeldSeats({ home, now }: { home: ParticipantHome; now: Date }): 
       detail={t('home.heldUntil', {
         time: isSameDay(until, now) ? format.time(until) : format.dateTime(until),
       })}
-      onPress={() => router.push(`/courses/${courseId}/checkout`)}
+      onPress={() => openCheckout(courseId)}
     />
   ));
 }

@@ -8,7 +8,7 @@ export const storefront = {
     send: 'Send link',
     open: 'Open page',
     qrCode: 'QR code of the link',
-    scan: 'Scan it to open the page and sign up. No invite is needed.',
+    scan: 'Anyone can scan it and sign up, with no invite.',
   },
   off: {
     title: 'Public pages are off',

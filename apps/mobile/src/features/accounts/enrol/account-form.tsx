@@ -30,7 +30,7 @@ export function AccountForm({ coursePage, submitLabel, onSignedIn }: Props): Rea
   const form = useApiForm({
     schema: isNew ? newPerson : returningPerson,
     defaultValues,
-    submit: ({ name, ...credentials }) =>
+    submit: ({ name, ...credentials }: z.output<typeof newPerson>) =>
       isNew
         ? signUpWith({ ...credentials, name, coursePage })
         : signInWith({ ...credentials, coursePage }),

@@ -3,8 +3,9 @@ import { isStaff } from '@lectern/core/contract/route';
 import type { PublicOffer } from '@lectern/core/contract/storefront';
 import { useQuery } from '@tanstack/react-query';
 import { Redirect, router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { openCheckout } from '@/features/enrollments/open-checkout';
 import { useAction } from '@/platform/actions';
 import { api, hasCode } from '@/platform/api';
 import { FormError } from '@/platform/forms';
@@ -14,6 +15,7 @@ import { signIn, signOut, useSignInState } from '@/platform/sign-in';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Stack } from '@/ui/layout';
+import { LoadingState } from '@/ui/loading-state';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { AccountForm } from './account-form';
@@ -35,7 +37,7 @@ export function EnrolScreen({ coursePage }: { coursePage: string }): ReactNode {
     const { course, availability } = offer;
     const memberHere = me?.institution.id === offer.institution.id ? me.member : null;
     if (memberHere && isStaff(memberHere.role)) return <ForStaff courseId={course.id} />;
-    if (memberHere && hasAgreed) return <Redirect href={`/courses/${course.id}/checkout`} />;
+    if (memberHere && hasAgreed) return <ToCheckout courseId={course.id} />;
     if (memberHere && availability !== 'open') return <Redirect href={`/courses/${course.id}`} />;
     if (availability !== 'open') {
       return (
@@ -122,6 +124,11 @@ function Confirmation({
       <Button variant="link" label={t('storefront.enrol.notYou')} onPress={() => void signOut()} />
     </Stack>
   );
+}
+
+function ToCheckout({ courseId }: { courseId: string }): ReactNode {
+  useEffect(() => openCheckout(courseId, 'replace'), [courseId]);
+  return <LoadingState />;
 }
 
 /** A trainer sees only the courses that name them. */

@@ -59,7 +59,7 @@ function facts(site: Site, course: PublicCourse): Html {
     ${fact('clock', count(sessionCount, 'session'), `${lengthLabel(teachingMin)} in all`)}
     ${fact(modes[course.mode].icon, modes[course.mode].label)}
     ${capacity && fact('people', `Up to ${count(capacity, 'participant')}`)}
-    ${closing && fact('pen', `Sales close ${momentLabel(site, closing)}`, zoneLabel(site))}
+    ${closing && fact('hourglass', `Sales close ${momentLabel(site, closing)}`, zoneLabel(site))}
   </ul>`;
 }
 

@@ -7,6 +7,7 @@ const OUTLINES = {
   check: 'M5 13l4 4L19 7',
   clock: 'M12 3a9 9 0 100 18 9 9 0 000-18zM12 7v5l3 2',
   document: 'M6 3h8l5 5v13H6zM14 3v5h5M9 13h7M9 17h5',
+  hourglass: 'M6 3h12M6 21h12M7 3c0 9 10 9 10 18M17 3c0 9-10 9-10 18',
   layers: 'M12 4l9 5-9 5-9-5zM3 14l9 5 9-5',
   link: 'M10 6H5v13h13v-5M14 4h6v6M20 4l-9 9',
   pen: 'M4 20l1-5L16 4l4 4L9 19zM13 7l4 4',

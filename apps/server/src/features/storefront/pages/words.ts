@@ -40,7 +40,9 @@ export function momentLabel(site: Site, instant: Instant): string {
 }
 
 export function zoneLabel({ seller }: Site): string {
-  return `${seller.timeZone.replace(/.*\//, '').replaceAll('_', ' ')} time`;
+  const { timeZone } = seller;
+  const city = /^(?!Etc).*\/(.*)/.exec(timeZone)?.[1];
+  return city ? `${city.replaceAll('_', ' ')} time` : timeZone;
 }
 
 export function startLabel(site: Site, { startsAt }: Offered): string {
