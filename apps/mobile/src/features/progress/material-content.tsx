@@ -12,7 +12,6 @@ import { useIsOnline } from '@/platform/network';
 import { useApiQuery } from '@/platform/queries';
 import { QueryView } from '@/platform/query-view';
 import { Button } from '@/ui/button';
-import { Stack } from '@/ui/layout';
 import { Markdown } from '@/ui/markdown';
 import { LinkedContent } from './linked-content';
 import { OutsideCard } from './outside-card';
@@ -56,28 +55,20 @@ function Document({ viewing, asset }: { viewing: Viewing; asset: Asset }): React
   const download = useAction(openFile, { refresh: false, onSuccess: viewing.onOpen });
   useOpenedOnSight(viewing.onOpen, isShown);
 
-  const button = (
-    <Button
-      variant={isShown ? 'link' : 'primary'}
-      icon="download-outline"
-      label={t(isShown ? 'progress.viewer.download' : 'progress.viewer.downloadAndOpen')}
-      busy={download.busy}
-      disabled={!isOnline}
-      onPress={() => void download.run(asset)}
-    />
-  );
-  return isShown ? (
-    <Stack>
-      <FileView asset={asset} />
-      {button}
-    </Stack>
-  ) : (
+  if (isShown) return <FileView asset={asset} />;
+  return (
     <OutsideCard
       icon={fileIcon(asset.mediaType)}
       title={asset.filename}
       detail={fileSize(asset.sizeBytes)}
     >
-      {button}
+      <Button
+        icon="download-outline"
+        label={t('progress.viewer.downloadAndOpen')}
+        busy={download.busy}
+        disabled={!isOnline}
+        onPress={() => void download.run(asset)}
+      />
     </OutsideCard>
   );
 }

@@ -17,5 +17,6 @@ export function useOpenedOnSight(onOpen: () => void, isInSight = true): void {
   const open = useEffectEvent(onOpen);
   useEffect(() => {
     if (isInSight && isOnline) open();
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is no dependency.
   }, [isInSight, isOnline]);
 }

@@ -25,7 +25,6 @@ export const progress = {
     nextNamed: 'Next: {{title}}',
     backToCourse: 'Back to the course',
     previewDetail: 'Enrol to open the rest of the course.',
-    download: 'Download',
     downloadAndOpen: 'Download and open',
     openLink: 'Open link',
     playFrom: 'Play video from {{site}}',
