@@ -1,5 +1,5 @@
 import { setHomework } from '../apps/server/src/scenario/homework.ts';
-import { button, fill, heading, menuLink } from './support/controls.ts';
+import { button, fill, heading } from './support/controls.ts';
 import { makeSeries, row, shown } from './support/course-steps.ts';
 import { enrol, expect, publishCourse, test, type Person } from './support/fixtures.ts';
 
@@ -87,7 +87,7 @@ test.describe('on a phone', () => {
       await enrol(participant, id);
       await openAs(participant);
 
-      await menuLink(page, 'Schedule').click();
+      await button(page, 'Schedule').click();
       await button(page, 'Next: Tue 9 Mar').click();
       await expect(row(page, 'Rows and columns')).toContainText('13:00');
       await page.getByRole('tab', { name: 'Wednesday, 10 March, 1 entry' }).click();
