@@ -13,7 +13,7 @@ export interface ItemPlace {
 export type Move =
   ({ of: 'item'; id: string } & ItemPlace) | { of: 'section'; id: string; beforeId: string | null };
 
-export type Direction = 'up' | 'down';
+type Direction = 'up' | 'down';
 
 type Syllabus = Pick<Course, 'sections' | 'sessions' | 'materials' | 'assessments'>;
 

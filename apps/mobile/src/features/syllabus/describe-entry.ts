@@ -10,7 +10,7 @@ import type { IconName } from '@/ui/icon';
 /** An entry, whether or not a session's materials come with it. */
 export type Listed<Of = Entry> = Of extends Entry ? Pick<Of, 'kind' | 'item'> : never;
 
-export interface EntryDescription {
+interface EntryDescription {
   icon: IconName;
   title: string;
   /** "Live · Tue 2 Mar, 19:00 · 90 min", or "Homework · due Sun 7 Mar, 23:59". */

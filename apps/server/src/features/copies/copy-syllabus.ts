@@ -27,12 +27,12 @@ const freshSession: Changes<typeof sessions> = {
 
 const freshAssessment: Changes<typeof assessments> = { keysReleased: false };
 
-export interface Originals {
+interface Originals {
   sections: SectionRow[];
   items: ItemRow[];
 }
 
-export interface Plan extends Originals, Replacements {
+interface Plan extends Originals, Replacements {
   /** Names the copy of one of the items. */
   renamed?: { id: string; title: string | undefined };
   /** For copies within a course, where participants would otherwise be set the same work twice. */

@@ -11,7 +11,7 @@ import type { CourseRow } from '../courses/tables.ts';
 import { LAST, renumber } from './order.ts';
 import { isKept, sections, syllabusItems, type ItemRow } from './tables.ts';
 
-export interface Place {
+interface Place {
   sectionId?: string | null;
   /** For a material on a session. It decides the section. */
   sessionId?: string | null;

@@ -9,7 +9,7 @@ export interface Box {
 }
 
 /** The boxes on screen, by the id of their item or section. A folded section's items have none. */
-export type Boxes = ReadonlyMap<string, Box>;
+type Boxes = ReadonlyMap<string, Box>;
 
 export interface Subject {
   kind: Entry['kind'] | 'section';
