@@ -14,7 +14,7 @@ const RESEND_SECONDS = 30;
 const SENDER = 'Lectern';
 
 /** A code opens only the door it was sent for. Proving a contact is tied to the asking user. */
-export type Purpose = 'sign-in' | 'reset' | `prove:${string}`;
+type Purpose = 'sign-in' | 'reset' | `prove:${string}`;
 
 function codeFor(address: string, purpose: Purpose): SQL | undefined {
   return and(eq(oneTimeCodes.address, address), eq(oneTimeCodes.purpose, purpose));
