@@ -20,10 +20,12 @@ export function ParticipantBlocks({ home, now }: { home: ParticipantHome; now: D
 
   return (
     <Columns>
-      <Stack>
-        {next && <NextSession session={next} now={now} />}
-        <HeldSeats home={home} now={now} />
-        {!next && due.length === 0 && <NothingAhead hasCourses={hasCourses} />}
+      <Stack gap="xl">
+        <Stack>
+          {next && <NextSession session={next} now={now} />}
+          <HeldSeats home={home} now={now} />
+          {!next && due.length === 0 && <NothingAhead hasCourses={hasCourses} />}
+        </Stack>
         {due.length > 0 && <DueSoon items={due} />}
       </Stack>
       {later.length > 0 && (

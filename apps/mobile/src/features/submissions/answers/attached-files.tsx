@@ -43,19 +43,21 @@ export function AttachedFiles({ files, onRemove }: Props): ReactNode {
               <View key={page.id} style={styles.page}>
                 <Touchable aria-label={title} onPress={() => setOpened({ page, title })}>
                   <Image source={assetSource(assetUrl(page.id))} alt="" style={styles.picture} />
-                  <Text variant="detail" align="center" style={styles.caption}>
+                </Touchable>
+                <View style={[styles.foot, onRemove && styles.footWithButton]}>
+                  <Text aria-hidden variant="detail" style={styles.caption}>
                     {title}
                   </Text>
-                </Touchable>
-                {onRemove && (
-                  <View style={styles.remove}>
+                  {onRemove && (
                     <IconButton
-                      icon="close"
+                      plain
+                      icon="trash-outline"
+                      tone="muted"
                       label={t('submissions.files.removePage', { number: index + 1 })}
                       onPress={() => onRemove(page)}
                     />
-                  </View>
-                )}
+                  )}
+                </View>
               </View>
             );
           })}
@@ -75,7 +77,7 @@ export function AttachedFiles({ files, onRemove }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   page: {
-    width: '31.4%',
+    width: '31%',
     maxWidth: 140,
     overflow: 'hidden',
     borderWidth: 1,
@@ -84,6 +86,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   picture: { aspectRatio: 3 / 4, backgroundColor: colors.track },
-  caption: { paddingVertical: space.xs },
-  remove: { position: 'absolute', top: 2, right: 2 },
+  foot: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  // The button's tap area is wider than its icon, and may overlap the edge.
+  footWithButton: { justifyContent: 'space-between', paddingLeft: 6, marginRight: -6 },
+  caption: { flexShrink: 1, paddingVertical: space.xs },
 });

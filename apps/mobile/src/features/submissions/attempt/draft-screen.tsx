@@ -38,7 +38,10 @@ export function DraftScreen({ attempt, assessment }: AttemptProps): ReactNode {
   const subtitle = joinDetails(
     t(`syllabus.kinds.${kind}`),
     dueAt && t('syllabus.due', { date: format.dateTime(dueAt) }),
-    !dueAt && closesAt && t('syllabus.closes', { date: format.dateTime(closesAt) }),
+    !dueAt &&
+      !assessment?.timeLimitMin &&
+      closesAt &&
+      t('syllabus.closes', { date: format.dateTime(closesAt) }),
   );
   return (
     <Screen

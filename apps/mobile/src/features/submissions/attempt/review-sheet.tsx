@@ -1,6 +1,6 @@
 import { isBlank } from '@lectern/core/rules/scoring';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UploadList } from '@/features/assets/upload-list';
 import { useAction } from '@/platform/actions';
@@ -23,6 +23,9 @@ import { handIn } from './hand-in';
 
 type Props = Omit<AttemptProps, 'reread'> & { onClose: () => void };
 
+/** The button lands where Submit was, and the second half of a double tap must not press it. */
+const ARMED_AFTER_MS = 400;
+
 export function ReviewSheet({ attempt, assessment, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { id, kind } = attempt;
@@ -30,6 +33,12 @@ export function ReviewSheet({ attempt, assessment, onClose }: Props): ReactNode 
   const uploads = useAnswerUploads(id);
   const isOnline = useIsOnline();
   const isLate = isPastDeadline(assessment?.dueAt, useNow(MINUTE_TICK_MS)) && kind !== 'survey';
+  const [isArmed, setIsArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsArmed(true), ARMED_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const showReceipt = useReplyCache(api.submissions.get, { id });
   const submit = useAction(handIn, {
     onSuccess(receipt) {
@@ -65,7 +74,7 @@ export function ReviewSheet({ attempt, assessment, onClose }: Props): ReactNode 
           {whyNot && <Text variant="detail">{whyNot}</Text>}
           <Button
             label={t('submissions.review.confirm')}
-            disabled={Boolean(whyNot)}
+            disabled={!isArmed || Boolean(whyNot)}
             busy={submit.busy}
             onPress={() => void submit.run(id)}
           />

@@ -14,8 +14,10 @@ export function useDueSoon(now: Date): MyWork[] {
   const { data } = useApiQuery(api.assessments.mine);
   const canWait = ({ standing, dueAt, closesAt }: MyWork): boolean =>
     standing === 'upcoming' && !dueAt && !closesAt;
-  const due = data?.items.filter((work) => matches('open', work, now) && !canWait(work));
-  return due?.slice(0, SHOWN) ?? [];
+  const due = data?.items.filter((work) => matches('open', work, now) && !canWait(work)) ?? [];
+  // A backlog must not push out what can still be done in time.
+  const backlog = due.filter((work) => work.standing === 'missing').slice(0, -1);
+  return due.filter((work) => !backlog.includes(work)).slice(0, SHOWN);
 }
 
 export function DueSoon({ items }: { items: MyWork[] }): ReactNode {
