@@ -15,6 +15,7 @@ import { enrollmentHandlers } from './features/enrollments/routes.ts';
 import { gradingHandlers } from './features/grading/routes.ts';
 import { homeHandlers } from './features/home/routes.ts';
 import { institutionHandlers } from './features/institutions/routes.ts';
+import { libraryHandlers } from './features/library/routes.ts';
 import { materialFileUse } from './features/materials/files.ts';
 import { materialHandlers } from './features/materials/routes.ts';
 import { memberHandlers } from './features/members/routes.ts';
@@ -49,6 +50,7 @@ export const handlers: AllHandlers = {
   grading: gradingHandlers,
   home: homeHandlers,
   institutions: institutionHandlers,
+  library: libraryHandlers,
   materials: materialHandlers,
   members: memberHandlers,
   progress: progressHandlers,

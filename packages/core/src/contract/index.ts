@@ -9,6 +9,7 @@ import { enrollmentProblems, enrollments } from './enrollments.ts';
 import { grading, gradingProblems } from './grading.ts';
 import { home } from './home.ts';
 import { institutionProblems, institutions } from './institutions.ts';
+import { library, libraryProblems } from './library.ts';
 import { materials } from './materials.ts';
 import { memberProblems, members } from './members.ts';
 import { progress, progressProblems } from './progress.ts';
@@ -33,6 +34,7 @@ export const contract = {
   grading,
   home,
   institutions,
+  library,
   materials,
   members,
   progress,
@@ -55,6 +57,7 @@ export const problems = {
   ...enrollmentProblems,
   ...gradingProblems,
   ...institutionProblems,
+  ...libraryProblems,
   ...memberProblems,
   ...progressProblems,
   ...sessionProblems,

@@ -5,7 +5,7 @@ export const questionTypes = ['single', 'multi', 'text', 'file', 'rating'] as co
 export type QuestionType = (typeof questionTypes)[number];
 
 export const MAX_QUESTIONS = 200;
-const MAX_OPTIONS = 26;
+export const MAX_OPTIONS = 26;
 export const MAX_ANSWER_FILES = 30;
 export const MAX_ANSWER_LENGTH = 100_000;
 

@@ -11,6 +11,7 @@ import { enrollmentCases } from './enrollments.ts';
 import { gradingCases } from './grading.ts';
 import { homeCases } from './home.ts';
 import { institutionCases } from './institutions.ts';
+import { libraryCases } from './library.ts';
 import { materialCases } from './materials.ts';
 import { memberCases } from './members.ts';
 import { progressCases } from './progress.ts';
@@ -34,6 +35,7 @@ export const cases: { [Feature in keyof Contract]: Cases<Contract[Feature]> } = 
   grading: gradingCases,
   home: homeCases,
   institutions: institutionCases,
+  library: libraryCases,
   materials: materialCases,
   members: memberCases,
   progress: progressCases,
