@@ -223,6 +223,14 @@ CREATE TABLE "institutions" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "rubrics" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"criteria" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "materials" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"institution_id" uuid NOT NULL,
@@ -447,6 +455,7 @@ ALTER TABLE "grade_history" ADD CONSTRAINT "grade_history_assessment_id_fk" FORE
 ALTER TABLE "grade_history" ADD CONSTRAINT "grade_history_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grade_history" ADD CONSTRAINT "grade_history_submission_id_fk" FOREIGN KEY ("institution_id","submission_id") REFERENCES "public"."submissions"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grade_history" ADD CONSTRAINT "grade_history_actor_id_fk" FOREIGN KEY ("institution_id","actor_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rubrics" ADD CONSTRAINT "rubrics_author_id_fk" FOREIGN KEY ("institution_id","author_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "materials" ADD CONSTRAINT "materials_id_fk" FOREIGN KEY ("institution_id","id") REFERENCES "public"."syllabus_items"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "materials" ADD CONSTRAINT "materials_asset_id_fk" FOREIGN KEY ("institution_id","asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_users_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -493,6 +502,7 @@ CREATE INDEX "enrollments_paid_without_seat" ON "enrollments" USING btree ("inst
 CREATE INDEX "payments_open" ON "payments" USING btree ("created_at") WHERE "payments"."status" in ('pending', 'failed');--> statement-breakpoint
 CREATE INDEX "allowances_member" ON "allowances" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "grade_history_work" ON "grade_history" USING btree ("assessment_id","member_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "rubrics_title" ON "rubrics" USING btree ("institution_id",lower("title"));--> statement-breakpoint
 CREATE INDEX "materials_asset" ON "materials" USING btree ("asset_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_one_join_code" ON "invites" USING btree ("institution_id") WHERE "invites"."is_join_code";--> statement-breakpoint
 CREATE INDEX "invites_by_expiry" ON "invites" USING btree ("institution_id","expires_at","id");--> statement-breakpoint
