@@ -14,6 +14,7 @@ import { navigation } from './navigation';
 import { people } from './people';
 import { platform, problems } from './platform';
 import { progress } from './progress';
+import { reports } from './reports';
 import { schedule } from './schedule';
 import { sessions } from './sessions';
 import { settings } from './settings';
@@ -40,6 +41,7 @@ export const en = {
   platform,
   problems,
   progress,
+  reports,
   schedule,
   sessions,
   settings,

@@ -5,6 +5,7 @@ export const navigation = {
   courses: 'Courses',
   schedule: 'Schedule',
   people: 'People',
+  reports: 'Reports',
   settings: 'Settings',
   account: 'Account',
   catalogue: 'Catalogue',

@@ -24,6 +24,7 @@ const staffWork: MenuEntry[] = [
   { href: '/courses', label: 'courses', icon: 'library-outline', covers: ['/items', '/sessions'] },
   schedule,
   { href: '/people', label: 'people', icon: 'people-outline' },
+  { href: '/reports', label: 'reports', icon: 'bar-chart-outline' },
 ];
 
 const account: MenuEntry = { href: '/account', label: 'account', icon: 'person-outline' };

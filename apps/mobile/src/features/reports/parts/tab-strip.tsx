@@ -1,0 +1,60 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip } from '@/ui/chip';
+import type { Option } from '@/ui/option';
+import { space } from '@/ui/theme';
+
+/** How much of the tab before the chosen one stays in view. */
+const PEEK = 64;
+
+interface Props {
+  label: string;
+  options: Option[];
+  value: string;
+  onChange: (value: string) => void;
+}
+
+/** Tabs on one line that scrolls to the screen's edges, and keeps the chosen one in view. */
+export function TabStrip({ label, options, value, onChange }: Props): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const [starts, setStarts] = useState<Record<string, number>>({});
+  const start = starts[value] ?? 0;
+  useEffect(() => scroller.current?.scrollTo({ x: Math.max(0, start - PEEK) }), [start]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+    >
+      <View role="tablist" aria-label={label} style={styles.tabs}>
+        {options.map((option) => (
+          <View
+            key={option.value}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setStarts((known) => ({ ...known, [option.value]: layout.x }))
+            }
+          >
+            <Chip
+              role="tab"
+              label={option.label}
+              selected={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -space.xl },
+  tabs: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.xs,
+  },
+});

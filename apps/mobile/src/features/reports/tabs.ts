@@ -1,0 +1,20 @@
+import type { ComponentType } from 'react';
+import type { en } from '@/locales/en';
+import { AttentionTab } from './attention/attention-tab';
+import type { ReportName } from './parts/export-button';
+import type { CourseFilter, Filter } from './parts/use-report-filter';
+
+/** A tab is the whole body under the toolbar, and scrolls itself: see `ReportBody`. */
+export type ReportTab = {
+  name: keyof typeof en.reports.tabs;
+  /** The report that the header's Export CSV saves. */
+  csv: ReportName | ((filter: Filter) => ReportName);
+} & (
+  | { Body: ComponentType<{ filter: Filter }> }
+  /** For a report that needs a course. Without one, the screen asks for it. */
+  | { CourseBody: ComponentType<{ filter: CourseFilter }> }
+);
+
+export const tabs: [ReportTab, ...ReportTab[]] = [
+  { name: 'attention', csv: 'attention', Body: AttentionTab },
+];
