@@ -8,6 +8,7 @@ import {
   optionalText,
   page,
   paging,
+  text,
   wholeNumber,
 } from './fields.ts';
 import { points } from './questions.ts';
@@ -31,6 +32,9 @@ const workload = z.object({
   courseTitle: z.string(),
   waiting: z.int(),
   held: z.int(),
+  /** How many of each were handed in late. */
+  waitingLate: z.int(),
+  heldLate: z.int(),
 });
 export type Workload = z.output<typeof workload>;
 
@@ -76,11 +80,24 @@ const historyEntry = z.object({
 });
 export type HistoryEntry = z.output<typeof historyEntry>;
 
+/** How long returned work has, unless the trainer picks a time. */
+export const REDO_DAYS = 7;
+
+export const MAX_SAVED_COMMENTS = 50;
+
+const savedComment = z.object({ id, body: z.string() });
+export type SavedComment = z.output<typeof savedComment>;
+
+export function handInsUrl(assessmentId: string): string {
+  return `/api/assessments/${assessmentId}/hand-ins.zip`;
+}
+
 const count = z.object({ count: z.int() });
 
 export const gradingProblems = {
   not_handed_in: [409, 'This has not been handed in yet.'],
   grade_conflict: [409, 'A colleague has marked this answer since you opened it.'],
+  too_many_saved_comments: [409, 'You can keep {{max}} saved comments. Delete one first.'],
 } as const satisfies Problems;
 
 export const grading = {
@@ -177,9 +194,9 @@ export const grading = {
   history: {
     method: 'GET',
     path: '/assessments/:id/participants/:memberId/history',
-    summary: "List the changes to one participant's grade, newest first",
+    summary: "List one participant's attempts, and the changes to their grade, newest first",
     access: 'staff',
-    output: z.object({ items: z.array(historyEntry) }),
+    output: z.object({ items: z.array(historyEntry), attempts: z.array(attemptSummary) }),
   },
   zeroMissing: {
     method: 'POST',
@@ -204,5 +221,34 @@ export const grading = {
         }),
       ),
     }),
+  },
+  downloadHandIns: {
+    method: 'GET',
+    path: '/assessments/:id/hand-ins.zip',
+    summary: 'Download every hand-in of a homework or an exam, in a folder per person',
+    access: 'staff',
+    bytes: 'application/zip',
+  },
+  savedComments: {
+    method: 'GET',
+    path: '/grading/saved-comments',
+    summary: 'List the comments that I have saved for use as feedback',
+    access: 'staff',
+    output: z.object({ items: z.array(savedComment) }),
+  },
+  saveComment: {
+    method: 'POST',
+    path: '/grading/saved-comments',
+    summary: 'Save a comment for use as feedback. Saving it again changes nothing',
+    access: 'staff',
+    input: z.object({ body: text(1, 500) }),
+    output: savedComment,
+    status: 201,
+  },
+  deleteSavedComment: {
+    method: 'DELETE',
+    path: '/grading/saved-comments/:id',
+    summary: 'Delete one of my saved comments',
+    access: 'staff',
   },
 } as const satisfies Routes;

@@ -68,6 +68,14 @@ export function standingOf(work: Work, now: Date): Standing {
   return last.lateSeconds > 0 ? 'late' : 'handedIn';
 }
 
+/** Missing work is given its zero once. */
+export function canBeGivenZero(
+  standing: Standing,
+  attempts: Pick<PastAttempt, 'source'>[],
+): boolean {
+  return standing === 'missing' && !attempts.some(({ source }) => source === 'missing');
+}
+
 /** An exam counts its best graded attempt, and homework its latest. Excused work is left out. */
 export function countingAttempt<Attempt extends PastAttempt>(
   work: Work & { attempts: Attempt[] },

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDaysTo, fromWallClock, isTimeZone, toWallClock } from './time.ts';
+import { addDaysTo, daysLater, fromWallClock, isTimeZone, toWallClock } from './time.ts';
 
 const anyInstant = fc.date({
   min: new Date('2020-01-01'),
@@ -51,4 +51,10 @@ test('adding days crosses leap days, and can be undone', () => {
 test('a time zone is an IANA name, not an offset', () => {
   expect(['Europe/Berlin', 'UTC'].every(isTimeZone)).toBe(true);
   expect(['+01:00', 'Mars/Olympus', ''].filter(isTimeZone)).toEqual([]);
+});
+
+test('seven days after 18:00 in Helsinki is 18:00 again, though the clocks go back', () => {
+  expect(daysLater('2027-10-27T15:00Z', 7, 'Europe/Helsinki')).toEqual(
+    new Date('2027-11-03T16:00Z'),
+  );
 });

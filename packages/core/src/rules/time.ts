@@ -35,3 +35,9 @@ export function addDaysTo(day: string, days: number): string {
   date.setUTCDate(date.getUTCDate() + days);
   return date.toISOString().slice(0, 10);
 }
+
+/** The same local time of day, also across a clock change. */
+export function daysLater(instant: Date | string, days: number, timeZone: string): Date {
+  const { day, time } = toWallClock(instant, timeZone);
+  return fromWallClock({ day: addDaysTo(day, days), time }, timeZone);
+}

@@ -2,11 +2,13 @@ import type { StaffHome } from '@lectern/core/contract/home';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToGrade } from '@/features/grading/use-to-grade';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 
 export function NeedsYou({ home }: { home: StaffHome }): ReactNode {
   const { t } = useTranslation();
+  const toGrade = useToGrade();
   const cards = home.paidWithoutSeat.map(({ courseId, courseTitle, count }) => (
     <Notice
       key={`paid-${courseId}`}
@@ -16,5 +18,15 @@ export function NeedsYou({ home }: { home: StaffHome }): ReactNode {
       onPress={() => router.push(`/courses/${courseId}/participants`)}
     />
   ));
+  if (toGrade > 0) {
+    cards.unshift(
+      <Notice
+        key="grading"
+        icon="create-outline"
+        message={t('grading.toGrade', { count: toGrade })}
+        onPress={() => router.navigate('/grading')}
+      />,
+    );
+  }
   return cards.length > 0 && <Section title={t('home.needsYou')}>{cards}</Section>;
 }

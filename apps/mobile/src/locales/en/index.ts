@@ -1,4 +1,6 @@
 import { accounts } from './accounts';
+import { attendance } from './attendance';
+import { assessments } from './assessments';
 import { autosave } from './autosave';
 import { assets } from './assets';
 import { branding } from './branding';
@@ -7,10 +9,13 @@ import { common } from './common';
 import { copies } from './copies';
 import { courses } from './courses';
 import { enrollments } from './enrollments';
+import { grading } from './grading';
 import { home } from './home';
+import { library } from './library';
 import { markdown } from './markdown';
 import { materials } from './materials';
 import { navigation } from './navigation';
+import { participant } from './participant';
 import { people } from './people';
 import { platform, problems } from './platform';
 import { progress } from './progress';
@@ -25,6 +30,8 @@ import { syllabus } from './syllabus';
 /** One file for each area of the app, used as `t('common.retry')`. */
 export const en = {
   accounts,
+  attendance,
+  assessments,
   autosave,
   assets,
   branding,
@@ -33,10 +40,13 @@ export const en = {
   copies,
   courses,
   enrollments,
+  grading,
   home,
+  library,
   markdown,
   materials,
   navigation,
+  participant,
   people,
   platform,
   problems,

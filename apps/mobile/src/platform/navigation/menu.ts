@@ -23,6 +23,7 @@ const staffWork: MenuEntry[] = [
   home,
   { href: '/courses', label: 'courses', icon: 'library-outline', covers: ['/items', '/sessions'] },
   schedule,
+  { href: '/grading', label: 'grading', icon: 'create-outline' },
   { href: '/people', label: 'people', icon: 'people-outline' },
   { href: '/reports', label: 'reports', icon: 'bar-chart-outline' },
 ];

@@ -22,12 +22,17 @@ function useAskToDiscard(): () => Promise<boolean> {
  * While `unsaved`, asks before the screen is left or the page is closed. It gives the same question
  * as a function, for a sheet: `onClose={() => leave(close)}`.
  */
-export function useLeaveGuard(unsaved: boolean): (leave: () => void) => void {
+export function useLeaveGuard(
+  unsaved: boolean,
+  onDiscard?: () => void,
+): (leave: () => void) => void {
   const askToDiscard = useAskToDiscard();
   const navigation = useNavigation();
 
   async function askThen(leave: () => void): Promise<void> {
-    if (await askToDiscard()) leave();
+    if (!(await askToDiscard())) return;
+    onDiscard?.();
+    leave();
   }
 
   usePreventRemove(unsaved, ({ data }) => void askThen(() => navigation.dispatch(data.action)));

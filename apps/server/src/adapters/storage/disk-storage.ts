@@ -1,5 +1,5 @@
-import { mkdirSync } from 'node:fs';
-import { open, rm } from 'node:fs/promises';
+import { createReadStream, mkdirSync } from 'node:fs';
+import { open, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { FileStore } from '@tus/file-store';
 import { MemoryLocker } from '@tus/server';
@@ -27,6 +27,10 @@ export function createDiskStorage(folder: string): Storage {
         );
       });
     },
+
+    read: (assetId) => readFile(pathOf(assetId)),
+
+    stream: (assetId) => createReadStream(pathOf(assetId)),
 
     async remove(assetId) {
       await rm(pathOf(assetId), { force: true });

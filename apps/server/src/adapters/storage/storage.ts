@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { DataStore, Locker } from '@tus/server';
 import type { Response } from 'express';
 
@@ -9,5 +10,8 @@ export interface Storage {
   seal(assetId: string): Promise<string | undefined>;
   /** Writes the file, or the part that the request's Range asks for. */
   send(assetId: string, response: Response): Promise<void>;
+  /** The whole of a small file. */
+  read(assetId: string): Promise<Buffer>;
+  stream(assetId: string): Readable;
   remove(assetId: string): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import type { Contract } from '@lectern/core/contract';
+import { REDO_DAYS } from '@lectern/core/contract/grading';
 import { extendDates, secondsLate } from '@lectern/core/rules/deadlines';
 import { attemptsUsed, type Allowance } from '@lectern/core/rules/standing';
 import { addDays } from 'date-fns/addDays';
@@ -15,8 +16,6 @@ import { changeOf, recordChanges } from './history.ts';
 import { lockHandedIn } from './mark.ts';
 import { findWork, lockGraded } from './roster.ts';
 import { allowances } from './tables.ts';
-
-const REDO_DAYS = 7;
 
 async function grant(
   { db }: Context,

@@ -1,4 +1,4 @@
-import { standingOf } from '@lectern/core/rules/standing';
+import { canBeGivenZero, standingOf } from '@lectern/core/rules/standing';
 import { eq } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { only } from '../../platform/database/queries.ts';
@@ -50,8 +50,7 @@ export async function zeroMissing(
   const assessment = await lockOpened(context, caller, assessmentId);
   const now = context.clock.now();
   const memberIds = (await listWork(context, assessment))
-    .filter((work) => standingOf(work, now) === 'missing')
-    .filter((work) => !work.attempts.some(({ source }) => source === 'missing'))
+    .filter((work) => canBeGivenZero(standingOf(work, now), work.attempts))
     .map(({ id }) => id);
 
   const inserted = await insertAttempts(context, assessment, 'missing', memberIds);

@@ -71,7 +71,7 @@ test('the counts are those of the queue, oldest work first', async () => {
   const { admin, trainer, handIns } = await threeHandIns();
   await grade(admin, handIns[0], [5, 5]);
   expect((await admin.api.grading.workload()).items).toMatchObject([
-    { title: 'Read a table', waiting: 1, held: 1 },
+    { title: 'Read a table', waiting: 1, held: 1, waitingLate: 1, heldLate: 0 },
     { title: 'Verbs', waiting: 1, held: 0 },
   ]);
   expect((await trainer.api.grading.workload()).items).toHaveLength(1);
@@ -116,6 +116,7 @@ test('no request takes more queries as the class, the paper and the syllabus gro
       course: () => ada.api.courses.get({ id: courseId }),
       queue: () => grading.queue(),
       workload: () => grading.workload(),
+      zip: () => trainer.http.get(`/assessments/${id}/hand-ins.zip`),
       roster: () => grading.roster({ id }),
       zeroMissing: () => grading.zeroMissing({ id }),
       edit: () => assessments.update({ id, questions: reworked }),

@@ -21,6 +21,7 @@ const isExcused = sql`exists (select from ${allowances} where ${allowances.excus
 export const isWaiting = sql`(${isUnreleased} and ${submissions.status} = 'submitted'
   and ${submissions.returnedAt} is null and not ${isExcused})`;
 const isHeld = sql`(${isUnreleased} and ${submissions.status} = 'graded')`;
+const isLate = gt(submissions.lateSeconds, 0);
 const states = {
   waiting: isWaiting,
   held: isHeld,
@@ -68,7 +69,7 @@ export async function listQueue(
         courseId ? eq(courses.id, courseId) : undefined,
         assessmentId ? eq(submissions.assessmentId, assessmentId) : undefined,
         questionId ? lacksMarkOn(questionId) : undefined,
-        late ? gt(submissions.lateSeconds, 0) : undefined,
+        late ? isLate : undefined,
         oldestFirst.after(cursor),
       ),
     )
@@ -85,6 +86,8 @@ export function listWorkload({ db }: Context, caller: Caller): Promise<Workload[
       assessmentId: assessments.id,
       waiting: sql<number>`count(*) filter (where ${isWaiting})::int`,
       held: sql<number>`count(*) filter (where ${isHeld})::int`,
+      waitingLate: sql<number>`count(*) filter (where ${isWaiting} and ${isLate})::int`,
+      heldLate: sql<number>`count(*) filter (where ${isHeld} and ${isLate})::int`,
     })
     .from(submissions)
     .innerJoin(assessments, eq(assessments.id, submissions.assessmentId))

@@ -1,7 +1,7 @@
 import type { Contract } from '@lectern/core/contract';
 import { groupBy } from '@lectern/core/rules/lists';
 import { countingScore, standingOf, type Work } from '@lectern/core/rules/standing';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import type { ResultOf } from '../../platform/http/router.ts';
 import { found, Problem } from '../../platform/problem.ts';
@@ -33,15 +33,27 @@ export async function lockGraded(context: Context, caller: Caller, id: string): 
   return assertGraded(await lockAssessment(context, caller, id));
 }
 
+export function listAttempts(
+  { db }: Context,
+  assessmentId: string,
+  memberId?: string,
+): Promise<SubmissionRow[]> {
+  const whose = memberId ? eq(submissions.memberId, memberId) : undefined;
+  return db
+    .select()
+    .from(submissions)
+    .where(and(eq(submissions.assessmentId, assessmentId), whose))
+    .orderBy(...attemptOrder);
+}
+
 /** Each enrolled person's work, by name; or only one member's. */
 export async function listWork(
-  { db }: Context,
+  context: Context,
   assessment: Terms,
   memberId?: string,
 ): Promise<PersonsWork[]> {
-  const whose = (column: typeof members.id | typeof submissions.memberId): SQL | undefined =>
-    memberId ? eq(column, memberId) : undefined;
-  const people = await db
+  const who = memberId ? eq(members.id, memberId) : undefined;
+  const people = await context.db
     .select({ id: members.id, name: members.name, allowance: allowances })
     .from(enrollments)
     .innerJoin(members, eq(members.id, enrollments.memberId))
@@ -49,13 +61,9 @@ export async function listWork(
       allowances,
       and(eq(allowances.assessmentId, assessment.id), eq(allowances.memberId, members.id)),
     )
-    .where(and(eq(enrollments.courseId, assessment.courseId), isEnrolled, whose(members.id)))
+    .where(and(eq(enrollments.courseId, assessment.courseId), isEnrolled, who))
     .orderBy(sql`lower(${members.name})`, members.id);
-  const attempts = await db
-    .select()
-    .from(submissions)
-    .where(and(eq(submissions.assessmentId, assessment.id), whose(submissions.memberId)))
-    .orderBy(...attemptOrder);
+  const attempts = await listAttempts(context, assessment.id, memberId);
 
   const byMember = groupBy(attempts, (attempt) => attempt.memberId);
   return people.map((person) => ({

@@ -2,15 +2,19 @@ import type { Contract } from '@lectern/core/contract';
 import { toDate } from '../../platform/database/queries.ts';
 import { inTransaction } from '../../platform/database/transaction.ts';
 import type { Handlers } from '../../platform/http/router.ts';
+import { withVerdict } from '../assessments/work.ts';
 import { readForGrader } from '../submissions/read.ts';
 import { returnWork, setAllowance } from './allowances.ts';
+import { handInFiles } from './hand-in-files.ts';
 import { listHistory } from './history.ts';
 import { acceptLateAnswers, markAnswer, waivePenalty } from './mark.ts';
 import { recordOnPaper, zeroMissing } from './on-behalf.ts';
 import { listQueue, listWorkload } from './queue.ts';
 import { regrade } from './regrade.ts';
 import { releaseGrades } from './release.ts';
-import { findGraded, readRoster } from './roster.ts';
+import { findGraded, listAttempts, readRoster } from './roster.ts';
+import { deleteSavedComment, ensureSavedComment, listSavedComments } from './saved-comments.ts';
+import { sendZip } from './zip.ts';
 
 export const gradingHandlers: Handlers<Contract['grading']> = {
   queue: (context, { caller, input }) => listQueue(context, caller, input),
@@ -56,8 +60,12 @@ export const gradingHandlers: Handlers<Contract['grading']> = {
   },
 
   async history(context, { caller, params }) {
-    await findGraded(context, caller, params.id);
-    return { items: await listHistory(context, params.id, params.memberId) };
+    const { id, passPct } = await findGraded(context, caller, params.id);
+    const attempts = await listAttempts(context, id, params.memberId);
+    return {
+      items: await listHistory(context, id, params.memberId),
+      attempts: attempts.map((attempt) => withVerdict(attempt, passPct)).reverse(),
+    };
   },
 
   async zeroMissing(_context, { caller, params, once }) {
@@ -70,4 +78,19 @@ export const gradingHandlers: Handlers<Contract['grading']> = {
     );
     return { items };
   },
+
+  async downloadHandIns(context, { caller, params, response }) {
+    const { id, title } = await findGraded(context, caller, params.id);
+    await sendZip(response, title, handInFiles(context, id));
+  },
+
+  savedComments: async (context, { caller }) => ({
+    items: await listSavedComments(context, caller),
+  }),
+
+  saveComment: (_context, { caller, input, once }) =>
+    once((inside) => ensureSavedComment(inside, caller, input.body)),
+
+  deleteSavedComment: (_context, { caller, params, once }) =>
+    once((inside) => deleteSavedComment(inside, caller, params.id)),
 };

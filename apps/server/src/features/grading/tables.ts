@@ -8,6 +8,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../platform/database/columns.ts';
@@ -59,5 +60,20 @@ export const gradeHistory = pgTable(
     sameInstitution(table, table.submissionId, submissions),
     sameInstitution(table, table.actorId, members),
     index('grade_history_work').on(table.assessmentId, table.memberId),
+  ],
+);
+
+export const savedComments = pgTable(
+  'saved_comments',
+  {
+    id: primaryId(),
+    position: bigserial({ mode: 'number' }),
+    institutionId: uuid().notNull(),
+    memberId: uuid().notNull(),
+    body: text().notNull(),
+  },
+  (table) => [
+    sameInstitution(table, table.memberId, members),
+    unique('saved_comments_once').on(table.memberId, table.body),
   ],
 );

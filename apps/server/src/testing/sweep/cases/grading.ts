@@ -58,4 +58,11 @@ export const gradingCases: Cases<Contract['grading']> = {
   history: onParticipant,
   zeroMissing: onOverdueHomework,
   regrade: onOverdueHomework,
+  downloadHandIns: onOverdueHomework,
+  savedComments: ({ trainer }) => ({ owner: trainer, request: {} }),
+  saveComment: ({ trainer }) => ({ owner: trainer, request: { body: 'Well argued.' } }),
+  async deleteSavedComment({ trainer }) {
+    const { id } = await trainer.api.grading.saveComment({ body: 'Show your steps.' });
+    return { owner: trainer, request: { id } };
+  },
 };

@@ -1,0 +1,80 @@
+import type { Rubric } from '@lectern/core/contract/questions';
+import { selectionAsync } from 'expo-haptics';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/platform/format';
+import { Field } from '@/ui/field';
+import { Inline, Stack } from '@/ui/layout';
+import { Segmented } from '@/ui/segmented';
+import { Text } from '@/ui/text';
+import { KeyCap, useShowsKeys } from './shortcut-legend';
+
+interface Props {
+  rubric: Rubric;
+  picks: number[];
+  /** The criterion that the number keys pick a level for. */
+  keyedCriterion: number | undefined;
+  error: string | undefined;
+  disabled: boolean;
+  onChange: (picks: number[]) => void;
+}
+
+export function RubricPicker({
+  rubric,
+  picks,
+  keyedCriterion,
+  error,
+  disabled,
+  onChange,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const showsKeys = useShowsKeys();
+
+  function pick(criterion: number, level: number): void {
+    void selectionAsync();
+    onChange(picks.map((earlier, index) => (index === criterion ? level : earlier)));
+  }
+
+  return (
+    <Field error={error}>
+      <Stack>
+        {rubric.map(({ title, levels }, criterion) => {
+          const options = levels.map((level, value) => {
+            const points = format.points(level.points);
+            const spoken = level.label
+              ? t('grading.marking.level', { points, label: level.label })
+              : points;
+            return { value, label: points, accessibilityLabel: spoken };
+          });
+          const picked = picks[criterion];
+          return (
+            <Stack key={criterion} gap="xs">
+              <Inline wrap gap="sm">
+                <Text variant="cardTitle">{title}</Text>
+                {showsKeys && criterion === keyedCriterion && (
+                  <KeyCap name={`1–${Math.min(9, levels.length)}`} />
+                )}
+              </Inline>
+              <Segmented
+                label={title}
+                options={options}
+                value={picked}
+                disabled={disabled}
+                onChange={(level) => pick(criterion, level)}
+              />
+              {levels.some(({ label }) => label) && (
+                <Text variant="detail">
+                  {options
+                    .filter((_, index) => levels[index]?.label)
+                    .map((option) => option.accessibilityLabel)
+                    .join(' · ')}
+                </Text>
+              )}
+            </Stack>
+          );
+        })}
+      </Stack>
+    </Field>
+  );
+}
