@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { hasCode } from './api';
 import { release } from './release';
@@ -24,6 +24,11 @@ export function isWithdrawn(error: unknown): boolean {
   return hasCode(error, 'not_found', 'not_allowed');
 }
 
+/** Staff reports grow with the institution, and Android cannot read back a stored row over 2 MB. */
+function isStaffReport([, call]: QueryKey): boolean {
+  return String(call).startsWith('reports.') && call !== 'reports.myProgress';
+}
+
 /** Loads what the last run had read, and stores each change from now on. */
 export async function restoreCache(): Promise<void> {
   const [, restored] = persistQueryClient({
@@ -32,7 +37,8 @@ export async function restoreCache(): Promise<void> {
     maxAge: KEEP_MS,
     buster: release,
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ state }) => state.data !== undefined && !isWithdrawn(state.error),
+      shouldDehydrateQuery: ({ state, queryKey }) =>
+        state.data !== undefined && !isWithdrawn(state.error) && !isStaffReport(queryKey),
     },
   });
   await restored;

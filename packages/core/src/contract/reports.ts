@@ -1,10 +1,11 @@
 import * as z from 'zod';
 import { registerMarks } from '../rules/completion.ts';
 import { steps } from '../rules/periods.ts';
+import { segments } from '../rules/segments.ts';
 import { questionAdvice } from '../rules/statistics.ts';
 import { assessmentKinds, standings } from './assessments.ts';
 import { enrollmentStatuses } from './enrollments.ts';
-import { id, instant, wholeNumber } from './fields.ts';
+import { flag, id, instant, text, wholeNumber } from './fields.ts';
 import { materialKinds } from './materials.ts';
 import { questionTypes } from './questions.ts';
 import {
@@ -221,13 +222,19 @@ const profile = person.extend({
 });
 
 const report = { method: 'GET', access: 'staff', csv: true } as const;
+const printout = { method: 'GET', access: 'staff', bytes: 'text/html' } as const;
 
 export const reports = {
   summary: {
     ...report,
     path: '/reports',
     summary: 'The figures of one course, or of all mine, with a row per participant',
-    input: reportFilter,
+    input: reportFilter.extend({
+      /** These two narrow `people` to those behind one figure, and leave the figures whole. */
+      segment: z.enum(segments).optional(),
+      band: z.coerce.number<number>().pipe(wholeNumber(0, 100)).optional(),
+      table: z.enum(['people', 'figures', 'weeks', 'runs']).optional(),
+    }),
     output: summary,
   },
   attention: {
@@ -250,8 +257,8 @@ export const reports = {
   enrollments: {
     ...report,
     path: '/reports/enrollments',
-    summary: 'The people behind the enrollments and the revenue, newest first',
-    input: reportFilter,
+    summary: 'The people behind the enrollments, or the revenue in one currency, newest first',
+    input: reportFilter.extend({ currency: text(3, 3).optional(), isTest: flag.optional() }),
     output: z.object({ rows: z.array(enrollmentRow) }),
   },
   gradebook: {
@@ -265,7 +272,7 @@ export const reports = {
     ...report,
     path: '/reports/attendance',
     summary: 'Participants by sessions, and the rate per session',
-    input: courseReportFilter,
+    input: courseReportFilter.extend({ table: z.enum(['people', 'sessions']).optional() }),
     output: attendance,
   },
   assessments: {
@@ -289,7 +296,7 @@ export const reports = {
     ...report,
     path: '/reports/outcomes',
     summary: 'Mastery per outcome, for the group and by participant',
-    input: courseReportFilter,
+    input: courseReportFilter.extend({ table: z.enum(['people', 'outcomes']).optional() }),
     output: outcomes,
   },
   engagement: {
@@ -319,6 +326,18 @@ export const reports = {
     summary: "One participant's progress and timeline in my courses",
     input: reportFilter.omit({ group: true }),
     output: profile,
+  },
+  print: {
+    ...printout,
+    path: '/reports/print',
+    summary: 'A branded page to print, about a course, a group or all my courses',
+    input: reportFilter.omit({ format: true }),
+  },
+  printMember: {
+    ...printout,
+    path: '/reports/members/:id/print',
+    summary: 'A branded page to print about one participant, without the private notes',
+    input: reportFilter.omit({ format: true, group: true }),
   },
   myProgress: {
     method: 'GET',

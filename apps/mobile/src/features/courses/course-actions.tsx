@@ -18,12 +18,16 @@ export function HeaderActions({ course }: { course: Course }): ReactNode {
 export function StaffActions({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Inline>
+    <Inline wrap gap="sm">
       <Button
         variant="secondary"
-        icon="people-outline"
         label={t('courses.detail.participants')}
         onPress={() => router.push(`/courses/${id}/participants`)}
+      />
+      <Button
+        variant="secondary"
+        label={t('navigation.reports')}
+        onPress={() => router.push(`/reports?course=${id}`)}
       />
       <Button
         grow

@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '@/platform/sign-in';
 import { Inline } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Tile } from '@/ui/tile';
 
 export function Shortcuts(): ReactNode {
   const { t } = useTranslation();
-  const isAdmin = useMe().member.role === 'admin';
   return (
     <Section title={t('home.shortcuts')}>
       <Inline align="stretch">
@@ -22,13 +20,11 @@ export function Shortcuts(): ReactNode {
           label={t('navigation.people')}
           onPress={() => router.navigate('/people')}
         />
-        {isAdmin && (
-          <Tile
-            icon="settings-outline"
-            label={t('navigation.settings')}
-            onPress={() => router.navigate('/settings')}
-          />
-        )}
+        <Tile
+          icon="bar-chart-outline"
+          label={t('navigation.reports')}
+          onPress={() => router.navigate('/reports')}
+        />
       </Inline>
     </Section>
   );

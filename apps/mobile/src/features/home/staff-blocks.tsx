@@ -3,9 +3,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { JoinCodeCard } from '@/features/members/join-code';
+import { AttentionPreview } from '@/features/reports/attention/attention-preview';
 import { EmptyState } from '@/ui/empty-state';
 import { Columns, Stack } from '@/ui/layout';
 import { Section } from '@/ui/section';
+import { CheckIns } from './check-ins';
 import { GettingStarted } from './getting-started';
 import { NeedsYou } from './needs-you';
 import { Shortcuts } from './shortcuts';
@@ -21,7 +23,9 @@ export function StaffBlocks({ home, now }: Props): ReactNode {
     <Columns weights={[3, 2]}>
       <Stack gap="xl">
         <NeedsYou home={home} />
+        <CheckIns now={now} />
         <ComingUp home={home} now={now} />
+        {home.hasCourses && <AttentionPreview filter={{}} />}
         <GettingStarted home={home} />
       </Stack>
       <Stack gap="xl">

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { en } from '@/locales/en';
 import { AttentionTab } from './attention/attention-tab';
+import { OverviewTab } from './overview/overview-tab';
 import type { ReportName } from './parts/export-button';
 import type { CourseFilter, Filter } from './parts/use-report-filter';
 
@@ -16,5 +17,10 @@ export type ReportTab = {
 );
 
 export const tabs: [ReportTab, ...ReportTab[]] = [
+  {
+    name: 'overview',
+    csv: ({ courseId }) => (courseId ? 'summary' : 'institution'),
+    Body: OverviewTab,
+  },
   { name: 'attention', csv: 'attention', Body: AttentionTab },
 ];

@@ -9,8 +9,9 @@ import { readInstitution } from '../institutions/settings.ts';
 import type { Report } from './reply.ts';
 import { sheets, type Sheet, type SheetName, type SheetOptions } from './sheets.ts';
 
-async function sendCsv(response: Response, name: string, { header, rows }: Sheet): Promise<void> {
-  response.attachment(`${name}.csv`).type('text/csv; charset=utf-8');
+async function sendCsv(response: Response, { header, rows }: Sheet): Promise<void> {
+  // A name given here would overrule the app's, which tells the course and the period.
+  response.attachment().type('text/csv; charset=utf-8');
   // The byte-order mark tells Excel that it is UTF-8; `escape_formulas` keeps "=1+1" text.
   const csv = stringify({
     bom: true,
@@ -43,7 +44,7 @@ export function withCsv<Name extends SheetName>(name: Name, handler: Handler<Nam
     const { caller, input, response } = call as Call<Contract['reports']['institution']>;
     if (input.format === 'csv') {
       const { timeZone } = await readInstitution(context, caller.institutionId);
-      await sendCsv(response, name, sheetFor(name, report, { timeZone, table: input.table }));
+      await sendCsv(response, sheetFor(name, report, { timeZone, table: input.table }));
     }
     return report;
   };

@@ -1,9 +1,10 @@
 import type { GroupFigures, PersonFigures } from '@lectern/core/contract/report-parts';
 import { concernsAbout } from '@lectern/core/rules/attention';
-import { isOnCourse, judgeCompletion, tallyAttendance } from '@lectern/core/rules/completion';
+import { judgeCompletion, tallyAttendance } from '@lectern/core/rules/completion';
 import { groupBy } from '@lectern/core/rules/lists';
 import { isWithin } from '@lectern/core/rules/periods';
 import { percentOf, sum } from '@lectern/core/rules/scoring';
+import { isInSegment } from '@lectern/core/rules/segments';
 import { isHandIn } from '@lectern/core/rules/standing';
 import { mean } from '@lectern/core/rules/statistics';
 import { differenceInDays } from 'date-fns/differenceInDays';
@@ -155,11 +156,11 @@ export async function loadCohort(context: Context, scope: Scope): Promise<Cohort
 export function figuresOf(learners: Learner[]): GroupFigures {
   const total = (valueOf: (learner: Learner) => number) => sum(learners.map(valueOf));
   const count = (test: (learner: Learner) => boolean) => learners.filter(test).length;
-  const completed = count(({ verdict }) => verdict === 'complete');
-  const onCourse = count(({ verdict }) => isOnCourse(verdict));
+  const completed = count(isInSegment.completed);
+  const onCourse = count(isInSegment.onCourse);
   return {
     participants: learners.length,
-    started: count(({ lastActiveAt }) => lastActiveAt !== null),
+    started: count(isInSegment.started),
     completed,
     onCourse,
     attendancePct: percentOf(

@@ -107,6 +107,25 @@ describe('attendance', () => {
 });
 
 describe('scores', () => {
+  test('a segment or a band narrows the people, and leaves the figures whole', async () => {
+    const { trainer, courseId, people, hold, reports } = await classOf(3);
+    await hold(february(10), ['present', 'absent', 'absent']);
+    const { id } = await setHomework(trainer, courseId);
+    await grade(trainer, await handIn(people[0], id, ['Text']), [9]);
+    await grade(trainer, await handIn(people[1], id, ['Text']), [0]);
+
+    async function namesIn(narrowing) {
+      const summary = await reports.summary({ courseId, ...narrowing });
+      expect(summary).toMatchObject({ participants: 3, started: 2, onCourse: 1 });
+      return summary.people.map(({ name }) => name).join('');
+    }
+    expect(await namesIn({ segment: 'onCourse' })).toBe('A');
+    expect(await namesIn({ segment: 'notOnCourse' })).toBe('BC');
+    expect(await namesIn({ segment: 'notStarted' })).toBe('C');
+    expect(await namesIn({ band: 90 })).toBe('A');
+    expect(await namesIn({ band: 0 })).toBe('B');
+  });
+
   test('an exam at 10 of 10 and a survey average 100%; no data is null', async () => {
     const { trainer, courseId, people, reports } = await classOf(1);
     expect(await reports.summary({ courseId })).toMatchObject({
@@ -416,6 +435,11 @@ describe('the institution', () => {
       courses: [{ courseId }],
     });
     expect((await trainer.api.reports.enrollments(week)).rows).toMatchObject([{ payment: null }]);
+
+    const behind = async (more) => (await admin.api.reports.enrollments({ ...week, ...more })).rows;
+    expect(await behind()).toHaveLength(2);
+    expect(await behind({ currency: 'JPY', isTest: true })).toMatchObject([{ name: 'A' }]);
+    expect(await behind({ currency: 'JPY' })).toEqual([]);
   });
 
   test('a run stands beside its other runs, and engagement tells who opened what', async () => {

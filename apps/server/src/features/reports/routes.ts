@@ -12,14 +12,18 @@ import { reportAttendance, reportGradebook } from './grids.ts';
 import { reportInstitution } from './institution.ts';
 import { reportOutcomes } from './outcomes.ts';
 import { reportMember, reportOwnProgress } from './person.ts';
+import { printCourses, printMember } from './print/printouts.ts';
+import { sendPrintout } from './print/send.ts';
 import { reportEnrollments } from './sales.ts';
 import { openScope, type Scope } from './scope.ts';
 import { reportAttention, reportSummary } from './summary.ts';
 import { reportSurveys } from './surveys.ts';
 
-function scoped<Result>(report: (context: Context, scope: Scope) => Promise<Result>) {
-  return async (context: Context, { caller, input }: { caller: Caller; input: ReportFilter }) =>
-    report(context, await openScope(context, caller, input));
+function scoped<Input extends ReportFilter, Result>(
+  report: (context: Context, scope: Scope, input: Input) => Promise<Result>,
+) {
+  return async (context: Context, { caller, input }: { caller: Caller; input: Input }) =>
+    report(context, await openScope(context, caller, input), input);
 }
 
 async function scopeOfItem(context: Context, caller: Caller, itemId: string, filter: ReportFilter) {
@@ -38,10 +42,7 @@ export const reportHandlers: Handlers<Contract['reports']> = {
   outcomes: withCsv('outcomes', scoped(reportOutcomes)),
   engagement: withCsv('engagement', scoped(reportEngagement)),
   surveys: withCsv('surveys', scoped(reportSurveys)),
-
-  attention: withCsv('attention', async (context, { caller, input }) =>
-    reportAttention(context, await openScope(context, caller, input), input),
-  ),
+  attention: withCsv('attention', scoped(reportAttention)),
 
   assessment: withCsv('assessment', async (context, { caller, params, input }) =>
     reportAssessment(context, await scopeOfItem(context, caller, params.id, input), params.id),
@@ -54,6 +55,17 @@ export const reportHandlers: Handlers<Contract['reports']> = {
   member: withCsv('member', async (context, { caller, params, input }) =>
     reportMember(context, await openScope(context, caller, input), params.id),
   ),
+
+  async print(context, { caller, input, response }) {
+    const scope = await openScope(context, caller, input);
+    await sendPrintout(context, caller, await printCourses(context, scope, input), response);
+  },
+
+  async printMember(context, { caller, params, input, response }) {
+    const scope = await openScope(context, caller, input);
+    const printout = await printMember(context, scope, input, params.id);
+    await sendPrintout(context, caller, printout, response);
+  },
 
   myProgress: async (context, { caller }) =>
     reportOwnProgress(context, await openScope(context, caller, {})),

@@ -1,4 +1,6 @@
+import type { ReportFilter } from '@lectern/core/contract/report-parts';
 import type { Period } from '@lectern/core/rules/periods';
+import { isEnrolled as isStanding } from '@lectern/core/rules/sales';
 import { and, desc, eq, or, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { courses } from '../courses/tables.ts';
@@ -54,6 +56,10 @@ export async function listSales({ db }: Context, scope: Scope, period: Period): 
 export async function reportEnrollments(
   context: Context,
   scope: Scope,
+  { currency, isTest = false }: ReportFilter & { currency?: string; isTest?: boolean } = {},
 ): Promise<Report<'enrollments'>> {
-  return { rows: await listSales(context, scope, scope.period) };
+  const sales = await listSales(context, scope, scope.period);
+  const isPaidSo = ({ payment }: Sale) =>
+    payment?.isTest === isTest && payment.currency === currency;
+  return { rows: sales.filter(currency ? isPaidSo : isStanding) };
 }

@@ -1,7 +1,7 @@
 import type { ReplyOf } from '@lectern/core/client';
 import type { Contract } from '@lectern/core/contract';
 import type { Standing } from '@lectern/core/contract/assessments';
-import type { PersonFigures } from '@lectern/core/contract/report-parts';
+import type { CourseFigures, PersonFigures } from '@lectern/core/contract/report-parts';
 import type { GradeCell } from '@lectern/core/contract/reports';
 import type { Concern } from '@lectern/core/rules/attention';
 import type { Verdict } from '@lectern/core/rules/completion';
@@ -18,7 +18,7 @@ export interface Sheet {
   rows: Cell[][];
 }
 
-export type SheetName = Exclude<keyof Contract['reports'], 'myProgress'>;
+export type SheetName = Exclude<keyof Contract['reports'], 'myProgress' | 'print' | 'printMember'>;
 
 export interface SheetOptions {
   timeZone: string;
@@ -102,7 +102,7 @@ function peopleSheet({ people }: { people: PersonFigures[] }, { timeZone }: Shee
 
 type Reply<Name extends SheetName> = ReplyOf<Contract['reports'][Name]>;
 
-function institutionSheet(report: Reply<'institution'>, { table }: SheetOptions): Sheet {
+function institutionSheet(report: Reply<'institution'>, { table, timeZone }: SheetOptions): Sheet {
   if (table === 'trainers') {
     return sheetOf(report.trainers, [
       ['Trainer', (row) => row.name],
@@ -126,8 +126,13 @@ function institutionSheet(report: Reply<'institution'>, { table }: SheetOptions)
       ],
     );
   }
-  return sheetOf(report.courses, [
+  return coursesSheet(report.courses, timeZone);
+}
+
+function coursesSheet(courses: CourseFigures[], timeZone: string): Sheet {
+  return sheetOf(courses, [
     ['Course', (row) => row.title],
+    ['First session', (row) => when(row.startsAt, timeZone)],
     ['Participants', (row) => row.participants],
     ['Fill %', (row) => pct(row.fillPct)],
     ['Attendance %', (row) => pct(row.attendancePct)],
@@ -135,6 +140,31 @@ function institutionSheet(report: Reply<'institution'>, { table }: SheetOptions)
     ['Average score %', (row) => pct(row.averageScorePct)],
     ['Rating', (row) => rounded(row.rating, 1)],
   ]);
+}
+
+function summarySheet(report: Reply<'summary'>, options: SheetOptions): Sheet {
+  if (options.table === 'runs') return coursesSheet(report.runs, options.timeZone);
+  if (options.table === 'weeks') {
+    return sheetOf(report.weeks, [
+      ['Week from', (row) => row.day],
+      ['Attendance %', (row) => pct(row.attendancePct)],
+      ['Average score %', (row) => pct(row.averageScorePct)],
+    ]);
+  }
+  if (options.table !== 'figures') return peopleSheet(report, options);
+  const rows: Cell[][] = [
+    ['Enrolled', report.participants],
+    ['Started', report.started],
+    ['Completed', report.completed],
+    ['On course %', pct(report.onCoursePct)],
+    ['Attendance %', pct(report.attendancePct)],
+    ['Completion %', pct(report.completionPct)],
+    ['Average score %', pct(report.averageScorePct)],
+    ['Focus %', pct(report.focusPct)],
+    ['Survey average', rounded(report.surveyAverage, 1)],
+    ...report.distribution.map(({ fromPct, count }) => [`Score band from ${fromPct}%`, count]),
+  ];
+  return { header: ['Figure', 'Value'], rows };
 }
 
 /** People down the side, and a column for each of `titles`. */
@@ -146,6 +176,46 @@ function gridOf<Row extends { name: string; group: string | null }>(
 ): Sheet {
   const columns = titles.map((title, index): Column<Row> => [title, (row) => cellAt(row, index)]);
   return sheetOf(rows, [...who, ...columns, ...last]);
+}
+
+function attendanceSheet(
+  { sessions, rows }: Reply<'attendance'>,
+  { table, timeZone }: SheetOptions,
+): Sheet {
+  if (table === 'sessions') {
+    return sheetOf(sessions, [
+      ['When', (row) => when(row.startsAt, timeZone)],
+      ['Session', (row) => row.title],
+      ['Attended', (row) => (row.hasRegister ? row.attended : null)],
+      ['Attendance %', (row) => pct(row.attendancePct)],
+    ]);
+  }
+  return gridOf(
+    rows,
+    sessions.map(({ startsAt, title }) => `${when(startsAt, timeZone)} ${title ?? ''}`.trim()),
+    (row, index) => row.marks[index] ?? null,
+    ['Attendance %', (row) => pct(row.attendancePct)],
+  );
+}
+
+function outcomeSheet({ outcomes, rows }: Reply<'outcomes'>, { table }: SheetOptions): Sheet {
+  if (table === 'outcomes') {
+    const asked = outcomes.flatMap((outcome) =>
+      outcome.questions.map((question) => ({ ...outcome, ...question })),
+    );
+    return sheetOf(asked, [
+      ['Outcome', (row) => row.tag],
+      ['Mastery %', (row) => pct(row.masteryPct)],
+      ['Assessment', (row) => row.assessmentTitle],
+      ['Question', (row) => row.prompt],
+      ['Average %', (row) => pct(row.averagePct)],
+    ]);
+  }
+  return gridOf(
+    rows,
+    outcomes.map(({ tag }) => tag),
+    (row, index) => pct(row.mastery[index]),
+  );
 }
 
 function surveySheet({ surveys }: Reply<'surveys'>): Sheet {
@@ -162,9 +232,11 @@ function surveySheet({ surveys }: Reply<'surveys'>): Sheet {
 export const sheets: {
   [Name in SheetName]: (report: Reply<Name>, options: SheetOptions) => Sheet;
 } = {
-  summary: peopleSheet,
+  summary: summarySheet,
   attention: peopleSheet,
   institution: institutionSheet,
+  attendance: attendanceSheet,
+  outcomes: outcomeSheet,
   surveys: surveySheet,
 
   enrollments: ({ rows }, { timeZone }) =>
@@ -191,21 +263,6 @@ export const sheets: {
             .map(({ title }) => title)
             .join('; '),
       ],
-    ),
-
-  attendance: ({ sessions, rows }, { timeZone }) =>
-    gridOf(
-      rows,
-      sessions.map(({ startsAt, title }) => `${when(startsAt, timeZone)} ${title ?? ''}`.trim()),
-      (row, index) => row.marks[index] ?? null,
-      ['Attendance %', (row) => pct(row.attendancePct)],
-    ),
-
-  outcomes: ({ outcomes, rows }) =>
-    gridOf(
-      rows,
-      outcomes.map(({ tag }) => tag),
-      (row, index) => pct(row.mastery[index]),
     ),
 
   assessments: ({ rows }) =>

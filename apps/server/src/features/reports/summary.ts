@@ -1,10 +1,11 @@
-import type { CourseFigures } from '@lectern/core/contract/report-parts';
+import type { CourseFigures, ReportFilter } from '@lectern/core/contract/report-parts';
 import { gravityOf } from '@lectern/core/rules/attention';
 import { tallyAttendance } from '@lectern/core/rules/completion';
 import { groupBy } from '@lectern/core/rules/lists';
 import { bucketOf, bucketsOver, isWithin } from '@lectern/core/rules/periods';
 import { percentOf } from '@lectern/core/rules/scoring';
-import { distributionOf, mean } from '@lectern/core/rules/statistics';
+import { isInSegment, type Segment } from '@lectern/core/rules/segments';
+import { bandOf, distributionOf, mean } from '@lectern/core/rules/statistics';
 import { subDays } from 'date-fns/subDays';
 import { subWeeks } from 'date-fns/subWeeks';
 import { eq } from 'drizzle-orm';
@@ -77,7 +78,22 @@ function weeklyTrend({ timeZone, asOf }: Scope, learners: Learner[]): Report<'su
     : [];
 }
 
-export async function reportSummary(context: Context, scope: Scope): Promise<Report<'summary'>> {
+interface Narrowing extends ReportFilter {
+  segment?: Segment;
+  band?: number;
+}
+
+function narrow(learners: Learner[], { segment, band }: Narrowing): Learner[] {
+  const isInBand = ({ averageScorePct }: Learner) =>
+    band === undefined || (averageScorePct !== null && bandOf(averageScorePct) === band);
+  return learners.filter(isInBand).filter((learner) => !segment || isInSegment[segment](learner));
+}
+
+export async function reportSummary(
+  context: Context,
+  scope: Scope,
+  narrowing: Narrowing = {},
+): Promise<Report<'summary'>> {
   const { learners, register } = await loadCohort(context, scope);
   const ratingsOf = await loadRatings(context, scope);
   return {
@@ -92,14 +108,14 @@ export async function reportSummary(context: Context, scope: Scope): Promise<Rep
           hasBegun && !hasRegister && isWithin(scope.period, startsAt),
       ),
     runs: await compareRuns(context, scope),
-    people: learners,
+    people: narrow(learners, narrowing),
   };
 }
 
 export async function reportAttention(
   context: Context,
   scope: Scope,
-  { courseId, limit }: { courseId?: string; limit?: number },
+  { courseId, limit }: ReportFilter & { limit?: number },
 ): Promise<Report<'attention'>> {
   const unarchived = scope.courses.filter(({ status }) => courseId ?? status !== 'archived');
   const { learners, register } = await loadCohort(context, { ...scope, courses: unarchived });

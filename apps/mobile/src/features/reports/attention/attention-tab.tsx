@@ -32,7 +32,7 @@ interface Props {
 
 function AttentionList({ people, namesCourse, onRefresh }: Props): ReactNode {
   const { t } = useTranslation();
-  const count = new Set(people.map(({ memberId }) => memberId)).size;
+  const count = people.length;
   const heading = (
     <Gutters>
       <View style={styles.heading}>

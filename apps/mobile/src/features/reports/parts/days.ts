@@ -33,6 +33,14 @@ export function presetOf({ from, to }: Days, today: string): Preset | undefined 
   });
 }
 
+/** The days that two periods share. */
+export function overlap(one: Days, other: Days): Days {
+  return {
+    from: [one.from, other.from].filter(Boolean).sort().at(-1),
+    to: [one.to, other.to].filter(Boolean).sort()[0],
+  };
+}
+
 /** A calendar day, which is the same in every time zone. */
 export function formatDay(day: string, pattern = 'd MMM yyyy'): string {
   return format(parseISO(day), pattern);

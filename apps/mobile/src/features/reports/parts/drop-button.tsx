@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.border,
+    backgroundColor: colors.page,
   },
   value: { flexGrow: 1, flexShrink: 1 },
 });

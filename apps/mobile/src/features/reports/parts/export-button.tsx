@@ -11,21 +11,24 @@ import { useIsWide } from '@/ui/use-is-wide';
 import { useFilterWords } from './use-filter-words';
 import type { Filter } from './use-report-filter';
 
-export type ReportName = Exclude<keyof Contract['reports'], 'myProgress'>;
+export type ReportName = Exclude<keyof Contract['reports'], 'myProgress' | 'print' | 'printMember'>;
 
 interface Props {
   report: ReportName;
   filter: Filter;
   /** What else the route takes, such as `{ id, table: 'people' }`. */
-  params?: Record<string, string | undefined>;
+  params?: Record<string, string | number | boolean | undefined>;
   /** What the table is called. It leads the file's name. */
   title: string;
   /** For a screen's header; otherwise it is a small link, to stand beside a table's heading. */
   inHeader?: boolean;
+  /** The link's words, where no heading beside it says what it saves. */
+  label?: string;
 }
 
 /** A report's table as CSV: a download on the web, the share sheet on phones. */
-export function ExportButton({ report, filter, params, title, inHeader }: Props): ReactNode {
+export function ExportButton(props: Props): ReactNode {
+  const { report, filter, params, title, inHeader } = props;
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { course } = useFilterWords(filter);
@@ -46,8 +49,8 @@ export function ExportButton({ report, filter, params, title, inHeader }: Props)
         {...button}
         variant="link"
         busy={busy}
-        label={t('reports.export.short')}
-        accessibilityLabel={t('reports.export.named', { title })}
+        label={props.label ?? t('reports.export.short')}
+        accessibilityLabel={props.label ?? t('reports.export.named', { title })}
       />
     );
   }
