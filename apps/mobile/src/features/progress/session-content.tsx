@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { JoinButton, ROOM_CHECK_MS } from '@/features/sessions/join-button';
 import { sessionIcons, sessionTypeLabel } from '@/features/sessions/labels';
 import { MeetingLinkButton } from '@/features/sessions/meeting-link-button';
+import { RegisterButton } from '@/features/sessions/register-button';
 import { assetSource } from '@/platform/api';
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/format';
@@ -104,6 +105,7 @@ function TimeAndPlace({ session, mayJoin }: Pick<Props, 'session' | 'mayJoin'>):
       {mayJoin && room === 'open' && <JoinButton session={session} />}
       {/* A live session's link is reached through its room, which records the attendance. */}
       {mayJoin && type !== 'live' && meetingUrl && <MeetingLinkButton url={meetingUrl} />}
+      {mayJoin && <RegisterButton session={session} />}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { isStaff } from '@lectern/core/contract/route';
 import type { ScheduleEntry } from '@lectern/core/contract/schedule';
+import { isCheckInTime } from '@lectern/core/rules/register';
 import { roomState } from '@lectern/core/rules/room';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +51,13 @@ export function useEntryLook(entry: ScheduleEntry, now: Date): Look {
   };
   if (entry.status === 'cancelled') {
     return { ...look, badge: { tone: 'bad', label: t('sessions.cancelled') } };
+  }
+  if (teaches && type === 'inPerson' && isCheckInTime(entry, now)) {
+    return {
+      ...look,
+      badge: { tone: 'good', label: t('attendance.checkIn') },
+      open: () => router.push(`/sessions/${id}/register`),
+    };
   }
   if (!isOnline || roomState({ ...entry, startsAt: at }, now) !== 'open') return look;
   return {

@@ -25,6 +25,7 @@ import { CancelButton, CancelledNotice } from './cancellation';
 import { USUAL_TIME, type Planned } from './defaults';
 import { sessionTitle, sessionTypeLabel } from './labels';
 import { MoveField } from './move-field';
+import { RegisterButton } from './register-button';
 import { changesFrom, savedValues, sessionForm, suggestedValues } from './session-form';
 import { DurationField, LocationField, MeetingLinkField } from './shared-fields';
 import { VideoFields } from './video-fields';
@@ -138,6 +139,7 @@ function SessionForm({
       }
     >
       {isCancelled && <CancelledNotice session={session} />}
+      {session && <RegisterButton session={session} />}
       <Stack gap="lg">
         <ChoiceField
           control={control}

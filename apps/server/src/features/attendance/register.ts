@@ -1,5 +1,6 @@
 import type { Contract } from '@lectern/core/contract';
 import type { Register } from '@lectern/core/contract/attendance';
+import { takesRegister } from '@lectern/core/rules/register';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { managedBy } from '../../platform/course-access.ts';
@@ -59,8 +60,7 @@ export async function markAttendance(
   const { db, clock } = context;
   const { course } = await lockItem(context, caller, sessionId);
   const session = found(await db.select().from(sessions).where(eq(sessions.id, sessionId)));
-  if (session.type === 'archive' || session.status === 'cancelled')
-    throw new Problem('no_register');
+  if (!takesRegister(session)) throw new Problem('no_register');
 
   const statusOf = new Map(marks.map(({ memberId, status }) => [memberId, status]));
   const named = and(
