@@ -1,7 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import type { AssetUse, Caller, Context } from '../../platform/context.ts';
 import { assertAttachableImage } from './access.ts';
-import { logos } from './tables.ts';
+import { assets, logos } from './tables.ts';
+
+/** The app resizes a logo to far less. */
+const MAX_EMBEDDED_BYTES = 2_000_000;
 
 export const logoUse: AssetUse = {
   column: logos.assetId,
@@ -10,6 +13,21 @@ export const logoUse: AssetUse = {
     return (await db.$count(logos, thisLogo)) > 0;
   },
 };
+
+/** The logo as a `data:` address. Null without one, or if it is too large to put in a page. */
+export async function embedLogo(
+  { db, adapters }: Context,
+  institutionId: string,
+): Promise<string | null> {
+  const [logo] = await db
+    .select({ id: assets.id, mediaType: assets.mediaType })
+    .from(logos)
+    .innerJoin(assets, eq(assets.id, logos.assetId))
+    .where(and(eq(logos.institutionId, institutionId), lte(assets.sizeBytes, MAX_EMBEDDED_BYTES)));
+  if (!logo) return null;
+  const bytes = await adapters.storage.read(logo.id);
+  return `data:${logo.mediaType};base64,${bytes.toString('base64')}`;
+}
 
 export async function setLogo(
   context: Context,

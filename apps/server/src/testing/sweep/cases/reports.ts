@@ -7,6 +7,10 @@ function ofTheCourse({ trainer, course }: World): Attempt<{ courseId: string }> 
   return { owner: trainer, request: { courseId: course.id } };
 }
 
+function ofTheParticipant({ trainer, participant }: World): Attempt<{ id: string }> {
+  return { owner: trainer, request: { id: participant.member.id } };
+}
+
 /** Without a course the sweep checks that a foreigner's report holds nothing of ours. */
 function ofEverything({ admin }: World): Attempt<Record<string, never>> {
   return { owner: admin, request: {} };
@@ -34,9 +38,8 @@ export const reportCases: Cases<Contract['reports']> = {
         .id,
     },
   }),
-  member: ({ trainer, participant }) => ({
-    owner: trainer,
-    request: { id: participant.member.id },
-  }),
+  member: ofTheParticipant,
+  print: ofEverything,
+  printMember: ofTheParticipant,
   myProgress: ({ participant }) => ({ owner: participant, request: {} }),
 };
