@@ -1,6 +1,7 @@
 import type { Course } from '@lectern/core/contract/courses';
 import { nextUp, readingOrder } from '@lectern/core/rules/progress';
 import { Image } from 'expo-image';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,6 +15,7 @@ import { useFormat } from '@/platform/format';
 import { HeroCard } from '@/ui/hero-card';
 import { Icon } from '@/ui/icon';
 import { Columns, Inline, Stack } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
 import { Markdown } from '@/ui/markdown';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -66,6 +68,12 @@ export function CourseBody({ course, asEnrolled, actions }: Props): ReactNode {
         <Stack>
           {room}
           <ProgressHero entries={entries} next={next} />
+          <ListRow
+            icon="stats-chart-outline"
+            title={t('participant.mine.title')}
+            detail={t('participant.mine.openDetail')}
+            onPress={() => router.push({ pathname: '/my-progress', params: { course: course.id } })}
+          />
           {isWide && overview}
         </Stack>
         <Stack gap="xl">

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { api } from '@/platform/api';
 import { useApiQuery } from '@/platform/queries';
 import { EmptyState } from '@/ui/empty-state';
+import { IconButton } from '@/ui/icon-button';
 import { CourseListScreen } from './course-list-screen';
 
 export function MyCoursesScreen(): ReactNode {
@@ -12,6 +13,13 @@ export function MyCoursesScreen(): ReactNode {
   return (
     <CourseListScreen
       title={t('navigation.myCourses')}
+      actions={
+        <IconButton
+          icon="stats-chart-outline"
+          label={t('participant.mine.title')}
+          onPress={() => router.push('/my-progress')}
+        />
+      }
       filter={{ enrolled: true }}
       progress={new Map(data?.courses.map((progress) => [progress.courseId, progress]))}
       empty={

@@ -68,6 +68,7 @@ function Participant({ enrollment }: { enrollment: EnrollmentDetail }): ReactNod
       title={memberName}
       detail={detail}
       badge={<EnrollmentBadge status={status} />}
+      onPress={() => router.push(`/members/${enrollment.memberId}`)}
     />
   );
 }

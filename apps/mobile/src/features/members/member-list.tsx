@@ -1,5 +1,6 @@
 import type { Member } from '@lectern/core/contract/members';
 import { isStaff } from '@lectern/core/contract/route';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
@@ -61,6 +62,7 @@ export function MemberList({ frame, group, invite }: Props): ReactNode {
             title={member.id === me.id ? t('people.you', { name: member.name }) : member.name}
             detail={describe(member)}
             badge={!member.active && <Badge tone="bad" label={t('people.deactivated')} />}
+            onPress={isStaff(member.role) ? undefined : () => router.push(`/members/${member.id}`)}
             trailing={
               isAdmin && (
                 <MemberMenu
