@@ -108,7 +108,8 @@ describe('attendance', () => {
 
 describe('scores', () => {
   test('a segment or a band narrows the people, and leaves the figures whole', async () => {
-    const { trainer, courseId, people, hold, reports } = await classOf(3);
+    const completionRule = { minAttendancePct: 80, minScorePct: 0 };
+    const { trainer, courseId, people, hold, reports } = await classOf(3, { completionRule });
     await hold(february(10), ['present', 'absent', 'absent']);
     const { id } = await setHomework(trainer, courseId);
     await grade(trainer, await handIn(people[0], id, ['Text']), [9]);

@@ -1,3 +1,4 @@
+import { matchesSearch } from '@lectern/core/rules/search';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -59,9 +60,8 @@ export function PeopleTable<Row extends Person>(props: Props<Row>): ReactNode {
   };
   const sortable = [lead, ...columns];
   const [sorted, sorting] = useSortedRows(rows, sortable, props.order);
-  const wanted = search.trim().toLowerCase();
   const found = sorted.filter((row) =>
-    `${row.name} ${lead.detail?.(row) ?? ''}`.toLowerCase().includes(wanted),
+    matchesSearch(`${row.name} ${lead.detail?.(row) ?? ''}`, search),
   );
 
   const controls = rows.length > 0 && (
