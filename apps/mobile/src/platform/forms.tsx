@@ -6,6 +6,7 @@ import {
   useForm,
   useFormState,
   type DefaultValues,
+  type FieldErrors,
   type FieldPath,
   type FieldValues,
   type UseFormReturn,
@@ -22,6 +23,8 @@ interface FormOptions<Values extends FieldValues, Output, Result> extends Action
   submit: (values: NoInfer<Output>) => Promise<Result>;
   /** The field beside which a problem belongs, as in `{ email_taken: 'email' }`. */
   problemFields?: Partial<Record<ProblemCode, NoInfer<FieldPath<Values>>>>;
+  /** Called when the schema holds a submit back, so that a folded field can be shown. */
+  onInvalid?: (errors: NoInfer<FieldErrors<Values>>) => void;
 }
 
 export interface ApiForm<Values extends FieldValues, Output> extends Omit<
@@ -44,6 +47,7 @@ export function useApiForm<Values extends FieldValues, Output extends FieldValue
   defaultValues,
   submit,
   problemFields = {},
+  onInvalid,
   ...options
 }: FormOptions<Values, Output, Result>): ApiForm<Values, Output> {
   const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
@@ -80,7 +84,7 @@ export function useApiForm<Values extends FieldValues, Output extends FieldValue
     submit() {
       if (action.busy) return;
       setError(undefined);
-      void form.handleSubmit((values) => action.run(values))();
+      void form.handleSubmit((values) => action.run(values), onInvalid)();
     },
     busy: action.busy,
     error,

@@ -12,6 +12,9 @@ export const MAX_ANSWER_LENGTH = 100_000;
 const POINTS_RANGE = 'Enter points from 0 to 1000.';
 export const points = z.number(POINTS_RANGE).min(0, POINTS_RANGE).max(1000, POINTS_RANGE);
 
+export const MAX_CRITERIA = 20;
+export const MAX_LEVELS = 10;
+
 export const rubricCriteria = z
   .array(
     z.object({
@@ -19,12 +22,12 @@ export const rubricCriteria = z
       levels: z
         .array(z.object({ points, label: text(0, 200).default('') }))
         .min(2, 'Give a criterion at least 2 levels.')
-        .max(10, 'Give a criterion at most 10 levels.')
+        .max(MAX_LEVELS, 'Give a criterion at most 10 levels.')
         .refine((levels) => levels.some((level) => level.points > 0), 'Give a level some points.'),
     }),
   )
   .min(1, 'Add a criterion.')
-  .max(20, 'Use at most 20 criteria.');
+  .max(MAX_CRITERIA, 'Use at most 20 criteria.');
 export type Rubric = z.output<typeof rubricCriteria>;
 
 export function isChoice(type: QuestionType): boolean {

@@ -1,15 +1,32 @@
 import type { ParticipantAssessment } from '@lectern/core/contract/assessments';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '@/features/syllabus/describe-entry';
 import { useFormat } from '@/platform/format';
 import { Card } from '@/ui/card';
 import { Fact } from '@/ui/fact';
+import { joinDetails } from '@/ui/join-details';
 import { Stack } from '@/ui/layout';
 import { latePolicyText } from '../labels';
 
+type Term =
+  | 'kind'
+  | 'obstacle'
+  | 'opensAt'
+  | 'dueAt'
+  | 'closesAt'
+  | 'timeLimitMin'
+  | 'latePolicy'
+  | 'attemptsAllowed'
+  | 'questionCount'
+  | 'totalPoints'
+  | 'passPct';
+
 /** The dates are the participant's own, with any extension. */
-export function Terms({ assessment }: { assessment: ParticipantAssessment }): ReactNode {
+export function Terms({
+  assessment,
+}: {
+  assessment: Pick<ParticipantAssessment, Term>;
+}): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { kind, obstacle, opensAt, dueAt, closesAt, timeLimitMin, totalPoints, passPct } =

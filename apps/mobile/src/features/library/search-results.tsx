@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+import type { PagedQuery } from '@/platform/queries';
+import { QueryView } from '@/platform/query-view';
+import { Button } from '@/ui/button';
+import { Text } from '@/ui/text';
+
+const LONGEST_SEARCH = 120;
+const TYPING_PAUSE_MS = 250;
+
+interface Search {
+  input: { value: string; onChange: (typed: string) => void };
+  request: { search: string; limit: number };
+}
+
+export function useSearch(): Search {
+  const [value, onChange] = useState('');
+  const [search] = useDebounce(value.trim().slice(0, LONGEST_SEARCH), TYPING_PAUSE_MS);
+  return { input: { value, onChange }, request: { search, limit: 50 } };
+}
+
+interface Props<Item> {
+  query: PagedQuery<Item>;
+  search: string;
+  /** Shown when there is nothing, even without a search. */
+  empty: ReactNode;
+  children: (items: Item[]) => ReactNode;
+}
+
+export function SearchResults<Item>({ query, search, empty, children }: Props<Item>): ReactNode {
+  const { t } = useTranslation();
+  const noMatches = <Text tone="muted">{t('common.noMatches', { query: search })}</Text>;
+  const nothing = search ? noMatches : empty;
+  return (
+    <>
+      <QueryView query={query}>{(items) => (items.length ? children(items) : nothing)}</QueryView>
+      {query.hasNextPage && (
+        <Button
+          variant="secondary"
+          label={t('library.showMore')}
+          busy={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+    </>
+  );
+}
