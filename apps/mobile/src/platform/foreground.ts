@@ -66,6 +66,5 @@ export function useForegroundSeconds(settings: Settings): void {
   const memberId = useMe().member.id;
   const { subject, enabled } = settings;
   const start = useEffectEvent(() => startCounting(memberId, settings));
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is no dependency.
   useEffect(() => (enabled ? start() : undefined), [enabled, subject]);
 }

@@ -1,8 +1,7 @@
 import { expectedType } from '@lectern/core/rules/files';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import type { LocalFile } from '@/platform/uploads';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -26,7 +25,7 @@ export function DropZone({ onFiles, disabled, style, children }: DropZoneProps):
   const view = useRef<View>(null);
   const [isOver, setIsOver] = useState(false);
 
-  const follow = useLatestCallback((event: DragEvent) => {
+  const follow = useEffectEvent((event: DragEvent) => {
     const { type, dataTransfer, relatedTarget } = event;
     if (!dataTransfer?.types.includes('Files')) return;
     const isTaken = event.defaultPrevented;
@@ -49,7 +48,7 @@ export function DropZone({ onFiles, disabled, style, children }: DropZoneProps):
       zone.addEventListener(type, follow, { signal: listening.signal });
     }
     return () => listening.abort();
-  }, [disabled, follow]);
+  }, [disabled]);
 
   return (
     <View ref={view} style={style}>

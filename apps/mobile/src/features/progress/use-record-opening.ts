@@ -17,6 +17,5 @@ export function useOpenedOnSight(onOpen: () => void, isInSight = true): void {
   const open = useEffectEvent(onOpen);
   useEffect(() => {
     if (isInSight && isOnline) open();
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is no dependency.
   }, [isInSight, isOnline]);
 }

@@ -41,7 +41,6 @@ export function Player(props: Props): ReactNode {
   const isFocused = useIsFocused();
   const report = useEffectEvent(onReport);
 
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is no dependency.
   useEffect(() => trackPlayback(player, startAtSec, (each) => report(each)), [player, startAtSec]);
 
   // A screen that another has covered stays mounted, and would play on.

@@ -2,8 +2,14 @@
 
 import type { DOMProps } from 'expo/dom';
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import useLatestCallback from 'use-latest-callback';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import type { Look } from '../viewer-frame';
 import { openPdf, type PdfSource } from './open-pdf';
 import { PdfPage } from './pdf-page';
@@ -25,8 +31,8 @@ export default function PdfDocument(props: Props): ReactNode {
   const [frameWidth, setFrameWidth] = useState(0);
   const [shownPage, setShownPage] = useState(1);
   const shareAbove = useRef(0);
-  const readRange = useLatestCallback(props.readRange);
-  const fail = useLatestCallback(props.onFailure);
+  const readRange = useEffectEvent(props.readRange);
+  const fail = useEffectEvent(props.onFailure);
 
   useEffect(() => {
     const task = openPdf({
@@ -44,7 +50,7 @@ export default function PdfDocument(props: Props): ReactNode {
       })
       .catch(onFailure);
     return () => void task.destroy();
-  }, [sizeBytes, readRange, fail]);
+  }, [sizeBytes]);
 
   useEffect(() => {
     if (!scroller) return;
@@ -55,10 +61,10 @@ export default function PdfDocument(props: Props): ReactNode {
 
   const width = Math.min(WIDEST_PAGE, frameWidth - 2 * GUTTER) * zoom;
   const pages = opened?.pdf.numPages ?? 0;
-  const report = useLatestCallback(props.onPage);
+  const report = useEffectEvent(props.onPage);
   useEffect(() => {
     if (pages > 0) report(shownPage, pages);
-  }, [shownPage, pages, report]);
+  }, [shownPage, pages]);
 
   // Zooming and rotating change every page's height, and must not lose the reader's place.
   useLayoutEffect(() => {

@@ -3,8 +3,7 @@ import {
   type PDFDocumentProxy,
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import useLatestCallback from 'use-latest-callback';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 
 /** iOS draws nothing on a larger canvas. */
 const LONGEST_CANVAS_SIDE = 4096;
@@ -26,7 +25,7 @@ export function PdfPage({ pdf, number, scroller, width, degrees, ...props }: Pro
   const sheet = useRef<HTMLDivElement>(null);
   const [isNear, setIsNear] = useState(false);
   const [ratio, setRatio] = useState(props.likelyRatio);
-  const fail = useLatestCallback(props.onFailure);
+  const fail = useEffectEvent(props.onFailure);
 
   useEffect(() => {
     const observer = new IntersectionObserver(
@@ -52,7 +51,7 @@ export function PdfPage({ pdf, number, scroller, width, degrees, ...props }: Pro
       })
       .catch(() => drawing.signal.aborted || fail());
     return () => drawing.abort();
-  }, [pdf, number, isNear, width, degrees, fail]);
+  }, [pdf, number, isNear, width, degrees]);
 
   const height = degrees % 180 === 0 ? width / ratio : width * ratio;
   return <div ref={sheet} className="pdf-page" style={{ width, height }} />;

@@ -38,6 +38,5 @@ export function useAutoSubmit(id: string, isDue: boolean): void {
       clearTimeout(first);
       clearInterval(again);
     };
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is no dependency.
   }, [isDue, isOnline]);
 }
