@@ -85,12 +85,14 @@ const gradeCell = z.object({
 export type GradeCell = z.output<typeof gradeCell>;
 
 const gradebook = z.object({
+  averageScorePct: percent,
   assessments: z.array(assessmentHead.extend({ averageScorePct: percent })),
   /** A cell per assessment, null where the work falls outside the period. */
   rows: z.array(person.extend({ averageScorePct: percent, cells: z.array(gradeCell.nullable()) })),
 });
 
 const attendance = z.object({
+  attendancePct: percent,
   sessions: z.array(
     sessionHead.extend({ hasRegister: z.boolean(), attended: z.int(), attendancePct: percent }),
   ),
@@ -137,7 +139,13 @@ const assessmentReport = assessmentResults.extend({
   standardError: figure,
   alpha: figure,
   questions: z.array(questionResults),
-  people: z.array(person.extend(gradeCell.shape)),
+  people: z.array(
+    person.extend({
+      ...gradeCell.shape,
+      /** What the hand-in rate, the on-time rate and the time taken count. */
+      firstHandIn: z.object({ late: z.boolean(), minutes: figure }).nullable(),
+    }),
+  ),
 });
 
 const outcomes = z.object({

@@ -2,6 +2,12 @@ import type { ComponentType } from 'react';
 import type { en } from '@/locales/en';
 import { AttentionTab } from './attention/attention-tab';
 import { OverviewTab } from './overview/overview-tab';
+import { AttendanceTab } from './details/attendance';
+import { EngagementTab } from './details/engagement/engagement';
+import { GradebookTab } from './details/gradebook';
+import { OutcomesTab } from './details/outcomes';
+import { QuestionsTab } from './details/questions/assessments';
+import { SurveysTab } from './details/surveys/surveys';
 import type { ReportName } from './parts/export-button';
 import type { CourseFilter, Filter } from './parts/use-report-filter';
 
@@ -23,4 +29,10 @@ export const tabs: [ReportTab, ...ReportTab[]] = [
     Body: OverviewTab,
   },
   { name: 'attention', csv: 'attention', Body: AttentionTab },
+  { name: 'gradebook', csv: 'gradebook', CourseBody: GradebookTab },
+  { name: 'attendance', csv: 'attendance', CourseBody: AttendanceTab },
+  { name: 'questions', csv: 'assessments', CourseBody: QuestionsTab },
+  { name: 'outcomes', csv: 'outcomes', CourseBody: OutcomesTab },
+  { name: 'engagement', csv: 'engagement', CourseBody: EngagementTab },
+  { name: 'surveys', csv: 'surveys', CourseBody: SurveysTab },
 ];

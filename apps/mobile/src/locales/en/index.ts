@@ -19,6 +19,7 @@ import { participant } from './participant';
 import { people } from './people';
 import { platform, problems } from './platform';
 import { progress } from './progress';
+import { reportDetails } from './report-details';
 import { reports } from './reports';
 import { schedule } from './schedule';
 import { sessions } from './sessions';
@@ -51,6 +52,7 @@ export const en = {
   platform,
   problems,
   progress,
+  reportDetails,
   reports,
   schedule,
   sessions,

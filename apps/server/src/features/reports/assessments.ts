@@ -15,7 +15,14 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { found } from '../../platform/problem.ts';
 import { assessments, type QuestionRow } from '../assessments/tables.ts';
-import { cellOf, loadCoursework, scoresIn, type Piece, type SetWork } from './coursework.ts';
+import {
+  cellOf,
+  loadCoursework,
+  scoresIn,
+  type PastWork,
+  type Piece,
+  type SetWork,
+} from './coursework.ts';
 import { countPicks, loadEditions } from './editions.ts';
 import { loadMarks, type Marked } from './marks.ts';
 import type { Report } from './reply.ts';
@@ -23,6 +30,11 @@ import { listSeats, type Scope } from './scope.ts';
 
 function firstHandIns(pieces: Piece[]) {
   return pieces.flatMap((piece) => piece.attempts.find(isHandIn) ?? []);
+}
+
+function timingOf({ source, secondsTaken, lateSeconds }: PastWork) {
+  const isTimed = source === 'online' && secondsTaken !== null;
+  return { late: lateSeconds > 0, minutes: isTimed ? secondsTaken / 60 : null };
 }
 
 function isExpected({ inPeriod, standing }: Piece): boolean {
@@ -137,15 +149,17 @@ export async function reportAssessment(
     editions,
     handIns.filter(({ status }) => status === 'graded'),
   );
-  const minutes = handIns.flatMap(({ source, secondsTaken }) =>
-    source === 'online' && secondsTaken !== null ? [secondsTaken / 60] : [],
-  );
+  const minutes = handIns.flatMap((handIn) => timingOf(handIn).minutes ?? []);
   return {
     ...resultsOf(assessment, expected),
     ...analyseQuestions(editions.of(assessment.id, assessment.edition), [...marks.values()]),
     passPct: assessment.passPct,
     distribution: distributionOf(scoresIn(expected)),
     medianMinutes: median(minutes),
-    people: people.map(({ seat, piece }) => ({ ...seat, ...cellOf(piece) })),
+    people: people.map(({ seat, piece }) => ({
+      ...seat,
+      ...cellOf(piece),
+      firstHandIn: firstHandIns([piece].filter(isExpected)).map(timingOf)[0] ?? null,
+    })),
   };
 }

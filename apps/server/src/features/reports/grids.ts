@@ -29,6 +29,7 @@ export async function reportGradebook(
     .filter(({ pieces }) => pieces.length === 0 || pieces.some((piece) => piece.inPeriod));
 
   return {
+    averageScorePct: mean(scoresIn(rows.flatMap(({ pieces }) => pieces))),
     assessments: columns.map(({ assessment, pieces }) => ({
       ...assessment,
       averageScorePct: mean(scoresIn(pieces)),
@@ -60,6 +61,7 @@ export async function reportAttendance(
   const sessions = scope.courses.flatMap(({ id }) => register.sessionsOf(id)).filter(isShown);
 
   return {
+    ...rateOf(rows.flatMap(({ sittings }) => sittings)),
     sessions: sessions.map((session, index) => ({
       ...session,
       ...rateOf(rows.flatMap((row) => row.sittings[index] ?? [])),

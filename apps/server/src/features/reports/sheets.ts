@@ -220,13 +220,20 @@ function outcomeSheet({ outcomes, rows }: Reply<'outcomes'>, { table }: SheetOpt
 
 function surveySheet({ surveys }: Reply<'surveys'>): Sheet {
   const rows = surveys.flatMap(({ title, withheld, questions }): Cell[][] => {
-    if (withheld) return [[title, 'Withheld: fewer than five responses', null, null, null]];
-    return questions.flatMap(({ prompt, average, spread, comments }) => [
-      ...spread.map(({ label, count }) => [title, prompt, label, count, rounded(average, 1)]),
-      ...comments.map((comment) => [title, prompt, comment, 1, null]),
+    if (withheld) return [[title, 'Withheld: fewer than five responses', null, null, null, null]];
+    return questions.flatMap(({ prompt, average, deviation, spread, comments }) => [
+      ...spread.map(({ label, count }) => [
+        title,
+        prompt,
+        label,
+        count,
+        rounded(average, 1),
+        rounded(deviation, 1),
+      ]),
+      ...comments.map((comment) => [title, prompt, comment, 1, null, null]),
     ]);
   });
-  return { header: ['Survey', 'Question', 'Answer', 'Count', 'Average'], rows };
+  return { header: ['Survey', 'Question', 'Answer', 'Count', 'Average', 'Deviation'], rows };
 }
 
 export const sheets: {
@@ -284,6 +291,11 @@ export const sheets: {
           ...who,
           ['Score %', gradeOf],
           ['Late', (row) => (row.late ? 'yes' : 'no')],
+          [
+            'First hand-in',
+            ({ firstHandIn }) => firstHandIn && (firstHandIn.late ? 'late' : 'on time'),
+          ],
+          ['Minutes', (row) => rounded(row.firstHandIn?.minutes ?? null, 1)],
         ])
       : sheetOf(questions, [
           ['Question', (row) => row.prompt],

@@ -1,0 +1,1 @@
+export { AssessmentReportScreen as default } from '@/features/reports/details/questions/assessment-screen';

@@ -1,0 +1,1 @@
+export { AssessmentPeopleScreen as default } from '@/features/reports/details/questions/assessment-people-screen';

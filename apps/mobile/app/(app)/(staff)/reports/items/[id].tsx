@@ -1,0 +1,1 @@
+export { ItemReportScreen as default } from '@/features/reports/details/engagement/item-screen';

@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatPercent } from '@/platform/format';
+import { Card, cardSurface } from '@/ui/card';
+import { Columns, Inline, Stack } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { space, type Tone } from '@/ui/theme';
+import { formatDecimal } from '../../parts/figure';
+import { HowButton } from '../../parts/how-button';
+import { RowBars } from '../../parts/row-bars';
+import { explainDetails } from '../explain-details';
+import { percentBar } from '../percent-bar';
+import type { Report } from '../report';
+
+type Question = Report<'assessment'>['questions'][number];
+
+const adviceTones: Record<NonNullable<Question['advice']>, Tone> = {
+  checkKey: 'warning',
+  tooHard: 'note',
+  tooEasy: 'note',
+  separatesPoorly: 'note',
+};
+
+interface Props {
+  report: Report<'assessment'>;
+  question: Question;
+  number: number;
+}
+
+export function QuestionCard({ report, question, number }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { prompt, points, facility, advice, options, criteria } = question;
+  const title = t('reportDetails.question.number', { number });
+  const hasKey = options.some(({ correct }) => correct);
+  const picks = options.map(({ text, correct, picks: count }) => ({
+    label: correct ? t('reportDetails.question.key', { option: text }) : text,
+    value: count,
+    text: report.attemptCount > 0 ? String(count) : formatDecimal(null),
+    stressed: correct,
+  }));
+  const rubric = criteria.map((criterion) => percentBar(criterion.title, criterion.averagePct));
+
+  return (
+    <Card role="group" aria-label={title}>
+      <Stack gap="xs" style={styles.besideHow}>
+        <Text variant="label">
+          {title} · {t('reportDetails.question.points', { count: points })}
+        </Text>
+        <Text variant="cardTitle" level={3}>
+          {prompt}
+        </Text>
+      </Stack>
+      <Columns gap="md" weights={[2, 3]}>
+        <Stack>
+          <Inline align="stretch">
+            <Stat
+              label={t(`reportDetails.question.${hasKey ? 'correct' : 'averageMark'}`)}
+              value={formatPercent(facility === null ? null : facility * 100)}
+            />
+            <Stat
+              label={t('reportDetails.question.discrimination')}
+              value={formatDecimal(question.discrimination, 2)}
+            />
+          </Inline>
+          {advice && (
+            <Notice
+              tone={adviceTones[advice]}
+              message={t(`reportDetails.advice.${advice}.title`)}
+              detail={t(`reportDetails.advice.${advice}.text`)}
+              onPress={() => router.push(`/assessments/${report.id}/edit`)}
+            />
+          )}
+        </Stack>
+        {picks.length > 0 && (
+          <Card inner>
+            <Text variant="label">{t('reportDetails.question.picks')}</Text>
+            <RowBars bars={picks} max={report.attemptCount} />
+          </Card>
+        )}
+        {rubric.length > 0 && (
+          <Card inner>
+            <Text variant="label">{t('reportDetails.question.rubric')}</Text>
+            <RowBars bars={rubric} max={100} />
+          </Card>
+        )}
+      </Columns>
+      <HowButton
+        label={title}
+        how={explainDetails('facility', 'discrimination', rubric.length > 0 ? 'rubric' : 'advice')}
+      />
+    </Card>
+  );
+}
+
+function Stat({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <View accessible style={[cardSurface(true), styles.stat]}>
+      <Text variant="detail">{label}</Text>
+      <Text variant="heading">{value}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  besideHow: { marginRight: space.xxl },
+  stat: { flex: 1, padding: space.md },
+});
