@@ -1,13 +1,13 @@
 import type { AssessmentKind, StaffAssessment } from '@lectern/core/contract/assessments';
 import { changesScoring } from '@lectern/core/rules/question-edits';
 import { router } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { leaveEditor } from '@/features/materials/material-form-screen';
 import { api, ApiError, hasCode } from '@/platform/api';
 import { useApiForm, type ApiForm } from '@/platform/forms';
 import { useConfirm, useToast } from '@/ui/overlay-provider';
+import { goBack } from '@/ui/screen-header';
 import { listErrors } from './field-errors';
 import { changedFields, mergeEdits, pickFields, type SingleField } from './merge';
 import type { Spot } from './spotlight';
@@ -64,9 +64,7 @@ export function useEditor(subject: Subject): Editor {
   const [spot, setSpot] = useState<Spot | null>(null);
   const [conflict, setConflict] = useState<Conflict | null>(null);
 
-  function show(path: string | undefined): void {
-    if (path) setSpot({ path });
-  }
+  const show = useCallback((path: string | undefined) => setSpot(path ? { path } : null), []);
 
   function send(values: Values): Promise<StaffAssessment> {
     const status = wantedStatus.current;
@@ -104,7 +102,7 @@ export function useEditor(subject: Subject): Editor {
         cancelLabel: t('assessments.regrade.later'),
       }));
     if (regrades) router.replace(`/assessments/${result.id}/roster?regrade=1`);
-    else leaveEditor(courseId);
+    else goBack(`/courses/${courseId}/edit`);
   }
 
   const form = useApiForm({

@@ -60,7 +60,7 @@ export function CriterionCard({
           {levels.map(({ points, label }, index) => {
             const place = { number, level: index + 1 };
             return (
-              <Inline key={index} gap="xs" align="flex-start">
+              <Inline key={index} gap="xs">
                 <TextInput
                   grow
                   label=""

@@ -65,7 +65,7 @@ export function OptionsField({ control, path, isMulti, hasKey }: Props): ReactNo
           {options.map((option, index) => {
             const letter = letterOf(index);
             return (
-              <Inline key={index} gap="xs" align="flex-start">
+              <Inline key={index} gap="xs" align={errors[index] ? 'flex-start' : 'center'}>
                 {hasKey && (
                   <KeyMark
                     label={t('assessments.question.isRight', { letter })}

@@ -31,7 +31,7 @@ export function QuestionList({ editor, questions }: Props): ReactNode {
   const { t } = useTranslation();
   const { kind } = editor;
   const { control } = editor.form;
-  const { keys, openIndex, setOpenIndex } = questions;
+  const { keys, openIndex, open } = questions;
   const errors = useErrorsIn(control, 'questions');
   const withErrors = new Set(Object.keys(errors).map((path) => path.split('.')[0]));
   const [menuIndex, setMenuIndex] = useState<number | null>(null);
@@ -59,7 +59,7 @@ export function QuestionList({ editor, questions }: Props): ReactNode {
           kind={kind}
           index={index}
           hasError={withErrors.has(String(index))}
-          onOpen={setOpenIndex}
+          onOpen={open}
           onMenu={setMenuIndex}
         >
           {index === openIndex && (
@@ -138,7 +138,7 @@ function AddButtons({ editor: { kind, saved }, questions }: Props): ReactNode {
         onClose={close}
         actions={typeOptions(kind).map(({ value, ...look }) => ({
           ...look,
-          onPress: () => questions.add([newQuestion(value)], { open: true }),
+          onPress: () => questions.add([newQuestion(value)], { unfolded: true }),
         }))}
       />
       {sheet === 'reuse' && (

@@ -1,5 +1,5 @@
 import { MAX_QUESTIONS, type QuestionFields } from '@lectern/core/contract/questions';
-import { useId, useState } from 'react';
+import { useCallback, useId, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Uploads } from '@/platform/uploads';
@@ -13,11 +13,12 @@ export interface Questions {
   keys: string[];
   /** Only this one has its fields on the screen, so that typing stays quick in a long exam. */
   openIndex: number | null;
-  setOpenIndex: (index: number | null) => void;
+  /** Keeps its identity, so that folded rows are not drawn again. */
+  open: (index: number | null) => void;
   /** How many more fit. */
   room: number;
   /** Adds them at the end as new questions. */
-  add: (questions: QuestionFields[], options?: { open: boolean }) => void;
+  add: (questions: QuestionFields[], options?: { unfolded: boolean }) => void;
   duplicate: (index: number) => void;
   move: (from: number, to: number) => void;
   remove: (index: number) => void;
@@ -52,22 +53,31 @@ export function useQuestions({ form, spot, show }: Editor): Questions {
     if (index >= 0) form.setValue(`questions.${index}.imageAssetId`, id, { shouldDirty: true });
   });
 
-  function insert(index: number, questions: QuestionFields[], open: boolean): void {
+  const open = useCallback(
+    (index: number | null) => {
+      setOpenIndex(index);
+      if (index !== null) show(`questions.${index}`);
+    },
+    [show],
+  );
+
+  function insert(index: number, questions: QuestionFields[], unfolded: boolean): void {
     if (form.getValues('questions').length + questions.length > MAX_QUESTIONS) {
       return toast(t('assessments.questions.full', { limit: MAX_QUESTIONS }));
     }
     list.insert(index, questions, { shouldFocus: false });
-    setOpenIndex(open ? index : null);
+    setOpenIndex(unfolded ? index : null);
     show(`questions.${index}`);
   }
 
   return {
     keys,
     openIndex,
-    setOpenIndex,
+    open,
     images,
     room: MAX_QUESTIONS - keys.length,
-    add: (questions, { open } = { open: false }) => insert(keys.length, questions.map(asNew), open),
+    add: (questions, { unfolded } = { unfolded: false }) =>
+      insert(keys.length, questions.map(asNew), unfolded),
     duplicate: (index) => insert(index + 1, [asNew(form.getValues(`questions.${index}`))], true),
     move(from, to) {
       list.move(from, to);
