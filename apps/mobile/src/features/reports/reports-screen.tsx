@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/ui/empty-state';
 import { Stack } from '@/ui/layout';
 import { ScreenFrame } from '@/ui/screen-frame';
+import { useIsWide } from '@/ui/use-is-wide';
 import { HeaderActions } from './header-actions';
 import { CoursePicker, FilterBar } from './parts/filter-bar';
 import { ReportScroll } from './parts/report-body';
@@ -13,6 +14,7 @@ import { tabs, type ReportTab } from './tabs';
 
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const { filter, tab: tabName, setFilter } = useReportFilter();
   const { summary } = useFilterWords(filter);
   const tab = tabs.find(({ name }) => name === tabName) ?? tabs[0];
@@ -21,7 +23,8 @@ export function ReportsScreen(): ReactNode {
   return (
     <ScreenFrame
       title={t('navigation.reports')}
-      subtitle={summary}
+      // A phone's header has no room to repeat the pickers, but there the group's shows only an icon.
+      subtitle={isWide ? summary : filter.group}
       actions={hasReport && <HeaderActions tab={tab} filter={filter} />}
       toolbar={
         <Stack gap="sm">

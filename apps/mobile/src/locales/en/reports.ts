@@ -77,7 +77,8 @@ export const reports = {
     watch: 'Watch',
     nobody: 'Nobody needs attention',
     nobodyHint: 'People appear here when they miss sessions or work, score low or go quiet.',
-    seeAll: 'See all {{count}}',
+    seeAll_one: 'See all',
+    seeAll_other: 'See all {{count}}',
   },
   columns: {
     attended: 'Attended',

@@ -24,10 +24,11 @@ export function AttentionPreview({ filter }: { filter: Filter }): ReactNode {
     onPress: () => router.navigate({ pathname: '/reports', params }),
   };
   return (
-    <Section title={t('reports.tabs.attention')} action={data.total > SHOWN ? seeAll : undefined}>
+    <Section title={t('reports.tabs.attention')} action={seeAll}>
       {data.people.map((person) => (
         <AttentionRow
           key={person.memberId + person.courseId}
+          brief
           person={person}
           namesCourse={!filter.courseId}
         />

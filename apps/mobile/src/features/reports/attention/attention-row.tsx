@@ -5,22 +5,28 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { ListRow } from '@/ui/list-row';
+import { useIsWide } from '@/ui/use-is-wide';
 import { describeConcerns } from '../parts/concerns';
 import { openProfile } from '../parts/people-table';
 import { VerdictBadge } from '../parts/verdict-badge';
 
+const BRIEF_REASONS = 2;
+
 interface Props {
   person: PersonFigures;
   namesCourse: boolean;
+  /** Gives only the gravest reasons. */
+  brief?: boolean;
 }
 
-export function AttentionRow({ person, namesCourse }: Props): ReactNode {
+export function AttentionRow({ person, namesCourse, brief }: Props): ReactNode {
   const { t } = useTranslation();
-  const reasons = describeConcerns(person.concerns);
+  const concerns = brief ? person.concerns.slice(0, BRIEF_REASONS) : person.concerns;
+  const reasons = describeConcerns(concerns, useIsWide() ? ' · ' : '\n');
   return (
     <ListRow
       title={person.name}
-      detail={namesCourse ? `${reasons}\n${person.courseTitle}` : reasons}
+      detail={namesCourse ? `${person.courseTitle}\n${reasons}` : reasons}
       leading={<Avatar name={person.name} />}
       badge={
         // A green "On course" would contradict the reasons beside it.

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Columns, Inline, Stack } from '@/ui/layout';
 import { space } from '@/ui/theme';
+import { useIsWide } from '@/ui/use-is-wide';
 import { openBehind, type Behind } from '../behind/views';
 import { ChartCard } from '../parts/chart-card';
 import { ExportButton } from '../parts/export-button';
@@ -16,6 +17,7 @@ import type { SummaryProps } from './replies';
 /** How one course is going, at a glance. */
 export function CourseFigures({ summary, filter }: SummaryProps): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const { setFilter } = useReportFilter();
   const opens = (view: Behind['view']) => () => openBehind(filter, { view });
   const { participants, started, completed, surveyAverage, distribution } = summary;
@@ -52,21 +54,6 @@ export function CourseFigures({ summary, filter }: SummaryProps): ReactNode {
               onPress={opens('focus')}
             />
           </Inline>
-          <Inline align="stretch">
-            <Figure
-              label={t('reports.columns.completed')}
-              percent={summary.completionPct}
-              how={explain('completion')}
-              onPress={opens('completed')}
-            />
-            {/* Its answers have no names, so it opens onto the survey's results. */}
-            <Figure
-              label={t('reports.course.survey')}
-              value={surveyAverage === null ? null : t('reports.course.outOfFive', { rating })}
-              how={explain('survey')}
-              onPress={() => setFilter({ tab: 'surveys' })}
-            />
-          </Inline>
         </Stack>
         <ChartCard
           title={t('reports.how.distribution.title')}
@@ -79,15 +66,40 @@ export function CourseFigures({ summary, filter }: SummaryProps): ReactNode {
           />
         </ChartCard>
       </Columns>
-      <ChartCard title={t('reports.how.funnel.title')} how={explain('funnel')}>
-        <Funnel
-          steps={[
-            { label: t('reports.views.enrolled'), count: participants, onPress: opens('enrolled') },
-            { label: t('reports.views.started'), count: started, onPress: opens('started') },
-            { label: t('reports.views.completed'), count: completed, onPress: opens('completed') },
-          ]}
-        />
-      </ChartCard>
+      <Columns gap="md" weights={[1, 3]}>
+        <Stack style={isWide ? styles.column : styles.row}>
+          <Figure
+            label={t('reports.columns.completed')}
+            percent={summary.completionPct}
+            how={explain('completion')}
+            onPress={opens('completed')}
+          />
+          {/* Its answers have no names, so it opens onto the survey's results. */}
+          <Figure
+            label={t('reports.course.survey')}
+            value={surveyAverage === null ? null : t('reports.course.outOfFive', { rating })}
+            how={explain('survey')}
+            onPress={() => setFilter({ tab: 'surveys' })}
+          />
+        </Stack>
+        <ChartCard title={t('reports.how.funnel.title')} how={explain('funnel')}>
+          <Funnel
+            steps={[
+              {
+                label: t('reports.views.enrolled'),
+                count: participants,
+                onPress: opens('enrolled'),
+              },
+              { label: t('reports.views.started'), count: started, onPress: opens('started') },
+              {
+                label: t('reports.views.completed'),
+                count: completed,
+                onPress: opens('completed'),
+              },
+            ]}
+          />
+        </ChartCard>
+      </Columns>
       <Inline justify="flex-end" style={styles.export}>
         <ExportButton
           report="summary"
@@ -102,5 +114,7 @@ export function CourseFigures({ summary, filter }: SummaryProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  column: { flexGrow: 1 },
   export: { marginVertical: -space.md },
 });

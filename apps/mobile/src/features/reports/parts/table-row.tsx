@@ -58,7 +58,7 @@ export function TableRow<Row>(props: Props<Row>): ReactNode {
       {shown.length > 0 && (
         <View style={styles.facts}>
           {shown.map(({ title, text }) => (
-            <View key={title}>
+            <View key={title} style={styles.fact}>
               <Text variant="detail">{title}</Text>
               <Text variant="strong">{text(row)}</Text>
             </View>
@@ -86,11 +86,11 @@ const styles = StyleSheet.create({
   },
   cell: { alignItems: 'flex-end' },
   card: { marginBottom: space.md },
+  fact: { flexGrow: 1, minWidth: '23%' },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: space.sm,
+    gap: space.xs,
     paddingHorizontal: 12,
     paddingVertical: space.sm,
     borderRadius: radius.inner,
