@@ -40,7 +40,7 @@ describe('rubrics', () => {
     const set = await homework({ questions: [{ ...essay(), rubric: criteria }] });
 
     const refused = await refusal(trainer.api.library.removeRubric({ id: admins.id }));
-    expect(refused.code).toBe('not_allowed');
+    expect(refused.code).toBe('not_found');
     await admin.api.library.removeRubric({ id });
     expect((await trainer.api.library.rubrics({})).items).toMatchObject([
       { title: 'Talk', canDelete: false },

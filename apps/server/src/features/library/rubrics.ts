@@ -11,14 +11,17 @@ import { rubrics } from './tables.ts';
 
 const byName = keyset(sql`lower(${rubrics.title})`, rubrics.id);
 
+function deletableBy({ role, memberId }: Caller): SQL {
+  return role === 'admin' ? sql`true` : eq(rubrics.authorId, memberId);
+}
+
 function selectRubrics({ db }: Context, caller: Caller, which: SQL | undefined) {
-  const canDelete = caller.role === 'admin' ? sql`true` : eq(rubrics.authorId, caller.memberId);
   return db
     .select({
       id: rubrics.id,
       title: rubrics.title,
       criteria: rubrics.criteria,
-      canDelete: sql<boolean>`${canDelete}`,
+      canDelete: sql<boolean>`${deletableBy(caller)}`,
       cursor: byName.cursor,
     })
     .from(rubrics)
@@ -59,8 +62,12 @@ export async function saveRubric(
   return saved.id;
 }
 
-export async function removeRubric(context: Context, caller: Caller, id: string): Promise<void> {
-  const { canDelete } = await readRubric(context, caller, id);
-  if (!canDelete) throw new Problem('not_allowed');
-  await context.db.delete(rubrics).where(eq(rubrics.id, id));
+export async function removeRubric({ db }: Context, caller: Caller, id: string): Promise<void> {
+  const thisRubric = and(eq(rubrics.institutionId, caller.institutionId), eq(rubrics.id, id));
+  found(
+    await db
+      .delete(rubrics)
+      .where(and(thisRubric, deletableBy(caller)))
+      .returning({ id: rubrics.id }),
+  );
 }
