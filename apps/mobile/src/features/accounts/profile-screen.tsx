@@ -1,7 +1,6 @@
 import { isStaff } from '@lectern/core/contract/route';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSignOut } from '@/features/submissions/drafts/use-sign-out';
 import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
 import { useMe } from '@/platform/sign-in';
@@ -15,6 +14,7 @@ import { SwitchRow } from '@/ui/switch-row';
 import { DeleteAccountSheet, NameSheet, PasswordSheet } from './account-sheets';
 import { ContactSheet } from './contact-sheet';
 import { Memberships } from './memberships';
+import { useSignOut } from './use-sign-out';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();

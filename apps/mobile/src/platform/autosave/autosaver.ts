@@ -13,7 +13,7 @@ import {
   type Holdup,
   type Part,
 } from './edits';
-import { keepEdits, loadEdits } from './kept-edits';
+import { editsKey, keepEdits, loadEdits } from './kept-edits';
 
 const TYPING_PAUSE_MS = 800;
 
@@ -61,7 +61,7 @@ export function createAutosaver<Saved extends object>(
   fill: (values: Fields) => void,
 ): Autosaver<Saved> {
   const { memberId } = currentCaller();
-  const storageKey = `lectern.edits.${memberId}.${key}`;
+  const storageKey = editsKey(memberId, key);
   const edits = new Map<string, Edit>();
   const listeners = new Set<() => void>();
   let source = firstSource;
@@ -124,7 +124,8 @@ export function createAutosaver<Saved extends object>(
 
   function commit(): void {
     settle();
-    void keepEdits(storageKey, edits);
+    // A form that a sign-out closes must not put back what the sign-out has wiped.
+    if (currentCaller().memberId === memberId) void keepEdits(storageKey, edits);
   }
 
   async function send(name: string, part: Part, edit: Edit): Promise<void> {

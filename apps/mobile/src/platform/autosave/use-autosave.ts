@@ -10,6 +10,7 @@ import {
 import { useToast } from '@/ui/overlay-provider';
 import { i18n } from '../i18n';
 import { useIsOnline } from '../network';
+import { signInState } from '../sign-in/state';
 import { createAutosaver, type Held, type Source } from './autosaver';
 import type { Fields } from './edits';
 
@@ -78,7 +79,9 @@ export function useAutosave<
   useEffect(() => {
     void saver.restoreKept();
     return () =>
-      void saver.flush().then((isSaved) => isSaved || toast(i18n.t('autosave.keptOnDevice')));
+      void saver.flush().then((isSaved) => {
+        if (!isSaved && signInState().me) toast(i18n.t('autosave.keptOnDevice'));
+      });
   }, [saver, toast]);
 
   const isStuck = held.length > 0 || (isSaving && !isOnline);

@@ -5,6 +5,7 @@ import { api, hasCode, type ApiError } from '../api';
 import { currentCaller, setCaller, type Caller } from '../api/caller';
 import { onCallerRefused } from '../api/http';
 import { usesCookie } from '../api/server';
+import { forgetKeptEdits } from '../autosave/kept-edits';
 import { wipeCache } from '../cache';
 import { setSignInState, signInState, type Ending } from './state';
 import { loadToken, saveToken, watchOtherTabs } from './token';
@@ -12,11 +13,12 @@ import { loadToken, saveToken, watchOtherTabs } from './token';
 const ME_KEY = 'lectern.me';
 /** Names who signed out, until the server has ended their token. */
 const SIGNING_OUT_KEY = 'lectern.signingOut';
+const COOKIE_CHECK_MS = 1500;
 
 let isSigningIn = false;
 let endingToken: Promise<void> | undefined;
 
-/** Settles who is signed in. With a remembered member it does not wait for the network. */
+/** Settles who is signed in. With a remembered member it waits only briefly, if at all. */
 export async function restoreSignIn(): Promise<void> {
   onCallerRefused((error) => void handleRefusal(error));
   watchOtherTabs(ME_KEY, () => void showRemembered());
@@ -25,8 +27,9 @@ export async function restoreSignIn(): Promise<void> {
   });
 
   await showRemembered();
-  if (signInState().me) return;
-  if (await AsyncStorage.getItem(SIGNING_OUT_KEY)) endTokenIfPossible();
+  if (signInState().me) {
+    if (usesCookie) await checkCookie();
+  } else if (await AsyncStorage.getItem(SIGNING_OUT_KEY)) endTokenIfPossible();
   else if (usesCookie) await askWhoIsSignedIn();
 }
 
@@ -47,9 +50,11 @@ export async function signIn(call: () => Promise<SignedIn>): Promise<void> {
 /** Locks the app at once, online or not. The token ends as soon as the server can be reached. */
 export async function signOut(): Promise<void> {
   const { memberId } = currentCaller();
+  const { me } = signInState();
   await AsyncStorage.setItem(SIGNING_OUT_KEY, JSON.stringify({ memberId }));
   await leave('onPurpose');
   endTokenIfPossible();
+  if (me) await forgetKeptEdits(me);
 }
 
 export async function refreshMe(signal?: AbortSignal): Promise<void> {
@@ -100,6 +105,14 @@ async function handleRefusal(error: ApiError): Promise<void> {
   } else {
     await Promise.all([leave('byServer'), saveToken(undefined)]);
   }
+}
+
+/** The cookie may no longer be the remembered member's, whose role would then turn links away. */
+async function checkCookie(): Promise<void> {
+  const caller = currentCaller();
+  const signal = AbortSignal.timeout(COOKIE_CHECK_MS);
+  const me = await api.accounts.me({}, { caller: {}, signal }).catch(() => undefined);
+  if (me && caller === currentCaller()) await enter(me, undefined);
 }
 
 /** Only the server can read the cookie. With no answer, the sign-in screen is the right place. */

@@ -11,13 +11,14 @@ import { api, hasCode } from '@/platform/api';
 import { FormError } from '@/platform/forms';
 import { useApiQuery } from '@/platform/queries';
 import { QueryScreen, QueryView } from '@/platform/query-view';
-import { signIn, signOut, useSignInState } from '@/platform/sign-in';
+import { signIn, useSignInState } from '@/platform/sign-in';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Stack } from '@/ui/layout';
 import { LoadingState } from '@/ui/loading-state';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { useSignOut } from '../use-sign-out';
 import { AccountForm } from './account-form';
 import { OfferPage } from './offer-page';
 
@@ -97,6 +98,7 @@ function Confirmation({
   onSignedIn,
 }: ConfirmationProps): ReactNode {
   const { t } = useTranslation();
+  const signOut = useSignOut();
   const [error, setError] = useState<unknown>();
   const join = useAction(() => signIn(() => api.accounts.joinForCourse({ coursePage })), {
     refresh: false,
@@ -121,7 +123,7 @@ function Confirmation({
         busy={join.busy}
         onPress={isHere ? onSignedIn : () => void join.run()}
       />
-      <Button variant="link" label={t('storefront.enrol.notYou')} onPress={() => void signOut()} />
+      <Button variant="link" label={t('storefront.enrol.notYou')} onPress={signOut} />
     </Stack>
   );
 }

@@ -1,4 +1,5 @@
 import { contract } from '@lectern/core/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { queryClient } from '@/platform/cache';
@@ -107,6 +108,24 @@ test('what is typed offline outlasts leaving, and is saved on the next visit', a
   act(() => router.push('/courses/data/edit'));
   await waitSeconds(1);
   expect(server.changes).toEqual([{ description: 'On the train' }]);
+});
+
+test('signing out warns of what was typed offline, and then wipes it', async () => {
+  const stored = async () => String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  await openEditor('details');
+  await screen.findByLabelText('Description');
+  act(() => setConnected(false));
+  await type('Description', 'On the train');
+
+  act(() => router.push('/account'));
+  await press('Sign out');
+  expect(await screen.findByText(/Signing out deletes them/)).toBeOnTheScreen();
+  expect(await stored()).toContain('On the train');
+  await press('Sign out anyway');
+  await waitSeconds(2);
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+  expect(await stored()).not.toContain('On the train');
 });
 
 test('a colleague’s changes come in, except over what is being typed', async () => {
