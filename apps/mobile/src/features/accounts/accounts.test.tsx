@@ -94,3 +94,17 @@ test('someone deactivated everywhere can delete their account from the sign-in s
     password: 'a long password',
   });
 });
+
+test('an invite link offers a signed-in member to join, and joins only on a tap', async () => {
+  const elsewhere = { ...mina, member: { ...mina.member, id: 'member-elsewhere' } };
+  const joins = serve(contract.accounts.redeemInvite, { token: 'new', member: elsewhere.member });
+  const app = await renderApp('/register?code=ABCD2345', mina);
+
+  expect(await screen.findByDisplayValue('ABCD2345')).toBeVisible();
+  expect(joins).toEqual([]);
+  serve(contract.accounts.me, elsewhere);
+  await press('Join');
+
+  await waitFor(() => expect(app.pathname()).toBe('/'));
+  expect(joins).toMatchObject([{ input: { code: 'ABCD2345' } }]);
+});

@@ -16,6 +16,7 @@ import { Section } from '@/ui/section';
 import type { SheetProps } from './account-sheets';
 import { AccountField } from './fields';
 import { blankInstitution } from './new-institution';
+import { useJoinForm } from './use-join-form';
 
 async function moveTo(call: () => Promise<SignedIn>): Promise<void> {
   await signIn(call);
@@ -78,12 +79,9 @@ function MembershipRow({ memberId, institutionName, role }: Me['memberships'][nu
 
 function JoinSheet({ onClose }: SheetProps): ReactNode {
   const { t } = useTranslation();
-  const form = useApiForm({
-    schema: contract.accounts.redeemInvite.input,
-    defaultValues: { code: '' },
-    submit: (values) => moveTo(() => api.accounts.redeemInvite(values)),
-    problemFields: { invite_invalid: 'code' },
-    onSuccess: onClose,
+  const form = useJoinForm('', () => {
+    onClose();
+    router.navigate('/');
   });
   return (
     <FormSheet

@@ -70,6 +70,10 @@ export const accounts = {
     createAnother: 'Create another institution',
     create: 'Create institution',
   },
+  invited: {
+    title: 'You are invited',
+    detail: 'Join with this account. You keep your place at {{name}}, and can switch at any time.',
+  },
   deletion: {
     open: 'Delete account',
     title: 'Delete your account?',

@@ -12,7 +12,7 @@ import { colors, sizes } from '@/ui/theme';
 import { useIsWide } from '@/ui/use-is-wide';
 import { useMe, useSignInState } from '../sign-in';
 import type { MenuEntry } from './menu';
-import { guardRoute, usePrefetchedRoutes } from './route-guard';
+import { guardAuthRoute, guardRoute, usePrefetchedRoutes } from './route-guard';
 import { SideMenu } from './side-menu';
 import { TabBar } from './tab-bar';
 
@@ -64,7 +64,7 @@ export function AppStack(): ReactNode {
 }
 
 export function AuthStack(): ReactNode {
-  return <Stack screenOptions={stackOptions} />;
+  return <Stack screenLayout={guardAuthRoute} screenOptions={stackOptions} />;
 }
 
 /** The screens that the menu leads to. On a phone staff get a menu button, participants tabs. */

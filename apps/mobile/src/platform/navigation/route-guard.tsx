@@ -63,8 +63,30 @@ function ToSignIn(): ReactNode {
 function SignedOutOnly({ children }: { children: ReactNode }): ReactNode {
   const { me } = useSignInState();
   const { next } = useGlobalSearchParams<{ next?: string }>();
+  const [cameSignedOut] = useState(me === null);
   // Kept here, so that it outlasts a detour to register or to reset the password.
   const [destination, setDestination] = useState('/');
   if (next && next !== destination && LOCAL_PATH.test(next)) setDestination(next);
-  return me ? <Redirect href={destination as Href} /> : children;
+  return me && cameSignedOut ? <Redirect href={destination as Href} /> : children;
+}
+
+interface AuthLink {
+  next?: string;
+  code?: string;
+}
+
+/** The `screenLayout` inside `(auth)`, which knows where a link meant to lead a member. */
+export function guardAuthRoute(screen: {
+  route: { params?: AuthLink };
+  children: ReactNode;
+}): ReactElement {
+  return <PassMembersOn link={screen.route.params ?? {}}>{screen.children}</PassMembersOn>;
+}
+
+function PassMembersOn(props: { link: AuthLink; children: ReactNode }): ReactNode {
+  const { me } = useSignInState();
+  const { code, next = '/' } = props.link;
+  if (!me) return props.children;
+  if (code) return <Redirect href={{ pathname: '/join', params: { code } }} />;
+  return <Redirect href={LOCAL_PATH.test(next) ? (next as Href) : '/'} />;
 }
