@@ -18,7 +18,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   async function startAfresh(): Promise<void> {
     // What was cached may be what broke the screen.
     if (isOnline) await Promise.allSettled([wipeCache(), refreshMe()]);
-    // A screen whose code failed to arrive is only asked for again by a new page.
+    // Retrying would draw the broken screen again before the address could change.
     if (Platform.OS === 'web') return location.assign('/');
     await retry();
     router.replace('/');
