@@ -145,8 +145,10 @@ describe('watching', () => {
     await trainer.api.materials.update({ id, assetId: source });
 
     expect(await mina.api.progress.get({ id })).toMatchObject({ positionSec: 0, watchedPct: null });
+    expect(await trainer.api.reports.item({ id })).toMatchObject({ opened: 1, watchedPct: null });
     expect((await refusal(watch(mina, old, 92, 95))).code).toBe('video_replaced');
     expect((await watch(mina, { id, source }, 0, 10)).watchedPct).toBe(10);
+    expect((await trainer.api.reports.item({ id })).watchedPct).toBe(10);
     expect(await isDone(id)).toBe(true);
   });
 

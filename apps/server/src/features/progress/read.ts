@@ -1,5 +1,4 @@
 import type { Contract } from '@lectern/core/contract';
-import type { ItemProgress } from '@lectern/core/contract/progress';
 import { progressOf } from '@lectern/core/rules/progress';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
@@ -14,6 +13,7 @@ import { sessions } from '../sessions/tables.ts';
 import { syllabusItems } from '../syllabus/tables.ts';
 import { isDoneBy } from './done.ts';
 import { itemProgress } from './tables.ts';
+import { isOfPresentVideo, itemAssetId, itemUrl, presentWatchedPct } from './watched.ts';
 
 const findOpenable = prepared<ViewerNow & { id: string }>()((db, values) =>
   db
@@ -21,16 +21,13 @@ const findOpenable = prepared<ViewerNow & { id: string }>()((db, values) =>
       courseId: syllabusItems.courseId,
       kind: syllabusItems.kind,
       materialKind: materials.kind,
-      assetId: sql<string | null>`coalesce(${materials.assetId}, ${sessions.recordingAssetId})`,
-      url: sql<string | null>`coalesce(${materials.url}, ${sessions.videoUrl})`,
+      assetId: itemAssetId,
+      url: itemUrl,
       /** False for staff, for visitors in a free preview, and in an archived course. */
       isTracked: scalar<boolean>(sql`${values.role} = 'participant' and ${openTo(values)}
         and ${courses.status} <> 'archived'`),
-      saved: {
-        source: itemProgress.source,
-        positionSec: itemProgress.positionSec,
-        watchedPct: itemProgress.watchedPct,
-      },
+      positionSec: sql<number>`case when ${isOfPresentVideo} then ${itemProgress.positionSec} else 0 end`,
+      watchedPct: presentWatchedPct,
     })
     .from(syllabusItems)
     .innerJoin(courses, eq(courses.id, syllabusItems.courseId))
@@ -55,17 +52,6 @@ export async function findOpenableItem(
 
 export function sourceOf({ assetId, url }: OpenableItem): string | null {
   return assetId ?? url;
-}
-
-export async function readItemProgress(
-  context: Context,
-  caller: Caller,
-  id: string,
-): Promise<ItemProgress> {
-  const item = await findOpenableItem(context, caller, id);
-  // A position in a video that has since been replaced means nothing in the new one.
-  const saved = item.saved?.source === sourceOf(item) ? item.saved : null;
-  return { ...item, positionSec: saved?.positionSec ?? 0, watchedPct: saved?.watchedPct ?? null };
 }
 
 const findMarks = prepared<ViewerNow>()((db, values) =>

@@ -6,6 +6,7 @@ import type { Context } from '../../platform/context.ts';
 import { found } from '../../platform/problem.ts';
 import { materials } from '../materials/tables.ts';
 import { itemProgress } from '../progress/tables.ts';
+import { presentWatchedPct } from '../progress/watched.ts';
 import { sessions } from '../sessions/tables.ts';
 import { isKept, syllabusItems } from '../syllabus/tables.ts';
 import { loadLastActivity } from './activity.ts';
@@ -40,10 +41,12 @@ async function loadOpenings(context: Context, scope: Scope, which?: SQL) {
     .orderBy(syllabusItems.position);
 
   const { start } = scope.period;
-  const { itemId, memberId, firstOpenedAt, lastOpenedAt, watchedPct } = itemProgress;
+  const { itemId, memberId, firstOpenedAt, lastOpenedAt } = itemProgress;
   const rows = await db
-    .select({ itemId, memberId, lastOpenedAt, watchedPct })
+    .select({ itemId, memberId, lastOpenedAt, watchedPct: presentWatchedPct })
     .from(itemProgress)
+    .leftJoin(materials, eq(materials.id, itemId))
+    .leftJoin(sessions, eq(sessions.id, itemId))
     .where(
       and(
         isAnyOf(itemId, items),
