@@ -22,6 +22,8 @@ const settings = z.object({
   WEB_DIR: folder.prefault(path.join(serverRoot, '../mobile/dist')),
   STORAGE_LIMIT_GB: z.coerce.number().positive().default(50),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(20_000),
+  /** Of public pages, their files and calendar feeds, from one network address. */
+  PUBLIC_READS_PER_MINUTE: z.coerce.number().int().positive().default(2000),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.email().optional(),
   SMS_GATEWAY_URL: webUrl.optional(),

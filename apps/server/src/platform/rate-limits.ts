@@ -37,6 +37,7 @@ function rateLimit(points: number, seconds: number): RateLimit {
 const limitsFor = (config: Config) => ({
   requestsByMember: rateLimit(config.REQUESTS_PER_MINUTE, MINUTE),
   // Limits by network address leave room for a whole school behind one router.
+  signedOutReadsByAddress: rateLimit(config.PUBLIC_READS_PER_MINUTE, MINUTE),
   signedOutWritesByAddress: rateLimit(5000, 10 * MINUTE),
   codesSentByAddress: rateLimit(600, HOUR),
   inviteGuessesByAddress: rateLimit(2000, 15 * MINUTE),

@@ -4,6 +4,7 @@ import { hasChanges } from '../../platform/database/queries.ts';
 import { lockInstitution } from '../../platform/institution-lock.ts';
 import { found, Problem } from '../../platform/problem.ts';
 import type { User } from '../accounts/tables.ts';
+import { endFeed } from '../schedule/feeds.ts';
 import { removeJoinCode, revokeInvitesBy } from './invites.ts';
 import { members, notes, type MemberRow } from './tables.ts';
 
@@ -35,6 +36,7 @@ export async function updateMember(
     throw new Problem('last_admin');
   }
   if (!isAdminNow && (!active || role !== member.role)) await revokeInvitesBy(context, memberId);
+  if (!active) await endFeed(context, memberId);
   await db.update(members).set({ role, active }).where(thisMember);
 }
 

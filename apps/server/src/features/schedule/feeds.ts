@@ -24,8 +24,8 @@ export async function renewFeed({ db }: Context, caller: Caller): Promise<void> 
     .onConflictDoUpdate({ target: calendarFeeds.memberId, set: { token } });
 }
 
-export async function endFeed({ db }: Context, caller: Caller): Promise<void> {
-  await db.delete(calendarFeeds).where(eq(calendarFeeds.memberId, caller.memberId));
+export async function endFeed({ db }: Context, memberId: string): Promise<void> {
+  await db.delete(calendarFeeds).where(eq(calendarFeeds.memberId, memberId));
 }
 
 export async function endFeedsOf({ db }: Context, userId: string): Promise<void> {

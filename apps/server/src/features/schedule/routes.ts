@@ -15,9 +15,10 @@ export const scheduleHandlers: Handlers<Contract['schedule']> = {
     return readFeed(context, caller);
   },
 
-  endFeed: (_context, { caller, once }) => once((inside) => endFeed(inside, caller)),
+  endFeed: (_context, { caller, once }) => once((inside) => endFeed(inside, caller.memberId)),
 
-  async calendar(context, { params, response }) {
+  async calendar(context, { params, request, response }) {
+    await context.limits.signedOutReadsByAddress.spend(request.ip ?? '');
     const calendar = await writeCalendar(context, params.token);
     response.type('text/calendar').send(calendar);
   },

@@ -142,6 +142,10 @@ describe('the calendar feed', () => {
       'switched off': ({ participant }) => participant.api.schedule.endFeed(),
       'its member is deactivated': ({ admin, participant }) =>
         admin.api.members.update({ id: participant.member.id, active: false }),
+      async 'its member has been away and is back'({ admin, participant }) {
+        await admin.api.members.update({ id: participant.member.id, active: false });
+        await admin.api.members.update({ id: participant.member.id, active: true });
+      },
       'its account is deleted': ({ participant }) =>
         participant.api.accounts.deleteAccount({ currentPassword: PASSWORD }),
       async 'the password is reset'({ participant }) {

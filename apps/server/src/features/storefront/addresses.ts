@@ -39,6 +39,10 @@ export function coursePath({ id, title }: Titled): string {
   return `/c/${pageName(title, id)}`;
 }
 
+export function syllabusPath(course: Titled): string {
+  return `${coursePath(course)}/syllabus`;
+}
+
 export function previewPath(course: Titled, itemId: string): string {
   return `${coursePath(course)}/preview/${itemId}`;
 }

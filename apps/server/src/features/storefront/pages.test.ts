@@ -32,7 +32,7 @@ async function stockedShop() {
   const video = await api.materials.create({ id, assetId: await upload(admin, fakeVideo(1000)) });
   await api.syllabus.updateItem({ id: video.id, freePreview: true });
   const preview = `${url}/preview/${video.id}`;
-  const ofCourse = [url, `${url}/picture`, preview, `${preview}/file`];
+  const ofCourse = [url, `${url}/syllabus`, `${url}/picture`, preview, `${preview}/file`];
   return { ...shop, video, preview, ofCourse, ofSeller: [catalogue, `${catalogue}/picture`] };
 }
 
@@ -54,7 +54,7 @@ describe('what is public', () => {
     const { api, id, ofCourse, catalogue } = await stockedShop();
     expect(await read(catalogue)).toContain('Data Analysis');
     await api.courses[change]({ id });
-    expect(await statusesOf(ofCourse)).toEqual([404, 404, 404, 404]);
+    expect(await statusesOf(ofCourse)).toEqual([404, 404, 404, 404, 404]);
     expect(await read(catalogue)).toContain('No courses yet');
   });
 
@@ -84,7 +84,7 @@ describe('what is public', () => {
     expect(await statusesOf([preview, file])).toEqual([404, 404]);
   });
 
-  test('the syllabus gives titles, and no link, text or unreleased section', async () => {
+  test('the syllabus gives titles, and no link, text or unreleased item', async () => {
     const { api, id, url } = await openShop();
     const secrets = { meetingUrl: 'https://meet.example/secret', location: 'Secret room' };
     const session = { id, type: 'live', startsAt: '2027-03-30T17:00:00Z', ...secrets } as const;
@@ -94,7 +94,7 @@ describe('what is public', () => {
     await api.materials.create({ id, title: 'Reader', url: 'https://example.com/secret' });
     const later = await api.syllabus.createSection({
       id,
-      title: 'Secret week',
+      title: 'Windows',
       releaseAt: '2027-04-01T00:00:00Z',
     });
     await api.materials.create({ id, sectionId: later.id, title: 'Secret page', body: 'Soon' });
@@ -106,13 +106,13 @@ describe('what is public', () => {
       'Reader',
       'Tue 9 Mar, 19:00',
       'Tue 30 Mar, 19:00',
-      '1 more section',
+      'Windows<small>Opens 1 Apr 2027',
     ]) {
       expect(page).toContain(words);
     }
     expect(page.match(/\/preview\/[\w-]+/g)).toEqual([`/preview/${taster.id}`]);
     expect(preview).toContain('<strong>Welcome</strong>');
-    expect(page + preview).not.toMatch(/secret/i);
+    expect(page + preview + (await read(`${url}/syllabus`))).not.toMatch(/secret/i);
   });
 });
 
@@ -175,7 +175,7 @@ describe('a course page', () => {
     expect(dataOf(pages[0])).toMatchObject({ name: typed, provider: { name: typed } });
   });
 
-  test('stays under 50 kB with a long description and 300 items', async () => {
+  test('stays under 50 kB with a long description and 300 items, which a link lists in full', async () => {
     const description = 'Tables, joins and charts, one week at a time. '.repeat(100);
     const { api, id, url } = await openShop({ description });
     for (let week = 1; week <= 12; week++) {
@@ -185,7 +185,8 @@ describe('a course page', () => {
     }
     const page = await read(url);
     expect(Buffer.byteLength(page)).toBeLessThan(50_000);
-    expect(page).toContain('And 197 more items.');
+    const whole = await read(server.url + /href="([^"]+)">See the whole/.exec(page)[1]);
+    expect(whole.match(/How to read a table/g)).toHaveLength(300);
   });
 });
 
@@ -232,5 +233,21 @@ describe('addresses', () => {
       expect(tag(page, 'image')).toMatch(/^https:\/\/learn\.example\/c\/.*\/picture/);
       expect(page).not.toContain(hosted.url);
     });
+  });
+});
+
+describe('past the limit on reads', async () => {
+  const limited = await serverForTests({ settings: { PUBLIC_READS_PER_MINUTE: '2' } });
+
+  test('a visitor is told to wait, and members carry on', async () => {
+    const { api, id, url } = await openShop({}, {}, limited);
+    const { token } = await api.schedule.renewFeed();
+    expect(await statusesOf([url, url])).toEqual([200, 200]);
+
+    expect(await read(url)).toContain('Try again in a minute');
+    expect(await statusesOf([url, `${limited.url}/api/calendars/${token}/schedule.ics`])).toEqual([
+      429, 429,
+    ]);
+    expect((await api.courses.get({ id })).status).toBe('published');
   });
 });

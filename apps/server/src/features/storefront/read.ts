@@ -13,6 +13,7 @@ import { readCourseThrough } from '../courses/read.ts';
 import { summaryColumns, type SummaryRow } from '../courses/summary.ts';
 import { courses } from '../courses/tables.ts';
 import { materials } from '../materials/tables.ts';
+import { itemAssetId, itemUrl } from '../progress/watched.ts';
 import { sessions } from '../sessions/tables.ts';
 import type { Reader } from '../syllabus/reader.ts';
 import { isKept, syllabusItems } from '../syllabus/tables.ts';
@@ -108,16 +109,13 @@ export async function readPreview(
       .select({
         title: sql<string | null>`coalesce(${materials.title}, ${sessions.title})`,
         text: sql<string | null>`coalesce(${materials.body}, ${sessions.notes})`,
-        url: sql<string | null>`coalesce(${materials.url}, ${sessions.videoUrl})`,
+        url: itemUrl,
         file: assets,
       })
       .from(syllabusItems)
       .leftJoin(materials, eq(materials.id, syllabusItems.id))
       .leftJoin(sessions, eq(sessions.id, syllabusItems.id))
-      .leftJoin(
-        assets,
-        eq(assets.id, sql`coalesce(${materials.assetId}, ${sessions.recordingAssetId})`),
-      )
+      .leftJoin(assets, eq(assets.id, itemAssetId))
       .where(
         and(
           eq(syllabusItems.id, itemId),

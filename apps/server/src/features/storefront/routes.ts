@@ -18,6 +18,7 @@ export const storefrontHandlers: Handlers<Contract['storefront']> = {
     readCourseLink(context, caller, publicOrigin(context, request), params.id),
 
   async offer(context, { params, request }) {
+    await context.limits.signedOutReadsByAddress.spend(request.ip ?? '');
     const { seller, courseId } = await readListing(context, params.coursePage);
     const course = await readListedCourse(context, courseId);
     return {

@@ -14,8 +14,9 @@ import { cataloguePath, coursePath, publicOrigin } from './addresses.ts';
 import { cataloguePage } from './pages/catalogue.ts';
 import { coursePage } from './pages/course.ts';
 import { toDocument, type Html, type Site } from './pages/layout.ts';
-import { notFoundPage } from './pages/not-found.ts';
 import { previewPage } from './pages/preview.ts';
+import { notFoundPage, tooManyVisitsPage } from './pages/refusals.ts';
+import { syllabusPage } from './pages/syllabus.ts';
 import {
   listOnSale,
   readListedCourse,
@@ -37,10 +38,12 @@ async function sendAtOwnAddress(request: Request, response: Response, path: stri
 }
 
 // Express knows an error handler by its four parameters.
-const sendNotFound: ErrorRequestHandler = async (error: unknown, _request, response, next) => {
+const sendRefusal: ErrorRequestHandler = async (error: unknown, _request, response, next) => {
+  if (error instanceof Problem && error.document.code === 'too_many_requests') {
+    return sendPage(response.status(429).set('Retry-After', '60'), tooManyVisitsPage());
+  }
   const isBadAddress = error instanceof Problem || error instanceof URIError;
-  if (isBadAddress) await sendPage(response.status(404), notFoundPage());
-  else next(error);
+  return isBadAddress ? sendPage(response.status(404), notFoundPage()) : next(error);
 };
 
 /** The pages that need no sign-in and no script: a catalogue, a course and its free previews. */
@@ -64,9 +67,10 @@ export function serveStorefront(context: Context): Router {
 
   return express
     .Router()
-    .use(PREFIXES, compression(), (_request, response, next) => {
+    .use(PREFIXES, compression(), async (request, response, next) => {
       // Seats change, and switching the pages off has to hold at once.
       response.set('Cache-Control', 'no-cache');
+      await context.limits.signedOutReadsByAddress.spend(request.ip ?? '');
       next();
     })
     .get('/at/:page', async (request, response) => {
@@ -87,6 +91,11 @@ export function serveStorefront(context: Context): Router {
       const page = coursePage(siteOf(request, seller), course);
       await sendAtOwnAddress(request, response, coursePath(course), page);
     })
+    .get('/c/:page/syllabus', async (request, response) => {
+      const { seller, courseId } = await readListing(context, request.params.page);
+      const course = await readPublicCourse(context, courseId);
+      await sendPage(response, syllabusPage(siteOf(request, seller), course));
+    })
     .get('/c/:page/picture', async (request, response) => {
       const { courseId } = await readListing(context, request.params.page);
       await sendPicture(response, (await readListedCourse(context, courseId)).coverAssetId);
@@ -105,5 +114,5 @@ export function serveStorefront(context: Context): Router {
     .use(PREFIXES, () => {
       throw new Problem('not_found');
     })
-    .use(PREFIXES, sendNotFound);
+    .use(PREFIXES, sendRefusal);
 }

@@ -76,6 +76,7 @@ section { display: grid; gap: 10px; margin-top: 36px; grid-template-columns: min
 section > h2 { margin-bottom: 4px }
 h2 + .aside { margin-top: -10px }
 .outcomes { display: grid; gap: 12px 24px; padding: 20px }
+.later { padding-block: 12px; font-weight: 700 }
 details.card { padding: 0 }
 details .rows { padding: 0 14px 14px }
 summary { display: flex; align-items: center; justify-content: space-between; gap: 16px;

@@ -3,13 +3,14 @@ import type { Material } from '@lectern/core/contract/materials';
 import type { Session } from '@lectern/core/contract/sessions';
 import { outlineOf, type Entry } from '@lectern/core/rules/outline';
 import { html } from 'hono/html';
-import { previewPath } from '../addresses.ts';
+import { coursePath, coverPath, previewPath, syllabusPath } from '../addresses.ts';
 import type { PublicCourse } from '../read.ts';
 import { icon, type IconName } from './icons.ts';
-import type { Html, Site } from './layout.ts';
-import { count, lengthLabel, momentLabel, zoneLabel } from './words.ts';
+import { brandedPage, type Html, type Site } from './layout.ts';
+import { offerBar } from './offer.ts';
+import { count, dayLabel, lengthLabel, momentLabel, zoneLabel } from './words.ts';
 
-/** Rows and section headings together, so that the longest syllabus still makes a light page. */
+/** Rows and headings on a course's page, which has to stay light. The rest are a link away. */
 const MOST_LINES = 110;
 const MOST_FEATURED_PREVIEWS = 4;
 
@@ -37,6 +38,8 @@ interface Row {
 
 interface Part {
   title: string | null;
+  /** When it is released, if that is still to come. */
+  opensAt: string | null;
   rows: Row[];
 }
 
@@ -70,14 +73,16 @@ function rowsOf(site: Site, entry: Entry): Row[] {
   return [...own, ...entry.attached.map(materialRow)];
 }
 
-/** A section that is not released yet has no entries, so not even its title is given away. */
+/** As in the app, a section that is not released yet shows its title and none of its items. */
 function partsOf(site: Site, course: PublicCourse): Part[] {
+  const ifAhead = (at?: string | null) => (at && new Date(at) > site.now ? at : null);
   return outlineOf(course)
     .map(({ section, entries }) => ({
       title: section?.title ?? null,
+      opensAt: ifAhead(section?.releaseAt),
       rows: entries.flatMap((entry) => rowsOf(site, entry)),
     }))
-    .filter(({ rows }) => rows.length > 0);
+    .filter(({ opensAt, rows }) => opensAt ?? rows.length > 0);
 }
 
 function rowHtml(course: PublicCourse, row: Row): Html {
@@ -96,51 +101,71 @@ function rowList(course: PublicCourse, rows: Row[]): Html {
   </ul>`;
 }
 
-function partsHtml(course: PublicCourse, parts: Part[]): Html {
-  const shown: Html[] = [];
-  let linesLeft = MOST_LINES;
-  let leftOut = 0;
-  for (const [index, { title, rows }] of parts.entries()) {
-    const fitting = rows.slice(0, Math.max(0, linesLeft - 1));
-    linesLeft -= fitting.length + 1;
-    leftOut += rows.length - fitting.length;
-    if (fitting.length === 0) continue;
-    const list = rowList(course, fitting);
-    shown.push(
-      title === null
-        ? html`<div class="card">${list}</div>`
-        : html`<details class="card" ${index < 2 ? 'open' : ''}>
-            <summary>
-              <span>${title}<small>${count(rows.length, 'item')}</small></span>
-            </summary>
-            ${list}
-          </details>`,
-    );
+function partHtml(site: Site, course: PublicCourse, part: Part, isOpen: boolean): Html {
+  const { title, opensAt, rows } = part;
+  if (title === null) return html`<div class="card">${rowList(course, rows)}</div>`;
+  if (opensAt) {
+    return html`<p class="card later">${title}<small>Opens ${dayLabel(site, opensAt)}</small></p>`;
   }
-  return html`${shown}
-  ${leftOut > 0 ? html`<p class="note">And ${count(leftOut, 'more item')}.</p>` : ''}`;
+  return html`<details class="card" ${isOpen ? 'open' : ''}>
+    <summary>
+      <span>${title}<small>${count(rows.length, 'item')}</small></span>
+    </summary>
+    ${rowList(course, rows)}
+  </details>`;
 }
 
-function laterNote({ now }: Site, { sections }: PublicCourse): Html | null {
-  const later = sections.filter(({ releaseAt }) => releaseAt && new Date(releaseAt) > now);
-  if (later.length === 0) return null;
-  return html`<p class="note">
-    ${count(later.length, 'more section')} will open as the course runs.
-  </p>`;
+/** As many whole parts as fit. A first part that is too long by itself is cut. */
+function leadingParts(parts: Part[]): Part[] {
+  const fitting: Part[] = [];
+  let linesLeft = MOST_LINES;
+  for (const part of parts) {
+    linesLeft -= part.rows.length + 1;
+    if (linesLeft >= 0) fitting.push(part);
+  }
+  if (fitting.length > 0) return fitting;
+  return parts.slice(0, 1).map((part) => ({ ...part, rows: part.rows.slice(0, MOST_LINES - 1) }));
 }
 
-/** Free previews first, where a folded section cannot hide them, and then the whole syllabus. */
+function zoneNote(site: Site, { startsAt }: PublicCourse): Html | null {
+  return startsAt ? html`<p class="aside">Dates and times are in ${zoneLabel(site)}.</p>` : null;
+}
+
+/** Free previews first, where a folded section cannot hide them, and then the syllabus. */
 export function syllabusHtml(site: Site, course: PublicCourse): Html {
   const parts = partsOf(site, course);
   const previews = parts.flatMap(({ rows }) => rows.filter((row) => row.previewId));
+  const isFolded = parts.filter(({ rows }) => rows.length > 0).length > 1;
+  const shown = leadingParts(parts);
+  const isCut = shown.length < parts.length || shown[0]?.rows.length !== parts[0]?.rows.length;
+  const more = html`<a class="quiet" href="${syllabusPath(course)}">See the whole syllabus →</a>`;
   const featured = html`<section>
     <h2>Try it first</h2>
     <div class="card">${rowList(course, previews.slice(0, MOST_FEATURED_PREVIEWS))}</div>
   </section>`;
-  return html`${previews.length > 0 && parts.length > 1 ? featured : ''}
+  return html`${previews.length > 0 && isFolded ? featured : ''}
     <section>
       <h2>Syllabus</h2>
-      ${course.startsAt && html`<p class="aside">Dates and times are in ${zoneLabel(site)}.</p>`}
-      ${partsHtml(course, parts)} ${laterNote(site, course)}
+      ${zoneNote(site, course)}
+      ${shown.map((part, index) => partHtml(site, course, part, index < 2))} ${isCut ? more : ''}
     </section>`;
+}
+
+export function syllabusPage(site: Site, course: PublicCourse): Html {
+  const head = {
+    title: `Syllabus of ${course.title}`,
+    description: `Every session and material of ${course.title}.`,
+    path: syllabusPath(course),
+    picturePath: coverPath(course),
+  };
+  return brandedPage(
+    site,
+    head,
+    html`<article class="wrap preview">
+      <a class="quiet" href="${coursePath(course)}">← ${course.title}</a>
+      <h1>Syllabus</h1>
+      ${zoneNote(site, course)}
+      ${partsOf(site, course).map((part) => partHtml(site, course, part, true))} ${offerBar(course)}
+    </article>`,
+  );
 }
