@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { moveScopes } from '../rules/schedule.ts';
 import {
   dayInput,
+  editBase,
   httpsUrl,
   id,
   instant,
@@ -142,7 +143,10 @@ export const sessions = {
     path: '/sessions/:id',
     summary: 'Change a session. With `moveScope`, later sessions follow its new start',
     access: 'staff',
-    input: sessionFields.extend({ moveScope: z.enum(moveScopes) }).partial(),
+    input: sessionFields
+      .extend({ moveScope: z.enum(moveScopes) })
+      .partial()
+      .extend(editBase),
     output: session,
   },
   createSeries: {

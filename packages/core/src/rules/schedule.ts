@@ -101,7 +101,7 @@ interface Movable {
   startsAt: Date | string | null;
 }
 
-interface Move {
+export interface Move {
   from: Date | string;
   to: Date | string;
   scope: MoveScope;

@@ -5,6 +5,7 @@ import { lockEditableCourse } from '../../platform/course-access.ts';
 import { hasChanges, toDate } from '../../platform/database/queries.ts';
 import type { InputOf } from '../../platform/http/router.ts';
 import { invalidField } from '../../platform/problem.ts';
+import { assertNotStale } from '../../platform/stale-edits.ts';
 import { addItem, lockItem } from '../syllabus/items.ts';
 import { readerFor } from '../syllabus/reader.ts';
 import { moveFollowers } from './move.ts';
@@ -50,9 +51,10 @@ export async function updateSession(
   context: Context,
   caller: Caller,
   sessionId: string,
-  { moveScope = 'one', ...changes }: InputOf<Contract['sessions']['update']>,
+  { moveScope = 'one', base, ...changes }: InputOf<Contract['sessions']['update']>,
 ): Promise<void> {
   const session = await lockSession(context, caller, sessionId);
+  assertNotStale(session, changes, base);
   assertScheduled({ ...session, ...changes });
   await assertAttachableVideo(context, caller, changes.recordingAssetId);
   if (changes.type === 'archive' && session.status === 'cancelled') {

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { setHomework } from '../../scenario/homework.ts';
 import { enrol, FIRST_SESSION, foundSchool, publishCourse } from '../../scenario/school.ts';
 import { upload } from '../../scenario/uploads.ts';
 import { refusal, serverForTests } from '../../testing/api-tests.ts';
@@ -117,6 +118,31 @@ describe('a move of the second Tuesday', () => {
     expect(await starts()).toEqual(['03-16T18:00', '03-18T18:00', ...expected]);
   });
 
+  test.each([
+    ['weekly', ['03-15T07:00', '03-22T07:00', '03-29T06:00'], '03-26T22:59'],
+    ['all', ['03-15T07:00', '03-29T06:00', '04-05T06:00'], '04-02T21:59'],
+  ])(
+    'with scope %s leaves releases at %j and homework due %s',
+    async (moveScope, releases, due) => {
+      const { trainer, id, addSeries } = await draftCourse();
+      const { api } = trainer;
+      const sessions = await addSeries();
+      for (const [week, at] of ['03-15T07', '03-22T07', '03-29T06'].entries()) {
+        const releaseAt = `2027-${at}:00:00Z`;
+        await api.syllabus.updateSection({ id: sessions[week * 2].sectionId, releaseAt });
+      }
+      await setHomework(trainer, id, { dueAt: '2027-03-26T22:59:00Z' });
+
+      const move = { id: sessions[2].id, startsAt: '2027-03-30T17:00:00Z', moveScope };
+      await api.sessions.update(move);
+      await api.sessions.update(move);
+
+      const { sections, assessments } = await api.courses.get({ id });
+      expect(sections.map(({ releaseAt }) => releaseAt.slice(5, 16))).toEqual(releases);
+      expect(assessments[0].dueAt.slice(5, 16)).toBe(due);
+    },
+  );
+
   test('leaves sessions that are held or cancelled', async () => {
     const { trainer, addSeries, starts } = await draftCourse();
     const [, , { id }, , cancelled] = await addSeries();
@@ -216,5 +242,20 @@ describe('in a published course', () => {
     await admin.api.syllabus.updateItem({ id, freePreview: true });
     expect(await seenBy(visitor)).toMatchObject(video);
     expect(await statusFor(visitor)).toBe(200);
+  });
+});
+
+test("an edit over a colleague's notes is caught, and one of another field goes beside it", async () => {
+  const { trainer, admin, addSeries } = await draftCourse();
+  const [base] = await addSeries();
+  const { id } = base;
+  await admin.api.sessions.update({ id, base, notes: 'Bring a pen.' });
+
+  const overwriting = trainer.api.sessions.update({ id, base, notes: 'Bring a laptop.' });
+  expect((await refusal(overwriting)).code).toBe('edit_conflict');
+  const startsAt = '2027-03-17T18:00:00.000Z';
+  expect(await trainer.api.sessions.update({ id, base, startsAt })).toMatchObject({
+    startsAt,
+    notes: 'Bring a pen.',
   });
 });

@@ -1,7 +1,8 @@
+import { followingReleases, type Shift } from '@lectern/core/rules/following-dates';
 import { randomUUID } from 'node:crypto';
 import type { Contract } from '@lectern/core/contract';
 import { MAX_SECTIONS } from '@lectern/core/contract/syllabus';
-import { and, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { lockEditableCourse } from '../../platform/course-access.ts';
 import { hasChanges, prepared, toDate } from '../../platform/database/queries.ts';
@@ -95,6 +96,20 @@ export async function updateSection(
   const changes = { title, releaseAt: toDate(releaseAt) };
   if (hasChanges(changes))
     await context.db.update(sections).set(changes).where(eq(sections.id, id));
+}
+
+/** Lets the release dates of a locked course follow a move of its sessions. */
+export async function shiftReleases(
+  context: Context,
+  courseId: string,
+  ledId: string | null,
+  shift: Shift,
+): Promise<void> {
+  const moves = followingReleases(await listSections(context, courseId), ledId, shift);
+  await context.db.execute(sql`
+    update sections set release_at = moved."releaseAt"
+    from json_to_recordset(${JSON.stringify(moves)}::json) as moved(id uuid, "releaseAt" timestamptz)
+    where sections.id = moved.id`);
 }
 
 export async function moveSection(
