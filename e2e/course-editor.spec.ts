@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { buildCourse } from '../apps/server/src/testing/built-course.ts';
 import { button, fill } from './support/controls.ts';
 import { expectSaved, openTab, pickCourseAction, row, shown } from './support/course-steps.ts';
 import { expect, publishCourse, samplePng, test } from './support/fixtures.ts';
@@ -133,4 +134,18 @@ test('a course is archived, found by its status, restored and deleted', async ({
   await expect(box(page, 'Title')).toBeEditable();
   await pickCourseAction(page, 'Delete draft');
   await expect(shown(page, 'No courses yet')).toBeVisible();
+});
+
+test("a participant's preview stays one inside the items", async ({ page, baseURL, openAs }) => {
+  const { trainer, api, id, week2 } = await buildCourse(String(baseURL));
+  await api.syllabus.updateSection({ id: week2, releaseAt: '2027-03-15T07:00:00Z' });
+  await openAs(trainer, `/courses/${id}/preview?tab=participant`);
+
+  await button(page, 'Continue').click();
+  await button(page, 'Next: Essay').click();
+  await expect(shown(page, /A preview makes no attempt/)).toBeVisible();
+  await expect(shown(page, 'Joins')).toHaveCount(0);
+  await button(page, 'Next: Course feedback').click();
+  await button(page, 'Back to the course').click();
+  await expect(shown(page, 'What an enrolled person sees today')).toBeVisible();
 });

@@ -144,3 +144,14 @@ test('the room refuses the early, and then opens the meeting link', async ({
   await button(page, 'Leave').click();
   await expectEnrolled(page, id);
 });
+
+test("a title too long for a phone's header stands whole on the page", async ({
+  page,
+  school,
+  openAs,
+}) => {
+  const title = 'Data Analysis for Working Professionals: From Spreadsheets to SQL and Dashboards';
+  const { id } = await publishCourse(school.admin, { title });
+  await openAs(await school.invite('participant'), `/courses/${id}`);
+  await expect(page.getByRole('heading', { name: title, level: 2 })).toBeVisible();
+});

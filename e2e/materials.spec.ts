@@ -162,7 +162,7 @@ test("a page is written, and an edit over a colleague's shows both versions", as
   await admin.api.materials.update({ id: created.id, title: 'Welcome', body: 'Bring a pen.' });
   await button(page, 'Save').click();
   await expect(page.getByText('Bring a pen.')).toBeVisible();
-  await button(page, 'Save mine').click();
+  await button(page, 'Keep mine').click();
   await expect(button(page, 'Add to Week 1')).toBeVisible();
   expect(await admin.api.materials.get({ id: created.id })).toMatchObject({
     title: 'Welcome',

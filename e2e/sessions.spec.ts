@@ -138,3 +138,18 @@ test.describe('on a wide window', () => {
     await expect(tuesday).toContainText('Live · 90');
   });
 });
+
+test("notes typed over a colleague's show both versions", async ({ page, school, openAs }) => {
+  const { api } = school.admin;
+  const [{ id }] = (await publishCourse(school.admin)).sessions;
+  await openAs(school.admin, `/sessions/${id}/edit`);
+  await fill(page, { Notes: 'Bring a laptop.' });
+  await api.sessions.update({ id, title: 'Tables', notes: 'Bring a pen.' });
+
+  await button(page, 'Save').click();
+  await expect(page.getByRole('group', { name: 'Theirs, saved' })).toContainText('Bring a pen.');
+  await button(page, 'Keep mine').click();
+
+  await expect(row(page, 'Tables')).toBeVisible();
+  expect((await api.sessions.get({ id })).notes).toBe('Bring a laptop.');
+});

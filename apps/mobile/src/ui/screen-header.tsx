@@ -43,7 +43,7 @@ export function ScreenTitle({
   );
 }
 
-function goBack(back: Href | (() => void)): void {
+export function goBack(back: Href | (() => void)): void {
   if (typeof back === 'function') back();
   else if (router.canGoBack()) router.back();
   else router.replace(back);

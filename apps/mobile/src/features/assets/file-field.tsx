@@ -7,7 +7,13 @@ import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
 import { useApiQuery } from '@/platform/queries';
 import { QueryView } from '@/platform/query-view';
-import { pickDocuments, useUploads, type LocalFile } from '@/platform/uploads';
+import {
+  hasSeparateGallery,
+  pickDocuments,
+  pickVideos,
+  useUploads,
+  type LocalFile,
+} from '@/platform/uploads';
 import { cancelUploads } from '@/platform/uploads/queue';
 import { Button } from '@/ui/button';
 import { Field, type FieldProps } from '@/ui/field';
@@ -32,6 +38,8 @@ interface InputProps extends Props {
   onRemove?: () => void;
   /** Under which the upload is found again when the screen is reopened. */
   uploadKey: string;
+  /** The file is a video now, though any kind may replace it. */
+  holdsVideo?: boolean;
 }
 
 export function FileInput({
@@ -40,6 +48,7 @@ export function FileInput({
   onRemove,
   uploadKey,
   videosOnly,
+  holdsVideo,
   onBusyChange,
   ...field
 }: InputProps): ReactNode {
@@ -47,6 +56,7 @@ export function FileInput({
   const toast = useToast();
   const uploads = useUploads({ key: uploadKey, onUploaded: ({ id }) => onChange(id) });
   const pick = useAction(() => pickDocuments({ videosOnly }), { refresh: false, onSuccess: take });
+  const pickFromGallery = useAction(() => pickVideos(), { refresh: false, onSuccess: take });
   const { busy } = uploads;
   useEffect(() => onBusyChange?.(busy), [busy, onBusyChange]);
 
@@ -70,6 +80,15 @@ export function FileInput({
             label={value ? t('assets.replace') : choose}
             disabled={field.disabled}
             onPress={pick.run}
+          />
+        )}
+        {!busy && hasSeparateGallery && (videosOnly ?? holdsVideo) && (
+          <Button
+            variant="secondary"
+            icon="images-outline"
+            label={t('assets.fromGallery')}
+            disabled={field.disabled}
+            onPress={pickFromGallery.run}
           />
         )}
       </DropZone>

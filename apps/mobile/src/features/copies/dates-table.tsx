@@ -46,7 +46,9 @@ export function DatesTable({ changes, format }: Props): ReactNode {
             style={[styles.row, styles.ruled]}
           >
             <View style={styles.cell}>
-              <Text variant="strong">{title}</Text>
+              <Text variant="strong" numberOfLines={2}>
+                {title}
+              </Text>
               <Text variant="detail">{t(`copies.events.${event}`)}</Text>
             </View>
             <View style={styles.cell}>

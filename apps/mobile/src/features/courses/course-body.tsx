@@ -5,9 +5,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { partIn } from '@/features/progress/part-in-course';
 import { ProgressHero } from '@/features/progress/progress-summary';
 import { SyllabusOutline } from '@/features/progress/syllabus-outline';
+import { usePartInCourse } from '@/features/progress/use-part-in-course';
 import { OpenRoomNotice } from '@/features/sessions/join-button';
 import { assetSource } from '@/platform/api';
 import { useNow } from '@/platform/clock';
@@ -28,19 +28,18 @@ const NEXT_CHECK_MS = 60_000;
 
 interface Props {
   course: Course;
-  /** For staff's preview as a participant, which comes without an enrollment. */
-  asEnrolled?: boolean;
+
   /** Buttons for the side pane. A phone has no such pane, and pins them in the screen's footer. */
   actions?: ReactNode;
 }
 
 /** A course as its reader may see it. Once they are enrolled, the work comes before the pitch. */
-export function CourseBody({ course, asEnrolled, actions }: Props): ReactNode {
+export function CourseBody({ course, actions }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const isWide = useIsWide();
   const now = useNow(NEXT_CHECK_MS);
-  const part = partIn(course, asEnrolled);
+  const part = usePartInCourse(course);
   const { isEnrolled, mayJoin } = part;
   const entries = readingOrder(course);
   const next = isEnrolled ? nextUp(entries, now) : undefined;

@@ -16,6 +16,7 @@ import { useMe } from '@/platform/sign-in';
 import { Badge } from '@/ui/badge';
 import { Card, cardSurface } from '@/ui/card';
 import { Icon } from '@/ui/icon';
+import { joinDetails } from '@/ui/join-details';
 import { Inline, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
@@ -71,7 +72,7 @@ export function CourseCard({ course, progress }: Props): ReactNode {
       </Inline>
       {progress && <ProgressLine {...progress} />}
       <Inline wrap justify="space-between" style={styles.foot}>
-        <Text variant="detail">{[sessions, seatsLabel(course)].filter(Boolean).join(' · ')}</Text>
+        <Text variant="detail">{joinDetails(sessions, seatsLabel(course))}</Text>
         {!isEnrolled(enrollment) && <Text variant="cardTitle">{priceLabel(course, format)}</Text>}
       </Inline>
     </Card>

@@ -9,9 +9,13 @@ import { isOnline } from '@/platform/network';
 import { useApiQuery } from '@/platform/queries';
 import { QueryScreen } from '@/platform/query-view';
 import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/use-is-wide';
 import { HeaderActions, StaffActions } from './course-actions';
 import { CourseBody } from './course-body';
+
+/** About what a phone's header holds on its two lines. */
+const LONGEST_HEADER_TITLE = 36;
 
 export function CourseScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +29,9 @@ export function CourseScreen({ id }: { id: string }): ReactNode {
 
 function CourseDetail(props: { course: Course; onRefresh: () => unknown }): ReactNode {
   const { course, onRefresh } = props;
+  const { t } = useTranslation();
   const isWide = useIsWide();
+  const fitsHeader = isWide || course.title.length <= LONGEST_HEADER_TITLE;
   const manages = course.view === 'staff';
   const offer = offerOf(course, serverNow());
   const shelf = offer === 'enrolled' ? '/my-courses' : '/catalogue';
@@ -38,12 +44,17 @@ function CourseDetail(props: { course: Course; onRefresh: () => unknown }): Reac
 
   return (
     <Screen
-      title={course.title}
+      title={fitsHeader ? course.title : t('courses.course')}
       back={manages ? '/courses' : shelf}
       actions={<HeaderActions course={course} />}
       footer={!isWide && actions}
       onRefresh={onRefresh}
     >
+      {!fitsHeader && (
+        <Text variant="heading" level={2}>
+          {course.title}
+        </Text>
+      )}
       <CourseBody course={course} actions={actions} />
     </Screen>
   );

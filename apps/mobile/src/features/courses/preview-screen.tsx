@@ -2,6 +2,7 @@ import { previewAudiences, type ParticipantCourse } from '@lectern/core/contract
 import { offerOf } from '@lectern/core/rules/sales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PreviewedAs } from '@/features/progress/previewed-as';
 import { api } from '@/platform/api';
 import { serverNow } from '@/platform/clock';
 import { useTabParam } from '@/platform/navigation/use-tab-param';
@@ -41,12 +42,12 @@ export function PreviewScreen({ id }: { id: string }): ReactNode {
     >
       <QueryView query={query}>
         {(course) => (
-          <>
+          <PreviewedAs value={audience}>
             <Text variant="title" level={2}>
               {course.title}
             </Text>
-            <CourseBody course={course} asEnrolled={audience === 'participant'} actions={offer} />
-          </>
+            <CourseBody course={course} actions={offer} />
+          </PreviewedAs>
         )}
       </QueryView>
     </Screen>

@@ -3,6 +3,7 @@ import { isImage, isPdf } from '@lectern/core/rules/files';
 import { fileIcon, fileSize } from '@/features/assets/labels';
 import { i18n } from '@/platform/i18n';
 import type { IconName } from '@/ui/icon';
+import { joinDetails } from '@/ui/join-details';
 
 export function materialIcon({ kind, mediaType }: Pick<Material, 'kind' | 'mediaType'>): IconName {
   if (kind === 'link') return 'link-outline';
@@ -19,5 +20,5 @@ function kindName({ kind, mediaType }: Material): string {
 export function materialDetail(material: Material): string {
   const { sizeBytes, url } = material;
   const site = url && new URL(url).hostname.replace(/^www\./, '');
-  return [kindName(material), sizeBytes ? fileSize(sizeBytes) : site].filter(Boolean).join(' · ');
+  return joinDetails(kindName(material), sizeBytes ? fileSize(sizeBytes) : site);
 }

@@ -5,19 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { FileInput } from '@/features/assets/file-field';
 import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
+import { ConflictSheet } from '@/platform/autosave/conflict-sheet';
 import { queryClient } from '@/platform/cache';
 import { useApiQuery } from '@/platform/queries';
 import { QueryScreen } from '@/platform/query-view';
-import { Button } from '@/ui/button';
+import { differing, useEditForm } from '@/platform/use-edit-form';
 import { IconButton } from '@/ui/icon-button';
-import { Inline, Stack } from '@/ui/layout';
 import { Markdown } from '@/ui/markdown';
-import { Card } from '@/ui/card';
-import { Notice } from '@/ui/notice';
+import { goBack } from '@/ui/screen-header';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
-import { leaveEditor, MaterialFormScreen } from './material-form-screen';
-import { shapeOf, useMaterialEdit } from './material-form';
+import { schemas, shapeOf, valuesOf, type Values } from './material-form';
+import { MaterialFormScreen } from './material-form-screen';
 
 export function EditMaterialScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
@@ -32,28 +31,19 @@ export function EditMaterialScreen({ id }: { id: string }): ReactNode {
 function Editor({ material }: { material: MaterialDetail }): ReactNode {
   const { t } = useTranslation();
   const { id, courseId } = material;
-  const { form, conflict } = useMaterialEdit(material, () => leaveEditor(courseId));
+  const { form, conflict } = useEditForm({
+    schema: schemas[shapeOf(material)],
+    saved: valuesOf(material),
+    submit: (values, base) => api.materials.update({ id, ...differing(values, base), base }),
+    confirmation: t('common.saved'),
+    onSuccess: () => goBack(`/courses/${courseId}/edit`),
+  });
   const preview = useAction(api.syllabus.updateItem);
 
   async function replaceFile(assetId: string): Promise<void> {
     await api.materials.update({ id, assetId });
     await queryClient.invalidateQueries();
   }
-
-  const choice = conflict && (
-    <Notice tone="warning" message={t('materials.conflict')} detail={t('materials.conflictHint')}>
-      <Inline>
-        <Button
-          grow
-          compact
-          variant="secondary"
-          label={t('materials.takeTheirs')}
-          onPress={conflict.takeTheirs}
-        />
-        <Button grow compact label={t('materials.keepMine')} onPress={conflict.keepMine} />
-      </Inline>
-    </Notice>
-  );
 
   return (
     <MaterialFormScreen
@@ -62,7 +52,7 @@ function Editor({ material }: { material: MaterialDetail }): ReactNode {
       courseId={courseId}
       title={t(`materials.edit.${material.kind}`)}
       submitLabel={t('common.save')}
-      footer={choice}
+
       actions={
         <IconButton
           icon="eye-outline"
@@ -71,13 +61,21 @@ function Editor({ material }: { material: MaterialDetail }): ReactNode {
         />
       }
     >
-      {conflict && <TheirVersion material={material} />}
+      {conflict && (
+        <ConflictSheet
+          {...conflict}
+          label={material.title}
+          mine={<Version values={conflict.mine} />}
+          theirs={<Version values={conflict.theirs} />}
+        />
+      )}
       {material.assetId && (
         <FileInput
           label={t('materials.file')}
           hint={t('materials.fileHint')}
           uploadKey={`material/${id}`}
           value={material.assetId}
+          holdsVideo={material.kind === 'video'}
           onChange={replaceFile}
         />
       )}
@@ -92,16 +90,12 @@ function Editor({ material }: { material: MaterialDetail }): ReactNode {
   );
 }
 
-function TheirVersion({ material }: { material: MaterialDetail }): ReactNode {
-  const { t } = useTranslation();
+function Version({ values: { title, url, body } }: { values: Values }): ReactNode {
   return (
-    <Card>
-      <Stack gap="sm">
-        <Text variant="label">{t('materials.theirVersion')}</Text>
-        <Text variant="cardTitle">{material.title}</Text>
-        {material.url && <Text selectable>{material.url}</Text>}
-        {material.body && <Markdown text={material.body} />}
-      </Stack>
-    </Card>
+    <>
+      <Text variant="cardTitle">{title}</Text>
+      {url && <Text selectable>{url}</Text>}
+      {body && <Markdown text={body} />}
+    </>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/platform/api';
@@ -21,14 +20,7 @@ interface Props {
   title: string;
   submitLabel: string;
   actions?: ReactNode;
-  /** Takes the place of the button. */
-  footer?: ReactNode;
   children?: ReactNode;
-}
-
-export function leaveEditor(courseId: string): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(`/courses/${courseId}/edit`);
 }
 
 /** What adding and editing a material share. */
@@ -37,7 +29,6 @@ export function MaterialFormScreen({
   shape,
   courseId,
   submitLabel,
-  footer,
   children,
   ...header
 }: Props): ReactNode {
@@ -53,12 +44,10 @@ export function MaterialFormScreen({
       back={`/courses/${courseId}/edit`}
       width="narrow"
       footer={
-        footer ?? (
-          <>
-            <FormError error={form.error} />
-            <Button label={submitLabel} busy={form.busy} onPress={form.submit} />
-          </>
-        )
+        <>
+          <FormError error={form.error} />
+          <Button label={submitLabel} busy={form.busy} onPress={form.submit} />
+        </>
       }
     >
       <TextField control={control} name="title" label={t('materials.title')} />

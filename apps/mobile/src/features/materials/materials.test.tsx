@@ -2,12 +2,14 @@ import { contract } from '@lectern/core/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { serve } from '@/testing/fake-server';
 import { makeMe } from '@/testing/members';
 import { renderApp } from '@/testing/render-app';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
@@ -29,12 +31,12 @@ const asset = {
   sizeBytes: 2_500_000,
 };
 
-async function openEditor() {
+async function openEditor(kind = 'document') {
   serve(contract.assets.describe, asset);
   serve(contract.materials.get, {
     id: 'm1',
     courseId: 'c1',
-    kind: 'document',
+    kind,
     title: 'Slides',
     assetId: asset.id,
     freePreview: false,
@@ -87,4 +89,16 @@ test('a linked video needs https, and goes into its section', async () => {
   expect(created.map(({ input }) => input)).toEqual([
     { title: 'A talk', url: 'https://vimeo.com/1', kind: 'video', sectionId: 's1' },
   ]);
+});
+
+test('a video is replaced from the gallery, and one over 2 GB is refused unsent', async () => {
+  const huge = { uri: 'file:///cache/IMG_7.MOV', fileName: null, fileSize: 3 * 1024 ** 3 };
+  launchImageLibraryAsync.mockResolvedValue({ assets: [huge] });
+  await openEditor('video');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Video from the gallery' }));
+
+  expect(await screen.findByText('IMG_7.MOV')).toBeOnTheScreen();
+  expect(await screen.findByText(/The limit is 2 GB/)).toBeOnTheScreen();
+  expect(launchImageLibraryAsync.mock.lastCall[0].mediaTypes).toBe('videos');
 });

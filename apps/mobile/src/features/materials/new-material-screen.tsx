@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/platform/api';
 import { useApiForm } from '@/platform/forms';
+import { goBack } from '@/ui/screen-header';
 import { schemas, type Values } from './material-form';
-import { leaveEditor, MaterialFormScreen } from './material-form-screen';
+import { MaterialFormScreen } from './material-form-screen';
 import type { Place } from './use-add-material';
 
 const BLANK: Record<Props['shape'], Values> = {
@@ -24,7 +25,7 @@ export function NewMaterialScreen({ courseId, shape, place }: Props): ReactNode 
     defaultValues: BLANK[shape],
     submit: (values) => api.materials.create({ id: courseId, ...place, ...values }),
     confirmation: t(`materials.added.${shape}`),
-    onSuccess: () => leaveEditor(courseId),
+    onSuccess: () => goBack(`/courses/${courseId}/edit`),
   });
   return (
     <MaterialFormScreen

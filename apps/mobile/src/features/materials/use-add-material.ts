@@ -3,7 +3,13 @@ import { router } from 'expo-router';
 import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
 import { queryClient } from '@/platform/cache';
-import { pickDocuments, useUploads, type LocalFile, type Uploads } from '@/platform/uploads';
+import {
+  pickDocuments,
+  pickVideos,
+  useUploads,
+  type LocalFile,
+  type Uploads,
+} from '@/platform/uploads';
 
 export interface Place {
   sectionId?: string | null;
@@ -13,6 +19,8 @@ export interface Place {
 interface AddMaterial {
   /** Opens the picker, unless it is given files that were dropped. */
   addFiles: (place: Place, files?: LocalFile[]) => void;
+  /** From a phone's gallery. */
+  addVideos: (place: Place) => void;
   addLink: (place: Place) => void;
   addPage: (place: Place) => void;
   /** Each one's `tag` is its place. */
@@ -34,6 +42,11 @@ export function useAddMaterial({ courseId }: { courseId: string }): AddMaterial 
     { refresh: false },
   );
 
+  const pickFromGallery = useAction(
+    async (place: Place) => uploads.add(await pickVideos({ multiple: true }), place),
+    { refresh: false },
+  );
+
   function write(kind: 'link' | 'page', { sectionId, sessionId }: Place): void {
     router.push({
       pathname: '/courses/[id]/materials/new',
@@ -48,6 +61,7 @@ export function useAddMaterial({ courseId }: { courseId: string }): AddMaterial 
 
   return {
     addFiles: (place, files) => (files ? uploads.add(files, place) : void pick.run(place)),
+    addVideos: (place) => void pickFromGallery.run(place),
     addLink: (place) => write('link', place),
     addPage: (place) => write('page', place),
     uploads,

@@ -10,7 +10,7 @@ import { useFormat } from '@/platform/format';
 import { Badge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
-import { entryHref } from './entry-href';
+import { useEntryHref } from './use-entry-href';
 
 interface Props {
   entry: Entry;
@@ -27,6 +27,7 @@ export function EntryRow(props: Props): ReactNode {
   const { entry, marksPreview, isRoomOpen, isCurrent, navigate = router.push } = props;
   const { t } = useTranslation();
   const { icon, title, detail } = describeEntry(entry, useFormat());
+  const entryHref = useEntryHref();
   const { kind, item } = entry;
   const isCancelled = kind === 'session' && item.status === 'cancelled';
 

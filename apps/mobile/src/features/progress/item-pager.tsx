@@ -11,7 +11,7 @@ import { useApiQuery } from '@/platform/queries';
 import { Button } from '@/ui/button';
 import { Inline } from '@/ui/layout';
 import { useIsWide } from '@/ui/use-is-wide';
-import { entryHref } from './entry-href';
+import { useCourseHref, useEntryHref } from './use-entry-href';
 
 interface Props {
   /** The course's `readingOrder`. */
@@ -26,6 +26,8 @@ export function ItemPager({ entries, current, variant }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const grow = !useIsWide();
+  const entryHref = useEntryHref();
+  const coursePage = useCourseHref(current.courseId);
   const { previous, next } = neighboursOf(entries, current.id);
   return (
     <Inline justify={previous ? 'space-between' : 'flex-end'}>
@@ -56,7 +58,7 @@ export function ItemPager({ entries, current, variant }: Props): ReactNode {
           grow={grow}
           variant={variant}
           label={t('progress.viewer.backToCourse')}
-          onPress={() => router.dismissTo(`/courses/${current.courseId}`)}
+          onPress={() => router.dismissTo(coursePage)}
         />
       )}
     </Inline>

@@ -13,10 +13,10 @@ import { HeroCard } from '@/ui/hero-card';
 import { Inline, Stack } from '@/ui/layout';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
-import { entryHref } from './entry-href';
+import { useEntryHref } from './use-entry-href';
 
 /** 0% means that nothing is done, and 100% that nothing is left. */
-function percentLabel(percent: number): string {
+export function percentLabel(percent: number): string {
   return i18n.t('progress.percent', {
     percent: percent < 1 ? Math.ceil(percent) : Math.floor(percent),
   });
@@ -52,6 +52,7 @@ export function ProgressHero({ entries, next }: { entries: Entry[]; next?: Entry
 function UpNext({ entry }: { entry: Entry }): ReactNode {
   const { t } = useTranslation();
   const { title, detail } = describeEntry(entry, useFormat());
+  const entryHref = useEntryHref();
   return (
     <>
       <View>

@@ -7,7 +7,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ROOM_CHECK_MS } from '@/features/sessions/join-button';
-import { joinDetails } from '@/features/syllabus/describe-entry';
 import { SectionCard } from '@/features/syllabus/section-card';
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/format';
@@ -16,11 +15,12 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Icon } from '@/ui/icon';
+import { joinDetails } from '@/ui/join-details';
 import { Inline, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { EntryRow } from './entry-row';
-import type { PartInCourse } from './part-in-course';
+import type { PartInCourse } from './use-part-in-course';
 
 /** Folded sections draw no rows, and a long one draws this many at a time. */
 const ROWS_AT_ONCE = 40;

@@ -1,10 +1,11 @@
-import type { Course } from '@lectern/core/contract/courses';
+import type { Course, PreviewAudience } from '@lectern/core/contract/courses';
 import type { Entry } from '@lectern/core/rules/outline';
 import { readingOrder } from '@lectern/core/rules/progress';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { Redirect, router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeEntry, joinDetails } from '@/features/syllabus/describe-entry';
+import { describeEntry } from '@/features/syllabus/describe-entry';
 import { api } from '@/platform/api';
 import { useFormat } from '@/platform/format';
 import { useApiQuery } from '@/platform/queries';
@@ -12,29 +13,45 @@ import { QueryScreen } from '@/platform/query-view';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
+import { joinDetails } from '@/ui/join-details';
 import { Columns, Stack } from '@/ui/layout';
 import { LoadingState } from '@/ui/loading-state';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/use-is-wide';
-import { entryHref } from './entry-href';
 import { EntryRow } from './entry-row';
 import { ItemPager } from './item-pager';
 import { MaterialContent } from './material-content';
-import { partIn } from './part-in-course';
+import { PreviewedAs } from './previewed-as';
+import { PreviewedWork } from './previewed-work';
 import { SessionContent } from './session-content';
+import { useCourseHref, useEntryHref } from './use-entry-href';
+import { usePartInCourse } from './use-part-in-course';
 import { useRecordOpening } from './use-record-opening';
 
 // How many items are listed around the open one.
 const NEARBY_BEFORE = 2;
 const NEARBY_AFTER = 5;
 
+interface Props {
+  id: string;
+  courseId?: string;
+  /** For staff, who see the item as these people would. */
+  audience?: PreviewAudience;
+}
+
 /** A material or a session. An address that does not name the course costs one more request. */
-export function ViewerScreen({ id, courseId }: { id: string; courseId?: string }): ReactNode {
+export function ViewerScreen({ id, courseId, audience }: Props): ReactNode {
   const { t } = useTranslation();
   const query = useApiQuery(api.progress.get, { id }, { enabled: !courseId });
-  if (courseId) return <InCourse id={id} courseId={courseId} />;
+  if (courseId) {
+    return (
+      <PreviewedAs value={audience}>
+        <InCourse id={id} courseId={courseId} />
+      </PreviewedAs>
+    );
+  }
   return (
     <QueryScreen query={query} title={t('progress.viewer.title')} back="/">
       {(item) => <InCourse id={id} courseId={item.courseId} />}
@@ -44,13 +61,21 @@ export function ViewerScreen({ id, courseId }: { id: string; courseId?: string }
 
 function InCourse({ id, courseId }: { id: string; courseId: string }): ReactNode {
   const { t } = useTranslation();
-  const query = useApiQuery(api.courses.get, { id: courseId });
-  const frame = { title: t('progress.viewer.title'), back: `/courses/${courseId}` } as const;
+  const audience = use(PreviewedAs);
+  const entryHref = useEntryHref();
+  const own = useApiQuery(api.courses.get, { id: courseId }, { enabled: !audience });
+  const previewed = useApiQuery(
+    api.courses.preview,
+    { id: courseId, as: audience ?? 'visitor' },
+    { enabled: Boolean(audience) },
+  );
+  const query: UseQueryResult<Course> = audience ? previewed : own;
+  const frame = { title: t('progress.viewer.title'), back: useCourseHref(courseId) };
 
   function draw(course: Course): ReactNode {
     const entries = readingOrder(course);
     const entry = entries.find(({ item }) => item.id === id && !item.locked);
-    if (entry?.kind === 'assessment') return <Redirect href={entryHref(entry)} />;
+    if (entry?.kind === 'assessment' && !audience) return <Redirect href={entryHref(entry)} />;
     if (entry) return <Viewer key={id} course={course} entries={entries} entry={entry} />;
     return (
       <Screen {...frame}>
@@ -82,7 +107,7 @@ function InCourse({ id, courseId }: { id: string; courseId: string }): ReactNode
 interface ViewerProps {
   course: Course;
   entries: Entry[];
-  entry: Exclude<Entry, { kind: 'assessment' }>;
+  entry: Entry;
 }
 
 function Viewer({ course, entries, entry }: ViewerProps): ReactNode {
@@ -90,11 +115,10 @@ function Viewer({ course, entries, entry }: ViewerProps): ReactNode {
   const isWide = useIsWide();
   const { title } = describeEntry(entry, useFormat());
   const { id, sectionId, done } = entry.item;
-  const { isEnrolled, isVisitor, mayJoin } = partIn(course);
-  const isTracked = isEnrolled && course.status !== 'archived';
+  const { isTracked, isVisitor, mayJoin } = usePartInCourse(course);
   const viewing = { id, title, isTracked, onOpen: useRecordOpening(id, isTracked) };
   const section = course.sections.find((each) => each.id === sectionId);
-  const coursePage = `/courses/${course.id}` as const;
+  const coursePage = useCourseHref(course.id);
 
   return (
     <Screen
@@ -104,18 +128,18 @@ function Viewer({ course, entries, entry }: ViewerProps): ReactNode {
       actions={done && <Badge tone="good" label={t('progress.done')} />}
       footer={<ItemPager entries={entries} current={entry.item} />}
     >
-      <Columns weights={[2, 1]}>
+      <Columns weights={[5, 3]}>
         <Stack gap="xl">
-          {entry.kind === 'session' ? (
+          {entry.kind === 'session' && (
             <SessionContent
               viewing={viewing}
               session={entry.item}
               attached={entry.attached}
               mayJoin={mayJoin}
             />
-          ) : (
-            <MaterialContent viewing={viewing} material={entry.item} />
           )}
+          {entry.kind === 'material' && <MaterialContent viewing={viewing} material={entry.item} />}
+          {entry.kind === 'assessment' && <PreviewedWork entry={entry} />}
           {isVisitor && (
             <Notice
               tone="note"
@@ -125,7 +149,7 @@ function Viewer({ course, entries, entry }: ViewerProps): ReactNode {
             />
           )}
         </Stack>
-        {(isWide || entry.kind === 'material') && <Nearby entries={entries} id={id} />}
+        {(isWide || entry.kind !== 'session') && <Nearby entries={entries} id={id} />}
       </Columns>
     </Screen>
   );

@@ -4,7 +4,8 @@ import { isCheckInTime } from '@lectern/core/rules/register';
 import { roomState } from '@lectern/core/rules/room';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { sessionIcons, sessionTitle, sessionTypeLabel } from '@/features/sessions/labels';
+import { sessionDetail, sessionIcons, sessionTitle } from '@/features/sessions/labels';
+import { useFormat } from '@/platform/format';
 import { useIsOnline } from '@/platform/network';
 import { useMe } from '@/platform/sign-in';
 import type { IconName } from '@/ui/icon';
@@ -25,6 +26,7 @@ const HANDED_IN = ['handedIn', 'late', 'graded'];
 export function useEntryLook(entry: ScheduleEntry, now: Date): Look {
   const { t } = useTranslation();
   const teaches = isStaff(useMe().member.role);
+  const format = useFormat();
   const isOnline = useIsOnline();
   const { id, at } = entry;
 
@@ -41,12 +43,12 @@ export function useEntryLook(entry: ScheduleEntry, now: Date): Look {
     };
   }
 
-  const { type, location, durationMin, cancelReason } = entry;
-  const place = (type === 'inPerson' && location) || sessionTypeLabel(type);
+  const { type, cancelReason } = entry;
+
   const look: Look = {
     title: sessionTitle(entry),
     icon: sessionIcons[type],
-    detail: cancelReason ?? `${place} · ${t('sessions.minutes', { count: durationMin })}`,
+    detail: cancelReason ?? sessionDetail({ ...entry, startsAt: null }, format),
     open: () => router.push(teaches ? `/sessions/${id}/edit` : `/items/${id}`),
   };
   if (entry.status === 'cancelled') {

@@ -54,10 +54,15 @@ function EntryCard({ entry, now }: { entry: ScheduleEntry; now: Date }): ReactNo
         <Icon name={icon} size={16} />
         <Text variant="strong">{format.time(entry.at)}</Text>
       </Inline>
-      <Text variant="strong" style={isCancelled(entry) && styles.struck}>
+      <Text variant="strong" numberOfLines={3} style={isCancelled(entry) && styles.struck}>
         {title}
       </Text>
-      <Text variant="detail">{`${entry.courseTitle}\n${detail}`}</Text>
+      <Text variant="detail" numberOfLines={2}>
+        {entry.courseTitle}
+      </Text>
+      <Text variant="detail" numberOfLines={2}>
+        {detail}
+      </Text>
       {badge && <Badge {...badge} />}
     </Card>
   );

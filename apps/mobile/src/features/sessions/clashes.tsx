@@ -1,6 +1,7 @@
 import { booking, type Booking, type Clash } from '@lectern/core/contract/sessions';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { api } from '@/platform/api';
 import { useApiQuery } from '@/platform/queries';
 import { Notice } from '@/ui/notice';
@@ -14,11 +15,7 @@ type DatedClash = Clash & { startsAt: string };
 /** Asks the server once typing pauses. Bookings that are still incomplete are left out. */
 export function useClashes(courseId: string, drafts: unknown[]): DatedClash[] {
   const typed = JSON.stringify(drafts.flatMap((draft) => booking.safeParse(draft).data ?? []));
-  const [settled, setSettled] = useState(typed);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(typed), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const [settled] = useDebounce(typed, PAUSE_MS);
 
   const bookings = JSON.parse(settled) as Booking[];
   const { data } = useApiQuery(

@@ -64,13 +64,21 @@ export function MoveField({ control, course, session }: Props): ReactNode {
           label: t(`sessions.move.${value}`, { weekday }),
         }))}
       />
-      {followers[scope].length > 0 && <MovePreview followers={followers[scope]} />}
+      {scope !== 'one' && followers[scope].length > 0 && (
+        <MovePreview scope={scope} followers={followers[scope]} />
+      )}
       <ClashNotice clashes={clashes} />
     </>
   );
 }
 
-function MovePreview({ followers }: { followers: Follower[] }): ReactNode {
+function MovePreview({
+  scope,
+  followers,
+}: {
+  scope: Exclude<MoveScope, 'one'>;
+  followers: Follower[];
+}): ReactNode {
   const { t } = useTranslation();
   const dates = useStaffDates();
   const last = followers.length > PREVIEWED ? followers.at(-1) : undefined;
@@ -90,7 +98,7 @@ function MovePreview({ followers }: { followers: Follower[] }): ReactNode {
           {t('sessions.move.last', { date: dates.dateTime(last.startsAt) })}
         </Text>
       )}
-      <Text variant="detail">{t('sessions.move.stays')}</Text>
+      <Text variant="detail">{t(`sessions.move.others.${scope}`)}</Text>
     </Card>
   );
 }

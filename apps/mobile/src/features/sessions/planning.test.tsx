@@ -53,6 +53,7 @@ test('an edit sends only what changed, and a hidden field does not hold it back'
     type: 'archive',
     startsAt: null,
     videoUrl: 'https://video.example/rows',
+    base: expect.objectContaining({ type: 'live', startsAt: tuesday.startsAt }),
   });
 });
 

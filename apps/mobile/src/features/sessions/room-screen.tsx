@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, errorText } from '@/platform/api';
+import { useFormat } from '@/platform/format';
 import { useIsOnline } from '@/platform/network';
 import { useMe } from '@/platform/sign-in';
 import { useActionOnOpen } from '@/platform/use-action-on-open';
@@ -17,9 +18,8 @@ import { Markdown } from '@/ui/markdown';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { sessionTitle } from './labels';
+import { sessionDetail, sessionTitle } from './labels';
 import { MeetingLinkButton } from './meeting-link-button';
-import { useSessionSummary } from './use-session-summary';
 
 export function RoomScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
@@ -52,6 +52,7 @@ export function RoomScreen({ id }: { id: string }): ReactNode {
 
 function Room({ session, courseTitle }: { session: Session; courseTitle: string }): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const teaches = isStaff(useMe().member.role);
   const { meetingUrl, notes } = session;
   const leave = (): void => router.dismissTo(`/courses/${session.courseId}`);
@@ -73,7 +74,7 @@ function Room({ session, courseTitle }: { session: Session; courseTitle: string 
       }
     >
       <Stack>
-        <HeroCard eyebrow={useSessionSummary(session)} title={sessionTitle(session)}>
+        <HeroCard eyebrow={sessionDetail(session, format)} title={sessionTitle(session)}>
           {meetingUrl && <MeetingLinkButton onHero url={meetingUrl} />}
         </HeroCard>
         <Notice

@@ -1,10 +1,12 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/ui/card';
+import { joinDetails } from '@/ui/join-details';
 import { Inline, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { useIsTyping } from '@/ui/use-is-typing';
 import { useIsWide } from '@/ui/use-is-wide';
 import { weekdayName } from '@/ui/weekdays-field';
 import type { SeriesDate } from './series-form';
@@ -15,20 +17,10 @@ interface Props {
   clashCount: number;
 }
 
-function useIsKeyboardOpen(): boolean {
-  const [isOpen, setOpen] = useState(false);
-  useEffect(() => {
-    const shown = Keyboard.addListener('keyboardDidShow', () => setOpen(true));
-    const hidden = Keyboard.addListener('keyboardDidHide', () => setOpen(false));
-    return () => [shown, hidden].forEach((listener) => listener.remove());
-  }, []);
-  return isOpen;
-}
-
 /** The summary box with the form's button. On a phone it gives its room to the keyboard. */
 export function SeriesSummary({ children, ...box }: Props & { children: ReactNode }): ReactNode {
   const isWide = useIsWide();
-  const isTyping = useIsKeyboardOpen();
+  const isTyping = useIsTyping();
   if (!isWide) {
     return (
       <Stack>
@@ -71,7 +63,7 @@ function SummaryBox({ dates, clashCount }: Props): ReactNode {
           time: first.slot.time,
         })}
       </Text>
-      <Text variant="detail">{details.filter(Boolean).join(' · ')}</Text>
+      <Text variant="detail">{joinDetails(...details)}</Text>
       {clashCount > 0 && (
         <Text variant="detail" tone="warning">
           {t('sessions.series.clashCount', { count: clashCount })}

@@ -1,18 +1,18 @@
 import { sessionTypes, type Session } from '@lectern/core/contract/sessions';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
+import { ConflictSheet } from '@/platform/autosave/conflict-sheet';
 import { serverNow } from '@/platform/clock';
-import { FormError, useApiForm } from '@/platform/forms';
+import { FormError } from '@/platform/forms';
 import { InstantField } from '@/platform/instant-field';
 import { useLeaveGuard } from '@/platform/navigation/use-leave-guard';
 import { useApiQuery } from '@/platform/queries';
 import { QueryScreen } from '@/platform/query-view';
 import { useMe } from '@/platform/sign-in';
-import { useSavedValues } from '@/platform/use-saved-values';
+import { useEditForm } from '@/platform/use-edit-form';
 import { Button } from '@/ui/button';
 import { ChoiceField } from '@/ui/choice-field';
 import { IconButton } from '@/ui/icon-button';
@@ -20,13 +20,15 @@ import { Stack } from '@/ui/layout';
 import { MarkdownField } from '@/ui/markdown-field';
 import { useToast } from '@/ui/overlay-provider';
 import { Screen } from '@/ui/screen';
+import { goBack } from '@/ui/screen-header';
 import { TextField } from '@/ui/text-field';
 import { CancelButton, CancelledNotice } from './cancellation';
 import { USUAL_TIME, type Planned } from './defaults';
 import { sessionTitle, sessionTypeLabel } from './labels';
 import { MoveField } from './move-field';
 import { RegisterButton } from './register-button';
-import { changesFrom, savedValues, sessionForm, suggestedValues } from './session-form';
+import { editOf, savedValues, sessionForm, suggestedValues } from './session-form';
+import { SessionVersion } from './session-version';
 import { DurationField, LocationField, MeetingLinkField } from './shared-fields';
 import { VideoFields } from './video-fields';
 
@@ -79,19 +81,19 @@ function SessionForm({
   const [isUploading, setUploading] = useState(false);
   const { timeZone } = useMe().institution;
   const syllabus = `/courses/${course.id}/edit` as const;
-  const close = (): void => (router.canGoBack() ? router.back() : router.replace(syllabus));
+  const close = (): void => goBack(syllabus);
 
   const saved = session ? savedValues(session) : suggestedValues(course, timeZone, serverNow());
-  const form = useApiForm({
+  const { form, conflict } = useEditForm({
     schema: sessionForm,
-    defaultValues: saved,
-    submit: (values) =>
+    saved,
+    submit: (values, base) =>
       session
-        ? api.sessions.update({ id: session.id, ...changesFrom(saved, values) })
+        ? api.sessions.update({ id: session.id, ...editOf(base, values) })
         : api.sessions.create({ id: course.id, sectionId, ...values }),
     onSuccess: close,
   });
-  useSavedValues(form, saved);
+
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
 
@@ -186,6 +188,14 @@ function SessionForm({
         />
       </Stack>
       {session && session.type !== 'archive' && !isCancelled && <CancelButton session={session} />}
+      {conflict && (
+        <ConflictSheet
+          {...conflict}
+          label={sessionTitle(conflict.theirs)}
+          mine={<SessionVersion values={conflict.mine} />}
+          theirs={<SessionVersion values={conflict.theirs} />}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { sessionFields, type Session } from '@lectern/core/contract/sessions';
 import { moveScopes, type MoveScope } from '@lectern/core/rules/schedule';
 import type { Control } from 'react-hook-form';
 import * as z from 'zod';
+import { differing } from '@/platform/use-edit-form';
 import { nextInRhythm, USUAL_MINUTES, usualType, type Planned } from './defaults';
 
 const fields = sessionFields.omit({ roomName: true }).extend({ moveScope: z.enum(moveScopes) });
@@ -64,9 +65,10 @@ export function suggestedValues(course: Planned, timeZone: string, now: Date): S
 }
 
 /** Only what was edited is sent, so that a colleague's change to another field stays. */
-export function changesFrom(saved: SessionValues, edited: SessionOutput): Partial<SessionOutput> {
-  const before: Record<string, unknown> = { ...withoutHidden(saved), notes: saved.notes || null };
-  return Object.fromEntries(
-    Object.entries(edited).filter(([name, value]) => value !== before[name]),
-  );
+export function editOf(
+  base: SessionValues,
+  edited: SessionOutput,
+): Partial<SessionOutput> & { base: Record<string, unknown> } {
+  const notes = base.notes || null;
+  return { ...differing(edited, { ...withoutHidden(base), notes }), base: { ...base, notes } };
 }

@@ -1,11 +1,11 @@
 import type { AssessmentKind, AssessmentSummary } from '@lectern/core/contract/assessments';
-import type { Session } from '@lectern/core/contract/sessions';
 import type { Entry } from '@lectern/core/rules/outline';
 import { materialDetail, materialIcon } from '@/features/materials/labels';
-import { sessionIcons, sessionTitle, sessionTypeLabel } from '@/features/sessions/labels';
+import { sessionDetail, sessionIcons, sessionTitle } from '@/features/sessions/labels';
 import type { Formats } from '@/platform/format';
 import { i18n } from '@/platform/i18n';
 import type { IconName } from '@/ui/icon';
+import { joinDetails } from '@/ui/join-details';
 
 /** An entry, whether or not a session's materials come with it. */
 export type Listed<Of = Entry> = Of extends Entry ? Pick<Of, 'kind' | 'item'> : never;
@@ -22,18 +22,6 @@ export const assessmentIcons: Record<AssessmentKind, IconName> = {
   exam: 'school-outline',
   survey: 'chatbox-ellipses-outline',
 };
-
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-function sessionDetail({ type, location, startsAt, durationMin }: Session, format: Formats) {
-  return joinDetails(
-    type === 'inPerson' && location ? location : sessionTypeLabel(type),
-    startsAt && format.dateTime(startsAt),
-    i18n.t('sessions.minutes', { count: durationMin }),
-  );
-}
 
 /** The one date that matters most. */
 function keyDate({ dueAt, closesAt, opensAt, isFeedback }: AssessmentSummary, format: Formats) {

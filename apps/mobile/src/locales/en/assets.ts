@@ -15,6 +15,7 @@ export const assets = {
   drop: 'Drop files to upload',
   chooseFile: 'Choose a file',
   chooseVideo: 'Choose a video',
+  fromGallery: 'Video from the gallery',
   replace: 'Replace',
   notAVideo: 'Choose a video file.',
   downloadNamed: 'Download {{name}}',

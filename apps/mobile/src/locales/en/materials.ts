@@ -17,9 +17,4 @@ export const materials = {
   freePreview: 'Free preview',
   freePreviewHint: 'People can open it before they enrol.',
   view: 'Preview the saved version',
-  conflict: 'A colleague has changed this meanwhile',
-  conflictHint: 'Their version is shown under yours. Choose which to keep.',
-  theirVersion: 'Their version',
-  keepMine: 'Save mine',
-  takeTheirs: 'Use theirs',
 } as const;

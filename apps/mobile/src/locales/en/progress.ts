@@ -25,6 +25,7 @@ export const progress = {
     nextNamed: 'Next: {{title}}',
     backToCourse: 'Back to the course',
     previewDetail: 'Enrol to open the rest of the course.',
+    workInPreview: 'Participants answer it here. A preview makes no attempt.',
     downloadAndOpen: 'Download and open',
     openLink: 'Open link',
     playFrom: 'Play video from {{site}}',

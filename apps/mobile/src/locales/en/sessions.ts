@@ -39,7 +39,10 @@ export const sessions = {
     count_other: '{{count}} later sessions move too',
     line: '{{from}} → {{to}}',
     last: '…and the last to {{date}}',
-    stays: 'Held and cancelled sessions stay, as do due dates and release dates.',
+    others: {
+      weekly: 'Held and cancelled sessions stay, as do release dates and deadlines.',
+      all: 'Later release dates and deadlines move by as many days. Held and cancelled sessions stay.',
+    },
   },
   cancel: {
     open: 'Cancel this session',

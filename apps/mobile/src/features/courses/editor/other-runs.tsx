@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '@/features/syllabus/describe-entry';
 import { api } from '@/platform/api';
 import { useFormat } from '@/platform/format';
 import { useApiQuery } from '@/platform/queries';
+import { joinDetails } from '@/ui/join-details';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { StatusBadge } from '../status-badge';

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '@/features/syllabus/describe-entry';
 import { api } from '@/platform/api';
 import { useForegroundSeconds } from '@/platform/foreground';
 import { useFormat } from '@/platform/format';
 import { useIsOnline } from '@/platform/network';
+import { joinDetails } from '@/ui/join-details';
 import { Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';

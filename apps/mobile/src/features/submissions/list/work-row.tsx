@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { assessmentIcons, joinDetails } from '@/features/syllabus/describe-entry';
+import { assessmentIcons } from '@/features/syllabus/describe-entry';
 import { useFormat } from '@/platform/format';
+import { joinDetails } from '@/ui/join-details';
 import { ListRow } from '@/ui/list-row';
 import { TimeBox } from '@/ui/time-box';
 import { StandingBadge } from '../standing-badge';

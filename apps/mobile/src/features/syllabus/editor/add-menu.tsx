@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Place, useAddMaterial } from '@/features/materials/use-add-material';
+import { hasSeparateGallery } from '@/platform/uploads';
 import { ActionMenu, type MenuAction } from '@/ui/action-menu';
 import { assessmentIcons } from '../describe-entry';
 
@@ -30,15 +31,20 @@ export function AddMenu({ courseId, place, materials, ...sheet }: Props): ReactN
       icon: 'repeat-outline',
       label: t('syllabus.add.series'),
       detail: t('syllabus.add.seriesDetail'),
-      onPress: () => router.push({ pathname: '/courses/[id]/series', params }),
+      onPress: () => router.push(`/courses/${courseId}/series`),
     },
   ];
-  const content: MenuAction[] = [
+  const content: (MenuAction | false)[] = [
     {
       icon: 'cloud-upload-outline',
       label: t('syllabus.add.files'),
       detail: t('syllabus.add.filesDetail'),
       onPress: () => materials.addFiles(place),
+    },
+    hasSeparateGallery && {
+      icon: 'images-outline',
+      label: t('assets.fromGallery'),
+      onPress: () => materials.addVideos(place),
     },
     {
       icon: 'link-outline',

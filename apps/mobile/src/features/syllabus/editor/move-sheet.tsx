@@ -3,8 +3,9 @@ import type { Move } from '@lectern/core/rules/outline-moves';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/platform/format';
+import { joinDetails } from '@/ui/join-details';
 import { PickerSheet } from '@/ui/picker-sheet';
-import { describeEntry, joinDetails, type Listed } from '../describe-entry';
+import { describeEntry, type Listed } from '../describe-entry';
 import { NO_SECTION } from '../drag/drop-slots';
 
 interface Props {
