@@ -16,7 +16,6 @@ test('homework is set with a rubric, handed in late, graded, returned, redone an
   server,
   openAs,
 }) => {
-  test.slow();
   const { trainer, ada, courseId } = await foundClass(server.url);
   await openAs(trainer, newAssessmentAddress(courseId));
   const id = await setHomeworkWithRubric(page, {

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
-export const queueStates = ['waiting', 'held', 'released'] as const;
+const queueStates = ['waiting', 'held', 'released'] as const;
 
 /** Which hand-ins a list shows, and "Save and next" goes through. */
 export interface QueueFilter {

@@ -32,7 +32,6 @@ export function ReleaseNotice({ assessmentId, count, title }: Props): ReactNode 
     if (agreed) await release.run({ id: assessmentId });
   }
 
-  if (count === 0) return null;
   return (
     <Notice
       tone="note"

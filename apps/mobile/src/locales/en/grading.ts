@@ -4,6 +4,7 @@ export const grading = {
   toGrade_other: '{{count}} hand-ins to grade',
   withCount: '{{label}} · {{number}}',
   held: 'Held',
+  time: 'Time',
   handedInAt: 'Handed in {{time}}',
   onPaperAt: 'On paper, {{time}}',
   zeroGiven: 'Given zero as missing',
@@ -178,6 +179,7 @@ export const grading = {
     title: 'Regrade',
     explanation:
       'Scores every hand-in again by the current key, points, due date and late policy. Marks given by hand stay.',
+    offline: 'Go online to see whose score would change.',
     none: 'No score would change',
     change: '{{before}} → {{after}}',
     submit_zero: 'Regrade anyway',

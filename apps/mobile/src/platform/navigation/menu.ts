@@ -23,8 +23,8 @@ const staffWork: MenuEntry[] = [
   home,
   { href: '/courses', label: 'courses', icon: 'library-outline', covers: ['/items', '/sessions'] },
   schedule,
-  { href: '/grading', label: 'grading', icon: 'create-outline' },
-  { href: '/people', label: 'people', icon: 'people-outline' },
+  { href: '/grading', label: 'grading', icon: 'create-outline', covers: ['/assessments'] },
+  { href: '/people', label: 'people', icon: 'people-outline', covers: ['/members'] },
   { href: '/reports', label: 'reports', icon: 'bar-chart-outline' },
 ];
 
@@ -49,7 +49,7 @@ const menus: Record<Role, MenuEntry[]> = {
       href: '/my-courses',
       label: 'myCourses',
       icon: 'book-outline',
-      covers: ['/courses', '/items', '/sessions'],
+      covers: ['/courses', '/items', '/sessions', '/my-progress'],
     },
     {
       href: '/homework',

@@ -64,8 +64,8 @@ export async function sendZip(
   try {
     for await (const entry of entries) {
       const bytes = addAbortSignal(clientLeft.signal, entry.open());
-      // Photos and PDFs hardly shrink, so the quickest level loses little.
-      zip.addReadStream(bytes, entry.path, { mtime: entry.modifiedAt, compressionLevel: 1 });
+      // Photos and PDFs hardly shrink, so compressing would only cost time.
+      zip.addReadStream(bytes, entry.path, { mtime: entry.modifiedAt, compress: false });
       await finished(bytes);
     }
     zip.end();

@@ -31,10 +31,11 @@ export function Marking({
   const toast = useToast();
   const isWide = useIsWide();
   const isOnline = useIsOnline();
-  const marks = useMarks(submission);
   const [showsComplaints, setShowsComplaints] = useState(false);
   const [isReturning, setReturning] = useState(false);
   const [uploadingFor, setUploadingFor] = useState<string[]>([]);
+  const isUploading = uploadingFor.length > 0;
+  const marks = useMarks(submission, isUploading);
 
   const { moveOn, questionId } = round;
   const lines = marks.lines.filter(({ question }) => !questionId || question.id === questionId);
@@ -49,7 +50,7 @@ export function Marking({
       else toast(t('common.saved'));
     },
   });
-  const canSend = isOnline && uploadingFor.length === 0 && !saving.busy;
+  const canSend = isOnline && !isUploading && !saving.busy;
 
   /** The fault may be out of sight, so it is told as well as shown. */
   function ifValid(proceed: () => void): void {

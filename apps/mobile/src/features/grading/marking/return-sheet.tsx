@@ -54,7 +54,12 @@ export function ReturnSheet({ submission, saveMarks, onReturned, onClose }: Prop
       onClose={onClose}
     >
       <TextField multiline control={form.control} name="note" label={t('grading.returning.note')} />
-      <InstantField control={form.control} name="redoBy" label={t('grading.returning.redoBy')} />
+      <InstantField
+        control={form.control}
+        name="redoBy"
+        label={t('grading.returning.redoBy')}
+        timeLabel={t('grading.time')}
+      />
     </FormSheet>
   );
 }

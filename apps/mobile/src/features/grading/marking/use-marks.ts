@@ -38,17 +38,14 @@ function useKeptEdits(key: string): [Edits, (update: (edits: Edits) => Edits) =>
 }
 
 /** The marks of one hand-in. Its component must be keyed by the hand-in's id. */
-export function useMarks(submission: StaffSubmission): Marks {
+export function useMarks(submission: StaffSubmission, isUploading: boolean): Marks {
   const { id } = submission;
   const key = `lectern.marks.${useMe().member.id}.${id}`;
   const [edits, setEdits] = useKeptEdits(key);
   const show = useReplyCache(api.submissions.get, { id });
   const lines = linesOf(submission, edits);
   const forget = (): void => void AsyncStorage.removeItem(key);
-  const leave = useLeaveGuard(
-    lines.some(({ edit }) => edit),
-    forget,
-  );
+  const leave = useLeaveGuard(isUploading || lines.some(({ edit }) => edit), forget);
 
   function change({ question, answer }: Line, changes: Partial<Edit>): void {
     setEdits((all) => ({

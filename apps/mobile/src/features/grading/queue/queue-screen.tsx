@@ -18,11 +18,11 @@ import { useIsWide } from '@/ui/use-is-wide';
 import { ChipStrip } from '../chip-strip';
 import { HandInBadge } from '../hand-in-badge';
 import { detailLine, withCount } from '../labels';
-import { openHandIn, queueStates, useFilterParams, type QueueFilter } from '../queue-filter';
+import { openHandIn, useFilterParams, type QueueFilter } from '../queue-filter';
 import { ReleaseNotice } from '../release-notice';
 import { ScopeChips } from './scope-chips';
 
-const TABS = [...queueStates, 'comments'] as const;
+const TABS = ['waiting', 'comments', 'held', 'released'] as const;
 type Tab = (typeof TABS)[number];
 
 /** Hand-ins and unanswered comments across my courses. */
@@ -98,6 +98,7 @@ export function QueueScreen(): ReactNode {
   }
 
   const first = tab === 'waiting' && !queue.isPlaceholderData ? queue.data?.[0] : undefined;
+  const spansCourses = !courseId && new Set(places.map((place) => place.courseId)).size > 1;
   const held = tab === 'held' && !late ? inScope.filter((work) => work.held > 0) : [];
   const start = first && (
     <Button label={t('grading.queue.start')} onPress={() => openHandIn(first.id, filter)} />
@@ -117,12 +118,17 @@ export function QueueScreen(): ReactNode {
         held.length > 0 &&
         held.map((work) => <ReleaseNotice key={work.assessmentId} {...work} count={work.held} />)
       }
-      renderItem={(entry) => <QueueRow entry={entry} filter={filter} />}
+      renderItem={(entry) => <QueueRow entry={entry} filter={filter} showsCourse={spansCourses} />}
     />
   );
 }
 
-function QueueRow({ entry, filter }: { entry: QueueEntry; filter: QueueFilter }): ReactNode {
+function QueueRow(props: {
+  entry: QueueEntry;
+  filter: QueueFilter;
+  showsCourse: boolean;
+}): ReactNode {
+  const { entry, filter, showsCourse } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const { memberName, title, courseTitle, attempt, submittedAt, lateSeconds, scorePct } = entry;
@@ -134,7 +140,7 @@ function QueueRow({ entry, filter }: { entry: QueueEntry; filter: QueueFilter })
     <ListRow
       leading={<Avatar name={memberName} />}
       title={memberName}
-      detail={`${detailLine(title, courseTitle)}\n${when}`}
+      detail={`${detailLine(title, showsCourse && courseTitle)}\n${when}`}
       badge={(lateSeconds > 0 || scorePct !== null) && <HandInBadge attempt={entry} />}
       onPress={() => openHandIn(entry.id, filter)}
     />

@@ -70,7 +70,12 @@ export function ExtensionSheet({ assessmentId, deadline, person, onClose }: Prop
           />
         ))}
       </Inline>
-      <InstantField control={form.control} name="extendedTo" label={t('grading.extension.label')} />
+      <InstantField
+        control={form.control}
+        name="extendedTo"
+        label={t('grading.extension.label')}
+        timeLabel={t('grading.time')}
+      />
       {chosen !== current && hasPassed(new Date(chosen), serverNow()) && (
         <Notice message={t('grading.extension.passed')} />
       )}

@@ -101,7 +101,12 @@ function PaperSheet(props: {
       onClose={onClose}
     >
       <Text variant="cardTitle">{person.name}</Text>
-      <InstantField control={form.control} name="submittedAt" label={t('grading.paper.label')} />
+      <InstantField
+        control={form.control}
+        name="submittedAt"
+        label={t('grading.paper.label')}
+        timeLabel={t('grading.time')}
+      />
     </FormSheet>
   );
 }

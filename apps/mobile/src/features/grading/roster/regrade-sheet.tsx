@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/platform/actions';
 import { api, errorText } from '@/platform/api';
 import { formatPercent } from '@/platform/format';
+import { useIsOnline } from '@/platform/network';
 import { useActionOnOpen } from '@/platform/use-action-on-open';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -21,6 +22,7 @@ const MOST_ROWS = 200;
 export function RegradeSheet(props: { assessmentId: string; onClose: () => void }): ReactNode {
   const { assessmentId: id, onClose } = props;
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const preview = useActionOnOpen(() => api.grading.regrade({ id, dryRun: true }));
   const regrade = useAction(api.grading.regrade, {
     confirmation: t('grading.regrade.confirmation'),
@@ -46,7 +48,8 @@ export function RegradeSheet(props: { assessmentId: string; onClose: () => void 
       {preview.error ? (
         <ErrorState message={errorText(preview.error)} onRetry={preview.again} />
       ) : (
-        !changes && <LoadingState />
+        !changes &&
+        (isOnline ? <LoadingState /> : <Notice message={t('grading.regrade.offline')} />)
       )}
       {changes?.length === 0 && <Notice tone="good" message={t('grading.regrade.none')} />}
       <Stack gap="sm">

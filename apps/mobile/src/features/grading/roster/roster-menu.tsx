@@ -38,7 +38,7 @@ export function RosterMenu({ assessment: { id, title }, people }: RosterProps): 
   return (
     <>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         label={t('common.edit')}
         onPress={() => router.push(`/assessments/${id}/edit`)}
       />

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/platform/format';
 import { HeroCard } from '@/ui/hero-card';
+import { Columns } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
@@ -22,13 +23,14 @@ export function RosterSummary({ assessment, people }: RosterProps): ReactNode {
   const format = useFormat();
   const expected = people.filter((entry) => !isIn.excused(entry));
   const part = expected.filter(({ attempts }) => attempts.some(isHandIn)).length;
+  const held = people.filter(isIn.held).length;
   const deadline = assessment.dueAt ?? assessment.closesAt;
   const label = t('grading.roster.handedIn');
 
   if (assessment.status === 'draft')
     return <Notice tone="note" message={t('grading.roster.isDraft')} />;
   return (
-    <>
+    <Columns gap="lg" weights={[3, 2]}>
       <HeroCard
         eyebrow={label}
         figure={t('grading.roster.share', { part, whole: expected.length })}
@@ -40,7 +42,7 @@ export function RosterSummary({ assessment, people }: RosterProps): ReactNode {
           </Text>
         )}
       </HeroCard>
-      <ReleaseNotice assessmentId={assessment.id} count={people.filter(isIn.held).length} />
-    </>
+      {held > 0 && <ReleaseNotice assessmentId={assessment.id} count={held} />}
+    </Columns>
   );
 }
