@@ -1,6 +1,6 @@
 import { brandColors } from '@lectern/core/rules/brand';
 import { html, raw } from 'hono/html';
-import type { Sheet } from '../sheets.ts';
+import type { Sheet } from '../sheet-parts.ts';
 import { styles } from './styles.ts';
 
 /** What the `html` tag gives. The tag escapes every value that is not itself one of these. */
@@ -11,7 +11,8 @@ export const NO_DATA = '–';
 /** More columns than fit across the page go on in a table below, beside the same first column. */
 const MAX_COLUMNS = 10;
 /** A table of up to so many rows stays on one page. */
-const SHORT_TABLE = 15;
+const SHORT_TABLE = 10;
+const LONGEST_WORD = 14;
 
 const TONES = new Map([
   ['Complete', 'good'],
@@ -23,17 +24,22 @@ const TONES = new Map([
   ['excused', 'note'],
 ]);
 
+/** Figures stand to the right, a word stays on one line, and sentences get room. */
+function layoutOf(cells: unknown[]): 'number' | 'word' | 'sentence' {
+  const texts = cells.filter((cell) => typeof cell === 'string');
+  if (texts.length === 0 || cells.some((cell) => typeof cell === 'number')) return 'number';
+  return texts.some((text) => text.length > LONGEST_WORD) ? 'sentence' : 'word';
+}
+
 function tableOf({ header, rows }: Sheet, columns: number[]): Html {
-  const alignments = columns.map((column) =>
-    rows.some((row) => typeof row[column] === 'number') ? 'number' : '',
-  );
+  const layouts = columns.map((column) => layoutOf(rows.map((row) => row[column])));
   const titles = columns.map(
-    (column, index) => html`<th scope="col" class="${alignments[index]}">${header[column]}</th>`,
+    (column, index) => html`<th scope="col" class="${layouts[index]}">${header[column]}</th>`,
   );
   const lines = rows.map((row) => {
     const cells = columns.map((column, index) => {
       const cell = row[column] ?? NO_DATA;
-      return html`<td class="${alignments[index]} ${TONES.get(String(cell))}">${cell}</td>`;
+      return html`<td class="${layouts[index]} ${TONES.get(String(cell))}">${cell}</td>`;
     });
     return html`<tr>
       <th scope="row">${row[0]}</th>

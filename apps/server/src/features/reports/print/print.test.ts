@@ -12,6 +12,8 @@ const server = await serverForTests();
 async function taughtClass(sessions = 3) {
   const school = await foundClass(server.url);
   const { trainer, courseId, ada, ben } = school;
+  const completionRule = { minAttendancePct: 80, minScorePct: 0 };
+  await trainer.api.courses.update({ id: courseId, completionRule });
   await trainer.api.members.setGroup({ id: ada.member.id, group: 'Acme' });
   for (let day = 0; day < sessions; day++) {
     const startsAt = `2027-02-${10 + day}T18:00:00Z`;

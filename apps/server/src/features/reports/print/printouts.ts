@@ -9,7 +9,7 @@ import { reportOutcomes } from '../outcomes.ts';
 import { reportMember } from '../person.ts';
 import type { Report } from '../reply.ts';
 import type { Scope } from '../scope.ts';
-import type { Sheet } from '../sheets.ts';
+import type { Sheet } from '../sheet-parts.ts';
 import { reportSummary } from '../summary.ts';
 import { barSection, figureRow, NO_DATA, tableSection, type Html, type Printout } from './page.ts';
 

@@ -28,10 +28,13 @@ dd { font-size: 18pt; font-weight: 700 }
 table { width: 100%; border-collapse: collapse; font-size: 8.5pt; font-variant-numeric: tabular-nums }
 table + table { margin-top: 10pt }
 tr, .short { break-inside: avoid }
-th, td { padding: 3pt 4pt; border-bottom: 1px solid #d0d8dc; text-align: left }
+th, td { padding: 3pt; border-bottom: 1px solid #d0d8dc; text-align: left }
 thead th { background: #f0f4f8; color: #4a555c; vertical-align: bottom }
-tbody th { min-width: 28mm; font-weight: 600; overflow-wrap: anywhere }
+tbody th { min-width: 26mm; font-weight: 600; overflow-wrap: anywhere }
 .number { text-align: right }
+td.word { white-space: nowrap }
+.sentence { min-width: 34mm; overflow-wrap: anywhere }
+.number + :is(.word, .sentence) { padding-left: 10pt }
 .good, .warning, .bad, .note { font-weight: 700 }
 .good { color: #154a22 } .warning { color: #a63a00 } .bad { color: #b71c1c } .note { color: #0d5cab }
 `;
