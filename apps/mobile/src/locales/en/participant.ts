@@ -9,8 +9,9 @@ export const participant = {
     inUse: 'Groups in use',
   },
   figures: {
-    progress: 'Progress',
     attended: 'Attended',
+    attendedHow:
+      'Sessions attended over sessions held. Late counts as attended. Left out are recordings, cancelled sessions, excused absences and sessions with no register.',
     homework: 'Homework',
     handedIn: 'handed in',
     score: 'Average',
@@ -44,7 +45,7 @@ export const participant = {
   mine: {
     title: 'My progress',
     course: 'Course',
-    done: 'Done of what is out so far',
+    done: 'Progress so far',
     openDetail: 'Attendance, scores and what is left',
     toCertificate: 'To earn the certificate',
     earned: 'You meet the conditions for the certificate.',

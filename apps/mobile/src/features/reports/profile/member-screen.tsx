@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { percentLabel } from '@/features/progress/progress-summary';
 import { api } from '@/platform/api';
-import { formatPercent } from '@/platform/format';
 import { isOnline } from '@/platform/network';
 import { useApiQuery } from '@/platform/queries';
 import { QueryScreen } from '@/platform/query-view';
@@ -75,7 +75,7 @@ function CourseBlock({ course }: { course: Profile['courses'][number] }): ReactN
   const { t } = useTranslation();
   const { courseTitle, verdict, concerns, progressPct } = course;
   const hasFigures = course.held + course.homeworkSet > 0 || course.averageScorePct !== null;
-  const label = t('participant.figures.progress');
+  const label = t('progress.label');
   return (
     <Stack role="group" aria-label={courseTitle}>
       <Inline>
@@ -92,13 +92,15 @@ function CourseBlock({ course }: { course: Profile['courses'][number] }): ReactN
           message={describeConcerns(concerns)}
         />
       )}
-      <Stack gap="sm">
-        <Inline justify="space-between">
-          <Text variant="detail">{label}</Text>
-          <Text variant="strong">{formatPercent(progressPct)}</Text>
-        </Inline>
-        {progressPct !== null && <ProgressBar percent={progressPct} label={label} />}
-      </Stack>
+      {progressPct !== null && (
+        <Stack gap="sm">
+          <Inline justify="space-between">
+            <Text variant="detail">{label}</Text>
+            <Text variant="strong">{percentLabel(progressPct)}</Text>
+          </Inline>
+          <ProgressBar percent={progressPct} label={label} />
+        </Stack>
+      )}
       {hasFigures && <OwnFigures course={course} />}
     </Stack>
   );

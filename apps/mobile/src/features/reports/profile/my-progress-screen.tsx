@@ -2,6 +2,7 @@ import type { CourseProgress } from '@lectern/core/contract/report-parts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { percentLabel } from '@/features/progress/progress-summary';
 import { api } from '@/platform/api';
 import { isOnline } from '@/platform/network';
 import { useApiQuery } from '@/platform/queries';
@@ -9,13 +10,14 @@ import { QueryView } from '@/platform/query-view';
 import { Card } from '@/ui/card';
 import { ChipGroup } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
+import { HeroCard } from '@/ui/hero-card';
 import { Icon } from '@/ui/icon';
 import { Columns, Inline, Stack } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
+import { ProgressBar } from '@/ui/progress-bar';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { HeroFigure } from '../parts/figure';
 import { VerdictBadge } from '../parts/verdict-badge';
 import { certificateSteps } from './certificate-steps';
 import { OwnFigures } from './own-figures';
@@ -57,7 +59,14 @@ export function MyProgressScreen({ courseId }: { courseId?: string }): ReactNode
           course ? (
             <Columns gap="md">
               <Stack>
-                <HeroFigure label={t('participant.mine.done')} percent={course.progressPct} />
+                {course.progressPct !== null && (
+                  <HeroCard
+                    eyebrow={t('participant.mine.done')}
+                    figure={percentLabel(course.progressPct)}
+                  >
+                    <ProgressBar onHero percent={course.progressPct} label={t('progress.label')} />
+                  </HeroCard>
+                )}
                 <WhatIsLeft course={course} />
                 {course.missingWork > 0 && (
                   <Notice

@@ -23,7 +23,12 @@ export function OwnFigures({ course }: { course: CourseProgress }): ReactNode {
           label={t('participant.figures.attended')}
           percent={course.attendancePct}
           detail={partOf(attended, held)}
-          how={explain('attendance')}
+          how={[
+            {
+              title: t('participant.figures.attended'),
+              text: t('participant.figures.attendedHow'),
+            },
+          ]}
         />
         <Figure
           label={t('participant.figures.homework')}

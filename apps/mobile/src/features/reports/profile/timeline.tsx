@@ -44,13 +44,13 @@ function EntryRow({ entry, namesCourse }: RowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { title, mark, submissionId, late, scorePct, focusPct } = entry;
-  const detail = [
+  const facts = [
     format.date(entry.at),
-    namesCourse && entry.courseTitle,
     late && t('participant.timeline.handedInLate'),
     focusPct !== null && t('participant.timeline.focus', { percent: format.percent(focusPct) }),
   ];
-  const row = { inner: true, detail: detail.filter(Boolean).join(' · ') };
+  const line = facts.filter(Boolean).join(' · ');
+  const row = { inner: true, detail: namesCourse ? `${entry.courseTitle}\n${line}` : line };
 
   if (submissionId) {
     const score = scorePct === null ? t('participant.timeline.waiting') : format.percent(scorePct);
