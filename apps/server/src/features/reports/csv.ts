@@ -7,7 +7,8 @@ import type { Context } from '../../platform/context.ts';
 import type { Call } from '../../platform/http/router.ts';
 import { readInstitution } from '../institutions/settings.ts';
 import type { Report } from './reply.ts';
-import { sheets, type Sheet, type SheetName, type SheetOptions } from './sheets.ts';
+import type { Sheet, SheetName, SheetOptions } from './sheet-parts.ts';
+import { sheets } from './sheets.ts';
 
 async function sendCsv(response: Response, { header, rows }: Sheet): Promise<void> {
   // A name given here would overrule the app's, which tells the course and the period.

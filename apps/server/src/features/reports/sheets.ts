@@ -1,66 +1,22 @@
-import type { ReplyOf } from '@lectern/core/client';
-import type { Contract } from '@lectern/core/contract';
 import type { Standing } from '@lectern/core/contract/assessments';
-import type { CourseFigures, PersonFigures } from '@lectern/core/contract/report-parts';
 import type { GradeCell } from '@lectern/core/contract/reports';
-import type { Concern } from '@lectern/core/rules/attention';
-import type { Verdict } from '@lectern/core/rules/completion';
 import { priceText } from '@lectern/core/rules/money';
-import { shownPercent } from '@lectern/core/rules/scoring';
-import { toWallClock } from '@lectern/core/rules/time';
+import { institutionSheet, peopleSheet, summarySheet } from './overview-sheets.ts';
+import {
+  pct,
+  rounded,
+  sheetOf,
+  when,
+  who,
+  type Cell,
+  type Column,
+  type Reply,
+  type Sheet,
+  type SheetName,
+  type SheetOptions,
+} from './sheet-parts.ts';
 
-// Each report as a table, for CSV and for print. Numbers are rounded as the screens round them.
-
-type Cell = string | number | null;
-
-export interface Sheet {
-  header: string[];
-  rows: Cell[][];
-}
-
-export type SheetName = Exclude<keyof Contract['reports'], 'myProgress' | 'print' | 'printMember'>;
-
-export interface SheetOptions {
-  timeZone: string;
-  /** Which of a report's tables, where it has several. */
-  table?: string;
-}
-
-type Column<Row> = [title: string, valueOf: (row: Row) => Cell];
-
-function sheetOf<Row>(rows: Row[], columns: Column<Row>[]): Sheet {
-  return {
-    header: columns.map(([title]) => title),
-    rows: rows.map((row) => columns.map(([, valueOf]) => valueOf(row))),
-  };
-}
-
-const pct = (percent: number | null | undefined) =>
-  typeof percent === 'number' ? shownPercent(percent) : null;
-const rounded = (value: number | null, digits: number) =>
-  value === null ? null : Number(value.toFixed(digits));
-
-function when(instant: string | null, timeZone: string): Cell {
-  if (!instant) return null;
-  const { day, time } = toWallClock(instant, timeZone);
-  return `${day} ${time}`;
-}
-
-const verdictWords: Record<Verdict, string> = {
-  complete: 'Complete',
-  onCourse: 'On course',
-  examToTake: 'Exam to take',
-  behind: 'Behind',
-  atRisk: 'At risk',
-};
-
-const concernWords: Record<Concern['kind'], (figure: number) => string> = {
-  cannotComplete: (threshold) => `Cannot reach ${threshold}% attendance`,
-  absences: (count) => `Missed ${count} sessions in a row`,
-  missingWork: (count) => `Missing work: ${count}`,
-  inactive: (days) => `Inactive for ${days} days`,
-  lowScores: (average) => `Average score ${shownPercent(average)}%`,
-};
+// Each report as a table, for CSV and for print.
 
 const standingWords: Partial<Record<Standing, string>> = {
   handedIn: 'waiting',
@@ -72,99 +28,6 @@ const standingWords: Partial<Record<Standing, string>> = {
 
 function gradeOf(cell: GradeCell | null | undefined): Cell {
   return cell ? (pct(cell.scorePct) ?? standingWords[cell.standing] ?? null) : null;
-}
-
-const who: Column<{ name: string; group: string | null }>[] = [
-  ['Name', (row) => row.name],
-  ['Group', (row) => row.group],
-];
-
-function peopleSheet({ people }: { people: PersonFigures[] }, { timeZone }: SheetOptions): Sheet {
-  return sheetOf(people, [
-    ...who,
-    ['Course', (row) => row.courseTitle],
-    ['Attended', (row) => row.attended],
-    ['Sessions held', (row) => row.held],
-    ['Attendance %', (row) => pct(row.attendancePct)],
-    ['Homework handed in', (row) => row.homeworkDone],
-    ['Homework set', (row) => row.homeworkSet],
-    ['Average score %', (row) => pct(row.averageScorePct)],
-    ['Best exam %', (row) => pct(row.bestExamPct)],
-    ['Focus %', (row) => pct(row.focusPct)],
-    ['Status', (row) => verdictWords[row.verdict]],
-    ['Last active', (row) => when(row.lastActiveAt, timeZone)],
-    [
-      'Needs attention',
-      (row) => row.concerns.map(({ kind, figure }) => concernWords[kind](figure)).join('; '),
-    ],
-  ]);
-}
-
-type Reply<Name extends SheetName> = ReplyOf<Contract['reports'][Name]>;
-
-function institutionSheet(report: Reply<'institution'>, { table, timeZone }: SheetOptions): Sheet {
-  if (table === 'trainers') {
-    return sheetOf(report.trainers, [
-      ['Trainer', (row) => row.name],
-      ['Waiting', (row) => row.waiting],
-      ['Graded', (row) => row.graded],
-      ['Median turnaround (hours)', (row) => rounded(row.turnaroundHours, 1)],
-    ]);
-  }
-  if (table === 'trends') {
-    const revenue = report.revenue.map(({ currency, isTest, series }): Column<number> => [
-      `${isTest ? 'Test payments' : 'Revenue'} ${currency}`,
-      (index) => priceText(series[index] ?? 0, currency),
-    ]);
-    return sheetOf(
-      [...report.days.keys()],
-      [
-        ['From', (index) => report.days[index] ?? null],
-        ['Active participants', (index) => report.activeParticipants.series[index] ?? 0],
-        ['Enrollments', (index) => report.enrollments.series[index] ?? 0],
-        ...revenue,
-      ],
-    );
-  }
-  return coursesSheet(report.courses, timeZone);
-}
-
-function coursesSheet(courses: CourseFigures[], timeZone: string): Sheet {
-  return sheetOf(courses, [
-    ['Course', (row) => row.title],
-    ['First session', (row) => when(row.startsAt, timeZone)],
-    ['Participants', (row) => row.participants],
-    ['Fill %', (row) => pct(row.fillPct)],
-    ['Attendance %', (row) => pct(row.attendancePct)],
-    ['Completion %', (row) => pct(row.completionPct)],
-    ['Average score %', (row) => pct(row.averageScorePct)],
-    ['Rating', (row) => rounded(row.rating, 1)],
-  ]);
-}
-
-function summarySheet(report: Reply<'summary'>, options: SheetOptions): Sheet {
-  if (options.table === 'runs') return coursesSheet(report.runs, options.timeZone);
-  if (options.table === 'weeks') {
-    return sheetOf(report.weeks, [
-      ['Week from', (row) => row.day],
-      ['Attendance %', (row) => pct(row.attendancePct)],
-      ['Average score %', (row) => pct(row.averageScorePct)],
-    ]);
-  }
-  if (options.table !== 'figures') return peopleSheet(report, options);
-  const rows: Cell[][] = [
-    ['Enrolled', report.participants],
-    ['Started', report.started],
-    ['Completed', report.completed],
-    ['On course %', pct(report.onCoursePct)],
-    ['Attendance %', pct(report.attendancePct)],
-    ['Completion %', pct(report.completionPct)],
-    ['Average score %', pct(report.averageScorePct)],
-    ['Focus %', pct(report.focusPct)],
-    ['Survey average', rounded(report.surveyAverage, 1)],
-    ...report.distribution.map(({ fromPct, count }) => [`Score band from ${fromPct}%`, count]),
-  ];
-  return { header: ['Figure', 'Value'], rows };
 }
 
 /** People down the side, and a column for each of `titles`. */

@@ -1,0 +1,48 @@
+import type { ReplyOf } from '@lectern/core/client';
+import type { Contract } from '@lectern/core/contract';
+import { shownPercent } from '@lectern/core/rules/scoring';
+import { toWallClock } from '@lectern/core/rules/time';
+
+// Numbers are rounded as the screens round them.
+
+export type Cell = string | number | null;
+
+export interface Sheet {
+  header: string[];
+  rows: Cell[][];
+}
+
+export type SheetName = Exclude<keyof Contract['reports'], 'myProgress' | 'print' | 'printMember'>;
+
+export interface SheetOptions {
+  timeZone: string;
+  /** Which of a report's tables, where it has several. */
+  table?: string;
+}
+
+export type Column<Row> = [title: string, valueOf: (row: Row) => Cell];
+
+export function sheetOf<Row>(rows: Row[], columns: Column<Row>[]): Sheet {
+  return {
+    header: columns.map(([title]) => title),
+    rows: rows.map((row) => columns.map(([, valueOf]) => valueOf(row))),
+  };
+}
+
+export const pct = (percent: number | null | undefined) =>
+  typeof percent === 'number' ? shownPercent(percent) : null;
+export const rounded = (value: number | null, digits: number) =>
+  value === null ? null : Number(value.toFixed(digits));
+
+export function when(instant: string | null, timeZone: string): Cell {
+  if (!instant) return null;
+  const { day, time } = toWallClock(instant, timeZone);
+  return `${day} ${time}`;
+}
+
+export const who: Column<{ name: string; group: string | null }>[] = [
+  ['Name', (row) => row.name],
+  ['Group', (row) => row.group],
+];
+
+export type Reply<Name extends SheetName> = ReplyOf<Contract['reports'][Name]>;
