@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { eq, lt } from 'drizzle-orm';
 import type { Context } from './context.ts';
+import { prepared } from './database/queries.ts';
 import { inTransaction } from './database/transaction.ts';
 import { Problem } from './problem.ts';
 import { keyedHash } from './secret.ts';
@@ -36,6 +37,18 @@ export function onceFor(outer: Context, request: KeyedRequest): Once {
   };
 }
 
+const claimKey = prepared<{ keyHash: string; requestHash: string; createdAt: Date }>()(
+  (db, values) =>
+    db
+      .insert(idempotencyKeys)
+      .values({
+        keyHash: values.keyHash,
+        requestHash: values.requestHash,
+        createdAt: values.createdAt,
+      })
+      .onConflictDoNothing(),
+);
+
 async function runOrRecall<Result>(
   context: Context,
   request: KeyedRequest,
@@ -47,10 +60,7 @@ async function runOrRecall<Result>(
   const thisKey = eq(idempotencyKeys.keyHash, keyHash);
 
   // A repeat that arrives while the first is running waits here, on the primary key.
-  const claimed = await db
-    .insert(idempotencyKeys)
-    .values({ keyHash, requestHash, createdAt: clock.now() })
-    .onConflictDoNothing();
+  const claimed = await claimKey(db, { keyHash, requestHash, createdAt: clock.now() });
   if (claimed.rowCount === 0) {
     const [first] = await db.select().from(idempotencyKeys).where(thisKey);
     if (first?.requestHash !== requestHash) throw new Problem('idempotency_key_reused');
@@ -58,8 +68,11 @@ async function runOrRecall<Result>(
   }
 
   const result = await work(context);
-  if (result instanceof Problem) await db.delete(idempotencyKeys).where(thisKey);
-  else await db.update(idempotencyKeys).set({ outcome: { result } }).where(thisKey);
+  if (result instanceof Problem) {
+    await db.delete(idempotencyKeys).where(thisKey);
+  } else if (result !== undefined) {
+    await db.update(idempotencyKeys).set({ outcome: { result } }).where(thisKey);
+  }
   return result;
 }
 

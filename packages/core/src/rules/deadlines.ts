@@ -31,7 +31,8 @@ export function hasPassed(deadline: Date | null, now: Date): boolean {
 /** One person's dates. Extensions only ever move a deadline later. */
 export function extendDates(dates: Dates, ...extensions: (Date | null | undefined)[]): Dates {
   const granted = extensions.filter((extension) => extension instanceof Date);
-  const extend = (deadline: Date | null) => deadline && max([deadline, ...granted]);
+  const extend = (deadline: Date | null) =>
+    deadline && granted.length > 0 ? max([deadline, ...granted]) : deadline;
   return { opensAt: dates.opensAt, dueAt: extend(dates.dueAt), closesAt: extend(dates.closesAt) };
 }
 

@@ -1,5 +1,5 @@
 import { assetUrl } from '@lectern/core/contract/assets';
-import { and, eq, getTableColumns, ne, sql, type Placeholder } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type Placeholder } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { jsonRow, jsonRows, scalar, type Bindable } from '../../platform/database/queries.ts';
 import { seatsLeft, seatsTaken } from '../enrollments/seats.ts';
@@ -13,7 +13,8 @@ import { courses, courseTrainers } from './tables.ts';
 type Looking = Bindable<Omit<Reader, 'hasAccess'>>;
 
 const heldSessions = sql`from ${sessions} join ${syllabusItems} on ${eq(syllabusItems.id, sessions.id)}
-  where ${and(eq(sessions.courseId, courses.id), isKept, ne(sessions.status, 'cancelled'))}`;
+  where ${and(eq(sessions.courseId, courses.id), eq(syllabusItems.courseId, courses.id), isKept)}
+    and ${sessions.status} <> 'cancelled'`;
 
 const trainers = jsonRows(
   { id: members.id, name: members.name },

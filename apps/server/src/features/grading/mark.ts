@@ -65,8 +65,12 @@ export async function markAnswer(
   }
 
   const given = pointsGiven(question, input);
-  await storeMark(context, { ...answer, ...given, feedback, feedbackAssetId });
-  await settleScores(context, assessment, [submission]);
+  const marked = { ...answer, ...given, feedback, feedbackAssetId };
+  await storeMark(context, marked);
+  await settleScores(context, assessment, [submission], {
+    questionsByEdition: new Map([[submission.edition, questions]]),
+    answers: answers.map((row) => (row === answer ? marked : row)),
+  });
   const after = given.manualPoints ?? answer.points;
   await recordChanges(context, caller, 'marked', [
     { ...changeOf(submission), questionId, before: answer.points, after },

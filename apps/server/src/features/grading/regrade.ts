@@ -67,7 +67,9 @@ export async function regrade(
     const { dueAt } = extendDates(assessment, detailOf.get(attempt.id)?.allowance?.extendedTo);
     return { ...forgiveLateness(attempt, dueAt), latePolicy: assessment.latePolicy };
   });
-  const changes = (await computeScores(context, assessment, updated, new Map(revised)))
+  const changes = (
+    await computeScores(context, assessment, updated, { questionsByEdition: revised })
+  )
     .map(({ submission }, index) => ({ submission, beforePct: handIns[index]?.scorePct ?? null }))
     .filter(({ submission, beforePct }) => submission.scorePct !== beforePct);
 

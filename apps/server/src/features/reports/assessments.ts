@@ -1,6 +1,6 @@
 import { isChoice } from '@lectern/core/contract/questions';
 import { groupBy } from '@lectern/core/rules/lists';
-import { meets, percentOf, rubricPoints, sum } from '@lectern/core/rules/scoring';
+import { meets, percentOf, rubricPoints } from '@lectern/core/rules/scoring';
 import { isHandIn } from '@lectern/core/rules/standing';
 import {
   adviceOn,
@@ -15,14 +15,8 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { found } from '../../platform/problem.ts';
 import { assessments, type QuestionRow } from '../assessments/tables.ts';
-import {
-  cellOf,
-  loadCoursework,
-  scoresIn,
-  type PastWork,
-  type Piece,
-  type SetWork,
-} from './coursework.ts';
+import type { PastWork } from './attempts.ts';
+import { cellOf, loadCoursework, scoresIn, type Piece, type SetWork } from './coursework.ts';
 import { countPicks, loadEditions } from './editions.ts';
 import { loadMarks, type Marked } from './marks.ts';
 import type { Report } from './reply.ts';
@@ -86,7 +80,7 @@ function criteriaOf({ rubric }: QuestionRow, marks: Marked[]) {
   });
 }
 
-function describeQuestion(question: QuestionRow, marks: (Marked & { total: number })[]) {
+function describeQuestion(question: QuestionRow, marks: Marked[]) {
   const scored = marks.filter(({ asked }) => asked.points > 0);
   const figures = {
     facility: mean(scored.map(({ points, asked }) => points / asked.points)),
@@ -106,17 +100,14 @@ function describeQuestion(question: QuestionRow, marks: (Marked & { total: numbe
 
 /** Each attempt is judged by the questions that it was asked. Alpha needs those asked all of today's. */
 function analyseQuestions(current: QuestionRow[], attempts: Marked[][]) {
-  const totals = attempts.map((marks) => sum(marks.map(({ points }) => points)));
-  const marksOn = groupBy(
-    attempts.flatMap((marks, index) =>
-      marks.map((mark) => ({ ...mark, total: totals[index] ?? 0 })),
-    ),
-    ({ asked }) => asked.id,
-  );
+  const totals = attempts.map((marks) => marks[0]?.total ?? 0);
+  const marksOn = groupBy(attempts.flat(), ({ asked }) => asked.id);
   const scoredIds = current.filter(({ points }) => points > 0).map(({ id }) => id);
   const comparable = attempts
     .map((marks) => new Map(marks.map(({ asked, points }) => [asked.id, points])))
-    .map((pointsOn) => scoredIds.flatMap((id) => pointsOn.get(id) ?? []))
+    .map((pointsOn) =>
+      scoredIds.map((id) => pointsOn.get(id)).filter((points) => points !== undefined),
+    )
     .filter((marks) => marks.length === scoredIds.length);
 
   return {

@@ -9,33 +9,15 @@ import {
   obstacleToStarting,
   standingOf,
 } from '@lectern/core/rules/standing';
-import { and, eq, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { isReleased } from '../../platform/item-access.ts';
 import { assessments } from '../assessments/tables.ts';
-import { asShownToOwner, attemptOrder, termsColumns, type Terms } from '../assessments/work.ts';
+import { termsColumns, type Terms } from '../assessments/work.ts';
 import { allowances } from '../grading/tables.ts';
-import { isRunning, submissions, type SubmissionRow } from '../submissions/tables.ts';
 import { isKept, syllabusItems } from '../syllabus/tables.ts';
+import { loadAttempts, type PastWork } from './attempts.ts';
 import { isAnyOf, isScopedMember, type Scope, type Seat } from './scope.ts';
-
-const attemptColumns = {
-  id: submissions.id,
-  assessmentId: submissions.assessmentId,
-  memberId: submissions.memberId,
-  status: submissions.status,
-  source: submissions.source,
-  submittedAt: submissions.submittedAt,
-  lateSeconds: submissions.lateSeconds,
-  returnedAt: submissions.returnedAt,
-  scorePct: submissions.scorePct,
-  releasedAt: submissions.releasedAt,
-  focusedSeconds: submissions.focusedSeconds,
-};
-
-export type PastWork = Pick<SubmissionRow, keyof typeof attemptColumns> & {
-  secondsTaken: number | null;
-};
 
 export type SetWork = Terms & { isReleased: boolean };
 
@@ -73,39 +55,13 @@ function listSetWork({ db }: Context, scope: Scope, which: SQL | undefined): Pro
     .orderBy(syllabusItems.position);
 }
 
-async function listAttempts({ db }: Context, scope: Scope, set: SetWork[]): Promise<PastWork[]> {
-  const rows = await db
-    .select({
-      ...attemptColumns,
-      secondsTaken: sql<
-        number | null
-      >`extract(epoch from ${submissions.submittedAt} - ${submissions.startedAt})::float8`,
-    })
-    .from(submissions)
-    .where(
-      and(
-        isAnyOf(submissions.assessmentId, set),
-        isScopedMember(scope, submissions.memberId),
-        or(
-          lte(submissions.submittedAt, scope.asOf),
-          and(isRunning, lte(submissions.startedAt, scope.asOf)),
-        ),
-      ),
-    )
-    .orderBy(...attemptOrder);
-  return scope.caller.role === 'participant' ? asShownToOwner(rows) : rows;
-}
-
 export async function loadCoursework(
   context: Context,
   scope: Scope,
   which?: SQL,
 ): Promise<Coursework> {
   const set = await listSetWork(context, scope, which);
-  const attemptsOf = groupBy(
-    await listAttempts(context, scope, set),
-    (attempt) => attempt.memberId,
-  );
+  const attemptsOf = await loadAttempts(context, scope, set);
   const granted = await context.db
     .select()
     .from(allowances)
@@ -115,9 +71,8 @@ export async function loadCoursework(
   const assessmentsOf = (courseId: string) => byCourse.get(courseId) ?? [];
 
   function piecesOf({ courseId, memberId }: Seat): Piece[] {
-    const own = groupBy(attemptsOf.get(memberId) ?? [], (attempt) => attempt.assessmentId);
     return assessmentsOf(courseId).map((assessment) => {
-      const attempts = own.get(assessment.id) ?? [];
+      const attempts = attemptsOf(assessment.id, memberId);
       const allowance = allowancesOf
         .get(memberId)
         ?.find((row) => row.assessmentId === assessment.id);
@@ -142,7 +97,9 @@ export async function loadCoursework(
 
 /** The scores that count within the period. */
 export function scoresIn(pieces: Piece[]): number[] {
-  return pieces.flatMap(({ inPeriod, counting }) => (inPeriod ? (counting?.scorePct ?? []) : []));
+  return pieces
+    .map(({ inPeriod, counting }) => (inPeriod ? counting?.scorePct : null))
+    .filter((score) => typeof score === 'number');
 }
 
 export function cellOf({ attempts, counting, standing }: Piece): GradeCell {

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { contract, type Contract } from '@lectern/core/contract';
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
 import type { Response } from 'express';
 import type { Context } from '../../platform/context.ts';
 import type { Call } from '../../platform/http/router.ts';
@@ -10,17 +10,22 @@ import type { Report } from './reply.ts';
 import type { Sheet, SheetName, SheetOptions } from './sheet-parts.ts';
 import { sheets } from './sheets.ts';
 
-async function sendCsv(response: Response, { header, rows }: Sheet): Promise<void> {
+/** Sending each row by itself would cost more than working the report out. */
+const ROWS_PER_WRITE = 500;
+
+function* csvChunks({ header, rows }: Sheet): Generator<string> {
+  // The byte-order mark tells Excel that it is UTF-8; `escape_formulas` keeps "=1+1" text.
+  const options = { record_delimiter: 'windows', escape_formulas: true, quoted_match: /[\r\n;\t]/ };
+  yield stringify([header], { ...options, bom: true });
+  for (let start = 0; start < rows.length; start += ROWS_PER_WRITE) {
+    yield stringify(rows.slice(start, start + ROWS_PER_WRITE), options);
+  }
+}
+
+async function sendCsv(response: Response, sheet: Sheet): Promise<void> {
   // A name given here would overrule the app's, which tells the course and the period.
   response.attachment().type('text/csv; charset=utf-8');
-  // The byte-order mark tells Excel that it is UTF-8; `escape_formulas` keeps "=1+1" text.
-  const csv = stringify({
-    bom: true,
-    record_delimiter: 'windows',
-    escape_formulas: true,
-    quoted_match: /[\r\n;\t]/,
-  });
-  await pipeline(Readable.from([header, ...rows]), csv, response);
+  await pipeline(Readable.from(csvChunks(sheet)), response);
 }
 
 /** A report as a table, from the very reply that the screen gets. */

@@ -36,17 +36,21 @@ export function countPicks(
   current: QuestionRow,
   given: { asked: QuestionRow | undefined; value: AnswerValue }[],
 ): { text: string; correct: boolean; picks: number }[] {
-  const picked = given.flatMap(({ asked, value }) => {
-    const indexes = Array.isArray(value) ? value.filter((pick) => typeof pick === 'number') : [];
-    if (asked === current) return indexes;
-    return indexes.map((index) => {
-      const moved = current.options.indexOf(asked?.options[index] ?? '');
-      return moved === -1 && asked?.options.length === current.options.length ? index : moved;
-    });
-  });
-  return current.options.map((text, index) => ({
+  const counts = current.options.map((text, index) => ({
     text,
     correct: current.correct.includes(index),
-    picks: picked.filter((pick) => pick === index).length,
+    picks: 0,
   }));
+  const todaysIndex = (asked: QuestionRow | undefined, index: number) => {
+    if (asked === current) return index;
+    const moved = current.options.indexOf(asked?.options[index] ?? '');
+    return moved === -1 && asked?.options.length === current.options.length ? index : moved;
+  };
+  for (const { asked, value } of given) {
+    for (const pick of Array.isArray(value) ? value : []) {
+      const count = typeof pick === 'number' ? counts[todaysIndex(asked, pick)] : undefined;
+      if (count) count.picks++;
+    }
+  }
+  return counts;
 }

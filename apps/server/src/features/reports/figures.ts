@@ -95,8 +95,6 @@ function describeLearner(
   const averageScorePct = mean(scores);
 
   return {
-    ...seat,
-    ...completion,
     course,
     courseTitle: course.title,
     sittings,
@@ -125,6 +123,9 @@ function describeLearner(
       averageScorePct,
       daysInactive: daysInactive(scope, course, seat, records),
     }),
+    // Last, because V8 builds an object that starts with a spread many times more slowly.
+    ...seat,
+    ...completion,
   };
 }
 
@@ -136,10 +137,13 @@ export interface Cohort {
 
 /** A handful of queries, however many courses and people. */
 export async function loadCohort(context: Context, scope: Scope): Promise<Cohort> {
-  const seatsOf = groupBy(await listSeats(context, scope), (seat) => seat.courseId);
-  const register = await loadRegister(context, scope);
-  const coursework = await loadCoursework(context, scope);
-  const lastActivityOf = await loadLastActivity(context, scope);
+  const [seats, register, coursework, lastActivityOf] = await Promise.all([
+    listSeats(context, scope),
+    loadRegister(context, scope),
+    loadCoursework(context, scope),
+    loadLastActivity(context, scope),
+  ]);
+  const seatsOf = groupBy(seats, (seat) => seat.courseId);
 
   const learners = scope.courses.flatMap((course) =>
     (seatsOf.get(course.id) ?? []).map((seat) =>

@@ -76,13 +76,17 @@ async function countActive(
   }>(sql`
     select is_current, bucket, count(distinct member_id)::int as people
     from (
-      select distinct activity.member_id, ${isCurrent} as is_current,
+      select course_id, member_id, ${isCurrent} as is_current,
         width_bucket(at, ${starts}::timestamptz[]) as bucket
       from ${activityIn(scope)} activity
-      join ${enrollments} on (${enrollments.courseId}, ${enrollments.memberId}) = (activity.course_id, activity.member_id)
-      join ${members} on ${members.id} = activity.member_id
-      where ${and(isEnrolled, isInGroup(scope), isInPeriod({ ...current, start: previous?.start ?? current.start }, sql`at`))}
+      where ${isInPeriod({ ...current, start: previous?.start ?? current.start }, sql`at`) ?? sql`true`}
+      group by 1, 2, 3, 4
     ) active
+    where exists (
+      select from ${enrollments} join ${members} on ${members.id} = ${enrollments.memberId}
+      where ${enrollments.courseId} = active.course_id and ${enrollments.memberId} = active.member_id
+        and ${and(isEnrolled, isInGroup(scope))}
+    )
     group by is_current, rollup (bucket)`);
 
   const people = (isNow: boolean, bucket: number | null) =>
@@ -112,16 +116,21 @@ export async function reportInstitution(
       : [];
   });
 
+  const [activeParticipants, courses, trainers] = await Promise.all([
+    countActive(context, scope, timeline),
+    compareCourses(context, scope),
+    reportTrainers(context, scope),
+  ]);
   return {
     step,
     days: buckets.map(({ day }) => day),
-    activeParticipants: await countActive(context, scope, timeline),
+    activeParticipants,
     enrollments: trendOf(timeline, sales.filter(isStanding), () => 1),
     revenue: revenue.sort(
       (one, other) =>
         Number(one.isTest) - Number(other.isTest) || one.currency.localeCompare(other.currency),
     ),
-    courses: await compareCourses(context, scope),
-    trainers: await reportTrainers(context, scope),
+    courses,
+    trainers,
   };
 }

@@ -1,4 +1,5 @@
 import type { AnswerValue } from '@lectern/core/contract/questions';
+import { sum } from '@lectern/core/rules/scoring';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { scalar } from '../../platform/database/queries.ts';
@@ -11,6 +12,8 @@ import { isAnyOf } from './scope.ts';
 export interface Marked {
   asked: QuestionRow;
   points: number;
+  /** Of the whole attempt. */
+  total: number;
   /** The options picked. Other kinds of answer are not read. */
   value: AnswerValue;
   rubricPicks: number[] | null;
@@ -43,12 +46,15 @@ export async function loadMarks(
     .where(isAnyOf(submissions.id, attempts));
 
   return new Map(
-    rows.map(({ id, assessmentId, edition, packed }) => [
-      id,
-      editions.of(assessmentId, edition).map((asked) => {
-        const [points, value = null, rubricPicks = null] = packed?.[asked.id] ?? [];
-        return { asked, points: points ?? 0, value, rubricPicks };
-      }),
-    ]),
+    rows.map(({ id, assessmentId, edition, packed }) => {
+      const questions = editions.of(assessmentId, edition);
+      const given = questions.map((asked) => packed?.[asked.id]);
+      const total = sum(given.map((answer) => answer?.[0] ?? 0));
+      const marks = questions.map((asked, index) => {
+        const [points, value = null, rubricPicks = null] = given[index] ?? [];
+        return { asked, points: points ?? 0, total, value, rubricPicks };
+      });
+      return [id, marks];
+    }),
   );
 }

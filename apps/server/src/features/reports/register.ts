@@ -3,7 +3,6 @@ import type { RegisterMark, Sitting } from '@lectern/core/rules/completion';
 import { groupBy } from '@lectern/core/rules/lists';
 import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
-import { scalar } from '../../platform/database/queries.ts';
 import { attendance } from '../attendance/tables.ts';
 import { sessions } from '../sessions/tables.ts';
 import { isKept, syllabusItems } from '../syllabus/tables.ts';
@@ -28,7 +27,24 @@ export interface Register {
 }
 
 export async function loadRegister({ db }: Context, scope: Scope): Promise<Register> {
-  const atSession = eq(attendance.sessionId, sessions.id);
+  // One value a session, since a row for each mark costs several times as much to read.
+  const marks = sql<Record<
+    string,
+    RegisterMark
+  > | null>`json_object_agg(${attendance.memberId}, ${attendance.status})
+    filter (where ${isScopedMember(scope, attendance.memberId) ?? sql`true`})`;
+  const registers = db
+    .select({
+      sessionId: attendance.sessionId,
+      // Excusing someone ahead of a session is not taking its register.
+      isTaken: sql<boolean>`bool_or(${attendance.status} <> 'excused')`.as('is_taken'),
+      marks: marks.as('marks'),
+    })
+    .from(attendance)
+    .innerJoin(sessions, eq(sessions.id, attendance.sessionId))
+    .where(isAnyOf(sessions.courseId, scope.courses))
+    .groupBy(attendance.sessionId)
+    .as('registers');
   const rows = await db
     .select({
       id: sessions.id,
@@ -36,18 +52,12 @@ export async function loadRegister({ db }: Context, scope: Scope): Promise<Regis
       type: sessions.type,
       title: sessions.title,
       startsAt: sql`${sessions.startsAt}`.mapWith(sessions.startsAt),
-      // Excusing someone ahead of a session is not taking its register.
-      hasRegister: scalar<boolean>(
-        sql`exists (select from ${attendance} where ${atSession} and ${attendance.status} <> 'excused')`,
-      ),
-      // One value a session, since a row for each mark costs several times as much to read.
-      marks: scalar<Record<string, RegisterMark> | null>(
-        sql`select json_object_agg(${attendance.memberId}, ${attendance.status}) from ${attendance}
-          where ${and(atSession, isScopedMember(scope, attendance.memberId))}`,
-      ),
+      hasRegister: sql<boolean>`coalesce(${registers.isTaken}, false)`,
+      marks: registers.marks,
     })
     .from(sessions)
     .innerJoin(syllabusItems, eq(syllabusItems.id, sessions.id))
+    .leftJoin(registers, eq(registers.sessionId, sessions.id))
     .where(
       and(
         isAnyOf(sessions.courseId, scope.courses),

@@ -15,6 +15,12 @@ interface Scored {
   earned: Pick<AnswerRow, 'institutionId' | 'submissionId' | 'questionId' | 'points'>[];
 }
 
+/** What the caller has read already, or wants used in place of what is stored. */
+interface Known {
+  questionsByEdition?: Map<number, Question[]>;
+  answers?: AnswerRow[];
+}
+
 const findAnswers = prepared<{ ids: string[] }>()((db, { ids }) =>
   db
     .select()
@@ -31,14 +37,18 @@ export async function computeScores(
   context: Context,
   assessment: Scoring,
   attempts: SubmissionRow[],
-  questionsByEdition: Map<number, Question[]> = new Map(),
+  known: Known = {},
 ): Promise<Scored[]> {
+  const questionsByEdition = new Map(known.questionsByEdition);
   for (const { edition } of attempts) {
     if (questionsByEdition.has(edition)) continue;
     questionsByEdition.set(edition, await listQuestions(context, assessment.id, edition));
   }
   const ids = attempts.map(({ id }) => id);
-  const answersOf = groupBy(await listAnswers(context, ids), (answer) => answer.submissionId);
+  const answersOf = groupBy(
+    known.answers ?? (await listAnswers(context, ids)),
+    (answer) => answer.submissionId,
+  );
   const now = context.clock.now();
 
   return attempts.map((attempt) => {
@@ -98,9 +108,10 @@ export async function settleScores(
   context: Context,
   assessment: Scoring,
   attempts: SubmissionRow[],
+  known?: Known,
 ): Promise<SubmissionRow[]> {
   if (attempts.length === 0) return [];
-  const scored = await computeScores(context, assessment, attempts);
+  const scored = await computeScores(context, assessment, attempts, known);
   const settled = scored.map(({ submission }) => submission);
   await writeScores(context.db, {
     ids: settled.map(({ id }) => id),

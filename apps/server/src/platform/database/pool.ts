@@ -10,10 +10,13 @@ export interface Engine {
 // Long enough for a burst to drain through one connection. Past it, something is deadlocked.
 const connectionWaitMs = 30_000;
 
+// PostgreSQL's defaults suit long queries on spinning disks. Ours are short and read through indexes.
+const SESSION_SETTINGS = `set time zone 'UTC'; set jit = off; set random_page_cost = 1.1`;
+
 export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionTimeoutMillis: connectionWaitMs,
-    onConnect: (client) => client.query(`set time zone 'UTC'`),
+    onConnect: (client) => client.query(SESSION_SETTINGS),
     ...config,
   });
 
