@@ -6,7 +6,7 @@ import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
 import { useFormat } from '@/platform/format';
 import { useApiQuery, usePagedQuery } from '@/platform/queries';
-import { QueryListScreen } from '@/platform/query-view';
+import { QueryListScreen } from '@/platform/query-list-screen';
 import { useMe } from '@/platform/sign-in';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
@@ -68,7 +68,12 @@ function Participant({ enrollment }: { enrollment: EnrollmentDetail }): ReactNod
       title={memberName}
       detail={detail}
       badge={<EnrollmentBadge status={status} />}
-      onPress={() => router.push(`/members/${enrollment.memberId}`)}
+      // Someone who only holds a seat has no profile that a trainer may open.
+      onPress={
+        status === 'pending_payment'
+          ? undefined
+          : () => router.push(`/members/${enrollment.memberId}`)
+      }
     />
   );
 }
