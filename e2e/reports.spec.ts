@@ -64,6 +64,11 @@ test("a figure leads to its people, and on to one participant's timeline", async
   await button(page, /^Tomas Lind,.*Attended 1 of 3/).click();
   await expect(page).toHaveURL(new RegExp(`/members/${tomas}`));
   await expect(page.getByText('Workshop of 24 February').first()).toBeVisible();
+
+  for (const earlier of [/^Tomas Lind,/, /^On course to complete/, 'Enrollments: 3']) {
+    await page.goBack();
+    await expect(button(page, earlier)).toBeVisible();
+  }
 });
 
 test.describe('on a wide window', () => {

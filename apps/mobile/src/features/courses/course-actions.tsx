@@ -27,7 +27,7 @@ export function StaffActions({ id }: { id: string }): ReactNode {
       <Button
         variant="secondary"
         label={t('navigation.reports')}
-        onPress={() => router.push(`/reports?course=${id}`)}
+        onPress={() => router.push(`/reports/course?course=${id}`)}
       />
       <Button
         grow

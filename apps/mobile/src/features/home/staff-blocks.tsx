@@ -25,10 +25,15 @@ export function StaffBlocks({ home, now }: Props): ReactNode {
         <NeedsYou home={home} />
         <CheckIns now={now} />
         <ComingUp home={home} now={now} />
-        {home.hasCourses && <AttentionPreview filter={{}} />}
         <GettingStarted home={home} />
       </Stack>
       <Stack gap="xl">
+        {home.hasCourses && (
+          <AttentionPreview
+            filter={{}}
+            onSeeAll={() => router.navigate('/reports?tab=attention')}
+          />
+        )}
         <Shortcuts />
         <JoinCodeCard />
       </Stack>

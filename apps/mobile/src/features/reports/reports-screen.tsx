@@ -1,3 +1,4 @@
+import type { Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/ui/empty-state';
@@ -12,7 +13,8 @@ import { useFilterWords } from './parts/use-filter-words';
 import { useReportFilter, type Filter } from './parts/use-report-filter';
 import { tabs, type ReportTab } from './tabs';
 
-export function ReportsScreen(): ReactNode {
+/** With `back` it has been opened over another screen, and has no menu button. */
+export function ReportsScreen({ back }: { back?: Href }): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { filter, tab: tabName, setFilter } = useReportFilter();
@@ -23,6 +25,7 @@ export function ReportsScreen(): ReactNode {
   return (
     <ScreenFrame
       title={t('navigation.reports')}
+      back={back}
       // A phone's header has no room to repeat the pickers, but there the group's shows only an icon.
       subtitle={isWide ? summary : filter.group}
       actions={hasReport && <HeaderActions tab={tab} filter={filter} />}

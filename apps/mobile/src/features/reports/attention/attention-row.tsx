@@ -7,7 +7,7 @@ import { Badge } from '@/ui/badge';
 import { ListRow } from '@/ui/list-row';
 import { useIsWide } from '@/ui/use-is-wide';
 import { describeConcerns } from '../parts/concerns';
-import { openProfile } from '../parts/people-table';
+import { openProfile } from '../parts/open-profile';
 import { VerdictBadge } from '../parts/verdict-badge';
 
 const BRIEF_REASONS = 2;

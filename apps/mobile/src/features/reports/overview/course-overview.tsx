@@ -44,7 +44,10 @@ export function CourseOverview({ filter }: { filter: CourseFilter }): ReactNode 
               <>
                 <UnmarkedSessions summary={summary} />
                 <CourseFigures summary={summary} filter={filter} />
-                <AttentionPreview filter={filter} />
+                <AttentionPreview
+                  filter={filter}
+                  onSeeAll={() => router.setParams({ tab: 'attention' })}
+                />
                 <WeeklyTrends summary={summary} filter={filter} />
                 <RunsTable summary={summary} filter={filter} />
               </>

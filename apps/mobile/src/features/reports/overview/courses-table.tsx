@@ -49,7 +49,7 @@ function useCourseTable(filter: Filter): Table {
       },
     ],
     onOpen: ({ courseId }) =>
-      router.push({ pathname: '/reports', params: filterParams({ ...filter, courseId }) }),
+      router.push({ pathname: '/reports/course', params: filterParams({ ...filter, courseId }) }),
   };
 }
 

@@ -35,7 +35,10 @@ export function InstitutionOverview({ filter }: { filter: Filter }): ReactNode {
             <>
               <Trends report={report} filter={filter} />
               <CoursesTable report={report} filter={filter} />
-              <AttentionPreview filter={filter} />
+              <AttentionPreview
+                filter={filter}
+                onSeeAll={() => router.setParams({ tab: 'attention' })}
+              />
               <TrainersTable report={report} filter={filter} />
             </>
           )}
