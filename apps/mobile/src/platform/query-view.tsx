@@ -1,16 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/ui/empty-state';
 import { ErrorState } from '@/ui/error-state';
-import { ListScreen } from '@/ui/list-screen';
 import { LoadingState } from '@/ui/loading-state';
 import { Screen } from '@/ui/screen';
 import type { ScreenFrameProps } from '@/ui/screen-frame';
 import { errorText } from './api';
 import { isWithdrawn } from './cache';
-import { isOnline } from './network';
-import type { PagedQuery } from './queries';
 
 type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'isFetching'> & {
   refetch: () => Promise<unknown>;
@@ -21,7 +18,7 @@ interface ViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-function dataToShow<Data>(query: Query<Data>): Data | undefined {
+export function dataToShow<Data>(query: Query<Data>): Data | undefined {
   return isWithdrawn(query.error) ? undefined : query.data;
 }
 
@@ -62,36 +59,5 @@ export function QueryScreen<Data>({
     <Screen {...frame}>
       <QueryView query={query}>{() => null}</QueryView>
     </Screen>
-  );
-}
-
-type ListProps<Item> = Omit<
-  ComponentProps<typeof ListScreen<Item>>,
-  'items' | 'keyOf' | 'onEndReached' | 'loadingMore' | 'onRefresh'
-> & { query: PagedQuery<Item> };
-
-/** A `ListScreen` over `usePagedQuery`. `empty` shows once the list is known to be empty. */
-export function QueryListScreen<Item extends { id: string }>({
-  query,
-  empty,
-  ...list
-}: ListProps<Item>): ReactNode {
-  // The last filter's rows bridge a short wait. Offline they would pass for this filter's.
-  const shown = query.isPlaceholderData && query.isPaused ? { ...query, data: undefined } : query;
-
-  function loadMore(): void {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-  }
-
-  return (
-    <ListScreen
-      {...list}
-      items={dataToShow(shown)}
-      keyOf={(item) => item.id}
-      empty={<QueryView query={shown}>{() => empty}</QueryView>}
-      onEndReached={loadMore}
-      loadingMore={query.isFetchingNextPage}
-      onRefresh={() => isOnline() && query.refetch()}
-    />
   );
 }

@@ -4,7 +4,7 @@ import type { CourseProgress } from '@lectern/core/contract/progress';
 import type { ReactNode } from 'react';
 import { api } from '@/platform/api';
 import { usePagedQuery } from '@/platform/queries';
-import { QueryListScreen } from '@/platform/query-view';
+import { QueryListScreen } from '@/platform/query-list-screen';
 import { useMe } from '@/platform/sign-in';
 import type { ScreenFrameProps } from '@/ui/screen-frame';
 import { useIsWide } from '@/ui/use-is-wide';

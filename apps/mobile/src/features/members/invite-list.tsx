@@ -6,7 +6,7 @@ import { api } from '@/platform/api';
 import { useFormat } from '@/platform/format';
 import { useIsOnline } from '@/platform/network';
 import { usePagedQuery } from '@/platform/queries';
-import { QueryListScreen } from '@/platform/query-view';
+import { QueryListScreen } from '@/platform/query-list-screen';
 import { ActionMenuButton } from '@/ui/action-menu';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';

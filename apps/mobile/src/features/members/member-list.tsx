@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { api, errorText } from '@/platform/api';
 import { usePagedQuery } from '@/platform/queries';
-import { QueryListScreen } from '@/platform/query-view';
+import { QueryListScreen } from '@/platform/query-list-screen';
 import { useMe } from '@/platform/sign-in';
 import type { Action } from '@/ui/action';
 import { Avatar } from '@/ui/avatar';

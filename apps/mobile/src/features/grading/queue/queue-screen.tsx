@@ -7,7 +7,7 @@ import { api } from '@/platform/api';
 import { useFormat } from '@/platform/format';
 import { useTabParam } from '@/platform/navigation/use-tab-param';
 import { useApiQuery, usePagedQuery } from '@/platform/queries';
-import { QueryListScreen } from '@/platform/query-view';
+import { QueryListScreen } from '@/platform/query-list-screen';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { ChipGroup } from '@/ui/chip';

@@ -1,6 +1,5 @@
 import { matchesSearch } from '@lectern/core/rules/search';
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +14,7 @@ import { useSortedRows, type Column, type Lead, type Order } from './columns';
 import { SortButton, TableHead } from './table-head';
 import { TableRow } from './table-row';
 import { TableTitle } from './table-title';
+import { openProfile } from './open-profile';
 
 interface Person {
   memberId: string;
@@ -39,10 +39,6 @@ interface Props<Row> {
   /** In place of opening the person's profile. */
   onOpen?: (row: Row) => void;
   onRefresh?: () => unknown;
-}
-
-export function openProfile({ memberId }: Pick<Person, 'memberId'>): void {
-  router.push(`/members/${memberId}`);
 }
 
 /** People, sortable and searchable, at any length. It scrolls itself, so it is a whole body. */

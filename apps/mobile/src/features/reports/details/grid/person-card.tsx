@@ -10,8 +10,8 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { openProfile } from '../../parts/people-table';
-import type { GridPerson, NamedColumn } from './columns';
+import { openProfile } from '../../parts/open-profile';
+import type { GridPerson, Mark, NamedColumn } from './columns';
 import { MarkView } from './mark-view';
 
 type Props<Row> = {
@@ -19,6 +19,7 @@ type Props<Row> = {
   columns: readonly NamedColumn<Row>[];
   /** The column whose value shows beside the name. */
   lead: NamedColumn<Row> | undefined;
+  glance: readonly Mark[];
   isOpen: boolean;
   onToggle: () => void;
 };
@@ -28,12 +29,14 @@ export function PersonCard<Row extends GridPerson>({
   row,
   columns,
   lead,
+  glance,
   isOpen,
   onToggle,
 }: Props<Row>): ReactNode {
   const { t } = useTranslation();
   const leading = lead?.markOf(row);
-  const spoken = lead ? `${row.name}, ${lead.name}: ${leading?.spoken}` : row.name;
+  const facts = [lead && `${lead.name}: ${leading?.spoken}`, ...glance.map((mark) => mark.spoken)];
+  const spoken = [row.name, ...facts].filter(Boolean).join(', ');
   return (
     <View style={cardSurface()}>
       <Touchable aria-label={spoken} aria-expanded={isOpen} onPress={onToggle} style={styles.head}>
@@ -42,6 +45,13 @@ export function PersonCard<Row extends GridPerson>({
           <View style={styles.words}>
             <Text variant="cardTitle">{row.name}</Text>
             {row.group ? <Text variant="detail">{row.group}</Text> : null}
+            {glance.length > 0 && (
+              <Inline wrap gap="xs" style={styles.glance}>
+                {glance.map((mark) => (
+                  <MarkView key={mark.spoken} mark={{ ...mark, text: mark.spoken }} />
+                ))}
+              </Inline>
+            )}
           </View>
           {leading && <MarkView bold mark={leading} />}
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />
@@ -77,5 +87,6 @@ export function PersonCard<Row extends GridPerson>({
 const styles = StyleSheet.create({
   head: { paddingHorizontal: space.lg, paddingVertical: 12, borderRadius: radius.card },
   words: { flex: 1 },
+  glance: { paddingTop: space.xs },
   cells: { paddingHorizontal: space.md, paddingBottom: space.xs },
 });

@@ -5,7 +5,7 @@ import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import type { Sorting } from '../../parts/columns';
-import { openProfile } from '../../parts/people-table';
+import { openProfile } from '../../parts/open-profile';
 import { Cell, cellStyles, Heading } from './cells';
 import type { GridPerson, NamedColumn } from './columns';
 import { COLUMN_WIDTH, HEAD_HEIGHT, NAME_WIDTH, ROW_HEIGHT, TITLES_HEIGHT } from './metrics';
@@ -112,6 +112,7 @@ export function WideGrid<Row extends GridPerson>(props: Props<Row>): ReactNode {
     <View {...table} aria-label={label} style={styles.frame}>
       <Panes
         contentWidth={NAME_WIDTH + columns.length * COLUMN_WIDTH}
+        order={props.sorting.order}
         data={rows}
         keyExtractor={(row) => row.memberId}
         renderItem={({ item, index }) => (

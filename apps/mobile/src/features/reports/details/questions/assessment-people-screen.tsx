@@ -1,10 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChipGroup } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
+import { useIsWide } from '@/ui/use-is-wide';
 import type { Column } from '../../parts/columns';
 import { formatDecimal } from '../../parts/figure';
-import { openProfile, PeopleTable } from '../../parts/people-table';
+import { openProfile } from '../../parts/open-profile';
+import { PeopleTable } from '../../parts/people-table';
 import { TabStrip } from '../../parts/tab-strip';
 import { DrillScreen } from '../drill-screen';
 import { MarkView } from '../grid/mark-view';
@@ -37,6 +40,7 @@ interface Props {
 
 function People({ report, who, onRefresh }: Props): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const subsets = subsetsOf(report, who);
   const columns: Column<Taker>[] = [
     {
@@ -58,20 +62,19 @@ function People({ report, who, onRefresh }: Props): ReactNode {
       badge: (row) => <MarkView bold mark={gradeMark(row)} />,
     },
   ];
+  const choice = {
+    label: t('reportDetails.people.title'),
+    options: subsets.map(({ name, label, people }) => ({
+      value: name,
+      label: `${label} · ${people.length}`,
+    })),
+    value: who,
+    onChange: (name: string) => router.setParams({ who: name }),
+  };
 
   return (
     <PeopleTable
-      header={
-        <TabStrip
-          label={t('reportDetails.people.title')}
-          options={subsets.map(({ name, label, people }) => ({
-            value: name,
-            label: `${label} · ${people.length}`,
-          }))}
-          value={who}
-          onChange={(name) => router.setParams({ who: name })}
-        />
-      }
+      header={isWide ? <ChipGroup tabs {...choice} /> : <TabStrip {...choice} />}
       rows={subsets.find(({ name }) => name === who)?.people ?? report.people}
       columns={columns}
       empty={
