@@ -9,7 +9,7 @@ export default {
     },
     'apps/mobile': {
       // Metro picks the twins by platform, so nothing imports them by name.
-      entry: ['metro.config.js', 'src/**/*.{web,ios,android,native}.{ts,tsx}'],
+      entry: ['index.js', 'metro.config.js', 'src/**/*.{web,ios,android,native}.{ts,tsx}'],
       babel: true,
       // expo-font loads it without declaring it.
       ignoreDependencies: ['expo-asset'],

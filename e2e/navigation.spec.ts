@@ -1,3 +1,4 @@
+import { foundSchool } from '../apps/server/src/scenario/school.ts';
 import { button, heading, menuLink } from './support/controls.ts';
 import { expect, publishCourse, test } from './support/fixtures.ts';
 
@@ -69,4 +70,59 @@ test('the app opens on what it remembers while the API is down', async ({
   await page.reload();
 
   await expect(button(page, `Name ${school.admin.member.name}`)).toBeVisible();
+});
+
+test('a link holds its address while it loads, also after another member', async ({
+  page,
+  school,
+  openAs,
+}) => {
+  const participant = await school.invite('participant');
+  await openAs(school.admin, '/account');
+  await expect(heading(page, 'Account')).toBeVisible();
+  const shown = new Set<string>();
+  page.on('framenavigated', (frame) => shown.add(new URL(frame.url()).pathname));
+
+  await openAs(participant, '/catalogue');
+  await expect(heading(page, 'Catalogue')).toBeVisible();
+  expect([...shown]).toEqual(['/catalogue']);
+
+  await menuLink(page, 'Profile').click();
+  await expect(page).toHaveURL('/profile');
+  await page.goBack();
+  await expect(heading(page, 'Catalogue')).toBeVisible();
+});
+
+test('an invite link lets a signed-in member join', async ({ page, server, school, openAs }) => {
+  const other = await foundSchool(server.url);
+  const { code } = await other.admin.api.members.invite({ role: 'participant' });
+  await openAs(school.admin, `/register?code=${code}`);
+
+  await button(page, 'Join').click();
+
+  await expect(page).toHaveURL('/');
+  await expect(menuLink(page, 'Catalogue')).toBeVisible();
+});
+
+test('Home needs no lazy code; a screen that has not arrived waits for the network', async ({
+  page,
+  context,
+  school,
+  openAs,
+}) => {
+  const lazyCode = /\/js\/web\/(__common|catalogue)-/;
+  await page.route(lazyCode, (route) => route.abort());
+  await openAs(await school.invite('participant'));
+  await expect(page.getByText('No courses yet')).toBeVisible();
+
+  await context.setOffline(true);
+  await menuLink(page, 'Catalogue').click();
+  await expect(page.getByText('Not available offline')).toBeVisible();
+  await expect(button(page, 'Retry')).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(page.getByText('The server cannot be reached')).toBeVisible();
+  await page.unroute(lazyCode);
+  await button(page, 'Retry').click();
+  await expect(heading(page, 'Catalogue')).toBeVisible();
 });

@@ -15,13 +15,24 @@ const SOURCES = [
   'scripts/build-web.js',
   'packages/core',
   'apps/mobile/{app,src,assets,public}/**',
-  'apps/mobile/{app.config.ts,babel.config.js,metro.config.js,package.json,tsconfig.json}',
+  'apps/mobile/{app.config.ts,babel.config.js,index.js,metro.config.js,package.json,tsconfig.json}',
 ];
 
 /** The web app talks to its own origin, so no phone setting may be built into it. */
 function withoutPhoneSettings() {
   const kept = Object.entries(process.env).filter(([name]) => !name.startsWith('EXPO_PUBLIC_'));
   return { ...Object.fromEntries(kept), EXPO_NO_DOTENV: '1' };
+}
+
+/**
+ * Expo puts all that lazy screens share into one script, and loads it before the app. The first
+ * screens need none of it, so the page only names it, for `web-routes.tsx` to fetch.
+ * @param {string} page
+ */
+async function deferSharedCode(page) {
+  const script = /<script src="([^"]*\/__common-\w+\.js)" defer><\/script>/;
+  const html = await readFile(page, 'utf8');
+  await writeFile(page, html.replace(script, '<meta name="shared-code" content="$1">'));
 }
 
 /** @param {string} file */
@@ -61,6 +72,7 @@ async function buildWeb(output) {
       // Errors are shown; the long list of built files is not.
       stdio: ['ignore', 'ignore', 'inherit'],
     });
+    await deferSharedCode(path.join(draft, 'index.html'));
     const files = await glob('**/*.{js,mjs,css,html,ttf,otf}', { cwd: draft, absolute: true });
     await Promise.all(files.map(writeCompressedCopies));
     await rm(output, { recursive: true });

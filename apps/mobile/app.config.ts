@@ -26,8 +26,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    // On the web, each screen's code is fetched when it is first opened.
-    ['expo-router', { asyncRoutes: { web: 'production' } }],
+    'expo-router',
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 140, backgroundColor: ICON_BACKGROUND },

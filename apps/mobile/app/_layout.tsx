@@ -1,17 +1,15 @@
 import { SplashScreen } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { startDrafts } from '@/features/submissions/drafts/start';
 import { AppDrawer } from '@/platform/navigation/navigators';
 import { Providers } from '@/platform/providers';
-import { startPlatform } from '@/platform/start';
+import { hasStarted, started } from '@/start';
 
 export { CrashScreen as ErrorBoundary } from '@/platform/navigation/crash-screen';
 
 void SplashScreen.preventAutoHideAsync();
-const started = startPlatform().then(startDrafts);
 
 export default function RootLayout(): ReactNode {
-  const [isReady, setIsReady] = useState(false);
+  const [isReady, setIsReady] = useState(hasStarted);
   useEffect(() => {
     void started.then(() => {
       setIsReady(true);

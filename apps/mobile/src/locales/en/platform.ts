@@ -10,6 +10,7 @@ export const platform = {
   notCachedMessage: 'This loads as soon as you are back online.',
   crashTitle: 'Something went wrong',
   crashMessage: 'This screen could not be shown. What you saved is safe.',
+  reload: 'Reload the page',
   goHome: 'Go to Home',
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered here has not been saved.',

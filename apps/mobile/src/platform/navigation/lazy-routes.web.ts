@@ -1,6 +1,6 @@
-import { ctx as routeFiles } from 'expo-router/_ctx';
+import { routeCode } from './route-code';
 
-/** The address that the page was opened at. While its layouts load, the router reports `/`. */
+/** The address that the page was opened at. A guard hides the layouts that would report it. */
 export function openingAddress(): string | undefined {
   const [visit] = performance.getEntriesByType('navigation');
   const url = visit && new URL(visit.name);
@@ -9,6 +9,6 @@ export function openingAddress(): string | undefined {
 
 /** Fetches screens ahead of their use, so that they also open once the network has gone. */
 export function prefetchRoutes(isWanted: (routeFile: string) => boolean): void {
-  const wanted = routeFiles.keys().filter(isWanted);
-  void Promise.allSettled(wanted.map((file) => routeFiles<unknown>(file)));
+  const wanted = [...routeCode].filter(([file]) => isWanted(file));
+  void Promise.allSettled(wanted.map(([, code]) => code.fetch()));
 }

@@ -1,25 +1,19 @@
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { lazyCode, LazyView } from '@/platform/lazy-code';
 import { Stack } from '@/ui/layout';
-import { LoadingState } from '@/ui/loading-state';
 import { OtherRuns } from './other-runs';
 import type { TabProps } from './tab-props';
 
 /** Dragging needs two large libraries, which this keeps out of the web app's first download. */
-async function loadEditor() {
-  return { default: (await import('@/features/syllabus/editor/syllabus-editor')).SyllabusEditor };
-}
-
-const SyllabusEditor = lazy(loadEditor);
+const editorCode = lazyCode(() => import('@/features/syllabus/editor/syllabus-editor'));
 
 // Fetched along with the course editor, so that it also opens once the network has gone.
-void Promise.allSettled([loadEditor()]);
+void Promise.allSettled([editorCode.fetch()]);
 
 export function SyllabusTab({ course }: TabProps): ReactNode {
   return (
     <Stack gap="xl">
-      <Suspense fallback={<LoadingState />}>
-        <SyllabusEditor course={course} />
-      </Suspense>
+      <LazyView code={editorCode}>{(code) => <code.SyllabusEditor course={course} />}</LazyView>
       <OtherRuns courseId={course.id} />
     </Stack>
   );

@@ -1,0 +1,22 @@
+// It must come first, for Fast Refresh.
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+import { withLazyRoutes } from '@/platform/navigation/web-routes';
+import { started } from './start';
+
+// The first download: the layouts, Home and the ways in. Each other screen is fetched on its own.
+const firstRoutes = require.context(
+  '../app',
+  true,
+  /(_layout|\(menu\)\/index|\(auth\)\/(sign-in|register))\.tsx$/,
+);
+const routes = withLazyRoutes(firstRoutes);
+
+function App(): ReactNode {
+  return <ExpoRoot context={routes} />;
+}
+
+// The router writes `/` into the address bar unless every layout is there at its first render.
+void started.then(() => registerRootComponent(App));
