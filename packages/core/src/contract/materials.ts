@@ -5,7 +5,6 @@ import type { Routes } from './route.ts';
 import { inSection, syllabusItem } from './syllabus.ts';
 
 export const materialKinds = ['video', 'document', 'link', 'page'] as const;
-export type MaterialKind = (typeof materialKinds)[number];
 
 /** As a syllabus lists it, which is without a page's text. */
 export const material = syllabusItem.extend({

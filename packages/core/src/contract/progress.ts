@@ -22,7 +22,6 @@ const itemProgress = z.object({
   /** Null until some of its present video has been played. */
   watchedPct: z.number().nullable(),
 });
-export type ItemProgress = z.output<typeof itemProgress>;
 
 const courseProgress = z.object({
   done: z.int(),

@@ -37,7 +37,7 @@ export function followingReleases(
   });
 }
 
-export interface DatedWork {
+interface DatedWork {
   id: string;
   opensAt: Date | null;
   dueAt: Date | null;
