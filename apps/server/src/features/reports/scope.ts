@@ -97,8 +97,8 @@ export interface Seat {
 }
 
 /** Everyone with an active or completed enrollment, by name. */
-export function listSeats({ db }: Context, scope: Scope): Promise<Seat[]> {
-  return db
+export async function listSeats({ db }: Context, scope: Scope): Promise<Seat[]> {
+  const seats = await db
     .select({
       courseId: enrollments.courseId,
       memberId: members.id,
@@ -117,4 +117,7 @@ export function listSeats({ db }: Context, scope: Scope): Promise<Seat[]> {
       ),
     )
     .orderBy(sql`lower(${members.name})`, members.id);
+  // As the screens order them: the database may put Şule after Zoe.
+  const { compare } = new Intl.Collator('en');
+  return seats.sort((one, other) => compare(one.name, other.name));
 }
