@@ -243,4 +243,7 @@ test('names and headings stay in view at 1,000 rows', async ({ page, school, ope
   await expect(button(page, 'Sort by Work 20, Homework')).toBeInViewport({ ratio: 0.9 });
   await expect(button(page, 'Sort by Work 1, Homework')).not.toBeInViewport();
   expect(await names(page).count()).toBeLessThan(80);
+
+  await button(page, 'Sort by Work 20, Homework').click();
+  await expect(cell(page, 'Person 0001, Work 20, Homework: 80%')).toBeInViewport();
 });

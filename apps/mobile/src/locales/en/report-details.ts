@@ -18,6 +18,11 @@ export const reportDetails = {
     present: 'Present',
     absent: 'Absent',
   },
+  tallies: {
+    missing: '{{count}} missing',
+    waiting: '{{count}} waiting',
+    absent: '{{count}} missed',
+  },
   grid: {
     legend: 'What the marks mean',
     profile: 'Open profile',
@@ -38,6 +43,7 @@ export const reportDetails = {
   },
   outcomes: {
     groupMastery: 'Group mastery',
+    lowest: 'Lowest: {{tag}}, {{percent}}',
     behind: 'The questions behind it',
     export: 'Questions as CSV',
     bands: { low: 'Under 50%', fair: '50–69%', good: '70–89%', high: '90% and up' },
@@ -125,6 +131,8 @@ export const reportDetails = {
     people: 'People',
     opened: 'Opened',
     watched: 'Watched',
+    openedHint: 'The share of participants who opened each',
+    openedAndWatched: '{{opened}} · {{watched}} watched',
     watchedHint: 'On average, by those who played it',
     lastActive: 'Last active',
     lastOpened: 'Last opened',

@@ -13,7 +13,7 @@ import { EmptyTab } from './empty-tab';
 import { explainDetails } from './explain-details';
 import type { GridColumn } from './grid/columns';
 import { PeopleGrid } from './grid/people-grid';
-import { flagMark, percentMark, registerMark } from './marks';
+import { flagMark, percentMark, registerMark, tallyMark } from './marks';
 import { percentBar } from './percent-bar';
 import type { Loaded, Report } from './report';
 
@@ -41,7 +41,7 @@ function Attendance({ report, filter, onRefresh }: Loaded<'attendance'>): ReactN
   };
   const columns = sessions.map((session, index): Column => ({
     title: sessionTitle(session),
-    detail: format.date(session.startsAt),
+    detail: `${format.weekday(session.startsAt)} ${format.dayAndMonth(session.startsAt)}`,
     markOf: (row) => registerMark(row.marks[index]),
     rankOf({ marks }) {
       const mark = marks[index];
@@ -52,9 +52,10 @@ function Attendance({ report, filter, onRefresh }: Loaded<'attendance'>): ReactN
       onPress: () => openRegister(session.id),
     },
   }));
-  const bars = sessions.map(({ id, startsAt, attendancePct }, index) => ({
+  const latest = sessions.findLast(({ hasRegister }) => hasRegister);
+  const bars = sessions.map(({ id, startsAt, attendancePct }) => ({
     ...percentBar(format.dayAndMonth(startsAt), attendancePct, () => openRegister(id)),
-    stressed: index === sessions.length - 1,
+    stressed: id === latest?.id,
   }));
   const perSession = t('reportDetails.attendance.perSession');
 
@@ -74,6 +75,9 @@ function Attendance({ report, filter, onRefresh }: Loaded<'attendance'>): ReactN
           title={perSession}
           label={t('reportDetails.attendance.export')}
         />
+      }
+      glanceOf={({ marks }) =>
+        tallyMark('absent', marks.filter((mark) => mark === 'absent').length)
       }
       legend={registerMarks.map(flagMark)}
       how={[...explain('attendance'), ...explainDetails('sessionRate')]}

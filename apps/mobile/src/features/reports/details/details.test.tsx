@@ -31,7 +31,7 @@ test('on a phone the gradebook is a list of people, who unfold to their work', a
   serve(reports.gradebook, gradebook);
   const app = await openTab('gradebook');
 
-  await press('Tomas, Average: No data');
+  await press('Tomas, Average: No data, 1 missing');
   expect(screen.getByText('Missing')).toBeVisible();
   await type('Search people', 'mina');
   expect(screen.queryByText('Tomas')).toBeNull();
@@ -76,6 +76,7 @@ test('an outcome opens onto its questions', async () => {
   });
   const app = await openTab('outcomes');
 
+  expect(await screen.findByText('Lowest: Joins, 50%')).toBeVisible();
   await press('Joins: 50%');
   await press(/Which join/);
   expect(app.pathname()).toBe('/reports/assessments/a1');
@@ -121,7 +122,7 @@ test('a video opens onto how much each person watched', async () => {
   });
   await openTab('engagement');
 
-  await press(/^Intro, Video/);
+  await press('Intro: 100% · 40% watched');
   expect(await screen.findByRole('button', { name: /^Mina,.*Watched 40%/ })).toBeVisible();
 });
 

@@ -9,7 +9,7 @@ import { FewBars } from './few-bars';
 import type { GridColumn } from './grid/columns';
 import { PeopleGrid } from './grid/people-grid';
 import { openAssessmentReport, openSubmission } from './links';
-import { flagMark, gradeMark, percentMark } from './marks';
+import { flagMark, gradeMark, gradeTallies, percentMark } from './marks';
 import { percentBar } from './percent-bar';
 import type { Loaded, Report } from './report';
 
@@ -50,6 +50,7 @@ function Gradebook({ report, filter, onRefresh }: Loaded<'gradebook'>): ReactNod
       totalLabel={t('reportDetails.gradebook.groupAverage')}
       totalsTitle={t('reportDetails.gradebook.groupAverage')}
       totalsChart={<FewBars bars={bars} />}
+      glanceOf={(row) => gradeTallies(row.cells)}
       legend={(['late', 'missing', 'waiting', 'returned', 'excused'] as const).map(flagMark)}
       how={[...explainDetails('grade'), ...explain('score')]}
       onRefresh={onRefresh}

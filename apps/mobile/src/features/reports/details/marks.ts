@@ -24,6 +24,12 @@ export function flagMark(flag: Flag): Mark {
   return { ...looks[flag], text: word, spoken: word };
 }
 
+/** "2 missing", or nothing where there are none. */
+export function tallyMark(flag: 'missing' | 'waiting' | 'absent', count: number): Mark[] {
+  const spoken = i18n.t(`reportDetails.tallies.${flag}`, { count });
+  return count > 0 ? [{ ...looks[flag], spoken }] : [];
+}
+
 function blankMark(spoken: string): Mark {
   return { text: formatPercent(null), spoken };
 }
@@ -41,6 +47,13 @@ const standingFlags: Partial<Record<Standing, Flag>> = {
   returned: 'returned',
   excused: 'excused',
 };
+
+export function gradeTallies(cells: (GradeCell | null)[]): Mark[] {
+  const flags = cells.map((cell) => cell && standingFlags[cell.standing]);
+  return (['missing', 'waiting'] as const).flatMap((flag) =>
+    tallyMark(flag, flags.filter((each) => each === flag).length),
+  );
+}
 
 /** A score shows where there is one, with the sign of whatever else there is to know. */
 export function gradeMark(cell: GradeCell | null | undefined): Mark {

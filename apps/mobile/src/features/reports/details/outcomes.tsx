@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/platform/api';
+import { i18n } from '@/platform/i18n';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
@@ -11,7 +12,7 @@ import type { Filter } from '../parts/use-report-filter';
 import { courseTab } from './course-tab';
 import { EmptyTab } from './empty-tab';
 import { explainDetails } from './explain-details';
-import type { GridColumn } from './grid/columns';
+import type { GridColumn, Mark } from './grid/columns';
 import { MarkView } from './grid/mark-view';
 import { PeopleGrid } from './grid/people-grid';
 import { openAssessmentReport } from './links';
@@ -21,6 +22,16 @@ import type { Loaded, Report } from './report';
 
 type Column = GridColumn<Report<'outcomes'>['rows'][number]>;
 type Outcome = Report<'outcomes'>['outcomes'][number];
+
+function weakestOf(mastery: (number | null)[], outcomes: Outcome[]): Mark[] {
+  const lowest = Math.min(...mastery.filter((percent) => percent !== null));
+  const tag = outcomes[mastery.indexOf(lowest)]?.tag;
+  if (tag === undefined) return [];
+  const mark = heatMark(lowest);
+  return [
+    { ...mark, spoken: i18n.t('reportDetails.outcomes.lowest', { tag, percent: mark.spoken }) },
+  ];
+}
 
 function Outcomes({ report, filter, onRefresh }: Loaded<'outcomes'>): ReactNode {
   const { t } = useTranslation();
@@ -61,6 +72,7 @@ function Outcomes({ report, filter, onRefresh }: Loaded<'outcomes'>): ReactNode 
             label={t('reportDetails.outcomes.export')}
           />
         }
+        glanceOf={(row) => weakestOf(row.mastery, outcomes)}
         legend={heatLegend()}
         how={explainDetails('mastery')}
         onRefresh={onRefresh}

@@ -3,16 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { api } from '@/platform/api';
 import { useFormat } from '@/platform/format';
 import { EmptyState } from '@/ui/empty-state';
+import { useIsWide } from '@/ui/use-is-wide';
+import { ChartCard } from '../../parts/chart-card';
 import { countColumn, percentColumn } from '../../parts/columns';
 import { ExportButton } from '../../parts/export-button';
 import { PeopleTable } from '../../parts/people-table';
 import { ShortTable } from '../../parts/short-table';
 import { courseTab } from '../course-tab';
 import { explainDetails } from '../explain-details';
+import { FewBars } from '../few-bars';
 import { InlineHow } from '../inline-how';
 import { openItemReport } from '../links';
 import type { Loaded, Report } from '../report';
-import { itemKind, itemTitle, type Item } from './item-words';
+import { itemKind, itemReach, itemTitle, type Item } from './item-words';
 import { timeColumn } from './time-column';
 
 type Person = Report<'engagement'>['rows'][number];
@@ -53,7 +56,9 @@ function Engagement({ report, filter, onRefresh }: Loaded<'engagement'>): ReactN
 
 function Materials({ report, filter }: Omit<Loaded<'engagement'>, 'onRefresh'>): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const title = t('reportDetails.engagement.materials');
+  const how = explainDetails('opened', 'watched', 'lastActive');
   if (report.items.length === 0) {
     return (
       <EmptyState
@@ -63,10 +68,23 @@ function Materials({ report, filter }: Omit<Loaded<'engagement'>, 'onRefresh'>):
       />
     );
   }
+  if (!isWide) {
+    const bars = report.items.map((item) => ({
+      label: itemTitle(item),
+      value: item.openedPct,
+      text: itemReach(item),
+      onPress: () => openItemReport(item.id, filter),
+    }));
+    return (
+      <ChartCard title={title} detail={t('reportDetails.engagement.openedHint')} how={how}>
+        <FewBars bars={bars} first={5} />
+      </ChartCard>
+    );
+  }
   return (
     <ShortTable<Item>
       title={title}
-      action={<InlineHow label={title} how={explainDetails('opened', 'watched', 'lastActive')} />}
+      action={<InlineHow label={title} how={how} />}
       rows={report.items}
       lead={{ title: t('reportDetails.engagement.material'), text: itemTitle, detail: itemKind }}
       columns={[

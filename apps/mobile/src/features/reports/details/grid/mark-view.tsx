@@ -33,6 +33,7 @@ export function MarkView({ mark: { text, icon, paint }, fills, bold, chevron }: 
 const styles = StyleSheet.create({
   mark: {
     minHeight: 28,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,13 +1,20 @@
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Animated, FlatList, StyleSheet, type FlatListProps, type ViewProps } from 'react-native';
 
-export type PanesProps<Row> = FlatListProps<Row> & { contentWidth: number };
+export type PanesProps<Row> = FlatListProps<Row> & {
+  contentWidth: number;
+  /** When it changes, the list returns to its top and keeps its place sideways. */
+  order: unknown;
+};
 
 const ScrolledAcross = createContext<Animated.Value | number>(0);
 
 /** A list that also scrolls sideways. A tablet's scroll views go one way each, so it takes two. */
-export function Panes<Row>({ contentWidth, ...list }: PanesProps<Row>): ReactNode {
+export function Panes<Row>({ contentWidth, order, ...list }: PanesProps<Row>): ReactNode {
   const [x] = useState(() => new Animated.Value(0));
+  const view = useRef<FlatList<Row>>(null);
+  useEffect(() => view.current?.scrollToOffset({ offset: 0, animated: false }), [order]);
+
   return (
     <Animated.ScrollView
       horizontal
@@ -19,7 +26,7 @@ export function Panes<Row>({ contentWidth, ...list }: PanesProps<Row>): ReactNod
       contentContainerStyle={styles.across}
     >
       <ScrolledAcross value={x}>
-        <FlatList {...list} style={{ width: contentWidth }} />
+        <FlatList {...list} ref={view} style={{ width: contentWidth }} />
       </ScrolledAcross>
     </Animated.ScrollView>
   );

@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactNode } from 'react';
+import { useEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
 import { FlatList, View, type ViewProps } from 'react-native';
 import { HEAD_HEIGHT, NAME_WIDTH } from './metrics';
 import type { PanesProps } from './panes';
@@ -13,7 +13,7 @@ const STEPS: Record<string, [down: number, across: number]> = {
 };
 
 function stopsIn(row: Element | null): HTMLElement[] {
-  return [...(row?.querySelectorAll<HTMLElement>('[tabindex]') ?? [])];
+  return Array.from(row?.querySelectorAll<HTMLElement>('[tabindex]') ?? []);
 }
 
 /** Arrow keys move between cells, so that Tab can pass over thousands of them. */
@@ -33,7 +33,14 @@ function moveFocus(event: KeyboardEvent<HTMLElement>): void {
 }
 
 /** One element scrolls both ways, so the browser itself holds the names and headings in place. */
-export function Panes<Row>({ contentWidth, ...list }: PanesProps<Row>): ReactNode {
+export function Panes<Row>({ contentWidth, order, ...list }: PanesProps<Row>): ReactNode {
+  const view = useRef<FlatList<Row>>(null);
+  useEffect(() => {
+    // The list's own `scrollToOffset` would also return to the first column.
+    const scroller: unknown = view.current?.getScrollableNode();
+    if (scroller instanceof HTMLElement) scroller.scrollTo({ top: 0 });
+  }, [order]);
+
   // React Native's types describe neither these styles nor the browser's events.
   const bothWays: object = {
     overflowX: 'auto',
@@ -45,6 +52,7 @@ export function Panes<Row>({ contentWidth, ...list }: PanesProps<Row>): ReactNod
     <FlatList
       {...list}
       {...keyboard}
+      ref={view}
       style={bothWays}
       contentContainerStyle={{ minWidth: contentWidth }}
     />

@@ -30,6 +30,8 @@ interface Props<Row> {
   totalsChart: ReactNode;
   /** The export of those totals, where they have one of their own. */
   totalsExport?: ReactNode;
+  /** What stands out in a row. A phone shows it before the row is unfolded. */
+  glanceOf: (row: Row) => Mark[];
   legend: readonly Mark[];
   how: Explanation[];
   isHeatMap?: boolean;
@@ -96,6 +98,7 @@ export function PeopleGrid<Row extends GridPerson>(props: Props<Row>): ReactNode
       rows={found}
       columns={columns.filter(({ isOverall }) => !isOverall)}
       lead={sortedBy ?? columns.find(({ isOverall }) => isOverall)}
+      glanceOf={props.glanceOf}
       empty={nobody}
       onRefresh={props.onRefresh}
       header={

@@ -3,20 +3,21 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gutters, useScrolling } from '@/ui/screen-frame';
 import { space } from '@/ui/theme';
-import type { GridPerson, NamedColumn } from './columns';
+import type { GridPerson, Mark, NamedColumn } from './columns';
 import { PersonCard } from './person-card';
 
 interface Props<Row> {
   rows: readonly Row[];
   columns: readonly NamedColumn<Row>[];
   lead: NamedColumn<Row> | undefined;
+  glanceOf: (row: Row) => Mark[];
   header: ReactNode;
   empty: ReactNode;
   onRefresh: () => unknown;
 }
 
 export function PersonList<Row extends GridPerson>(props: Props<Row>): ReactNode {
-  const { rows, columns, lead, header, empty, onRefresh } = props;
+  const { rows, columns, lead, glanceOf, header, empty, onRefresh } = props;
   // Kept here, since the list recycles its cards.
   const [unfolded, setUnfolded] = useState<Record<string, boolean>>({});
   return (
@@ -32,6 +33,7 @@ export function PersonList<Row extends GridPerson>(props: Props<Row>): ReactNode
               row={item}
               columns={columns}
               lead={lead}
+              glance={glanceOf(item)}
               isOpen={isOpen}
               onToggle={() => setUnfolded({ ...unfolded, [item.memberId]: !isOpen })}
             />
