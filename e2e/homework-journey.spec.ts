@@ -55,9 +55,12 @@ test('homework is set with a rubric, handed in late, graded, returned, redone an
     ]);
   });
 
-  await test.step('returned', async () => {
+  await test.step('returned, with the penalty waived', async () => {
     await page.goto(`/assessments/${id}/roster`);
     await row(page, 'Ada').click();
+    await button(page, 'More for this hand-in').click();
+    await page.getByText('Waive the late penalty').click();
+    await expect(shown(page, '7.5 / 10')).toBeVisible();
     await button(page, 'Return').click();
     await fill(page, { 'What should change?': 'Page 2 is cut off.' });
     await button(page, 'Return to Ada').click();
@@ -80,8 +83,6 @@ test('homework is set with a rubric, handed in late, graded, returned, redone an
     await level(page, 'Accuracy', 2).click();
     await level(page, 'Clarity', 2).click();
     await fill(page, { Feedback: 'Now it is all there.' });
-    await button(page, 'More for this hand-in').click();
-    await page.getByText('Waive the late penalty').click();
     await expect(shown(page, '10 / 10')).toBeVisible();
     await button(page, 'Save and next').click();
     await button(page, 'Back to the list').click();
