@@ -36,9 +36,9 @@ function moveFocus(event: KeyboardEvent<HTMLElement>): void {
 export function Panes<Row>({ contentWidth, order, ...list }: PanesProps<Row>): ReactNode {
   const view = useRef<FlatList<Row>>(null);
   useEffect(() => {
-    // The list's own `scrollToOffset` would also return to the first column.
+    // react-native-web replaces `scrollTo` with one that also returns to the first column.
     const scroller: unknown = view.current?.getScrollableNode();
-    if (scroller instanceof HTMLElement) scroller.scrollTo({ top: 0 });
+    if (scroller instanceof HTMLElement) scroller.scroll({ top: 0 });
   }, [order]);
 
   // React Native's types describe neither these styles nor the browser's events.
