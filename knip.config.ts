@@ -8,11 +8,17 @@ export default {
       ignoreDependencies: ['prettier'],
     },
     'apps/mobile': {
-      // Metro picks the twins by platform, so nothing imports them by name.
-      entry: ['index.js', 'metro.config.js', 'src/**/*.{web,ios,android,native}.{ts,tsx}'],
+      entry: [
+        'index.js',
+        'metro.config.js',
+        // Metro picks the twins by platform, so nothing imports them by name.
+        'src/**/*.{web,ios,android,native}.{ts,tsx}',
+        // It stands in for the whole of expo-video.
+        'src/testing/video.ts',
+      ],
       babel: true,
-      // expo-font loads it without declaring it.
-      ignoreDependencies: ['expo-asset'],
+      // expo-font loads the first without declaring it; expo-router's `Tabs` is the second.
+      ignoreDependencies: ['expo-asset', '@react-navigation/bottom-tabs'],
     },
     'apps/server': {},
     'packages/core': { includeEntryExports: true },

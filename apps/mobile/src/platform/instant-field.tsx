@@ -35,7 +35,7 @@ export function useZoneHint(): string {
 }
 
 /** A date and a time on the institution's clock. It holds an ISO 8601 instant. */
-export function InstantInput({
+function InstantInput({
   value = null,
   onChange,
   label,

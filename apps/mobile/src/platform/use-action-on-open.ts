@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useAction } from './actions';
 import { useIsOnline } from './network';
 
-export interface OpeningAction<Result> {
+interface OpeningAction<Result> {
   result?: Result;
   error?: unknown;
   /** Forgets the outcome, and writes again. */

@@ -1,5 +1,5 @@
 /** Text with the part of it that is selected. */
-export interface Selected {
+interface Selected {
   text: string;
   start: number;
   end: number;

@@ -2,11 +2,9 @@ import { weekdays } from '@lectern/core/rules/schedule';
 import { format } from 'date-fns/format';
 import { setISODay } from 'date-fns/setISODay';
 import type { ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
 
 import { ChoiceInput } from './choice-field';
 import type { FieldProps } from './field';
-import { useField, type Binding, type Unbound } from './use-field';
 
 type Props = FieldProps & { value: readonly number[]; onChange: (weekdays: number[]) => void };
 
@@ -29,13 +27,4 @@ export function WeekdaysInput({ onChange, ...input }: Props): ReactNode {
       onChange={(chosen) => onChange(weekdays.filter((weekday) => chosen.includes(weekday)))}
     />
   );
-}
-
-export function WeekdaysField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...input
-}: Binding<Values, Output> & Unbound<Props>): ReactNode {
-  const { value, onChange, error } = useField<number[], Values, Output>({ control, name });
-  return <WeekdaysInput {...input} value={value ?? []} onChange={onChange} error={error} />;
 }

@@ -34,13 +34,13 @@ export interface Held<Name extends string = string> {
   failure: unknown;
 }
 
-export interface Progress {
+interface Progress {
   isSaving: boolean;
   held: Held[];
   fieldErrors: [path: string, sentence: string][];
 }
 
-export interface Autosaver<Saved> {
+interface Autosaver<Saved> {
   subscribe(this: void, listener: () => void): () => void;
   progress(this: void): Progress;
   /** Takes in a newer record, except where the user has typed. */
