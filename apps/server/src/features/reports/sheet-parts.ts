@@ -29,9 +29,9 @@ export function sheetOf<Row>(rows: Row[], columns: Column<Row>[]): Sheet {
   };
 }
 
-export const pct = (percent: number | null | undefined) =>
+export const pct = (percent: number | null | undefined): Cell =>
   typeof percent === 'number' ? shownPercent(percent) : null;
-export const rounded = (value: number | null, digits: number) =>
+export const rounded = (value: number | null, digits: number): Cell =>
   value === null ? null : Number(value.toFixed(digits));
 
 export function when(instant: string | null, timeZone: string): Cell {
@@ -40,9 +40,14 @@ export function when(instant: string | null, timeZone: string): Cell {
   return `${day} ${time}`;
 }
 
-export const who: Column<{ name: string; group: string | null }>[] = [
-  ['Name', (row) => row.name],
-  ['Group', (row) => row.group],
+interface Person {
+  name: string;
+  group: string | null;
+}
+
+export const who: Column<Person>[] = [
+  ['Name', (row: Person): Cell => row.name],
+  ['Group', (row: Person): Cell => row.group],
 ];
 
 export type Reply<Name extends SheetName> = ReplyOf<Contract['reports'][Name]>;

@@ -22,7 +22,7 @@ export const presets = {
   thisYear: (today: string): Days => ({ from: `${today.slice(0, 4)}-01-01`, to: today }),
 };
 
-export type Preset = keyof typeof presets;
+type Preset = keyof typeof presets;
 
 export const presetNames = Object.keys(presets) as Preset[];
 
