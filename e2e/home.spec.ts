@@ -115,7 +115,7 @@ test('a participant is led to the catalogue, and back to a held seat', async ({
   await expect(page).toHaveURL('/catalogue');
 
   await mina.api.enrollments.enrol({ id: course.id });
-  await page.getByRole('link', { name: 'Home' }).click();
+  await page.getByRole('link', { name: 'Home', exact: true }).click();
   await page.getByRole('button', { name: /Finish paying for Data Analysis.*until 10:3\d/ }).click();
 
   await expect(page).toHaveURL(`/courses/${course.id}/checkout`);
