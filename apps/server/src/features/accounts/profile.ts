@@ -3,6 +3,8 @@ import { and, eq } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import type { InputOf, ResultOf } from '../../platform/http/router.ts';
 import { found } from '../../platform/problem.ts';
+import { forgetCommentsOf } from '../comments/forget.ts';
+import { forgetSavedCommentsOf } from '../grading/saved-comments.ts';
 import { readInstitution } from '../institutions/settings.ts';
 import { institutions } from '../institutions/tables.ts';
 import { members } from '../members/tables.ts';
@@ -50,6 +52,8 @@ export async function updateProfile(
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
   const user = await lockOwnUser(context, userId);
   await anonymiseMembers(context, userId);
+  await forgetCommentsOf(context, userId);
+  await forgetSavedCommentsOf(context, userId);
   await endSignInsOf(context, userId);
   await forgetCodesOf(context, user);
   await context.db

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { handIn } from '../../scenario/homework.ts';
+import { PASSWORD } from '../../scenario/people.ts';
 import { outcomesOf, refusal, serverForTests } from '../../testing/api-tests.ts';
 import { foundClass } from '../../testing/homework-class.ts';
 
@@ -98,4 +99,21 @@ test("an archived course's threads can be read, but take nothing and wait for no
   );
   expect((await ada.api.comments.list({ id })).items).toHaveLength(1);
   expect(await waitingFor(trainer)).toEqual([]);
+});
+
+test("deleting an account takes the person's comments, and the threads about them", async () => {
+  const { ada, ben, admin, trainer, assessmentId, id } = await handedIn();
+  const bens = await handIn(ben, assessmentId);
+  await ada.api.comments.add({ id, body: 'I was in hospital.' });
+  await admin.api.comments.add({ id, body: 'Get well, Ada.' });
+  await trainer.api.comments.add({ id: bens.id, body: 'Call me at home.' });
+  await ben.api.comments.add({ id: bens.id, body: 'I will.' });
+
+  for (const { api } of [ada, trainer])
+    await api.accounts.deleteAccount({ currentPassword: PASSWORD });
+
+  expect((await admin.api.comments.list({ id })).items).toEqual([]);
+  expect((await admin.api.comments.list({ id: bens.id })).items).toMatchObject([
+    { body: 'I will.' },
+  ]);
 });

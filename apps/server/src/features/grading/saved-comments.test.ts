@@ -1,8 +1,11 @@
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { PASSWORD } from '../../scenario/people.ts';
 import { serverForTests } from '../../testing/api-tests.ts';
 import { foundClass } from '../../testing/homework-class.ts';
+import { savedComments } from './tables.ts';
 
-const { url } = await serverForTests();
+const { url, context } = await serverForTests();
 
 const bodiesOf = async ({ api }) =>
   (await api.grading.savedComments()).items.map(({ body }) => body);
@@ -30,4 +33,16 @@ test('the 51st is refused', async () => {
     status: 409,
   });
   expect(await bodiesOf(trainer)).toHaveLength(50);
+});
+
+test("they are deleted with their trainer's account", async () => {
+  const { trainer, admin } = await foundClass(url);
+  for (const { api } of [trainer, admin]) await api.grading.saveComment({ body: 'Well argued' });
+
+  await trainer.api.accounts.deleteAccount({ currentPassword: PASSWORD });
+
+  expect(
+    await context.db.$count(savedComments, eq(savedComments.memberId, trainer.member.id)),
+  ).toBe(0);
+  expect(await bodiesOf(admin)).toEqual(['Well argued']);
 });

@@ -1,8 +1,9 @@
 import { MAX_SAVED_COMMENTS, type SavedComment } from '@lectern/core/contract/grading';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { only } from '../../platform/database/queries.ts';
 import { found, Problem } from '../../platform/problem.ts';
+import { members } from '../members/tables.ts';
 import { savedComments } from './tables.ts';
 
 export function listSavedComments({ db }: Context, caller: Caller): Promise<SavedComment[]> {
@@ -38,4 +39,9 @@ export async function deleteSavedComment(
 ): Promise<void> {
   const mine = and(eq(savedComments.id, id), eq(savedComments.memberId, caller.memberId));
   found(await db.delete(savedComments).where(mine).returning());
+}
+
+export async function forgetSavedCommentsOf({ db }: Context, userId: string): Promise<void> {
+  const own = db.select({ id: members.id }).from(members).where(eq(members.userId, userId));
+  await db.delete(savedComments).where(inArray(savedComments.memberId, own));
 }
