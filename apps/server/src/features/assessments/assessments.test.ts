@@ -175,6 +175,23 @@ describe('editing', () => {
     expect(edited).toMatchObject({ title: 'Charts', totalPoints: 4, passPct: 0 });
   });
 
+  test('until someone has started, it can be made a draft, deleted and brought back', async () => {
+    const { trainer, ada, homework } = await foundClass(url);
+    const { assessments, syllabus } = trainer.api;
+    const { id } = await homework();
+    const isListed = async () =>
+      (await ada.api.assessments.mine()).items.some((work) => work.id === id);
+
+    await assessments.update({ id, status: 'draft' });
+    expect(await isListed()).toBe(false);
+    await assessments.update({ id, status: 'open' });
+    await syllabus.removeItem({ id });
+    expect(await isListed()).toBe(false);
+    expect((await refusal(draft(ada, id))).code).toBe('not_found');
+    await syllabus.restoreItem({ id });
+    expect(await isListed()).toBe(true);
+  });
+
   test('once someone has started, it cannot be deleted or made a draft', async () => {
     const { trainer, ada, courseId, homework } = await foundClass(url);
     const week = await trainer.api.syllabus.createSection({ id: courseId, title: 'Week 1' });

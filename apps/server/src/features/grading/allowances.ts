@@ -3,7 +3,6 @@ import { REDO_DAYS } from '@lectern/core/contract/grading';
 import { extendDates, secondsLate } from '@lectern/core/rules/deadlines';
 import { attemptsUsed, type Allowance } from '@lectern/core/rules/standing';
 import { addDays } from 'date-fns/addDays';
-import { and, eq } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { toDate } from '../../platform/database/queries.ts';
 import type { InputOf } from '../../platform/http/router.ts';
@@ -14,7 +13,7 @@ import { settleScores } from '../submissions/score.ts';
 import { submissions, type SubmissionRow } from '../submissions/tables.ts';
 import { changeOf, recordChanges } from './history.ts';
 import { lockHandedIn } from './mark.ts';
-import { findWork, lockGraded } from './roster.ts';
+import { attemptsAt, findWork, lockGraded } from './roster.ts';
 import { allowances } from './tables.ts';
 
 async function grant(
@@ -36,11 +35,10 @@ export function lockAttempts(
   assessmentId: string,
   memberId?: string,
 ): Promise<SubmissionRow[]> {
-  const whose = memberId ? eq(submissions.memberId, memberId) : undefined;
   return db
     .select()
     .from(submissions)
-    .where(and(eq(submissions.assessmentId, assessmentId), whose))
+    .where(attemptsAt(assessmentId, memberId))
     .orderBy(submissions.id)
     .for('no key update');
 }

@@ -1,7 +1,7 @@
 import type { Contract } from '@lectern/core/contract';
 import { groupBy } from '@lectern/core/rules/lists';
 import { countingScore, standingOf, type Work } from '@lectern/core/rules/standing';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import type { ResultOf } from '../../platform/http/router.ts';
 import { found, Problem } from '../../platform/problem.ts';
@@ -33,16 +33,21 @@ export async function lockGraded(context: Context, caller: Caller, id: string): 
   return assertGraded(await lockAssessment(context, caller, id));
 }
 
+/** Everyone's attempts at an assessment, or only one member's. */
+export function attemptsAt(assessmentId: string, memberId?: string): SQL | undefined {
+  const whose = memberId ? eq(submissions.memberId, memberId) : undefined;
+  return and(eq(submissions.assessmentId, assessmentId), whose);
+}
+
 export function listAttempts(
   { db }: Context,
   assessmentId: string,
   memberId?: string,
 ): Promise<SubmissionRow[]> {
-  const whose = memberId ? eq(submissions.memberId, memberId) : undefined;
   return db
     .select()
     .from(submissions)
-    .where(and(eq(submissions.assessmentId, assessmentId), whose))
+    .where(attemptsAt(assessmentId, memberId))
     .orderBy(...attemptOrder);
 }
 
