@@ -8,7 +8,7 @@ import { problem, resetServer, serve } from '@/testing/fake-server';
 import { makeMe, signInAs } from '@/testing/members';
 import { makeAttempt } from '@/testing/submissions';
 import { startDrafts } from './start';
-import { currentDrafts, dropEditsShownIn, editAnswer, latestAnswer } from './store';
+import { currentDrafts, dropEditsShownIn, editAnswer, latestAnswer, storageKey } from './store';
 import { flush } from './sync';
 
 const NOW = '2027-03-01T09:00:00.000Z';
@@ -21,6 +21,7 @@ const shownOn = (copy) => latestAnswer(copy, 'essay', currentDrafts().edits[0]).
 const holding = (value, seq) => makeAttempt({ answers: [{ questionId: 'essay', value, seq }] });
 
 async function become(name) {
+  serve(contract.accounts.logout);
   await signOut();
   await signInAs(makeMe('participant', name));
   await wait(0);
@@ -92,6 +93,7 @@ test("A's unsent work is neither shown to B nor sent as B, and goes when A is ba
   setConnected(false);
   await write('By Ada');
   await signOut();
+  await wait(10);
   setConnected(true);
 
   await become('Ben');
@@ -104,6 +106,20 @@ test("A's unsent work is neither shown to B nor sent as B, and goes when A is ba
   expect(saves).toMatchObject([
     { input: { value: 'By Ada' }, headers: { Authorization: 'Bearer token-Ada' } },
   ]);
+});
+
+test('a newer edit from a tab that was closed offline is sent, and not written over', async () => {
+  const saves = serve(saveAnswer, { state: 'saved' });
+  setConnected(false);
+  await write('This tab');
+  const [mine] = currentDrafts().edits;
+  const newer = { ...mine, value: 'The closed tab', seq: mine.seq + 1 };
+  await AsyncStorage.setItem(storageKey('edit', 'try.essay'), JSON.stringify(newer));
+
+  setConnected(true);
+  await wait(2);
+
+  expect(saves.map(({ input }) => input.value)).toEqual(['The closed tab']);
 });
 
 test('a refused answer is kept, and stops a hand-in with the reason', async () => {

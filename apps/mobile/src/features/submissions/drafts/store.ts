@@ -86,6 +86,21 @@ export async function putEdit(edit: Edit): Promise<void> {
   );
 }
 
+/** Takes over newer edits that another tab has stored, since it may have closed without sending. */
+export async function adoptStoredEdits(): Promise<void> {
+  const { memberId } = drafts;
+  if (!memberId) return;
+  const stored = await loadRecords<Edit>(storageKey('edit'));
+  const newer = stored.filter(
+    (edit) => edit.state === 'unsent' && edit.seq > (findEdit(drafts, edit)?.seq ?? -1),
+  );
+  if (newer.length === 0 || drafts.memberId !== memberId) return;
+  const replaced = new Set(newer.map(slotKey));
+  changeDrafts({
+    edits: [...drafts.edits.filter((edit) => !replaced.has(slotKey(edit))), ...newer],
+  });
+}
+
 export function dropEdits(isMeant: (edit: Edit) => boolean): void {
   const dropped = drafts.edits.filter(isMeant);
   if (dropped.length === 0) return;

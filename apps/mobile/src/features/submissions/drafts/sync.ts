@@ -1,8 +1,17 @@
 import { api, ApiError, DeviceError, errorText } from '@/platform/api';
 import { queryClient } from '@/platform/cache';
+import { reportCrash } from '@/platform/crash-reports';
 import { i18n } from '@/platform/i18n';
 import { isOnline } from '@/platform/network';
-import { changeDrafts, currentDrafts, findEdit, needsSending, putEdit, type Edit } from './store';
+import {
+  adoptStoredEdits,
+  changeDrafts,
+  currentDrafts,
+  findEdit,
+  needsSending,
+  putEdit,
+  type Edit,
+} from './store';
 
 const GATHER_MS = 800;
 const RETRY_MS = 5000;
@@ -39,6 +48,7 @@ async function send(edit: Edit): Promise<void> {
 }
 
 async function sendRound(): Promise<void> {
+  await adoptStoredEdits().catch(reportCrash);
   if (!isOnline()) return;
   try {
     for (const slot of unsentEdits()) {
