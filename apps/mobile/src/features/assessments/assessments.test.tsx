@@ -1,7 +1,8 @@
 import { contract } from '@lectern/core/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { serve } from '@/testing/fake-server';
+import { problem, serve } from '@/testing/fake-server';
+import { press, type, waitSeconds } from '@/testing/gestures';
 import { makeMe } from '@/testing/members';
 import { renderApp } from '@/testing/render-app';
 import { mergeEdits } from './merge';
@@ -16,10 +17,36 @@ jest.mock('expo-file-system', () => ({
   },
 }));
 
-const QUESTION_ID = '7b0c9a52-3c1e-4f6a-9d2b-5e8f1a4c6d70';
+async function openEditor(fields = {}) {
+  const questions = ['One?', 'Two?', 'Three?'].map((prompt, order) => ({
+    ...newQuestion('text'),
+    id: `7b0c9a52-3c1e-4f6a-9d2b-5e8f1a4c6d7${order}`,
+    order,
+    prompt,
+    options: [],
+  }));
+  const saved = {
+    ...startingValues('homework'),
+    view: 'staff',
+    id: 'h1',
+    courseId: 'c1',
+    kind: 'homework',
+    status: 'open',
+    title: 'Tables',
+    attemptCount: 0,
+    questions,
+    ...fields,
+  };
+  serve(contract.assessments.get, saved);
+  const updates = serve(contract.assessments.update, saved);
+  await renderApp('/assessments/h1/edit', makeMe('trainer'));
+  return updates;
+}
 
-function press(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
+async function choose(menu, action) {
+  await press(menu);
+  fireEvent.press(await screen.findByText(action));
+  await waitSeconds(1);
 }
 
 test('a file on the phone is imported, and an error shows beside its field', async () => {
@@ -30,14 +57,14 @@ test('a file on the phone is imported, and an error shows beside its field', asy
   await renderApp('/courses/c1/assessments/new?kind=exam', makeMe('trainer'));
 
   fireEvent.press(await screen.findByText('Import'));
-  press('Choose a file');
+  await press('Choose a file');
   expect(await screen.findByText('Numerical questions are not supported.')).toBeTruthy();
-  press('Add 1 question');
-  press('Open exam');
+  await press('Add 1 question');
+  await press('Open exam');
   expect(await screen.findByText('Fill this in.')).toBeTruthy();
 
   fireEvent.changeText(screen.getByLabelText('Title'), 'Final');
-  press('Open exam');
+  await press('Open exam');
   await waitFor(() => expect(created).toHaveLength(1));
   expect(created[0].input).toMatchObject({
     kind: 'exam',
@@ -47,36 +74,81 @@ test('a file on the phone is imported, and an error shows beside its field', asy
 });
 
 test('the preview shows unsaved changes, and closing sends only what changed', async () => {
-  const question = {
-    ...newQuestion('text'),
-    id: QUESTION_ID,
-    order: 0,
-    prompt: 'Why?',
-    options: [],
-  };
-  const saved = {
-    ...startingValues('homework'),
-    view: 'staff',
-    id: 'h1',
-    courseId: 'c1',
-    kind: 'homework',
-    status: 'open',
-    title: 'Tables',
-    attemptCount: 0,
-    questions: [question],
-  };
-  serve(contract.assessments.get, saved);
-  const updates = serve(contract.assessments.update, saved);
-  await renderApp('/assessments/h1/edit', makeMe('trainer'));
+  const updates = await openEditor();
 
   fireEvent.changeText(await screen.findByLabelText('Title'), 'Joins');
-  press('Preview as a participant');
+  await press('Preview as a participant');
   expect(await screen.findByText('Joins')).toBeTruthy();
-  press('Close');
-  press('More actions');
-  fireEvent.press(screen.getByText('Close now'));
+  await press('Close');
+  await choose('More actions', 'Close now');
   await waitFor(() => expect(updates).toHaveLength(1));
   expect(updates[0].input).toEqual({ title: 'Joins', status: 'closed', base: { title: 'Tables' } });
+});
+
+test('a question is duplicated as a new one, and another is moved to a position', async () => {
+  const updates = await openEditor();
+
+  await choose('Options for question 1', 'Duplicate');
+  await choose('Options for question 4', 'Move to…');
+  await type('New position', '1');
+  await press('Move');
+  await press('Save');
+
+  await waitFor(() => expect(updates).toHaveLength(1));
+  expect(updates[0].input.questions.map(({ prompt, id }) => [prompt, Boolean(id)])).toEqual([
+    ['Three?', true],
+    ['One?', true],
+    ['One?', false],
+    ['Two?', true],
+  ]);
+});
+
+test.each([
+  ['Reopen', 'closed', 'open'],
+  ['Back to draft', 'open', 'draft'],
+])('%s turns %s work into %s', async (action, status, wanted) => {
+  const updates = await openEditor({ status });
+  await choose('More actions', action);
+  expect(updates).toMatchObject([{ input: { status: wanted } }]);
+});
+
+test('a draft whose closing date has passed is not said to have opened', async () => {
+  await openEditor({ status: 'draft' });
+  serve(contract.assessments.update, { status: 'closed', questions: [], attemptCount: 0 });
+  await press('Set homework');
+  expect(await screen.findByText('Saved and closed')).toBeOnTheScreen();
+});
+
+test("a survey's menu leads to its answers", async () => {
+  const reads = serve(contract.reports.surveys, problem('not_found'));
+  await openEditor({ kind: 'survey' });
+  await choose('More actions', 'See the answers');
+  await waitFor(() => expect(reads).toMatchObject([{ input: { courseId: 'c1' } }]));
+});
+
+test('deleting asks nothing, and can be undone', async () => {
+  const removals = serve(contract.syllabus.removeItem);
+  const restorals = serve(contract.syllabus.restoreItem);
+  await openEditor();
+
+  await choose('More actions', 'Delete');
+  expect(removals).toMatchObject([{ url: expect.stringContaining('h1') }]);
+  await press('Undo');
+  await waitFor(() => expect(restorals).toHaveLength(1));
+});
+
+test('switching "Hold grades" off offers to release those that are held', async () => {
+  serve(contract.grading.workload, { items: [{ assessmentId: 'h1', waiting: 0, held: 3 }] });
+  const releases = serve(contract.grading.release, { count: 3 });
+  await openEditor({ holdGrades: true });
+
+  fireEvent.press(await screen.findByText('Attempts and results'));
+  await press('Hold grades', 'switch');
+  expect(await screen.findByText('3 grades are held')).toBeOnTheScreen();
+  await press('Release all');
+  await press('Release');
+
+  await waitFor(() => expect(releases).toHaveLength(1));
 });
 
 test("two people's attachments and settings are joined, and only a shared field clashes", () => {

@@ -13,7 +13,7 @@ interface Props {
 
 export function EditorMenu({ saved, save, onDelete }: Props): ReactNode {
   const { t } = useTranslation();
-  const { id, title, kind, status, isFeedback, attemptCount } = saved;
+  const { id, courseId, title, kind, status, isFeedback, attemptCount } = saved;
   const ifStarted = attemptCount > 0 && { disabled: true, detail: t('assessments.menu.started') };
   return (
     <ActionMenuButton
@@ -25,6 +25,12 @@ export function EditorMenu({ saved, save, onDelete }: Props): ReactNode {
             icon: 'people-outline',
             label: t('assessments.menu.results'),
             onPress: () => router.push(`/assessments/${id}/roster`),
+          },
+        status !== 'draft' &&
+          kind === 'survey' && {
+            icon: 'bar-chart-outline',
+            label: t('assessments.menu.answers'),
+            onPress: () => router.push(`/reports/course?course=${courseId}&tab=surveys`),
           },
         status === 'open' && {
           icon: 'lock-closed-outline',

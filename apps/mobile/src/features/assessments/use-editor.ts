@@ -92,7 +92,7 @@ export function useEditor(subject: Subject): Editor {
     const before = base.current?.questions ?? [];
     const mayRegrade =
       kind !== 'survey' && result.attemptCount > 0 && changesScoring(before, result.questions);
-    if (!mayRegrade) toast(status ? t(`assessments.savedAs.${status}`) : t('common.saved'));
+    if (!mayRegrade) toast(status ? t(`assessments.savedAs.${result.status}`) : t('common.saved'));
     const regrades =
       mayRegrade &&
       (await confirm({

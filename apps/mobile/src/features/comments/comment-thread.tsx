@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/platform/actions';
 import { api, errorText } from '@/platform/api';
+import { useKeptValue } from '@/platform/autosave/use-kept-value';
 import { useFormat } from '@/platform/format';
 import { useIsOnline } from '@/platform/network';
 import { usePagedQuery } from '@/platform/queries';
@@ -79,14 +80,16 @@ function Composer(props: { submissionId: string; unansweredId?: string }): React
   const { submissionId, unansweredId } = props;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [body, setBody] = useState('');
+  const [body = '', setBody] = useKeptValue<string>(`comment.${submissionId}`);
   const [error, setError] = useState<string>();
   const dismiss = useAction(api.comments.dismiss);
   const add = useAction(api.comments.add, {
     // Whatever has been typed while it was on its way stays.
-    onSuccess: (sent) => setBody((typed) => (typed.trim() === sent.body ? '' : typed)),
+    onSuccess: (sent) => setBody((typed) => (typed?.trim() === sent.body ? undefined : typed)),
     onError: (failure) => setError(errorText(failure)),
   });
+
+  const unsentHint = body === '' ? undefined : t('comments.unsent');
 
   function send(): void {
     const complaint = contract.comments.add.input.safeParse({ body }).error?.issues[0]?.message;
@@ -99,10 +102,10 @@ function Composer(props: { submissionId: string; unansweredId?: string }): React
       <TextInput
         multiline
         label={t('comments.label')}
-        hint={isOnline ? undefined : t('comments.offline')}
+        hint={isOnline ? unsentHint : t('comments.offline')}
         error={error}
         value={body}
-        onChange={setBody}
+        onChange={(typed) => setBody(() => typed || undefined)}
       />
       <Inline justify="flex-end">
         {unansweredId && (

@@ -1,10 +1,14 @@
 import { contract } from '@lectern/core/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { router } from 'expo-router';
 import { saveDownload } from '@/features/assets/save-download';
+import { hasKeptEdits } from '@/platform/autosave/kept-edits';
+import { signOut } from '@/platform/sign-in';
 import { setConnected } from '@/testing/device';
 import { problem, serve } from '@/testing/fake-server';
-import { press, type } from '@/testing/gestures';
+import { press, type, waitSeconds } from '@/testing/gestures';
 import { makeMe } from '@/testing/members';
 import { renderApp } from '@/testing/render-app';
 import { makeAssignment, makeAttempt, makeQuestion } from '@/testing/submissions';
@@ -95,6 +99,69 @@ test('offline, marks can be given but not saved', async () => {
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
+test('a half-typed comment stays with its hand-in through Save and next, until it is sent', async () => {
+  const [ada, ben] = [makeHandIn('ada', 'Ada'), makeHandIn('ben', 'Ben')];
+  serve(contract.grading.queue, { items: [ada, ben], nextCursor: null });
+  serve(contract.submissions.get, ({ url }) => (url.endsWith('ada') ? ada : ben));
+  serve(contract.grading.mark, ada);
+  serve(contract.comments.add, ({ input }) => input);
+  await renderApp('/grading/ada?state=waiting', trainer);
+  await type('Add a comment', 'See me');
+  await type('Points', '8');
+
+  await press('Save and next');
+  await screen.findByText('2 of 2 to grade');
+  expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('');
+
+  act(() => router.push('/grading/ada'));
+  expect(await screen.findByDisplayValue('See me')).toBeOnTheScreen();
+  await press('Send');
+  await waitSeconds(1);
+  expect(await hasKeptEdits(trainer)).toBe(false);
+});
+
+test('unsaved marks count as unsent work, and signing out takes them off the device', async () => {
+  serve(contract.submissions.get, makeHandIn('ada', 'Ada'));
+  await renderApp('/grading/ada', trainer);
+  await type('Feedback', 'Copied from Ben.');
+  await waitSeconds(0);
+  expect(await hasKeptEdits(trainer)).toBe(true);
+
+  await act(signOut);
+  await waitSeconds(2);
+
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(stored)).not.toContain('Copied from Ben.');
+});
+
+function serveRoster(items) {
+  serve(contract.assessments.get, {
+    ...makeAssignment(),
+    view: 'staff',
+    status: 'open',
+    questions: [],
+  });
+  serve(contract.grading.roster, { items });
+}
+
+test('a draft shows on the roster, and a regrade says that it leaves it alone', async () => {
+  serveRoster([{ id: 'ada', name: 'Ada', standing: 'missing', attempts: [makeAttempt()] }]);
+  serve(contract.grading.regrade, { items: [] });
+  await renderApp('/assessments/tables/roster?regrade=1', trainer);
+  expect(await screen.findByText('1 attempt is still in progress')).toBeOnTheScreen();
+  expect(screen.getByText('Has a draft', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test("the roster leads to the questions' statistics", async () => {
+  serveRoster([{ id: 'ada', name: 'Ada', standing: 'handedIn', attempts: [makeHandIn('a', '')] }]);
+  const app = await renderApp('/assessments/tables/roster', trainer);
+  await screen.findByText('Ada');
+  await press('More for this assessment');
+  await press('Question statistics');
+  await waitSeconds(1);
+  expect(app.pathname()).toBe('/reports/assessments/tables');
+});
+
 test('a roster of 1,000 draws a screenful, is searched without accents, and is downloaded', async () => {
   const person = { standing: 'handedIn', extendedTo: null, scorePct: null, held: false };
   const items = Array.from({ length: 1000 }, (_, n) => ({
@@ -103,13 +170,7 @@ test('a roster of 1,000 draws a screenful, is searched without accents, and is d
     name: n === 999 ? 'Şule' : `Person ${n}`,
     attempts: [makeHandIn(`try-${n}`, '')],
   }));
-  serve(contract.assessments.get, {
-    ...makeAssignment(),
-    view: 'staff',
-    status: 'open',
-    questions: [],
-  });
-  serve(contract.grading.roster, { items });
+  serveRoster(items);
   await renderApp('/assessments/tables/roster', trainer);
 
   expect(await screen.findByText('1000 of 1000')).toBeOnTheScreen();

@@ -7,12 +7,13 @@ import { useFormat } from '@/platform/format';
 import { useApiQuery } from '@/platform/queries';
 import { QueryView } from '@/platform/query-view';
 import { Badge } from '@/ui/badge';
+import { joinDetails } from '@/ui/join-details';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { HandInBadge } from './hand-in-badge';
-import { changeLabel, detailLine, handInLabel } from './labels';
+import { changeLabel, handInLabel } from './labels';
 import { openHandIn } from './queue-filter';
 
 export function AttemptList(props: {
@@ -60,7 +61,7 @@ export function HistorySheet({ assessmentId, person, questions, onClose }: Props
     const number = questions.findIndex(({ id }) => id === questionId) + 1;
     const which =
       number > 0 && questions.length > 1 && t('submissions.question.number', { number });
-    return detailLine(t(`grading.history.events.${event}`), which);
+    return joinDetails(t(`grading.history.events.${event}`), which);
   }
 
   function figuresOf({ event, before, after }: HistoryEntry): ReactNode {
@@ -84,7 +85,7 @@ export function HistorySheet({ assessmentId, person, questions, onClose }: Props
                 <ListRow
                   key={entry.id}
                   title={titleOf(entry)}
-                  detail={detailLine(entry.actorName, format.dateTime(entry.at))}
+                  detail={joinDetails(entry.actorName, format.dateTime(entry.at))}
                   badge={figuresOf(entry)}
                 />
               ))}

@@ -2,11 +2,6 @@ import type { AttemptSummary } from '@lectern/core/contract/assessments';
 import type { Formats } from '@/platform/format';
 import { i18n } from '@/platform/i18n';
 
-/** Joins the parts of a row's second line, leaving out those that do not apply. */
-export function detailLine(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** "Handed in Mon 8 Mar, 08:12". Nothing for a draft. */
 export function handInLabel({ source, submittedAt }: AttemptSummary, format: Formats): string {
   if (source === 'missing') return i18n.t('grading.zeroGiven');

@@ -11,10 +11,10 @@ interface Props {
   assessmentId: string;
   /** How many of its grades are held. */
   count: number;
-  title?: string;
+  detail?: string;
 }
 
-export function ReleaseNotice({ assessmentId, count, title }: Props): ReactNode {
+export function ReleaseNotice({ assessmentId, count, detail }: Props): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const toast = useToast();
@@ -37,7 +37,7 @@ export function ReleaseNotice({ assessmentId, count, title }: Props): ReactNode 
       tone="note"
       icon="lock-closed-outline"
       message={t('grading.roster.heldCount', { count })}
-      detail={title}
+      detail={detail}
     >
       <Button
         compact

@@ -1,4 +1,6 @@
 import type { AttemptSummary, LatePolicy, Standing } from '@lectern/core/contract/assessments';
+import type { Rubric } from '@lectern/core/contract/questions';
+import type { Formats } from '@/platform/format';
 import { i18n } from '@/platform/i18n';
 
 /** "25 hours late". It rounds up, as a penalty does. */
@@ -28,4 +30,13 @@ export function attemptStanding(attempt: AttemptSummary): Standing {
   if (attempt.returnedAt) return 'returned';
   if (attempt.scorePct !== null) return 'graded';
   return attempt.lateSeconds > 0 ? 'late' : 'handedIn';
+}
+
+/** "2: Fully", or only the points where the level has no label. */
+export function levelLabel(
+  { points, label }: Rubric[number]['levels'][number],
+  format: Formats,
+): string {
+  const worth = format.points(points);
+  return label ? i18n.t('submissions.question.level', { points: worth, label }) : worth;
 }

@@ -21,10 +21,14 @@ interface Props {
   standing: Standing;
   /** Shown in place of the word "Graded". */
   scorePct?: number | null;
+  /** A draft with a time limit cannot wait, so it does not look like one that can. */
+  isTimed?: boolean;
 }
 
-export function StandingBadge({ standing, scorePct = null }: Props): ReactNode {
+export function StandingBadge({ standing, scorePct = null, isTimed }: Props): ReactNode {
   const { t } = useTranslation();
+  if (standing === 'draft' && isTimed)
+    return <Badge tone="warning" label={t('submissions.clock.running')} />;
   // Neutral, since a score may as well be a fail.
   if (standing === 'graded' && scorePct !== null) return <Badge label={formatPercent(scorePct)} />;
   return <Badge tone={TONES[standing]} label={t(`submissions.standings.${standing}`)} />;

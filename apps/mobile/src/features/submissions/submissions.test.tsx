@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
+import { noteServerTime } from '@/platform/clock';
 import { uploadFile } from '@/platform/uploads/upload-file';
 import { setConnected } from '@/testing/device';
 import { serve } from '@/testing/fake-server';
@@ -107,6 +108,46 @@ test('a timed exam counts the seconds in front, on from those already reported',
   expect(reports.at(-1).input).toEqual({ focusedSeconds: 140 });
 });
 
+test('a 30-minute exam shows 25:00 after 5 minutes, on a phone that is 10 minutes fast', async () => {
+  await openAttempt({ kind: 'exam', deadlineAt: '2027-03-01T09:30:00Z' });
+  await screen.findByText('Saved');
+  jest.setSystemTime(new Date('2027-03-01T09:10:00Z'));
+  act(() => noteServerTime('2027-03-01T09:00:00Z'));
+  expect(screen.getByText('30:00')).toBeVisible();
+
+  jest.setSystemTime(new Date('2027-03-01T09:15:00Z'));
+  await waitSeconds(0.5);
+
+  expect(screen.getByText('25:00')).toBeVisible();
+});
+
+test("a question's image is fetched with the participant's token", async () => {
+  await openAttempt({ questions: [makeQuestion({ imageAssetId: 'chart' })] });
+  await screen.findByText('Saved');
+  expect(screen.UNSAFE_getByProps({ alt: 'Picture for this question' }).props.source).toMatchObject(
+    {
+      uri: expect.stringContaining('/api/assets/chart'),
+      headers: { Authorization: 'Bearer token-Mina' },
+    },
+  );
+});
+
+test("when another device's answer wins, it says so and can put this one's back", async () => {
+  serve(submissions.saveAnswer, { state: 'outdated' });
+  await openAttempt();
+  await type('Your answer', 'From the phone');
+  const answers = [{ questionId: 'essay', value: 'From the laptop', seq: 9e12 }];
+  serve(submissions.get, makeAttempt({ answers }));
+  await waitSeconds(2);
+  expect(await screen.findByDisplayValue('From the laptop')).toBeVisible();
+
+  const saves = serve(submissions.saveAnswer, { state: 'saved' });
+  await press('Use this device’s answer');
+  await waitSeconds(2);
+
+  expect(saves).toMatchObject([{ input: { value: 'From the phone', seq: 9e12 + 1 } }]);
+});
+
 test('a result shows a score that agrees with its verdict, the key and the thread', async () => {
   const body = 'Revise chapter 2.';
   const comment = { id: 'c', authorName: 'Jonas', body, createdAt: '2027-03-02T09:00:00Z' };
@@ -127,6 +168,12 @@ test('a result shows a score that agrees with its verdict, the key and the threa
   expect(screen.getByLabelText('Mean, Picked, Not correct')).toBeVisible();
   expect(screen.getByText('Outliers pull the mean.')).toBeVisible();
   expect(await screen.findByText(body)).toBeVisible();
+});
+
+test('a started exam says in the list that its clock is running', async () => {
+  serve(assessments.mine, { items: [makeAssignment({ standing: 'draft', timeLimitMin: 30 })] });
+  await renderApp('/homework', mina);
+  expect(await screen.findByText('Clock running')).toBeVisible();
 });
 
 test('closed work is missing but no longer to do, and says why it cannot start', async () => {

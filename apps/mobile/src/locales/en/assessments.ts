@@ -10,6 +10,7 @@ export const assessments = {
   menu: {
     label: 'More actions',
     results: 'Hand-ins and grades',
+    answers: 'See the answers',
     close: 'Close now',
     closeDetail: 'Saves, and takes no more answers',
     reopen: 'Reopen',
@@ -60,6 +61,7 @@ export const assessments = {
     timeLimitMin: 'Empty means no limit. The clock starts with each attempt.',
     passPct: '0 means no pass or fail.',
     holdGrades: 'Nobody sees a grade until you release them together.',
+    stillHeld: 'Switching this off does not release grades that are already held.',
     keysReleased:
       'Those who have handed in see right answers and explanations now, and not only after it closes.',
   },

@@ -2,7 +2,7 @@ export const autosave = {
   status: { saved: 'Saved', saving: 'Saving…', notSaved: 'Not saved' },
   offline: 'Kept on this device until you are back online',
   keptOnDevice: 'Some changes are not saved. They are kept on this device for your next visit.',
-  lostOnSignOut: 'Changes from an editor are only on this device. Signing out deletes them.',
+  lostOnSignOut: 'Some edits, marks or comments are only on this device. Signing out deletes them.',
   failed: '{{label}} is not saved',
   invalid: '{{label}} needs another look',
   conflict: 'A colleague has also changed {{label}}',

@@ -6,6 +6,7 @@ export const comments = {
   you: 'You',
   label: 'Add a comment',
   send: 'Send',
+  unsent: 'It stays on this device until you send it.',
   offline: 'You can send it when you are back online.',
   dismiss: 'No reply needed',
 } as const;

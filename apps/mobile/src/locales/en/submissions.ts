@@ -92,6 +92,7 @@ export const submissions = {
     ratingScale: '1 is the lowest, 5 the highest.',
     rating: '{{rating}} out of 5',
     rubric: 'How it is marked',
+    level: '{{points}}: {{label}}',
     levelOf: '{{points}} of {{most}}',
     blank: 'No answer',
     correct: 'Correct answer',
@@ -123,6 +124,7 @@ export const submissions = {
     signOutAnyway: 'Sign out anyway',
   },
   clock: {
+    running: 'Clock running',
     left: 'Time left: {{time}}',
     upTitle: 'Time is up',
     sending: 'Your answers are being handed in.',

@@ -15,6 +15,7 @@ import { Anchor, useUnfolding } from '../spotlight';
 import type { Editor } from '../use-editor';
 import type { FieldName } from '../values';
 import { DateSetting, mainDateOf, TimeLimit, type DateName } from './date-settings';
+import { HeldGrades } from './held-grades';
 import { LatePolicyFields } from './late-policy';
 
 const DATES: DateName[] = ['opensAt', 'dueAt', 'closesAt'];
@@ -109,7 +110,7 @@ function LateWork({ editor: { form } }: Props): ReactNode {
   );
 }
 
-function Results({ editor: { kind, form } }: Props): ReactNode {
+function Results({ editor: { kind, saved, form } }: Props): ReactNode {
   const { t } = useTranslation();
   const { control } = form;
   const [count, percent, timeLimitMin, holdGrades, keysReleased] = useWatch({
@@ -124,6 +125,15 @@ function Results({ editor: { kind, form } }: Props): ReactNode {
     keysReleased && t('assessments.folds.keyShown'),
   );
   const isExam = kind === 'exam';
+  const switchFor = (name: 'holdGrades' | 'keysReleased'): ReactNode => (
+    <SwitchField
+      inner
+      control={control}
+      name={name}
+      label={t(`assessments.fields.${name}`)}
+      detail={t(`assessments.hints.${name}`)}
+    />
+  );
 
   return (
     <Group
@@ -148,16 +158,9 @@ function Results({ editor: { kind, form } }: Props): ReactNode {
           suffix="%"
         />
       </Anchor>
-      {(['holdGrades', 'keysReleased'] as const).map((name) => (
-        <SwitchField
-          key={name}
-          inner
-          control={control}
-          name={name}
-          label={t(`assessments.fields.${name}`)}
-          detail={t(`assessments.hints.${name}`)}
-        />
-      ))}
+      {switchFor('holdGrades')}
+      {saved && !holdGrades && <HeldGrades assessmentId={saved.id} />}
+      {switchFor('keysReleased')}
     </Group>
   );
 }

@@ -7,10 +7,11 @@ import { useFormat } from '@/platform/format';
 import { useReplyCache } from '@/platform/queries';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
+import { joinDetails } from '@/ui/join-details';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { HandInBadge } from '../hand-in-badge';
-import { detailLine, handInLabel } from '../labels';
+import { handInLabel } from '../labels';
 
 /** Whose work this is, and whatever about it needs a decision. */
 export function HandInHeader({ submission }: { submission: StaffSubmission }): ReactNode {
@@ -29,7 +30,7 @@ export function HandInHeader({ submission }: { submission: StaffSubmission }): R
       <ListRow
         leading={<Avatar name={memberName} />}
         title={memberName}
-        detail={detailLine(
+        detail={joinDetails(
           handInLabel(submission, format),
           attempt > 1 && t('grading.attempt', { number: attempt }),
         )}

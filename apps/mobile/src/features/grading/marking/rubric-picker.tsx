@@ -1,7 +1,7 @@
 import type { Rubric } from '@lectern/core/contract/questions';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { levelLabel } from '@/features/submissions/labels';
 import { useFormat } from '@/platform/format';
 import { Field } from '@/ui/field';
 import { Inline, Stack } from '@/ui/layout';
@@ -27,7 +27,6 @@ export function RubricPicker({
   disabled,
   onChange,
 }: Props): ReactNode {
-  const { t } = useTranslation();
   const format = useFormat();
   const showsKeys = useShowsKeys();
 
@@ -40,13 +39,11 @@ export function RubricPicker({
     <Field error={error}>
       <Stack>
         {rubric.map(({ title, levels }, criterion) => {
-          const options = levels.map((level, value) => {
-            const points = format.points(level.points);
-            const spoken = level.label
-              ? t('grading.marking.level', { points, label: level.label })
-              : points;
-            return { value, label: points, accessibilityLabel: spoken };
-          });
+          const options = levels.map((level, value) => ({
+            value,
+            label: format.points(level.points),
+            accessibilityLabel: levelLabel(level, format),
+          }));
           const picked = picks[criterion];
           return (
             <Stack key={criterion} gap="xs">

@@ -1,10 +1,8 @@
 import type { StaffSubmission } from '@lectern/core/contract/submissions';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useEffect, useState } from 'react';
 import { api, hasCode } from '@/platform/api';
+import { useKeptValue } from '@/platform/autosave/use-kept-value';
 import { useLeaveGuard } from '@/platform/navigation/use-leave-guard';
 import { useReplyCache } from '@/platform/queries';
-import { useMe } from '@/platform/sign-in';
 import { baseOf, linesOf, requestFor, type Edit, type Edits, type Line } from './marks';
 
 interface Marks {
@@ -16,41 +14,24 @@ interface Marks {
   leave: (then: () => void) => void;
 }
 
-/** Edits outlast a reload or a closed app, until they are saved or discarded. */
-function useKeptEdits(key: string): [Edits, (update: (edits: Edits) => Edits) => void] {
-  const [edits, setEdits] = useState<Edits>({});
-  const [isLoaded, setLoaded] = useState(false);
-
-  useEffect(() => {
-    void AsyncStorage.getItem(key).then((kept) => {
-      if (kept) setEdits((typed) => ({ ...(JSON.parse(kept) as Edits), ...typed }));
-      setLoaded(true);
-    });
-  }, [key]);
-
-  useEffect(() => {
-    if (!isLoaded) return;
-    if (Object.values(edits).some(Boolean)) void AsyncStorage.setItem(key, JSON.stringify(edits));
-    else void AsyncStorage.removeItem(key);
-  }, [key, edits, isLoaded]);
-
-  return [edits, setEdits];
+function without(questionId: string, edits: Edits | undefined): Edits | undefined {
+  const others = { ...edits, [questionId]: undefined };
+  return Object.values(others).some(Boolean) ? others : undefined;
 }
 
 /** The marks of one hand-in. Its component must be keyed by the hand-in's id. */
 export function useMarks(submission: StaffSubmission, isUploading: boolean): Marks {
   const { id } = submission;
-  const key = `lectern.marks.${useMe().member.id}.${id}`;
-  const [edits, setEdits] = useKeptEdits(key);
+  const [edits = {}, setEdits] = useKeptValue<Edits>(`marks.${id}`);
   const show = useReplyCache(api.submissions.get, { id });
   const lines = linesOf(submission, edits);
-  const forget = (): void => void AsyncStorage.removeItem(key);
-  const leave = useLeaveGuard(isUploading || lines.some(({ edit }) => edit), forget);
+  const discard = (): void => setEdits(() => undefined);
+  const leave = useLeaveGuard(isUploading || lines.some(({ edit }) => edit), discard);
 
   function change({ question, answer }: Line, changes: Partial<Edit>): void {
     setEdits((all) => ({
       ...all,
-      [question.id]: { base: baseOf(answer), ...all[question.id], ...changes },
+      [question.id]: { base: baseOf(answer), ...all?.[question.id], ...changes },
     }));
   }
 
@@ -63,10 +44,8 @@ export function useMarks(submission: StaffSubmission, isUploading: boolean): Mar
     for (const line of lines) {
       if (!line.edit) continue;
       show(await api.grading.mark(requestFor(id, line, line.edit)).catch(showColleaguesMark));
-      setEdits((all) => ({ ...all, [line.question.id]: undefined }));
+      setEdits((all) => without(line.question.id, all));
     }
-    // The screen may move on before its effect has run.
-    forget();
   }
 
   return { lines, change, send, leave };

@@ -10,14 +10,14 @@ import { useApiQuery, usePagedQuery } from '@/platform/queries';
 import { QueryListScreen } from '@/platform/query-list-screen';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
-import { ChipGroup } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
+import { joinDetails } from '@/ui/join-details';
 import { ListRow } from '@/ui/list-row';
+import { TabStrip } from '@/ui/tab-strip';
 import { useIsWide } from '@/ui/use-is-wide';
-import { ChipStrip } from '../chip-strip';
 import { HandInBadge } from '../hand-in-badge';
-import { detailLine, withCount } from '../labels';
+import { withCount } from '../labels';
 import { openHandIn, useFilterParams, type QueueFilter } from '../queue-filter';
 import { ReleaseNotice } from '../release-notice';
 import { ScopeChips } from './scope-chips';
@@ -65,15 +65,7 @@ export function QueueScreen(): ReactNode {
     ),
     toolbar: (
       <>
-        <ChipStrip>
-          <ChipGroup
-            tabs
-            label={t('grading.queue.show')}
-            options={tabs}
-            value={tab}
-            onChange={setTab}
-          />
-        </ChipStrip>
+        <TabStrip label={t('grading.queue.show')} options={tabs} value={tab} onChange={setTab} />
         <ScopeChips filter={filter} places={places} offersLate={!showsComments} />
       </>
     ),
@@ -88,7 +80,7 @@ export function QueueScreen(): ReactNode {
         renderItem={(comment) => (
           <ListRow
             leading={<Avatar name={comment.authorName} />}
-            title={detailLine(comment.authorName, comment.title)}
+            title={joinDetails(comment.authorName, comment.title)}
             detail={comment.body}
             onPress={() => router.push(`/grading/${comment.submissionId}?comments=1`)}
           />
@@ -116,7 +108,9 @@ export function QueueScreen(): ReactNode {
       footer={!isWide && start}
       listHeader={
         held.length > 0 &&
-        held.map((work) => <ReleaseNotice key={work.assessmentId} {...work} count={work.held} />)
+        held.map(({ assessmentId: id, held: count, title }) => (
+          <ReleaseNotice key={id} assessmentId={id} count={count} detail={title} />
+        ))
       }
       renderItem={(entry) => <QueueRow entry={entry} filter={filter} showsCourse={spansCourses} />}
     />
@@ -132,7 +126,7 @@ function QueueRow(props: {
   const { t } = useTranslation();
   const format = useFormat();
   const { memberName, title, courseTitle, attempt, submittedAt, lateSeconds, scorePct } = entry;
-  const when = detailLine(
+  const when = joinDetails(
     submittedAt && format.dateTime(submittedAt),
     attempt > 1 && t('grading.attempt', { number: attempt }),
   );
@@ -140,7 +134,7 @@ function QueueRow(props: {
     <ListRow
       leading={<Avatar name={memberName} />}
       title={memberName}
-      detail={`${detailLine(title, showsCourse && courseTitle)}\n${when}`}
+      detail={`${joinDetails(title, showsCourse && courseTitle)}\n${when}`}
       badge={(lateSeconds > 0 || scorePct !== null) && <HandInBadge attempt={entry} />}
       onPress={() => openHandIn(entry.id, filter)}
     />

@@ -24,6 +24,10 @@ export const isIn: Record<(typeof rosterFilters)[number], (entry: RosterEntry) =
   excused: ({ standing }) => standing === 'excused',
 };
 
+export function hasDraft({ attempts }: RosterEntry): boolean {
+  return attempts.some(({ status }) => status === 'in_progress');
+}
+
 function withoutAccents(text: string): string {
   return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 }

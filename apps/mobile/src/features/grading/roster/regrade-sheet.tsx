@@ -18,9 +18,15 @@ import { changeLabel } from '../labels';
 
 const MOST_ROWS = 200;
 
+interface Props {
+  assessmentId: string;
+  /** How many attempts are in progress. A regrade leaves them as they are. */
+  running: number;
+  onClose: () => void;
+}
+
 /** Shows whose score would change before anything does. */
-export function RegradeSheet(props: { assessmentId: string; onClose: () => void }): ReactNode {
-  const { assessmentId: id, onClose } = props;
+export function RegradeSheet({ assessmentId: id, running, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const preview = useActionOnOpen(() => api.grading.regrade({ id, dryRun: true }));
@@ -45,6 +51,13 @@ export function RegradeSheet(props: { assessmentId: string; onClose: () => void 
       }
     >
       <Text tone="muted">{t('grading.regrade.explanation')}</Text>
+      {running > 0 && (
+        <Notice
+          tone="warning"
+          message={t('grading.regrade.running', { count: running })}
+          detail={t('grading.regrade.runningDetail')}
+        />
+      )}
       {preview.error ? (
         <ErrorState message={errorText(preview.error)} onRetry={preview.again} />
       ) : (

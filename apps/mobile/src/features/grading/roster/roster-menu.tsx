@@ -12,7 +12,10 @@ import { useConfirm, useToast } from '@/ui/overlay-provider';
 import type { RosterProps } from './roster-summary';
 
 /** What can be done for the whole class. */
-export function RosterMenu({ assessment: { id, title }, people }: RosterProps): ReactNode {
+export function RosterMenu({
+  assessment: { id, title, courseId },
+  people,
+}: RosterProps): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const toast = useToast();
@@ -46,6 +49,12 @@ export function RosterMenu({ assessment: { id, title }, people }: RosterProps): 
         label={t('grading.roster.more')}
         title={title}
         actions={[
+          {
+            icon: 'bar-chart-outline',
+            label: t('grading.roster.statistics'),
+            disabled: !hasHandIns,
+            onPress: () => router.push(`/reports/assessments/${id}?course=${courseId}`),
+          },
           {
             icon: 'download-outline',
             label: t('grading.roster.download'),

@@ -8,9 +8,10 @@ import { useFormat } from '@/platform/format';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/icon-button';
+import { joinDetails } from '@/ui/join-details';
 import { ListRow } from '@/ui/list-row';
-import { detailLine } from '../labels';
 import { openHandIn } from '../queue-filter';
+import { hasDraft } from './filters';
 
 interface Props {
   assessmentId: string;
@@ -24,10 +25,11 @@ export function RosterRow({ assessmentId, entry, onMore }: Props): ReactNode {
   const { name, standing, scorePct, held, extendedTo, attempts } = entry;
   const latest = attempts.filter(isHandIn).at(-1);
   const isWaiting = standing === 'handedIn' || standing === 'late';
-  const detail = detailLine(
+  const detail = joinDetails(
     latest?.submittedAt && format.dateTime(latest.submittedAt),
     latest && latest.lateSeconds > 0 && latenessLabel(latest.lateSeconds),
     !latest && attempts.some(({ source }) => source === 'missing') && t('grading.zeroGiven'),
+    standing !== 'draft' && hasDraft(entry) && t('grading.roster.hasDraft'),
     extendedTo && t('grading.roster.extendedTo', { time: format.dateTime(extendedTo) }),
     held && t('grading.held'),
   );

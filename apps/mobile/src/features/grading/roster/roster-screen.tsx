@@ -1,5 +1,5 @@
 import type { StaffAssessment } from '@lectern/core/contract/assessments';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/platform/api';
@@ -7,14 +7,12 @@ import { useTabParam } from '@/platform/navigation/use-tab-param';
 import { isOnline } from '@/platform/network';
 import { useApiQuery } from '@/platform/queries';
 import { QueryScreen, QueryView } from '@/platform/query-view';
-import { ChipGroup } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { ListScreen } from '@/ui/list-screen';
-import { Screen } from '@/ui/screen';
 import { SearchInput } from '@/ui/search-input';
-import { ChipStrip } from '../chip-strip';
+import { TabStrip } from '@/ui/tab-strip';
 import { withCount } from '../labels';
-import { isIn, isNamed, rosterFilters } from './filters';
+import { hasDraft, isIn, isNamed, rosterFilters } from './filters';
 import { GradeButtons } from './grade-buttons';
 import { PersonSheets, type OpenFor } from './person-sheets';
 import { RegradeSheet } from './regrade-sheet';
@@ -22,7 +20,7 @@ import { RosterMenu } from './roster-menu';
 import { RosterRow } from './roster-row';
 import { RosterSummary } from './roster-summary';
 
-/** Where each participant stands with one homework or exam. */
+/** Where each participant stands with one homework or exam. A survey is anonymous, so it has none. */
 export function RosterScreen({ assessmentId }: { assessmentId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useApiQuery(api.assessments.get, { id: assessmentId });
@@ -30,7 +28,8 @@ export function RosterScreen({ assessmentId }: { assessmentId: string }): ReactN
     <QueryScreen query={query} title={t('grading.title')} back="/grading">
       {(assessment) => {
         if (assessment.view !== 'staff') return null;
-        if (assessment.kind === 'survey') return <NoRoster survey={assessment} />;
+        if (assessment.kind === 'survey')
+          return <Redirect href={`/assessments/${assessmentId}/edit`} />;
         return <Roster assessment={assessment} />;
       }}
     </QueryScreen>
@@ -88,15 +87,12 @@ function Roster({ assessment }: { assessment: StaffAssessment }): ReactNode {
             <>
               <RosterSummary assessment={assessment} people={people} />
               <SearchInput label={t('grading.roster.search')} value={search} onChange={setSearch} />
-              <ChipStrip>
-                <ChipGroup
-                  tabs
-                  label={t('grading.queue.show')}
-                  options={filters}
-                  value={filter}
-                  onChange={setFilter}
-                />
-              </ChipStrip>
+              <TabStrip
+                label={t('grading.queue.show')}
+                options={filters}
+                value={filter}
+                onChange={setFilter}
+              />
             </>
           )
         }
@@ -115,31 +111,11 @@ function Roster({ assessment }: { assessment: StaffAssessment }): ReactNode {
       {chosen && <PersonSheets assessment={assessment} open={chosen} onChange={setChosen} />}
       {regrade && (
         <RegradeSheet
+          running={people.filter(hasDraft).length}
           assessmentId={assessment.id}
           onClose={() => router.setParams({ regrade: undefined })}
         />
       )}
     </>
-  );
-}
-
-function NoRoster({ survey }: { survey: StaffAssessment }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Screen
-      title={survey.title}
-      subtitle={survey.courseTitle}
-      back={`/courses/${survey.courseId}/edit`}
-    >
-      <EmptyState
-        icon="eye-off-outline"
-        title={t('grading.roster.survey')}
-        message={t('grading.roster.surveyMessage')}
-        action={{
-          label: t('common.edit'),
-          onPress: () => router.push(`/assessments/${survey.id}/edit`),
-        }}
-      />
-    </Screen>
   );
 }

@@ -38,7 +38,9 @@ export function RosterSummary({ assessment, people }: RosterProps): ReactNode {
         <ProgressBar onHero label={label} percent={percentOf(part, expected.length) ?? 0} />
         {deadline && (
           <Text variant="detail" tone="onPrimary">
-            {t('grading.roster.due', { time: format.dateTime(deadline) })}
+            {t(`submissions.brief.${assessment.dueAt ? 'due' : 'closes'}`, {
+              date: format.dateTime(deadline),
+            })}
           </Text>
         )}
       </HeroCard>

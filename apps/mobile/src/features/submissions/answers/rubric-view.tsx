@@ -5,6 +5,7 @@ import { useFormat } from '@/platform/format';
 import { Card } from '@/ui/card';
 import { Inline, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { levelLabel } from '../labels';
 
 /** With `picks`, the level that each criterion earned. Without, what can be earned. */
 export function RubricView({ rubric, picks }: { rubric: Rubric; picks?: number[] }): ReactNode {
@@ -17,9 +18,7 @@ export function RubricView({ rubric, picks }: { rubric: Rubric; picks?: number[]
         {rubric.map(({ title, levels }, index) => {
           const picked = levels[picks?.[index] ?? -1];
           const most = format.points(Math.max(...levels.map((level) => level.points)));
-          const scale = levels.map(({ points, label }) =>
-            `${format.points(points)} ${label}`.trim(),
-          );
+          const scale = levels.map((level) => levelLabel(level, format));
           const detail = picked ? picked.label : scale.join(' · ');
           return (
             <Inline key={index} align="flex-start">

@@ -1,6 +1,6 @@
 import type { AttemptSummary, ParticipantAssessment } from '@lectern/core/contract/assessments';
 import { isHandIn } from '@lectern/core/rules/standing';
-import { Redirect, router, type Href } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommentThread } from '@/features/comments/comment-thread';
@@ -51,7 +51,7 @@ export function AssessmentScreen({ id, pager }: Props): ReactNode {
           );
         }
         const page = assessment.kind === 'survey' ? 'edit' : 'roster';
-        return <Redirect href={`/assessments/${id}/${page}` as Href} />;
+        return <Redirect href={`/assessments/${id}/${page}`} />;
       }}
     </QueryScreen>
   );
@@ -80,7 +80,7 @@ function Brief(props: {
       <Stack>
         {standing && !returned && (
           <Inline>
-            <StandingBadge standing={standing} />
+            <StandingBadge standing={standing} isTimed={Boolean(timeLimitMin)} />
           </Inline>
         )}
         {returned && <ReturnNote submissionId={returned.id} />}

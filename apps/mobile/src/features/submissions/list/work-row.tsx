@@ -32,7 +32,13 @@ export function WorkRow({ work }: { work: MyWork }): ReactNode {
       )}
       badge={
         standing !== null &&
-        standing !== 'todo' && <StandingBadge standing={standing} scorePct={work.scorePct} />
+        standing !== 'todo' && (
+          <StandingBadge
+            standing={standing}
+            scorePct={work.scorePct}
+            isTimed={Boolean(timeLimitMin)}
+          />
+        )
       }
       onPress={() => router.push(`/assessments/${id}`)}
     />

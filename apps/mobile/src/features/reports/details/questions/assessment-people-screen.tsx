@@ -1,33 +1,33 @@
+import { chooseTakers } from '@lectern/core/rules/takers';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
+import { TabStrip } from '@/ui/tab-strip';
+import { Stack } from '@/ui/layout';
+import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/use-is-wide';
-import type { Column } from '../../parts/columns';
-import { formatDecimal } from '../../parts/figure';
 import { openProfile } from '../../parts/open-profile';
 import { PeopleTable } from '../../parts/people-table';
-import { TabStrip } from '../../parts/tab-strip';
 import { DrillScreen } from '../drill-screen';
-import { MarkView } from '../grid/mark-view';
 import { openSubmission } from '../links';
-import { gradeMark } from '../marks';
 import type { Report } from '../report';
-import { subsetsOf, type Taker } from './subsets';
+import { choiceOf, subsetsOf } from './subsets';
+import { answerColumns, handInColumns } from './taker-columns';
 import { useAssessmentReport } from './use-assessment-report';
 
-/** The people behind one of an assessment's figures. */
+/** The people behind one of an assessment's figures, or one of a question's. */
 export function AssessmentPeopleScreen(): ReactNode {
-  const { id, who = 'everyone' } = useLocalSearchParams<{ id: string; who?: string }>();
+  const { id, who = 'everyone', question: questionId } = useLocalSearchParams<{ id: string; who?: string; question?: string }>();
   return (
     <DrillScreen
       tab="questions"
-      query={useAssessmentReport(id)}
+      query={useAssessmentReport(id, questionId)}
       titleOf={(report) => report.title}
-      csv={{ report: 'assessment', params: { id, table: 'people' } }}
+      csv={{ report: 'assessment', params: { id, table: 'people', questionId, ...choiceOf(who) } }}
     >
-      {(report, refresh) => <People report={report} who={who} onRefresh={refresh} />}
+      {(report, refresh) => <People report={report} who={who} questionId={questionId} onRefresh={refresh} />}
     </DrillScreen>
   );
 }
@@ -35,38 +35,20 @@ export function AssessmentPeopleScreen(): ReactNode {
 interface Props {
   report: Report<'assessment'>;
   who: string;
+  questionId?: string;
   onRefresh: () => unknown;
 }
 
-function People({ report, who, onRefresh }: Props): ReactNode {
+function People({ report, who, questionId, onRefresh }: Props): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const subsets = subsetsOf(report, who);
-  const columns: Column<Taker>[] = [
-    {
-      title: t('reportDetails.people.firstHandIn'),
-      text: ({ firstHandIn }) =>
-        firstHandIn
-          ? t(`reportDetails.subsets.${firstHandIn.late ? 'late' : 'onTime'}`)
-          : formatDecimal(null),
-    },
-    {
-      title: t('reportDetails.people.minutes'),
-      text: (row) => formatDecimal(row.firstHandIn?.minutes ?? null),
-      sortBy: (row) => row.firstHandIn?.minutes ?? null,
-    },
-    {
-      title: t('reportDetails.people.score'),
-      text: (row) => gradeMark(row).spoken,
-      sortBy: (row) => row.scorePct,
-      badge: (row) => <MarkView bold mark={gradeMark(row)} />,
-    },
-  ];
+  const question = report.questions.find(({ id }) => id === questionId);
+  const peopleIn = (name: string) => chooseTakers(report, choiceOf(name));
   const choice = {
     label: t('reportDetails.people.title'),
-    options: subsets.map(({ name, label, people }) => ({
-      value: name,
-      label: `${label} · ${people.length}`,
+    options: subsetsOf(who, question).map(({ value, label }) => ({
+      value,
+      label: `${label} · ${peopleIn(value).length}`,
     })),
     value: who,
     onChange: (name: string) => router.setParams({ who: name }),
@@ -74,9 +56,12 @@ function People({ report, who, onRefresh }: Props): ReactNode {
 
   return (
     <PeopleTable
-      header={isWide ? <ChipGroup tabs {...choice} /> : <TabStrip {...choice} />}
-      rows={subsets.find(({ name }) => name === who)?.people ?? report.people}
-      columns={columns}
+      header={<Stack>
+{question && <Text variant="cardTitle">{question.prompt}</Text>}
+{isWide ? <ChipGroup tabs {...choice} /> : <TabStrip {...choice} />}
+</Stack>}
+      rows={peopleIn(who)}
+      columns={question ? answerColumns(question) : handInColumns()}
       empty={
         <EmptyState
           icon="people-outline"

@@ -1,21 +1,26 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip } from '@/ui/chip';
-import type { Option } from '@/ui/option';
-import { space } from '@/ui/theme';
+import { Chip } from './chip';
+import type { Option } from './option';
+import { space } from './theme';
 
 /** How much of the tab before the chosen one stays in view. */
 const PEEK = 64;
 
-interface Props {
+interface Props<Value extends string> {
   label: string;
-  options: Option[];
-  value: string;
-  onChange: (value: string) => void;
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
 }
 
 /** Tabs on one line that scrolls to the screen's edges, and keeps the chosen one in view. */
-export function TabStrip({ label, options, value, onChange }: Props): ReactNode {
+export function TabStrip<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const [starts, setStarts] = useState<Record<string, number>>({});
   const start = starts[value] ?? 0;
