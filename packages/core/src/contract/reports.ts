@@ -1,233 +1,26 @@
 import * as z from 'zod';
-import { registerMarks } from '../rules/completion.ts';
-import { steps } from '../rules/periods.ts';
 import { segments } from '../rules/segments.ts';
-import { questionAdvice } from '../rules/statistics.ts';
-import { assessmentKinds, standings } from './assessments.ts';
-import { enrollmentStatuses } from './enrollments.ts';
-import { flag, id, instant, text, wholeNumber } from './fields.ts';
-import { materialKinds } from './materials.ts';
-import { questionTypes } from './questions.ts';
+import { takerSubsets } from '../rules/takers.ts';
+import { flag, id, text, wholeNumber } from './fields.ts';
+import { courseProgress, courseReportFilter, personFigures, reportFilter } from './report-parts.ts';
 import {
-  courseFigures,
-  courseProgress,
-  courseReportFilter,
-  distribution,
-  groupFigures,
-  percent,
-  person,
-  personFigures,
-  reportFilter,
-} from './report-parts.ts';
+  assessmentReport,
+  assessmentResults,
+  attendance,
+  engagement,
+  enrollmentRow,
+  gradebook,
+  institution,
+  itemReport,
+  outcomes,
+  profile,
+  summary,
+  surveyResults,
+} from './report-replies.ts';
 import type { Routes } from './route.ts';
-import { sessionTypes } from './sessions.ts';
 
-const figure = z.number().nullable();
-const sessionHead = z.object({
-  id,
-  title: z.string().nullable(),
-  type: z.enum(sessionTypes),
-  startsAt: instant,
-});
-const assessmentHead = z.object({ id, title: z.string(), kind: z.enum(assessmentKinds) });
-
-const summary = groupFigures.extend({
-  surveyAverage: figure,
-  /** Of each person's average score. */
-  distribution,
-  weeks: z.array(z.object({ day: z.string(), attendancePct: percent, averageScorePct: percent })),
-  /** Sessions that have begun and have no register, and so count for nobody. */
-  unmarkedSessions: z.array(sessionHead),
-  /** This run and the course's others, oldest first, each over its whole time. Empty if it has none. */
-  runs: z.array(courseFigures),
-  people: z.array(personFigures),
-});
-
-/** A figure in the period, and in as many days before it (null without `from`). */
-const trend = z.object({ current: z.number(), previous: figure, series: z.array(z.number()) });
-
-const institution = z.object({
-  step: z.enum(steps),
-  /** The first day of each entry of a `series`. */
-  days: z.array(z.string()),
-  activeParticipants: trend,
-  enrollments: trend,
-  /** In minor units, net of refunds. Empty for trainers. */
-  revenue: z.array(trend.extend({ currency: z.string(), isTest: z.boolean() })),
-  courses: z.array(courseFigures),
-  trainers: z.array(
-    z.object({
-      memberId: id,
-      name: z.string(),
-      waiting: z.int(),
-      graded: z.int(),
-      turnaroundHours: figure,
-    }),
-  ),
-});
-
-const enrollmentRow = person.extend({
-  id,
-  courseId: id,
-  courseTitle: z.string(),
-  status: z.enum(enrollmentStatuses),
-  enrolledAt: instant,
-  /** Null for a free course, and for trainers. */
-  payment: z.object({ amountMinor: z.int(), currency: z.string(), isTest: z.boolean() }).nullable(),
-});
-
-const gradeCell = z.object({
-  standing: z.enum(standings),
-  scorePct: percent,
-  late: z.boolean(),
-  submissionId: id.nullable(),
-});
-export type GradeCell = z.output<typeof gradeCell>;
-
-const gradebook = z.object({
-  averageScorePct: percent,
-  assessments: z.array(assessmentHead.extend({ averageScorePct: percent })),
-  /** A cell per assessment, null where the work falls outside the period. */
-  rows: z.array(person.extend({ averageScorePct: percent, cells: z.array(gradeCell.nullable()) })),
-});
-
-const attendance = z.object({
-  attendancePct: percent,
-  sessions: z.array(
-    sessionHead.extend({ hasRegister: z.boolean(), attended: z.int(), attendancePct: percent }),
-  ),
-  /** A mark per session that has begun, null where it has no register. */
-  rows: z.array(
-    person.extend({ attendancePct: percent, marks: z.array(z.enum(registerMarks).nullable()) }),
-  ),
-});
-
-const assessmentResults = assessmentHead.extend({
-  courseId: id,
-  /** Those who are not excused. */
-  expected: z.int(),
-  handedIn: z.int(),
-  handInPct: percent,
-  onTimePct: percent,
-  meanPct: percent,
-  medianPct: percent,
-  deviationPct: percent,
-  passRatePct: percent,
-});
-
-const questionResults = z.object({
-  id,
-  type: z.enum(questionTypes),
-  prompt: z.string(),
-  points: z.int(),
-  facility: figure,
-  discrimination: figure,
-  advice: z.enum(questionAdvice).nullable(),
-  options: z.array(z.object({ text: z.string(), correct: z.boolean(), picks: z.int() })),
-  criteria: z.array(z.object({ title: z.string(), averagePct: percent })),
-});
-
-const assessmentReport = assessmentResults.extend({
-  passPct: z.int(),
-  distribution,
-  medianMinutes: figure,
-  /** The graded first attempts, on which everything below rests. */
-  attemptCount: z.int(),
-  /** In points, before any late penalty. */
-  mean: figure,
-  sd: figure,
-  standardError: figure,
-  alpha: figure,
-  questions: z.array(questionResults),
-  people: z.array(
-    person.extend({
-      ...gradeCell.shape,
-      /** What the hand-in rate, the on-time rate and the time taken count. */
-      firstHandIn: z.object({ late: z.boolean(), minutes: figure }).nullable(),
-    }),
-  ),
-});
-
-const outcomes = z.object({
-  outcomes: z.array(
-    z.object({
-      tag: z.string(),
-      masteryPct: percent,
-      questions: z.array(
-        z.object({
-          id,
-          prompt: z.string(),
-          assessmentId: id,
-          assessmentTitle: z.string(),
-          averagePct: percent,
-        }),
-      ),
-    }),
-  ),
-  rows: z.array(person.extend({ mastery: z.array(percent) })),
-});
-
-const engagementItem = z.object({
-  id,
-  title: z.string().nullable(),
-  kind: z.enum([...materialKinds, 'recording']),
-  opened: z.int(),
-  openedPct: percent,
-  /** The mean among those who opened it. Null unless it is a video that we play. */
-  watchedPct: percent,
-});
-
-const engagement = z.object({
-  items: z.array(engagementItem),
-  rows: z.array(person.extend({ opened: z.int(), lastActiveAt: instant.nullable() })),
-});
-
-const itemReport = engagementItem.extend({
-  rows: z.array(person.extend({ lastOpenedAt: instant.nullable(), watchedPct: percent })),
-});
-
-const surveyResults = z.object({
-  id,
-  title: z.string(),
-  /** A filter left fewer than five responses. Nothing is given then, not even their count. */
-  withheld: z.boolean(),
-  responses: z.int().nullable(),
-  responsePct: percent,
-  questions: z.array(
-    z.object({
-      id,
-      type: z.enum(questionTypes),
-      prompt: z.string(),
-      average: figure,
-      deviation: figure,
-      /** By rating, or by option. */
-      spread: z.array(z.object({ label: z.string(), count: z.int() })),
-      /** In alphabetical order, which tells nothing of who wrote what. */
-      comments: z.array(z.string()),
-    }),
-  ),
-});
-
-const timelineEntry = z.object({
-  at: instant,
-  kind: z.enum(['enrolled', 'session', 'submission']),
-  courseId: id,
-  courseTitle: z.string(),
-  title: z.string().nullable(),
-  mark: z.enum(registerMarks).nullable().default(null),
-  submissionId: id.nullable().default(null),
-  late: z.boolean().default(false),
-  scorePct: percent.default(null),
-  focusPct: percent.default(null),
-});
-
-const profile = person.extend({
-  email: z.string().nullable(),
-  phone: z.string().nullable(),
-  courses: z.array(courseProgress.extend(personFigures.shape)),
-  /** Newest first. */
-  timeline: z.array(timelineEntry),
-});
+const numberFrom = (least: number, most: number) =>
+  z.coerce.number<number>().pipe(wholeNumber(least, most)).optional();
 
 const report = { method: 'GET', access: 'staff', csv: true } as const;
 const printout = { method: 'GET', access: 'staff', bytes: 'text/html' } as const;
@@ -240,7 +33,7 @@ export const reports = {
     input: reportFilter.extend({
       /** These two narrow `people` to those behind one figure, and leave the figures whole. */
       segment: z.enum(segments).optional(),
-      band: z.coerce.number<number>().pipe(wholeNumber(0, 100)).optional(),
+      band: numberFrom(0, 100),
       table: z.enum(['people', 'figures', 'weeks', 'runs']).optional(),
     }),
     output: summary,
@@ -251,7 +44,7 @@ export const reports = {
     summary:
       'Who needs attention and why, worst first; without a course, in those that are running',
     input: reportFilter.extend({
-      limit: z.coerce.number<number>().pipe(wholeNumber(1, 100_000)).optional(),
+      limit: numberFrom(1, 100_000),
     }),
     output: z.object({ total: z.int(), people: z.array(personFigures) }),
   },
@@ -295,9 +88,14 @@ export const reports = {
     path: '/reports/assessments/:id',
     summary:
       "One homework's or exam's results and question statistics. Alpha and the like are fractions",
-    input: reportFilter
-      .omit({ courseId: true })
-      .extend({ table: z.enum(['questions', 'people']).optional() }),
+    input: reportFilter.omit({ courseId: true }).extend({
+      questionId: id.optional(),
+      /** These three narrow `people` to those behind one figure, and leave the figures whole. */
+      subset: z.enum(takerSubsets).optional(),
+      band: numberFrom(0, 100),
+      option: numberFrom(0, 100),
+      table: z.enum(['questions', 'people', 'figures']).optional(),
+    }),
     output: assessmentReport,
   },
   outcomes: {

@@ -111,7 +111,8 @@ export const reportDetails = {
     firstHandIn: 'First hand-in',
     minutes: 'Minutes',
     score: 'Score',
-    nobodyHint: 'Choose Everyone to see where each person stands.',
+    mark: 'Mark',
+    nobodyHint: 'Choose another part of the class above.',
   },
   subsets: {
     everyone: 'Everyone',
@@ -122,6 +123,7 @@ export const reportDetails = {
     graded: 'Graded',
     passed: 'Passed',
     notPassed: 'Not passed',
+    marked: 'All answers',
     band: 'Scored {{band}}',
   },
   engagement: {
@@ -151,7 +153,7 @@ export const reportDetails = {
     comments_other: '{{count}} comments, without names',
     withheld: 'Withheld to keep answers anonymous',
     withheldHint:
-      'This group or period leaves fewer than five responses, so you might tell who gave them.',
+      'This group or period holds, or leaves out, fewer than five responses, so you might tell who gave them.',
     showAll: 'Show everyone, all time',
     unanswered: 'No responses yet',
     unansweredHint: 'Ratings and comments appear here, without names, as people answer.',
@@ -225,7 +227,7 @@ export const reportDetails = {
     },
     opened: {
       title: 'Opened',
-      text: 'The share of participants who have opened it. With a period, someone counts if they first opened it by its end and last opened it after its start.',
+      text: 'The share of participants who have opened it, once it is released. With a period, someone counts if they first opened it by its end and last opened it after its start.',
     },
     watched: {
       title: 'Watched',

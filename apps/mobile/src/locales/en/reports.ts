@@ -130,6 +130,9 @@ export const reports = {
     grading: 'Grading',
     gradingDetail: 'What waits now, and the median time from hand-in to grade',
     hours: '{{amount}} h',
+    backlogOf: 'Waiting for {{name}}',
+    noBacklog: 'Nothing is waiting for a grade.',
+    waitingCount: '{{count}} waiting',
     noCourses: 'Nothing to report yet',
     noCoursesHint: 'Reports fill up once you have a course with participants.',
   },
@@ -170,7 +173,7 @@ export const reports = {
     },
     score: {
       title: 'Average score',
-      text: 'The mean of all graded homework and exams handed in within the period: the best attempt at an exam, the latest graded one at homework. Work that is excused, not handed in or waiting for a grade has no score, so it does not count as 0.',
+      text: 'The mean of all graded homework and exams handed in within the period: the best attempt at an exam, the latest graded one at homework. Work that is excused or waiting for a grade is left out, and so is missing work unless a trainer has given it 0.',
     },
     focus: {
       title: 'Focus',
@@ -178,7 +181,7 @@ export const reports = {
     },
     survey: {
       title: 'Survey average',
-      text: 'The mean of every rating from 1 to 5 in the course’s surveys. Answers are anonymous, so with a group or dates chosen, a survey counts only if five responses remain.',
+      text: 'The mean of every rating from 1 to 5 in the course’s surveys. Answers are anonymous, so with a group or dates chosen, a survey is left out if that would single out fewer than five responses.',
     },
     distribution: {
       title: 'Score distribution',

@@ -11,13 +11,14 @@ import {
   reliability,
   standardDeviation,
 } from '@lectern/core/rules/statistics';
+import { chooseTakers, type TakerChoice } from '@lectern/core/rules/takers';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { found } from '../../platform/problem.ts';
 import { assessments, type QuestionRow } from '../assessments/tables.ts';
 import type { PastWork } from './attempts.ts';
 import { cellOf, loadCoursework, scoresIn, type Piece, type SetWork } from './coursework.ts';
-import { countPicks, loadEditions } from './editions.ts';
+import { countPicks, loadEditions, picksToday } from './editions.ts';
 import { loadMarks, type Marked } from './marks.ts';
 import type { Report } from './reply.ts';
 import { listSeats, type Scope } from './scope.ts';
@@ -69,15 +70,28 @@ export async function reportAssessments(
   return { rows: set.map((assessment) => resultsOf(assessment, piecesOf.get(assessment) ?? [])) };
 }
 
+/** Matched by its title, since the rubric may have been edited. */
+function criterionPct(title: string, { asked, rubricPicks }: Marked): number | null {
+  const index = asked.rubric?.findIndex((criterion) => criterion.title === title) ?? -1;
+  const [criterion, pick] = [asked.rubric?.[index], rubricPicks?.[index]];
+  return criterion && pick !== undefined ? rubricPoints([criterion], [pick], 100) : null;
+}
+
 function criteriaOf({ rubric }: QuestionRow, marks: Marked[]) {
-  return (rubric ?? []).map(({ title }) => {
-    const percents = marks.flatMap(({ asked, rubricPicks }) => {
-      const index = asked.rubric?.findIndex((criterion) => criterion.title === title) ?? -1;
-      const [criterion, pick] = [asked.rubric?.[index], rubricPicks?.[index]];
-      return criterion && pick !== undefined ? (rubricPoints([criterion], [pick], 100) ?? []) : [];
-    });
-    return { title, averagePct: mean(percents) };
-  });
+  return (rubric ?? []).map(({ title }) => ({
+    title,
+    averagePct: mean(marks.flatMap((marked) => criterionPct(title, marked) ?? [])),
+  }));
+}
+
+function answerTo(question: QuestionRow, attempt: Marked[] = []) {
+  const marked = attempt.find(({ asked }) => asked.id === question.id);
+  if (!marked) return undefined;
+  return {
+    markPct: percentOf(marked.points, marked.asked.points),
+    picks: picksToday(question, marked),
+    criteria: (question.rubric ?? []).map(({ title }) => criterionPct(title, marked)),
+  };
 }
 
 function describeQuestion(question: QuestionRow, marks: Marked[]) {
@@ -125,6 +139,7 @@ export async function reportAssessment(
   context: Context,
   scope: Scope,
   assessmentId: string,
+  { questionId, ...choice }: TakerChoice & { questionId?: string } = {},
 ): Promise<Report<'assessment'>> {
   const coursework = await loadCoursework(context, scope, eq(assessments.id, assessmentId));
   const assessment = found(scope.courses.flatMap(({ id }) => coursework.assessmentsOf(id)));
@@ -141,16 +156,24 @@ export async function reportAssessment(
     handIns.filter(({ status }) => status === 'graded'),
   );
   const minutes = handIns.flatMap((handIn) => timingOf(handIn).minutes ?? []);
-  return {
-    ...resultsOf(assessment, expected),
-    ...analyseQuestions(editions.of(assessment.id, assessment.edition), [...marks.values()]),
-    passPct: assessment.passPct,
-    distribution: distributionOf(scoresIn(expected)),
-    medianMinutes: median(minutes),
-    people: people.map(({ seat, piece }) => ({
+  const questions = editions.of(assessment.id, assessment.edition);
+  const question = questionId ? found(questions.filter(({ id }) => id === questionId)) : undefined;
+  const takers = people.map(({ seat, piece }) => {
+    const [first] = firstHandIns([piece].filter(isExpected));
+    return {
+      firstHandIn: first ? timingOf(first) : null,
+      answer: question && first && answerTo(question, marks.get(first.id)),
       ...seat,
       ...cellOf(piece),
-      firstHandIn: firstHandIns([piece].filter(isExpected)).map(timingOf)[0] ?? null,
-    })),
+    };
+  });
+  const { passPct } = assessment;
+  return {
+    ...resultsOf(assessment, expected),
+    ...analyseQuestions(questions, [...marks.values()]),
+    passPct,
+    distribution: distributionOf(scoresIn(expected)),
+    medianMinutes: median(minutes),
+    people: chooseTakers({ people: takers, passPct }, choice),
   };
 }

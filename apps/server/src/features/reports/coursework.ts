@@ -1,5 +1,5 @@
 import type { Standing } from '@lectern/core/contract/assessments';
-import type { GradeCell } from '@lectern/core/contract/reports';
+import type { GradeCell } from '@lectern/core/contract/report-replies';
 import { groupBy } from '@lectern/core/rules/lists';
 import { isWithin } from '@lectern/core/rules/periods';
 import {
@@ -86,7 +86,9 @@ export async function loadCoursework(
       const datedAt = handedInAt ?? dueAt ?? closesAt;
       const inPeriod = datedAt ? isWithin(scope.period, datedAt) : true;
       const obstacle = obstacleToStarting(work, scope.asOf);
-      const isUngraded = attempts.some((attempt) => attempt.status !== 'graded');
+      const isUngraded = attempts.some(
+        ({ status, returnedAt }) => status !== 'graded' && !returnedAt,
+      );
       const isPending =
         standing !== 'excused' && (isUngraded || obstacle === null || obstacle === 'not_open_yet');
       return { assessment, attempts, counting, standing, isPending, inPeriod };

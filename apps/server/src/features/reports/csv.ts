@@ -47,10 +47,10 @@ type Handler<Name extends SheetName> = (
 export function withCsv<Name extends SheetName>(name: Name, handler: Handler<Name>): Handler<Name> {
   return async (context, call) => {
     const report = await handler(context, call);
-    const { caller, input, response } = call as Call<Contract['reports']['institution']>;
+    const { caller, input, response } = call as Call<Contract['reports']['assessment']>;
     if (input.format === 'csv') {
       const { timeZone } = await readInstitution(context, caller.institutionId);
-      await sendCsv(response, sheetFor(name, report, { timeZone, table: input.table }));
+      await sendCsv(response, sheetFor(name, report, { ...input, timeZone }));
     }
     return report;
   };

@@ -31,26 +31,32 @@ export async function loadEditions(
   };
 }
 
+interface Given {
+  asked: QuestionRow | undefined;
+  value: AnswerValue;
+}
+
 /** Picks are stored by index, so those made on an older edition are matched by their text first. */
-export function countPicks(
-  current: QuestionRow,
-  given: { asked: QuestionRow | undefined; value: AnswerValue }[],
-): { text: string; correct: boolean; picks: number }[] {
-  const counts = current.options.map((text, index) => ({
-    text,
-    correct: current.correct.includes(index),
-    picks: 0,
-  }));
-  const todaysIndex = (asked: QuestionRow | undefined, index: number) => {
+export function picksToday(current: QuestionRow, { asked, value }: Given): number[] {
+  const todaysIndex = (index: number) => {
     if (asked === current) return index;
     const moved = current.options.indexOf(asked?.options[index] ?? '');
     return moved === -1 && asked?.options.length === current.options.length ? index : moved;
   };
-  for (const { asked, value } of given) {
-    for (const pick of Array.isArray(value) ? value : []) {
-      const count = typeof pick === 'number' ? counts[todaysIndex(asked, pick)] : undefined;
-      if (count) count.picks++;
-    }
-  }
-  return counts;
+  return (Array.isArray(value) ? value : [])
+    .filter((pick) => typeof pick === 'number')
+    .map(todaysIndex)
+    .filter((index) => index !== -1);
+}
+
+export function countPicks(
+  current: QuestionRow,
+  given: Given[],
+): { text: string; correct: boolean; picks: number }[] {
+  const picked = given.map((answer) => picksToday(current, answer));
+  return current.options.map((text, index) => ({
+    text,
+    correct: current.correct.includes(index),
+    picks: picked.filter((picks) => picks.includes(index)).length,
+  }));
 }

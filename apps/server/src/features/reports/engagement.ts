@@ -3,6 +3,7 @@ import { percentOf } from '@lectern/core/rules/scoring';
 import { mean } from '@lectern/core/rules/statistics';
 import { and, eq, gte, isNotNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
+import { isReleased } from '../../platform/item-access.ts';
 import { found } from '../../platform/problem.ts';
 import { materials } from '../materials/tables.ts';
 import { itemProgress } from '../progress/tables.ts';
@@ -22,6 +23,7 @@ async function loadOpenings(context: Context, scope: Scope, which?: SQL) {
       id: syllabusItems.id,
       title: sql<string | null>`coalesce(${materials.title}, ${sessions.title})`,
       kind: sql<ItemReport['kind']>`coalesce(${materials.kind}, 'recording')`,
+      isReleased: sql<boolean>`${isReleased(scope.asOf)}`,
     })
     .from(syllabusItems)
     .leftJoin(materials, eq(materials.id, syllabusItems.id))
@@ -65,7 +67,7 @@ async function loadOpenings(context: Context, scope: Scope, which?: SQL) {
     return {
       ...item,
       opened: own.length,
-      openedPct: percentOf(own.length, seats.length),
+      openedPct: item.isReleased || own.length > 0 ? percentOf(own.length, seats.length) : null,
       watchedPct: mean(watched),
     };
   });

@@ -12,6 +12,7 @@ import {
 import { isEnrolled as isStanding } from '@lectern/core/rules/sales';
 import { sum } from '@lectern/core/rules/scoring';
 import { toWallClock } from '@lectern/core/rules/time';
+import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { and, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
@@ -33,7 +34,8 @@ interface Timeline {
 }
 
 function timelineOf({ period, asOf, timeZone, courses }: Scope) {
-  const first = period.start ?? min([asOf, ...courses.map((course) => course.createdAt)]);
+  const opening = min([asOf, ...courses.map((course) => course.createdAt)]);
+  const first = period.start ?? opening;
   const last = period.end ? new Date(period.end.getTime() - 1) : asOf;
   const [from, to] = [toWallClock(first, timeZone).day, toWallClock(last, timeZone).day];
   const step = stepFor(from, to);
@@ -41,7 +43,8 @@ function timelineOf({ period, asOf, timeZone, courses }: Scope) {
     step,
     current: period,
     previous: period.start && from <= to ? periodOf(daysBefore(from, to), timeZone) : null,
-    buckets: bucketsOver(first, asOf, step, timeZone),
+    // Empty months before the first course would only crowd the chart.
+    buckets: bucketsOver(step === 'month' ? max([first, opening]) : first, asOf, step, timeZone),
   };
 }
 

@@ -4,12 +4,12 @@ import type { Verdict } from '@lectern/core/rules/completion';
 import { priceText } from '@lectern/core/rules/money';
 import { shownPercent } from '@lectern/core/rules/scoring';
 import {
+  figureSheet,
   pct,
   rounded,
   sheetOf,
   when,
   who,
-  type Cell,
   type Column,
   type Reply,
   type Sheet,
@@ -109,17 +109,16 @@ export function summarySheet(report: Reply<'summary'>, options: SheetOptions): S
     ]);
   }
   if (options.table !== 'figures') return peopleSheet(report, options);
-  const rows: Cell[][] = [
-    ['Enrolled', report.participants],
-    ['Started', report.started],
-    ['Completed', report.completed],
-    ['On course %', pct(report.onCoursePct)],
-    ['Attendance %', pct(report.attendancePct)],
-    ['Completion %', pct(report.completionPct)],
-    ['Average score %', pct(report.averageScorePct)],
-    ['Focus %', pct(report.focusPct)],
-    ['Survey average', rounded(report.surveyAverage, 1)],
-    ...report.distribution.map(({ fromPct, count }) => [`Score band from ${fromPct}%`, count]),
-  ];
-  return { header: ['Figure', 'Value'], rows };
+  const figures = {
+    Enrolled: report.participants,
+    Started: report.started,
+    Completed: report.completed,
+    'On course %': pct(report.onCoursePct),
+    'Attendance %': pct(report.attendancePct),
+    'Completion %': pct(report.completionPct),
+    'Average score %': pct(report.averageScorePct),
+    'Focus %': pct(report.focusPct),
+    'Survey average': rounded(report.surveyAverage, 1),
+  };
+  return figureSheet(figures, report.distribution);
 }

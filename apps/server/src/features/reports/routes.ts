@@ -44,9 +44,10 @@ export const reportHandlers: Handlers<Contract['reports']> = {
   surveys: withCsv('surveys', scoped(reportSurveys)),
   attention: withCsv('attention', scoped(reportAttention)),
 
-  assessment: withCsv('assessment', async (context, { caller, params, input }) =>
-    reportAssessment(context, await scopeOfItem(context, caller, params.id, input), params.id),
-  ),
+  assessment: withCsv('assessment', async (context, { caller, params, input }) => {
+    const scope = await scopeOfItem(context, caller, params.id, input);
+    return reportAssessment(context, scope, params.id, input);
+  }),
 
   item: withCsv('item', async (context, { caller, params, input }) =>
     reportItem(context, await scopeOfItem(context, caller, params.id, input), params.id),

@@ -4,10 +4,12 @@ import { and, eq, gte, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { openTo } from '../../platform/course-access.ts';
 import { found, invalidField } from '../../platform/problem.ts';
+import { attendance } from '../attendance/tables.ts';
 import { courses } from '../courses/tables.ts';
 import { enrollments, isEnrolled } from '../enrollments/tables.ts';
 import { readInstitution } from '../institutions/settings.ts';
 import { members } from '../members/tables.ts';
+import { sessions } from '../sessions/tables.ts';
 
 const courseColumns = {
   id: courses.id,
@@ -96,7 +98,15 @@ export interface Seat {
   enrolledAt: Date;
 }
 
-/** Everyone with an active or completed enrollment, by name. */
+/** Someone entered afterwards, but marked in a register of that time, was there all the same. */
+function hadJoinedBy(end: Date): SQL {
+  return sql`(${lt(enrollments.createdAt, end)} or exists (
+    select from ${attendance} join ${sessions} on ${sessions.id} = ${attendance.sessionId}
+    where ${attendance.memberId} = ${enrollments.memberId}
+      and ${sessions.courseId} = ${enrollments.courseId} and ${lt(sessions.startsAt, end)}))`;
+}
+
+/** Everyone with an active or completed enrollment who had joined by the period's end, by name. */
 export async function listSeats({ db }: Context, scope: Scope): Promise<Seat[]> {
   const seats = await db
     .select({
@@ -112,6 +122,7 @@ export async function listSeats({ db }: Context, scope: Scope): Promise<Seat[]> 
       and(
         isAnyOf(enrollments.courseId, scope.courses),
         isEnrolled,
+        scope.period.end ? hadJoinedBy(scope.period.end) : undefined,
         isInGroup(scope),
         isScopedMember(scope, members.id),
       ),

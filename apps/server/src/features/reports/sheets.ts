@@ -1,8 +1,8 @@
-import type { Standing } from '@lectern/core/contract/assessments';
-import type { GradeCell } from '@lectern/core/contract/reports';
 import { priceText } from '@lectern/core/rules/money';
+import { assessmentSheet, assessmentsSheet } from './assessment-sheets.ts';
 import { institutionSheet, peopleSheet, summarySheet } from './overview-sheets.ts';
 import {
+  gradeOf,
   pct,
   rounded,
   sheetOf,
@@ -17,18 +17,6 @@ import {
 } from './sheet-parts.ts';
 
 // Each report as a table, for CSV and for print.
-
-const standingWords: Partial<Record<Standing, string>> = {
-  handedIn: 'waiting',
-  late: 'waiting',
-  missing: 'missing',
-  returned: 'returned',
-  excused: 'excused',
-};
-
-function gradeOf(cell: GradeCell | null | undefined): Cell {
-  return cell ? (pct(cell.scorePct) ?? standingWords[cell.standing] ?? null) : null;
-}
 
 /** People down the side, and a column for each of `titles`. */
 function gridOf<Row extends { name: string; group: string | null }>(
@@ -81,22 +69,40 @@ function outcomeSheet({ outcomes, rows }: Reply<'outcomes'>, { table }: SheetOpt
   );
 }
 
+function surveyRows({ questions }: Reply<'surveys'>['surveys'][number]): Cell[][] {
+  return questions.flatMap(({ prompt, average, deviation, spread, comments }) => [
+    ...spread.map(({ label, count }) => [
+      prompt,
+      label,
+      count,
+      rounded(average, 1),
+      rounded(deviation, 1),
+    ]),
+    ...comments.map((comment) => [prompt, comment, 1, null, null]),
+  ]);
+}
+
 function surveySheet({ surveys }: Reply<'surveys'>): Sheet {
-  const rows = surveys.flatMap(({ title, withheld, questions }): Cell[][] => {
-    if (withheld) return [[title, 'Withheld: fewer than five responses', null, null, null, null]];
-    return questions.flatMap(({ prompt, average, deviation, spread, comments }) => [
-      ...spread.map(({ label, count }) => [
-        title,
-        prompt,
-        label,
-        count,
-        rounded(average, 1),
-        rounded(deviation, 1),
-      ]),
-      ...comments.map((comment) => [title, prompt, comment, 1, null, null]),
-    ]);
-  });
-  return { header: ['Survey', 'Question', 'Answer', 'Count', 'Average', 'Deviation'], rows };
+  const withheld = ['Withheld to keep answers anonymous', null, null, null, null];
+  const rows = surveys.flatMap((survey) =>
+    (survey.withheld ? [withheld] : surveyRows(survey)).map((row) => [
+      survey.title,
+      ...row,
+      survey.responses,
+      pct(survey.responsePct),
+    ]),
+  );
+  const header = [
+    'Survey',
+    'Question',
+    'Answer',
+    'Count',
+    'Average',
+    'Deviation',
+    'Responses',
+    'Response rate %',
+  ];
+  return { header, rows };
 }
 
 export const sheets: {
@@ -106,6 +112,8 @@ export const sheets: {
   attention: peopleSheet,
   institution: institutionSheet,
   attendance: attendanceSheet,
+  assessments: assessmentsSheet,
+  assessment: assessmentSheet,
   outcomes: outcomeSheet,
   surveys: surveySheet,
 
@@ -134,46 +142,6 @@ export const sheets: {
             .join('; '),
       ],
     ),
-
-  assessments: ({ rows }) =>
-    sheetOf(rows, [
-      ['Assessment', (row) => row.title],
-      ['Handed in', (row) => row.handedIn],
-      ['Expected', (row) => row.expected],
-      ['Handed in %', (row) => pct(row.handInPct)],
-      ['On time %', (row) => pct(row.onTimePct)],
-      ['Mean %', (row) => pct(row.meanPct)],
-      ['Median %', (row) => pct(row.medianPct)],
-      ['Deviation', (row) => pct(row.deviationPct)],
-      ['Passed %', (row) => pct(row.passRatePct)],
-    ]),
-
-  assessment: ({ questions, people }, { table }) =>
-    table === 'people'
-      ? sheetOf(people, [
-          ...who,
-          ['Score %', gradeOf],
-          ['Late', (row) => (row.late ? 'yes' : 'no')],
-          [
-            'First hand-in',
-            ({ firstHandIn }) => firstHandIn && (firstHandIn.late ? 'late' : 'on time'),
-          ],
-          ['Minutes', (row) => rounded(row.firstHandIn?.minutes ?? null, 1)],
-        ])
-      : sheetOf(questions, [
-          ['Question', (row) => row.prompt],
-          ['Points', (row) => row.points],
-          ['Correct %', ({ facility }) => pct(facility === null ? null : facility * 100)],
-          ['Discrimination', (row) => rounded(row.discrimination, 2)],
-          ['Picks', (row) => row.options.map(({ text, picks }) => `${text}: ${picks}`).join('; ')],
-          [
-            'Rubric %',
-            (row) =>
-              row.criteria
-                .map(({ title, averagePct }) => `${title}: ${pct(averagePct) ?? '–'}`)
-                .join('; '),
-          ],
-        ]),
 
   engagement: ({ items, rows }, { table, timeZone }) =>
     table === 'people'

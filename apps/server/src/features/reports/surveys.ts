@@ -17,6 +17,13 @@ import { isAnyOf, isInGroup, isInPeriod, listSeats, type Scope } from './scope.t
 /** Fewer than this, picked out by a group or a date, could be told apart. */
 const MIN_FILTERED_RESPONSES = 5;
 
+/** Those whom a filter leaves out are picked out too: take its result from a wider one. */
+function singlesOut(all: { inGroup: boolean; inPeriod: boolean }[], chosen: number): boolean {
+  const wider = [all, all.filter((row) => row.inGroup), all.filter((row) => row.inPeriod)];
+  const leftOut = wider.map(({ length }) => length - chosen).filter((count) => count > 0);
+  return Math.min(chosen, ...leftOut) < MIN_FILTERED_RESPONSES;
+}
+
 interface Response {
   edition: number;
   given: { questionId: string; value: AnswerValue }[];
@@ -56,6 +63,8 @@ async function loadSurveys({ db }: Context, scope: Scope): Promise<Survey[]> {
     .selectDistinctOn([submissions.assessmentId, submissions.memberId], {
       assessmentId: submissions.assessmentId,
       edition: submissions.edition,
+      inGroup: sql<boolean>`coalesce(${isInGroup(scope) ?? sql`true`}, false)`,
+      inPeriod: sql<boolean>`${isInPeriod(scope.period, submissions.submittedAt) ?? sql`true`}`,
       given: jsonRows(
         { questionId: answers.questionId, value: answers.value },
         sql`from ${answers} where ${eq(answers.submissionId, submissions.id)}`,
@@ -64,21 +73,15 @@ async function loadSurveys({ db }: Context, scope: Scope): Promise<Survey[]> {
     })
     .from(submissions)
     .innerJoin(members, eq(members.id, submissions.memberId))
-    .where(
-      and(
-        isAnyOf(submissions.assessmentId, surveys),
-        isHandedIn,
-        isInGroup(scope),
-        isInPeriod(scope.period, submissions.submittedAt),
-      ),
-    )
+    .where(and(isAnyOf(submissions.assessmentId, surveys), isHandedIn))
     .orderBy(submissions.assessmentId, submissions.memberId, desc(submissions.attempt));
 
   const responsesOf = groupBy(rows, (row) => row.assessmentId);
   const isFiltered = Boolean(scope.group ?? scope.period.start ?? scope.period.end);
   return surveys.map((survey) => {
-    const responses = responsesOf.get(survey.id) ?? [];
-    const withheld = isFiltered && responses.length < MIN_FILTERED_RESPONSES;
+    const all = responsesOf.get(survey.id) ?? [];
+    const responses = all.filter(({ inGroup, inPeriod }) => inGroup && inPeriod);
+    const withheld = isFiltered && singlesOut(all, responses.length);
     return { ...survey, withheld, responses: withheld ? [] : responses };
   });
 }
@@ -149,9 +152,10 @@ export async function reportSurveys(context: Context, scope: Scope): Promise<Rep
         ...survey,
         responses: survey.withheld ? null : responses.length,
         // Those who answered and have since left still count as asked.
-        responsePct: survey.withheld
-          ? null
-          : percentOf(responses.length, Math.max(invited, responses.length)),
+        responsePct:
+          responses.length === 0
+            ? null
+            : percentOf(responses.length, Math.max(invited, responses.length)),
         questions: survey.withheld ? [] : described,
       };
     }),

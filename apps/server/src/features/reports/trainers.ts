@@ -1,9 +1,10 @@
 import { groupBy } from '@lectern/core/rules/lists';
+import { sum } from '@lectern/core/rules/scoring';
 import { median } from '@lectern/core/rules/statistics';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, min, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { assessments } from '../assessments/tables.ts';
-import { courseTrainers } from '../courses/tables.ts';
+import { courses, courseTrainers } from '../courses/tables.ts';
 import { isWaiting } from '../grading/queue.ts';
 import { gradeHistory } from '../grading/tables.ts';
 import { members } from '../members/tables.ts';
@@ -25,13 +26,22 @@ export async function reportTrainers(
     isInGroup(scope),
   );
   const backlog = await db
-    .select({ trainerId: courseTrainers.memberId, waiting: sql<number>`count(*)::int` })
+    .select({
+      trainerId: courseTrainers.memberId,
+      assessmentId: assessments.id,
+      title: assessments.title,
+      courseTitle: courses.title,
+      waiting: sql<number>`count(*)::int`,
+    })
     .from(submissions)
     .innerJoin(assessments, eq(assessments.id, submissions.assessmentId))
     .innerJoin(members, eq(members.id, submissions.memberId))
     .innerJoin(courseTrainers, eq(courseTrainers.courseId, assessments.courseId))
-    .where(and(inScope, isWaiting))
-    .groupBy(courseTrainers.memberId);
+    .innerJoin(courses, eq(courses.id, assessments.courseId))
+    // An archived course can no longer be graded.
+    .where(and(inScope, isWaiting, ne(courses.status, 'archived')))
+    .groupBy(courseTrainers.memberId, assessments.id, courses.id)
+    .orderBy(min(submissions.submittedAt));
 
   const marked = await db
     .select({
@@ -66,12 +76,14 @@ export async function reportTrainers(
     )
     .orderBy(sql`lower(${members.name})`);
 
-  const waitingFor = new Map(backlog.map((row) => [row.trainerId, row.waiting]));
+  const backlogOf = groupBy(backlog, (row) => row.trainerId);
   return staff.map((trainer) => {
     const hours = (markedBy.get(trainer.memberId) ?? []).map((row) => row.hours);
+    const own = backlogOf.get(trainer.memberId) ?? [];
     return {
       ...trainer,
-      waiting: waitingFor.get(trainer.memberId) ?? 0,
+      waiting: sum(own.map(({ waiting }) => waiting)),
+      backlog: own,
       graded: hours.length,
       turnaroundHours: median(hours),
     };

@@ -14,7 +14,7 @@ interface Props<Data> {
   query: UseQueryResult<Data>;
   titleOf: (report: Data) => string;
   /** What the header's Export CSV saves. */
-  csv: { report: 'assessment' | 'item'; params: Record<string, string> };
+  csv: { report: 'assessment' | 'item'; params: Record<string, string | number | undefined> };
   children: (report: Data, refresh: () => unknown) => ReactNode;
 }
 

@@ -1,5 +1,5 @@
 import type { Standing } from '@lectern/core/contract/assessments';
-import type { GradeCell } from '@lectern/core/contract/reports';
+import type { GradeCell } from '@lectern/core/contract/report-replies';
 import type { RegisterMark } from '@lectern/core/rules/completion';
 import { meets } from '@lectern/core/rules/scoring';
 import { formatPercent } from '@/platform/format';

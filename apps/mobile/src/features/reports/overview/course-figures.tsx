@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Columns, Inline, Stack } from '@/ui/layout';
-import { space } from '@/ui/theme';
 import { useIsWide } from '@/ui/use-is-wide';
 import { openBehind, type Behind } from '../behind/views';
 import { ChartCard } from '../parts/chart-card';
-import { ExportButton } from '../parts/export-button';
+import { ExportFigures } from '../parts/export-button';
 import { Figure, formatDecimal, HeroFigure } from '../parts/figure';
 import { explain } from '../parts/how-button';
 import { DistributionBars } from '../parts/pill-bars';
@@ -100,15 +99,7 @@ export function CourseFigures({ summary, filter }: SummaryProps): ReactNode {
           />
         </ChartCard>
       </Columns>
-      <Inline justify="flex-end" style={styles.export}>
-        <ExportButton
-          report="summary"
-          filter={filter}
-          params={{ table: 'figures' }}
-          title={t('reports.course.figures')}
-          label={t('reports.course.exportFigures')}
-        />
-      </Inline>
+      <ExportFigures report="summary" filter={filter} />
     </Stack>
   );
 }
@@ -116,5 +107,4 @@ export function CourseFigures({ summary, filter }: SummaryProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   column: { flexGrow: 1 },
-  export: { marginVertical: -space.md },
 });

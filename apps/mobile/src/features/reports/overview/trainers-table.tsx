@@ -1,16 +1,15 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countColumn } from '../parts/columns';
 import { ExportButton } from '../parts/export-button';
 import { formatDecimal } from '../parts/figure';
 import { ShortTable } from '../parts/short-table';
+import { BacklogSheet, type Trainer } from './backlog-sheet';
 import type { InstitutionProps } from './replies';
-
-type Trainer = InstitutionProps['report']['trainers'][number];
 
 export function TrainersTable({ report, filter }: InstitutionProps): ReactNode {
   const { t } = useTranslation();
+  const [opened, setOpened] = useState<Trainer>();
   if (report.trainers.length === 0) return null;
   const title = t('reports.institution.grading');
   const waiting = t('reports.columns.waiting');
@@ -21,30 +20,33 @@ export function TrainersTable({ report, filter }: InstitutionProps): ReactNode {
   }
 
   return (
-    <ShortTable<Trainer>
-      title={title}
-      detail={t('reports.institution.gradingDetail')}
-      action={
-        <ExportButton
-          report="institution"
-          filter={filter}
-          params={{ table: 'trainers' }}
-          title={title}
-        />
-      }
-      rows={report.trainers}
-      lead={{ title: t('reports.columns.trainer'), text: (row) => row.name }}
-      columns={[
-        countColumn(waiting, (row) => row.waiting),
-        countColumn(t('reports.columns.graded'), (row) => row.graded),
-        {
-          title: t('reports.columns.turnaround'),
-          text: turnaroundOf,
-          sortBy: (row) => row.turnaroundHours,
-        },
-      ]}
-      order={{ by: waiting, descending: true }}
-      onOpen={() => router.navigate('/grading')}
-    />
+    <>
+      <ShortTable<Trainer>
+        title={title}
+        detail={t('reports.institution.gradingDetail')}
+        action={
+          <ExportButton
+            report="institution"
+            filter={filter}
+            params={{ table: 'trainers' }}
+            title={title}
+          />
+        }
+        rows={report.trainers}
+        lead={{ title: t('reports.columns.trainer'), text: (row) => row.name }}
+        columns={[
+          countColumn(waiting, (row) => row.waiting),
+          countColumn(t('reports.columns.graded'), (row) => row.graded),
+          {
+            title: t('reports.columns.turnaround'),
+            text: turnaroundOf,
+            sortBy: (row) => row.turnaroundHours,
+          },
+        ]}
+        order={{ by: waiting, descending: true }}
+        onOpen={setOpened}
+      />
+      {opened && <BacklogSheet trainer={opened} onClose={() => setOpened(undefined)} />}
+    </>
   );
 }

@@ -2,11 +2,14 @@ import { describeCall } from '@lectern/core/client';
 import { contract, type Contract } from '@lectern/core/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { saveDownload } from '@/features/assets/save-download';
 import { useAction } from '@/platform/actions';
 import { http } from '@/platform/api/http';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
+import { Inline } from '@/ui/layout';
+import { space } from '@/ui/theme';
 import { useIsWide } from '@/ui/use-is-wide';
 import { useFilterWords } from './use-filter-words';
 import type { Filter } from './use-report-filter';
@@ -58,3 +61,28 @@ export function ExportButton(props: Props): ReactNode {
   if (!isWide) return <IconButton {...button} label={label} disabled={busy} />;
   return <Button {...button} variant="secondary" label={label} busy={busy} />;
 }
+
+interface FiguresProps {
+  report: 'summary' | 'assessment';
+  filter: Filter;
+  id?: string;
+}
+
+/** The link under a block of figures that are in no table. */
+export function ExportFigures({ id, ...table }: FiguresProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Inline justify="flex-end" style={styles.underFigures}>
+      <ExportButton
+        {...table}
+        params={{ id, table: 'figures' }}
+        title={t('reports.course.figures')}
+        label={t('reports.course.exportFigures')}
+      />
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  underFigures: { marginVertical: -space.md },
+});

@@ -5,8 +5,10 @@ import { formatPercent } from '@/platform/format';
 import { i18n } from '@/platform/i18n';
 import { Columns, Inline, Stack } from '@/ui/layout';
 import { ChartCard } from '../../parts/chart-card';
+import { ExportFigures } from '../../parts/export-button';
 import { Figure, formatDecimal, HeroFigure } from '../../parts/figure';
 import { DistributionBars } from '../../parts/pill-bars';
+import { useReportFilter } from '../../parts/use-report-filter';
 import { explainDetails } from '../explain-details';
 import type { Report } from '../report';
 import type { SubsetName } from './subsets';
@@ -18,6 +20,7 @@ interface Props {
 
 export function AssessmentFigures({ report, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
+  const { filter } = useReportFilter();
   const { deviationPct, medianMinutes, distribution } = report;
   const graded = sum(distribution.map(({ count }) => count));
   const openGraded = (): void => onOpen('graded');
@@ -88,6 +91,7 @@ export function AssessmentFigures({ report, onOpen }: Props): ReactNode {
           />
         </Inline>
       </Columns>
+      <ExportFigures report="assessment" filter={filter} id={report.id} />
     </Stack>
   );
 }

@@ -19,7 +19,11 @@ import { useAssessmentReport } from './use-assessment-report';
 
 /** The people behind one of an assessment's figures, or one of a question's. */
 export function AssessmentPeopleScreen(): ReactNode {
-  const { id, who = 'everyone', question: questionId } = useLocalSearchParams<{ id: string; who?: string; question?: string }>();
+  const {
+    id,
+    who = 'everyone',
+    question: questionId,
+  } = useLocalSearchParams<{ id: string; who?: string; question?: string }>();
   return (
     <DrillScreen
       tab="questions"
@@ -27,7 +31,9 @@ export function AssessmentPeopleScreen(): ReactNode {
       titleOf={(report) => report.title}
       csv={{ report: 'assessment', params: { id, table: 'people', questionId, ...choiceOf(who) } }}
     >
-      {(report, refresh) => <People report={report} who={who} questionId={questionId} onRefresh={refresh} />}
+      {(report, refresh) => (
+        <People report={report} who={who} questionId={questionId} onRefresh={refresh} />
+      )}
     </DrillScreen>
   );
 }
@@ -56,10 +62,12 @@ function People({ report, who, questionId, onRefresh }: Props): ReactNode {
 
   return (
     <PeopleTable
-      header={<Stack>
-{question && <Text variant="cardTitle">{question.prompt}</Text>}
-{isWide ? <ChipGroup tabs {...choice} /> : <TabStrip {...choice} />}
-</Stack>}
+      header={
+        <Stack>
+          {question && <Text variant="cardTitle">{question.prompt}</Text>}
+          {isWide ? <ChipGroup tabs {...choice} /> : <TabStrip {...choice} />}
+        </Stack>
+      }
       rows={peopleIn(who)}
       columns={question ? answerColumns(question) : handInColumns()}
       empty={

@@ -24,8 +24,8 @@ export function AssessmentReportScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { filter } = useReportFilter();
 
-  function openPeople(who: SubsetName): void {
-    const params = { ...filterParams(filter), id, who: String(who) };
+  function openPeople(who: SubsetName, question?: string): void {
+    const params = { ...filterParams(filter), id, who: String(who), ...(question && { question }) };
     router.push({ pathname: '/reports/assessments/[id]/people', params });
   }
 
@@ -40,7 +40,7 @@ export function AssessmentReportScreen(): ReactNode {
         <ReportScroll onRefresh={refresh}>
           <KeysToCheck report={report} />
           <AssessmentFigures report={report} onOpen={openPeople} />
-          <Questions report={report} onOpenGraded={() => openPeople('graded')} />
+          <Questions report={report} onOpen={openPeople} />
         </ReportScroll>
       )}
     </DrillScreen>
@@ -67,10 +67,10 @@ function KeysToCheck({ report }: { report: Report<'assessment'> }): ReactNode {
 
 interface QuestionsProps {
   report: Report<'assessment'>;
-  onOpenGraded: () => void;
+  onOpen: (who: SubsetName, questionId?: string) => void;
 }
 
-function Questions({ report, onOpenGraded }: QuestionsProps): ReactNode {
+function Questions({ report, onOpen }: QuestionsProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { attemptCount: count, alpha, standardError, mean, sd } = report;
@@ -93,14 +93,14 @@ function Questions({ report, onOpenGraded }: QuestionsProps): ReactNode {
           value={formatDecimal(alpha, 2)}
           detail={t('reportDetails.figures.alphaHint')}
           how={explainDetails('alpha')}
-          onPress={onOpenGraded}
+          onPress={() => onOpen('graded')}
         />
         <Figure
           label={t('reportDetails.figures.standardError')}
           value={formatDecimal(standardError, 2)}
           detail={t('reportDetails.figures.standardErrorHint')}
           how={explainDetails('standardError')}
-          onPress={onOpenGraded}
+          onPress={() => onOpen('graded')}
         />
       </Inline>
       <ShowMore items={report.questions} first={25}>
@@ -111,6 +111,7 @@ function Questions({ report, onOpenGraded }: QuestionsProps): ReactNode {
               report={report}
               question={question}
               number={index + 1}
+              onOpen={(who) => onOpen(who, question.id)}
             />
           ))
         }

@@ -1,21 +1,21 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatPercent } from '@/platform/format';
 import { Card, cardSurface } from '@/ui/card';
 import { Columns, Inline, Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { space, type Tone } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
 import { formatDecimal } from '../../parts/figure';
 import { HowButton } from '../../parts/how-button';
 import { RowBars } from '../../parts/row-bars';
 import { explainDetails } from '../explain-details';
 import { percentBar } from '../percent-bar';
 import type { Report } from '../report';
-
-type Question = Report<'assessment'>['questions'][number];
+import type { Question, SubsetName } from './subsets';
 
 const adviceTones: Record<NonNullable<Question['advice']>, Tone> = {
   checkKey: 'warning',
@@ -28,20 +28,25 @@ interface Props {
   report: Report<'assessment'>;
   question: Question;
   number: number;
+  onOpen: (who: SubsetName) => void;
 }
 
-export function QuestionCard({ report, question, number }: Props): ReactNode {
+export function QuestionCard({ report, question, number, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
   const { prompt, points, facility, advice, options, criteria } = question;
   const title = t('reportDetails.question.number', { number });
   const hasKey = options.some(({ correct }) => correct);
-  const picks = options.map(({ text, correct, picks: count }) => ({
+  const openMarked = (): void => onOpen('marked');
+  const picks = options.map(({ text, correct, picks: count }, index) => ({
     label: correct ? t('reportDetails.question.key', { option: text }) : text,
     value: count,
     text: report.attemptCount > 0 ? String(count) : formatDecimal(null),
     stressed: correct,
+    onPress: () => onOpen(`option-${index}`),
   }));
-  const rubric = criteria.map((criterion) => percentBar(criterion.title, criterion.averagePct));
+  const rubric = criteria.map((criterion) =>
+    percentBar(criterion.title, criterion.averagePct, openMarked),
+  );
 
   return (
     <Card role="group" aria-label={title}>
@@ -59,10 +64,12 @@ export function QuestionCard({ report, question, number }: Props): ReactNode {
             <Stat
               label={t(`reportDetails.question.${hasKey ? 'correct' : 'averageMark'}`)}
               value={formatPercent(facility === null ? null : facility * 100)}
+              onPress={openMarked}
             />
             <Stat
               label={t('reportDetails.question.discrimination')}
               value={formatDecimal(question.discrimination, 2)}
+              onPress={openMarked}
             />
           </Inline>
           {advice && (
@@ -95,12 +102,24 @@ export function QuestionCard({ report, question, number }: Props): ReactNode {
   );
 }
 
-function Stat({ label, value }: { label: string; value: string }): ReactNode {
+function Stat({
+  label,
+  value,
+  onPress,
+}: {
+  label: string;
+  value: string;
+  onPress: () => void;
+}): ReactNode {
   return (
-    <View accessible style={[cardSurface(true), styles.stat]}>
+    <Touchable
+      aria-label={`${label}: ${value}`}
+      onPress={onPress}
+      style={[cardSurface(true), styles.stat]}
+    >
       <Text variant="detail">{label}</Text>
       <Text variant="heading">{value}</Text>
-    </View>
+    </Touchable>
   );
 }
 

@@ -4,7 +4,10 @@ import { useApiQuery } from '@/platform/queries';
 import { useReportFilter } from '../../parts/use-report-filter';
 import type { Report } from '../report';
 
-export function useAssessmentReport(id: string): UseQueryResult<Report<'assessment'>> {
+export function useAssessmentReport(
+  id: string,
+  questionId?: string,
+): UseQueryResult<Report<'assessment'>> {
   const { from, to, group } = useReportFilter().filter;
-  return useApiQuery(api.reports.assessment, { id, from, to, group });
+  return useApiQuery(api.reports.assessment, { id, questionId, from, to, group });
 }
