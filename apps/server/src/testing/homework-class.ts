@@ -8,7 +8,7 @@ import { setExam, setHomework, type AssessmentFields } from '../scenario/homewor
 import type { Person } from '../scenario/people.ts';
 import { enrol, foundSchool, publishCourse, type School } from '../scenario/school.ts';
 
-export interface HomeworkClass extends School {
+interface HomeworkClass extends School {
   trainer: Person;
   courseId: string;
   ada: Person;

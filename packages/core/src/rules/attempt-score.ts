@@ -12,7 +12,7 @@ interface MarkedAnswer {
   rubricPicks?: number[] | null;
 }
 
-export interface Attempt {
+interface Attempt {
   kind: AssessmentKind;
   source: 'online' | 'paper' | 'missing';
   questions: Scored[];

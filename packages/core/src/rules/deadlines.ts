@@ -4,7 +4,7 @@ import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 
 /** How long after an exam's deadline an answer given in time may take to arrive. */
-export const ARRIVAL_SECONDS = 60;
+const ARRIVAL_SECONDS = 60;
 
 export interface Dates {
   opensAt: Date | null;

@@ -13,7 +13,7 @@ import { members } from '../members/tables.ts';
 import { submissions, type SubmissionRow } from '../submissions/tables.ts';
 import { allowances } from './tables.ts';
 
-export interface PersonsWork extends Work {
+interface PersonsWork extends Work {
   id: string;
   name: string;
   attempts: SubmissionRow[];

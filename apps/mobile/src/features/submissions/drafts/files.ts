@@ -31,7 +31,7 @@ interface WaitingFile extends Slot, Pick<LocalFile, 'name' | 'mediaType' | 'size
   addedAt: string;
 }
 
-export type AnswerUpload = Upload<WaitingFile>;
+type AnswerUpload = Upload<WaitingFile>;
 
 let lastOrder = 0;
 

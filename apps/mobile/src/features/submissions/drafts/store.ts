@@ -11,7 +11,7 @@ export interface Slot {
   questionId: string;
 }
 
-export interface Given {
+interface Given {
   value: AnswerValue;
   /** The files that `value` names. */
   files: Asset[];
@@ -27,7 +27,7 @@ export interface Edit extends Slot, Given {
 }
 
 /** The signed-in member's edits. Anyone else's stay in storage, under their own id. */
-export interface Drafts {
+interface Drafts {
   /** Set once the member's edits have been read. */
   memberId?: string;
   edits: Edit[];
