@@ -201,8 +201,12 @@ test('questions, engagement and surveys, from the figure to the people', async (
   await expect(page.getByText('Fewer than 20 attempts')).toBeVisible();
   const third = page.getByRole('group', { name: 'Question 3' });
   await expect(third).toContainText(/33\.3%.*-0\.94/);
-  await expect(third.getByRole('img', { name: '✓ The median (correct): 1' })).toBeVisible();
   expect((await exported(page))[2]).toMatchObject({ 'Correct %': '33.3', Discrimination: '-0.94' });
+
+  await button(third, '✓ The median (correct): 1').click();
+  await expect(button(page, /Mark 100%/)).toHaveCount(1);
+  expect(await exported(page)).toMatchObject([{ Picked: 'The median', 'Mark %': '100' }]);
+  await button(page, 'Back').click();
 
   await button(page, '70–79: 1').click();
   await expect(button(page, /First hand-in/).filter({ hasText: '%' })).toHaveText([/Aiko.*75%/]);

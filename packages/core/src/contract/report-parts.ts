@@ -24,7 +24,7 @@ export const person = z.object({ memberId: id, name: z.string(), group: z.string
 export const distribution = z.array(z.object({ fromPct: z.int(), count: z.int() }));
 
 /** One person in one course. The verdict covers everything up to the period's end. */
-export const ownFigures = z.object({
+const ownFigures = z.object({
   courseId: id,
   courseTitle: z.string(),
   attended: z.int(),
@@ -77,7 +77,7 @@ export const courseFigures = groupFigures.extend({
 });
 export type CourseFigures = z.output<typeof courseFigures>;
 
-export const mastery = z.array(z.object({ tag: z.string(), masteryPct: percent }));
+const mastery = z.array(z.object({ tag: z.string(), masteryPct: percent }));
 
 export const courseProgress = ownFigures.extend({
   completionRule: z.object({ minAttendancePct: z.int(), minScorePct: z.int() }),

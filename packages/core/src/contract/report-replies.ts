@@ -49,7 +49,14 @@ export const institution = z.object({
   activeParticipants: trend,
   enrollments: trend,
   /** In minor units, net of refunds. Empty for trainers. */
-  revenue: z.array(trend.extend({ currency: z.string(), isTest: z.boolean() })),
+  revenue: z.array(
+    trend.extend({
+      currency: z.string(),
+      isTest: z.boolean(),
+      /** The period's amount, by the id of each course that sold. */
+      byCourse: z.record(z.string(), z.int()),
+    }),
+  ),
   courses: z.array(courseFigures),
   trainers: z.array(
     z.object({

@@ -9,12 +9,14 @@ export const concernKinds = [
   'absences',
   'missingWork',
   'inactive',
+  'lowAttendance',
+  'lowExam',
   'lowScores',
 ] as const;
 
 export interface Concern {
   kind: (typeof concernKinds)[number];
-  /** The threshold out of reach, or the count of sessions, pieces of work or days, or the average. */
+  /** The threshold out of reach, or the count of sessions, pieces of work or days, or the percentage. */
   figure: number;
 }
 
@@ -23,6 +25,9 @@ interface Signs {
   attendanceOutOfReach: boolean;
   missedInARow: number;
   missingWork: number;
+  /** So far, over the whole course. */
+  attendancePct: number | null;
+  bestExamPct: number | null;
   averageScorePct: number | null;
   /** Null while the course has not begun, or is over. */
   daysInactive: number | null;
@@ -39,12 +44,14 @@ export function concernsAbout(signs: Signs): Concern[] {
   if (daysInactive !== null && daysInactive >= INACTIVE_DAYS) {
     concerns.push({ kind: 'inactive', figure: daysInactive });
   }
-  if (
-    averageScorePct !== null &&
-    !meets(averageScorePct, Math.max(LOW_SCORE_PCT, rule.minScorePct))
-  ) {
-    concerns.push({ kind: 'lowScores', figure: averageScorePct });
-  }
+
+  const addIfBelow = (kind: Concern['kind'], figure: number | null, threshold: number) => {
+    if (figure !== null && !meets(figure, threshold)) concerns.push({ kind, figure });
+  };
+  if (!signs.attendanceOutOfReach)
+    addIfBelow('lowAttendance', signs.attendancePct, rule.minAttendancePct);
+  addIfBelow('lowExam', signs.bestExamPct, rule.minScorePct);
+  addIfBelow('lowScores', averageScorePct, Math.max(LOW_SCORE_PCT, rule.minScorePct));
   return concerns;
 }
 
@@ -53,6 +60,8 @@ const weightOf: Record<Concern['kind'], (figure: number) => number> = {
   absences: (sessions) => sessions * 10,
   missingWork: (pieces) => pieces * 8,
   inactive: (days) => Math.min(days, 40),
+  lowAttendance: (percent) => (100 - percent) / 4,
+  lowExam: (best) => (100 - best) / 4,
   lowScores: (average) => (100 - average) / 4,
 };
 

@@ -24,7 +24,7 @@ export function outcomeOf({
   return attendedMarks.some((attended) => attended === mark) ? 'attended' : 'missed';
 }
 
-export interface AttendanceTally {
+interface AttendanceTally {
   attended: number;
   held: number;
   toCome: number;

@@ -79,16 +79,31 @@ test('revenue stands against the period before, apart from test payments', async
     activeParticipants: trend(4, 0),
     enrollments: trend(3, 3),
     revenue: [
-      { ...trend(15000, 10000), currency: 'EUR', isTest: false },
-      { ...trend(900, 1800), currency: 'EUR', isTest: true },
+      { ...trend(15000, 10000), currency: 'EUR', isTest: false, byCourse: { c1: 15000 } },
+      { ...trend(900, 1800), currency: 'EUR', isTest: true, byCourse: { c1: 900 } },
     ],
-    courses: [{ ...group, courseId: 'c1', title: 'Data', fillPct: null, rating: 4.25 }],
-    trainers: [],
+    courses: [
+      { ...group, courseId: 'c1', title: 'Data', fillPct: null, onCoursePct: 50, rating: 4.25 },
+    ],
+    trainers: [
+      {
+        memberId: 't1',
+        name: 'Jonas',
+        waiting: 2,
+        graded: 0,
+        turnaroundHours: null,
+        backlog: [{ assessmentId: 'a1', title: 'Essay', courseTitle: 'Data', waiting: 2 }],
+      },
+    ],
   });
   const asked = serve(contract.reports.enrollments, { rows: [] });
   await renderApp('/reports?from=2027-03-01', makeMe('admin'));
 
   await screen.findByRole('button', { name: /^Revenue in EUR: €150.00, ↑ 50% from €100.00/ });
+  expect(screen.getByText('2 participants · €150.00 · €9.00 (test)')).toBeVisible();
+  await press(/^Jonas, Waiting 2/);
+  expect(await screen.findByRole('button', { name: /Data · 2 waiting/ })).toBeOnTheScreen();
+  await press('Close');
   await press(/^Test payments in EUR: €9.00, ↓ 50%/);
   expect(await screen.findByText('Nobody to show')).toBeVisible();
   expect(asked[0].input).toEqual({ from: '2027-03-01', currency: 'EUR', isTest: true });

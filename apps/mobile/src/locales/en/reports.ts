@@ -67,6 +67,8 @@ export const reports = {
     missingWork_one: '{{count}} piece of work missing',
     missingWork_other: '{{count}} pieces of work missing',
     inactive: 'Inactive for {{count}} days',
+    lowAttendance: 'Attendance {{percent}}',
+    lowExam: 'Best exam {{percent}}',
     lowScores: 'Average score {{percent}}',
   },
   attention: {
@@ -90,6 +92,7 @@ export const reports = {
     lastActive: 'Last active',
     course: 'Course',
     fill: 'Fill',
+    onCourse: 'On course',
     completed: 'Completed',
     rating: 'Rating',
     date: 'Date',
@@ -161,7 +164,7 @@ export const reports = {
   how: {
     onCourse: {
       title: 'On course to complete',
-      text: 'The share of participants who meet the completion rule so far, leaving aside an exam that they can still take. It covers everything up to the end of the period.',
+      text: 'The share of participants who meet the completion rule so far, leaving aside an exam that they can still take. It appears with the first register or exam grade, and covers everything up to the end of the period.',
     },
     attendance: {
       title: 'Attendance',
@@ -201,7 +204,7 @@ export const reports = {
     },
     attention: {
       title: 'Needs attention',
-      text: 'Anyone who can no longer reach the attendance asked for, missed the last two sessions or more, has work missing, has done nothing for 14 days of a running course, or averages under 50% (or under the course’s own minimum score, if that is higher).',
+      text: 'Anyone whose attendance or best exam is under what the course asks for, or who missed the last two sessions or more, has work missing, has done nothing for 14 days of a running course, or averages under 50% (or under the course’s own minimum score, if that is higher).',
     },
     active: {
       title: 'Active participants',

@@ -33,7 +33,7 @@ export function activityIn(scope: Scope): SQL {
   )`;
 }
 
-export type LastActivity = (seat: Seat) => Date | null;
+type LastActivity = (seat: Seat) => Date | null;
 
 export async function loadLastActivity({ db }: Context, scope: Scope): Promise<LastActivity> {
   const { rows } = await db.execute<{ course_id: string; member_id: string; at: string }>(

@@ -126,6 +126,31 @@ describe('completion', () => {
     ]);
   });
 
+  test('a course that has not begun has no completion figures, and then whoever is behind is listed', async () => {
+    const completionRule = { minAttendancePct: 60, minScorePct: 60 };
+    const { trainer, courseId, people, hold, reports } = await classOf(server, 2, {
+      completionRule,
+    });
+    expect(await reports.summary({ courseId })).toMatchObject({
+      completionPct: null,
+      onCoursePct: null,
+    });
+
+    await hold(february(26), ['absent', 'present']);
+    await hold(february(27), ['present', 'present']);
+    const exam = await setExam(trainer, courseId, { questions: [singleChoice(), singleChoice()] });
+    await handIn(people[1], exam.id, [[0], [1]]);
+    await grade(
+      trainer,
+      await handIn(people[1], (await setHomework(trainer, courseId)).id, ['Good']),
+      [10],
+    );
+    expect((await reports.attention()).people).toMatchObject([
+      { verdict: 'behind', concerns: [{ kind: 'lowAttendance', figure: 50 }] },
+      { verdict: 'behind', concerns: [{ kind: 'lowExam', figure: 50 }] },
+    ]);
+  });
+
   test('a held grade is not in my progress', async () => {
     const { trainer, courseId, people } = await classOf(server, 1);
     const questions = [{ ...singleChoice(), outcomeTag: 'Joins' }];

@@ -26,6 +26,8 @@ export interface Learner extends Omit<PersonFigures, 'lastActiveAt'>, Seat {
   scores: number[];
   focus: { focused: number; present: number };
   examsToTake: Piece['assessment'][];
+  /** Every session is still to come, and no exam has a grade. */
+  isTooEarly: boolean;
 }
 
 interface Records {
@@ -102,6 +104,7 @@ function describeLearner(
     scores,
     focus,
     examsToTake: exams.toTake,
+    isTooEarly: overall.held === 0 && overall.toCome > 0 && exams.bestPct === null,
     attended,
     held,
     attendancePct: percentOf(attended, held),
@@ -120,6 +123,8 @@ function describeLearner(
       attendanceOutOfReach: completion.verdict === 'atRisk' && overall.held > 0,
       missedInARow: overall.missedInARow,
       missingWork,
+      attendancePct: percentOf(overall.attended, overall.held),
+      bestExamPct: exams.bestPct,
       averageScorePct,
       daysInactive: daysInactive(scope, course, seat, records),
     }),
@@ -129,7 +134,7 @@ function describeLearner(
   };
 }
 
-export interface Cohort {
+interface Cohort {
   learners: Learner[];
   register: Register;
   coursework: Coursework;
@@ -162,6 +167,7 @@ export function figuresOf(learners: Learner[]): GroupFigures {
   const count = (test: (learner: Learner) => boolean) => learners.filter(test).length;
   const completed = count(isInSegment.completed);
   const onCourse = count(isInSegment.onCourse);
+  const isTooEarly = completed === 0 && learners.every((learner) => learner.isTooEarly);
   return {
     participants: learners.length,
     started: count(isInSegment.started),
@@ -171,8 +177,8 @@ export function figuresOf(learners: Learner[]): GroupFigures {
       total(({ attended }) => attended),
       total(({ held }) => held),
     ),
-    completionPct: percentOf(completed, learners.length),
-    onCoursePct: percentOf(onCourse, learners.length),
+    completionPct: isTooEarly ? null : percentOf(completed, learners.length),
+    onCoursePct: isTooEarly ? null : percentOf(onCourse, learners.length),
     averageScorePct: mean(learners.flatMap(({ scores }) => scores)),
     focusPct: percentOf(
       total(({ focus }) => focus.focused),

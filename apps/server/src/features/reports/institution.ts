@@ -64,6 +64,13 @@ function trendOf(
   };
 }
 
+const amountPaid = ({ payment }: Sale) => payment?.amountMinor ?? 0;
+
+function amountsByCourse(sales: Sale[]): Record<string, number> {
+  const byCourse = [...groupBy(sales, ({ courseId }) => courseId)];
+  return Object.fromEntries(byCourse.map(([id, own]) => [id, sum(own.map(amountPaid))]));
+}
+
 /** A person counts once in a period, however many courses they are active in. */
 async function countActive(
   { db }: Context,
@@ -114,9 +121,11 @@ export async function reportInstitution(
   const paid = groupBy(sales, ({ payment }) => payment && `${payment.isTest} ${payment.currency}`);
   const revenue = [...paid.values()].flatMap((same) => {
     const payment = same[0]?.payment;
-    return payment
-      ? [{ ...payment, ...trendOf(timeline, same, (sale) => sale.payment?.amountMinor ?? 0) }]
-      : [];
+    if (!payment) return [];
+    const byCourse = amountsByCourse(
+      same.filter(({ enrolledAt }) => isWithin(current, enrolledAt)),
+    );
+    return [{ ...payment, ...trendOf(timeline, same, amountPaid), byCourse }];
   });
 
   const [activeParticipants, courses, trainers] = await Promise.all([

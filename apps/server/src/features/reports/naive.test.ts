@@ -101,6 +101,7 @@ function naivePerson(plan, person) {
     attended,
     held: held.length,
     complete: attendanceMet && scoreMet,
+    hasBegun: held.length > 0 || everySession === 0 || counted.some(({ kind }) => kind === 'exam'),
     scores: counted.map(({ score }) => score),
     mastery: [4, 6].map((points, question) =>
       average(counted.map(({ marks }) => share(marks[question], points))),
@@ -114,7 +115,9 @@ function naiveGroup(people) {
     attendancePct: near(
       share(total(people.map((one) => one.attended)), total(people.map((one) => one.held))),
     ),
-    completionPct: near(share(people.filter((one) => one.complete).length, people.length)),
+    completionPct: people.some((one) => one.complete || one.hasBegun)
+      ? near(share(people.filter((one) => one.complete).length, people.length))
+      : null,
     averageScorePct: near(average(people.flatMap((one) => one.scores))),
   };
 }

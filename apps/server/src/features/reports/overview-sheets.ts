@@ -29,6 +29,8 @@ const concernWords: Record<Concern['kind'], (figure: number) => string> = {
   absences: (count) => `Missed ${count} sessions in a row`,
   missingWork: (count) => `Missing work: ${count}`,
   inactive: (days) => `Inactive for ${days} days`,
+  lowAttendance: (percent) => `Attendance ${shownPercent(percent)}%`,
+  lowExam: (best) => `Best exam ${shownPercent(best)}%`,
   lowScores: (average) => `Average score ${shownPercent(average)}%`,
 };
 
@@ -56,6 +58,10 @@ export function peopleSheet(
   ]);
 }
 
+function moneyTitle({ currency, isTest }: { currency: string; isTest: boolean }): string {
+  return `${isTest ? 'Test payments' : 'Revenue'} ${currency}`;
+}
+
 export function institutionSheet(
   report: Reply<'institution'>,
   { table, timeZone }: SheetOptions,
@@ -70,7 +76,7 @@ export function institutionSheet(
   }
   if (table === 'trends') {
     const revenue = report.revenue.map(({ currency, isTest, series }): Column<number> => [
-      `${isTest ? 'Test payments' : 'Revenue'} ${currency}`,
+      moneyTitle({ currency, isTest }),
       (index) => priceText(series[index] ?? 0, currency),
     ]);
     return sheetOf(
@@ -83,19 +89,29 @@ export function institutionSheet(
       ],
     );
   }
-  return coursesSheet(report.courses, timeZone);
+  const sales = report.revenue.map(({ byCourse, ...money }): Column<CourseFigures> => [
+    moneyTitle(money),
+    ({ courseId }) => priceText(byCourse[courseId] ?? 0, money.currency),
+  ]);
+  return coursesSheet(report.courses, timeZone, sales);
 }
 
-function coursesSheet(courses: CourseFigures[], timeZone: string): Sheet {
+function coursesSheet(
+  courses: CourseFigures[],
+  timeZone: string,
+  more: Column<CourseFigures>[] = [],
+): Sheet {
   return sheetOf(courses, [
     ['Course', (row) => row.title],
     ['First session', (row) => when(row.startsAt, timeZone)],
     ['Participants', (row) => row.participants],
     ['Fill %', (row) => pct(row.fillPct)],
     ['Attendance %', (row) => pct(row.attendancePct)],
+    ['On course %', (row) => pct(row.onCoursePct)],
     ['Completion %', (row) => pct(row.completionPct)],
     ['Average score %', (row) => pct(row.averageScorePct)],
     ['Rating', (row) => rounded(row.rating, 1)],
+    ...more,
   ]);
 }
 

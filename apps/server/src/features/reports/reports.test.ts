@@ -120,7 +120,13 @@ describe('the institution', () => {
       activeParticipants: { current: 1, previous: 1, series: [1] },
       enrollments: { current: 2, previous: 2 },
       revenue: [
-        { currency: 'EUR', isTest: true, current: 1000, previous: 2000 },
+        {
+          currency: 'EUR',
+          isTest: true,
+          current: 1000,
+          previous: 2000,
+          byCourse: { [courseId]: 1000 },
+        },
         { currency: 'JPY', isTest: true, current: 5000, previous: 0 },
       ],
       trainers: [{ waiting: 0 }, { name: 'Jonas', waiting: 1, graded: 1, turnaroundHours: 168 }],

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Columns, Inline, Stack } from '@/ui/layout';
+import { space } from '@/ui/theme';
 import { useIsWide } from '@/ui/use-is-wide';
 import { openBehind, type Behind } from '../behind/views';
 import { ChartCard } from '../parts/chart-card';
@@ -13,8 +14,12 @@ import { Funnel } from '../parts/row-bars';
 import { useReportFilter } from '../parts/use-report-filter';
 import type { SummaryProps } from './replies';
 
-/** How one course is going, at a glance. */
-export function CourseFigures({ summary, filter }: SummaryProps): ReactNode {
+/** How one course is going, at a glance. `children` stand under the headline figures. */
+export function CourseFigures({
+  summary,
+  filter,
+  children,
+}: SummaryProps & { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { setFilter } = useReportFilter();
@@ -65,6 +70,7 @@ export function CourseFigures({ summary, filter }: SummaryProps): ReactNode {
           />
         </ChartCard>
       </Columns>
+      <View style={styles.between}>{children}</View>
       <Columns gap="md" weights={[1, 3]}>
         <Stack style={isWide ? styles.column : styles.row}>
           <Figure
@@ -105,6 +111,7 @@ export function CourseFigures({ summary, filter }: SummaryProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  between: { marginVertical: space.md },
   row: { flexDirection: 'row' },
   column: { flexGrow: 1 },
 });

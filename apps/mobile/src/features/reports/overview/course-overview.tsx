@@ -43,11 +43,12 @@ export function CourseOverview({ filter }: { filter: CourseFilter }): ReactNode 
             header={
               <>
                 <UnmarkedSessions summary={summary} />
-                <CourseFigures summary={summary} filter={filter} />
-                <AttentionPreview
-                  filter={filter}
-                  onSeeAll={() => router.setParams({ tab: 'attention' })}
-                />
+                <CourseFigures summary={summary} filter={filter}>
+                  <AttentionPreview
+                    filter={filter}
+                    onSeeAll={() => router.setParams({ tab: 'attention' })}
+                  />
+                </CourseFigures>
                 <WeeklyTrends summary={summary} filter={filter} />
                 <RunsTable summary={summary} filter={filter} />
               </>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/platform/format';
+import { useIsWide } from '@/ui/use-is-wide';
 import { percentColumn, type Column, type Lead } from '../parts/columns';
 import { ExportButton } from '../parts/export-button';
 import { formatDecimal } from '../parts/figure';
@@ -17,14 +18,30 @@ interface Table {
 }
 
 /** Courses side by side. A row opens that course's report, under `filter`. */
-function useCourseTable(filter: Filter): Table {
+function useCourseTable(
+  filter: Filter,
+  revenue: InstitutionProps['report']['revenue'] = [],
+): Table {
   const { t } = useTranslation();
   const format = useFormat();
+  function soldBy(courseId: string): string[] {
+    return revenue.flatMap(({ byCourse, currency, isTest }) => {
+      const amountMinor = byCourse[courseId];
+      if (!amountMinor) return [];
+      const amount = format.money(amountMinor, currency);
+      return isTest ? t('reports.views.testAmount', { amount }) : amount;
+    });
+  }
   const detailOf = ({ courseId, startsAt, participants }: CourseFigures) => [
     courseId === filter.courseId && t('reports.course.thisRun'),
     startsAt && t('reports.filter.since', { day: format.date(startsAt) }),
     t('reports.participantCount', { count: participants }),
+    ...soldBy(courseId),
   ];
+  const completed = percentColumn<CourseFigures>(
+    t('reports.columns.completed'),
+    (row) => row.completionPct,
+  );
   const score = percentColumn<CourseFigures>(
     t('reports.columns.score'),
     (row) => row.averageScorePct,
@@ -35,12 +52,13 @@ function useCourseTable(filter: Filter): Table {
       title: t('reports.columns.course'),
       text: (course) => course.title,
       detail: (course) => detailOf(course).filter(Boolean).join(' · '),
-      weight: 3.5,
+      weight: 4,
     },
     columns: [
       percentColumn(t('reports.columns.fill'), (row) => row.fillPct),
       percentColumn(t('reports.columns.attended'), (row) => row.attendancePct),
-      percentColumn(t('reports.columns.completed'), (row) => row.completionPct),
+      percentColumn(t('reports.columns.onCourse'), (row) => row.onCoursePct),
+      { ...completed, wideOnly: true },
       { ...score, wideOnly: true },
       {
         title: t('reports.columns.rating'),
@@ -55,10 +73,12 @@ function useCourseTable(filter: Filter): Table {
 
 export function CoursesTable({ report, filter }: InstitutionProps): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const title = t('reports.institution.courses');
   return (
     <ShortTable
-      {...useCourseTable(filter)}
+      {...useCourseTable(filter, report.revenue)}
+      firstRows={isWide ? undefined : 3}
       title={title}
       detail={t('reports.institution.coursesDetail')}
       action={<ExportButton report="institution" filter={filter} title={title} />}

@@ -6,6 +6,7 @@ import { api } from '@/platform/api';
 import { useApiQuery } from '@/platform/queries';
 import { EmptyState } from '@/ui/empty-state';
 import { Columns, Inline, Stack } from '@/ui/layout';
+import { useIsWide } from '@/ui/use-is-wide';
 import { AttentionPreview } from '../attention/attention-preview';
 import { openBehind } from '../behind/views';
 import { Figure, HeroFigure } from '../parts/figure';
@@ -32,15 +33,7 @@ export function InstitutionOverview({ filter }: { filter: Filter }): ReactNode {
               action={{ label: t('home.newCourse'), onPress: () => router.push('/courses/new') }}
             />
           ) : (
-            <>
-              <Trends report={report} filter={filter} />
-              <CoursesTable report={report} filter={filter} />
-              <AttentionPreview
-                filter={filter}
-                onSeeAll={() => router.setParams({ tab: 'attention' })}
-              />
-              <TrainersTable report={report} filter={filter} />
-            </>
+            <Sections report={report} filter={filter} />
           )}
         </ReportScroll>
       )}
@@ -48,10 +41,35 @@ export function InstitutionOverview({ filter }: { filter: Filter }): ReactNode {
   );
 }
 
-function Trends({ report, filter }: InstitutionProps): ReactNode {
+/** On a phone the chart gives way to how the courses are going and who is slipping. */
+function Sections({ report, filter }: InstitutionProps): ReactNode {
+  const isWide = useIsWide();
   const trends = useTrends(report);
-  const [first, ...others] = trends;
-  const pairs = others.flatMap((_, index) => (index % 2 ? [] : [others.slice(index, index + 2)]));
+  const chart = <TrendChart report={report} filter={filter} trends={trends} />;
+  return (
+    <>
+      <Columns gap="md">
+        <Totals trends={trends} filter={filter} perRow={isWide && trends.length <= 3 ? 1 : 2} />
+        {isWide && chart}
+      </Columns>
+      <CoursesTable report={report} filter={filter} />
+      <AttentionPreview filter={filter} onSeeAll={() => router.setParams({ tab: 'attention' })} />
+      {!isWide && chart}
+      <TrainersTable report={report} filter={filter} />
+    </>
+  );
+}
+
+interface TotalsProps {
+  trends: Trend[];
+  filter: Filter;
+  perRow: number;
+}
+
+function Totals({ trends: [first, ...others], filter, perRow }: TotalsProps): ReactNode {
+  const rows = others.flatMap((_, index) =>
+    index % perRow ? [] : [others.slice(index, index + perRow)],
+  );
   const figureOf = ({ label, total, change, topic, behind }: Trend) => ({
     label,
     value: total,
@@ -61,19 +79,16 @@ function Trends({ report, filter }: InstitutionProps): ReactNode {
   });
 
   return (
-    <Columns gap="md">
-      <Stack style={styles.grows}>
-        {first && <HeroFigure {...figureOf(first)} />}
-        {pairs.map((pair, row) => (
-          <Inline key={row} align="stretch" style={styles.grows}>
-            {pair.map((trend) => (
-              <Figure key={trend.label} {...figureOf(trend)} />
-            ))}
-          </Inline>
-        ))}
-      </Stack>
-      <TrendChart report={report} filter={filter} trends={trends} />
-    </Columns>
+    <Stack style={styles.grows}>
+      {first && <HeroFigure {...figureOf(first)} />}
+      {rows.map((some, row) => (
+        <Inline key={row} align="stretch" style={styles.grows}>
+          {some.map((trend) => (
+            <Figure key={trend.label} {...figureOf(trend)} />
+          ))}
+        </Inline>
+      ))}
+    </Stack>
   );
 }
 

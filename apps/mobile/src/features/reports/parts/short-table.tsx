@@ -21,6 +21,8 @@ interface Props<Row> {
   lead: Lead<Row>;
   columns: Column<Row>[];
   order?: Order;
+  /** How many it shows before "Show more". */
+  firstRows?: number;
   onOpen?: (row: Row) => void;
 }
 
@@ -32,7 +34,7 @@ export function ShortTable<Row>(props: Props<Row>): ReactNode {
   const lead = { weight: 2.5, ...props.lead };
   const sortable = [lead, ...columns];
   const [sorted, sorting] = useSortedRows(props.rows, sortable, props.order);
-  const [limit, setLimit] = useState(FIRST_ROWS);
+  const [limit, setLimit] = useState(props.firstRows ?? FIRST_ROWS);
   const rows = sorted.slice(0, limit);
 
   return (

@@ -3,7 +3,7 @@ import { formatPercent } from '@/platform/format';
 import { i18n } from '@/platform/i18n';
 
 /** One condition of the certificate, in the participant's own terms. */
-export interface Step {
+interface Step {
   state: 'done' | 'toDo' | 'outOfReach';
   title: string;
   detail: string;

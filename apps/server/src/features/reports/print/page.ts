@@ -101,7 +101,7 @@ export function barSection(title: string, bars: { label: string; count: number }
     </ul>`;
 }
 
-export interface Letterhead {
+interface Letterhead {
   name: string;
   primaryColor: string;
   /** A `data:` address, as the page is printed away from the server. */
