@@ -208,4 +208,8 @@ test('the queue keeps its filters, and leads to comments and late answers', asyn
   await button(page, 'Release this grade').click();
   await expect(shown(page, 'This grade is held')).toBeHidden();
   expect(await ben.api.submissions.get({ id: timed.id })).toMatchObject({ scorePct: 100 });
+
+  await page.goto('/grading?tab=released');
+  await expect(page.getByRole('tab', { name: /^To grade · / })).toBeAttached();
+  await expect(page.getByRole('tab', { name: 'Released' })).toBeInViewport({ ratio: 0.9 });
 });

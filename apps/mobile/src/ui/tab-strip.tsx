@@ -24,7 +24,9 @@ export function TabStrip<Value extends string>({
   const scroller = useRef<ScrollView>(null);
   const [starts, setStarts] = useState<Record<string, number>>({});
   const start = starts[value] ?? 0;
-  useEffect(() => scroller.current?.scrollTo({ x: Math.max(0, start - PEEK) }), [start]);
+  // A count that arrives later widens its tab, and pushes those after it along.
+  const [width, setWidth] = useState(0);
+  useEffect(() => scroller.current?.scrollTo({ x: Math.max(0, start - PEEK) }), [start, width]);
 
   return (
     <ScrollView
@@ -32,6 +34,7 @@ export function TabStrip<Value extends string>({
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
+      onContentSizeChange={setWidth}
     >
       <View role="tablist" aria-label={label} style={styles.tabs}>
         {options.map((option) => (
