@@ -76,6 +76,16 @@ describe('marking', () => {
   });
 });
 
+test('a held grade stays held through a new mark, after holding is switched off', async () => {
+  const { trainer, ada, id, work } = await handedIn({ holdGrades: true });
+  await grade(trainer, work, [9]);
+  await trainer.api.assessments.update({ id, holdGrades: false });
+  await grade(trainer, work, [8]);
+  expect((await ownAttempt(ada, work.id)).scorePct).toBeNull();
+  await trainer.api.grading.release({ id });
+  expect((await ownAttempt(ada, work.id)).scorePct).toBe(80);
+});
+
 test('held grades are released one by one or together, and ungraded work stays held', async () => {
   const { trainer, ada, ben, admit, id, work } = await handedIn({ holdGrades: true });
   const { release, roster } = trainer.api.grading;

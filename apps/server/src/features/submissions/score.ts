@@ -61,7 +61,9 @@ export async function computeScores(
       answers: answersOf.get(submissionId) ?? [],
       latePolicy: attempt.penaltyWaived ? null : attempt.latePolicy,
     });
-    const releasedAt = attempt.releasedAt ?? (assessment.holdGrades ? null : now);
+    // A grade that has been held waits for its release, even if holding is switched off since.
+    const isHeld = assessment.holdGrades || attempt.status === 'graded';
+    const releasedAt = attempt.releasedAt ?? (isHeld ? null : now);
     const state = isComplete
       ? { status: 'graded' as const, gradedAt: attempt.gradedAt ?? now, releasedAt }
       : { status: 'submitted' as const, gradedAt: null, releasedAt: null };
