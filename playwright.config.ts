@@ -6,6 +6,7 @@ export default defineConfig({
   testMatch: '**/*.spec.ts',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
+  workers: '75%',
   reporter: 'list',
   // Each worker runs a server, a database and a browser, perhaps on a small, busy machine.
   timeout: 120_000,

@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{packages/core,apps/server}/src/**/*.test.ts', 'scripts/**/*.test.ts'],
+    // No test mocks a module, and loading the server afresh for each file doubles the run.
+    isolate: false,
     setupFiles: ['./vitest.setup.ts'],
     // Starting a database can take many seconds on a small, busy machine.
     testTimeout: 60_000,
