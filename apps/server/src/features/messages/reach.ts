@@ -1,0 +1,50 @@
+import type { ChannelName, Reach } from '@lectern/core/contract/messages';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Context } from '../../platform/context.ts';
+import { only } from '../../platform/database/queries.ts';
+import { members } from '../members/tables.ts';
+
+// Whom a channel reaches. Each condition is for a query that has `members` in it.
+
+/** Member ids, or a query that selects one column of them. Repeats do no harm. */
+export type Recipients = readonly string[] | SQLWrapper;
+
+export interface Addressing {
+  institutionId: string;
+  channels: readonly ChannelName[];
+  recipients: Recipients;
+}
+
+const isOn = { inApp: sql`true`, email: members.notifyEmail, sms: members.notifySms };
+const address = { inApp: members.id, email: members.email, sms: members.phone };
+const isPresent = sql`${members.active} and ${members.deletedAt} is null`;
+
+export function isAddressed({ institutionId, recipients }: Omit<Addressing, 'channels'>): SQL {
+  const ids =
+    'getSQL' in recipients ? recipients : sql`select unnest(${sql.param(recipients)}::uuid[])`;
+  return sql`${eq(members.institutionId, institutionId)} and ${isPresent} and ${members.id} in (${ids.getSQL()})`;
+}
+
+export function isReachable(channel: ChannelName): SQL {
+  return sql`${isPresent} and ${isOn[channel]} and ${address[channel]} is not null`;
+}
+
+function countWhere(condition: SQL): SQL<number> {
+  return sql<number>`count(*) filter (where ${condition})::int`;
+}
+
+export async function measureReach({ db }: Context, addressing: Addressing): Promise<Reach[]> {
+  const reach: Reach[] = [];
+  for (const channel of addressing.channels) {
+    const counts = await db
+      .select({
+        reached: countWhere(isReachable(channel)),
+        switchedOff: countWhere(sql`not ${isOn[channel]}`),
+        noAddress: countWhere(sql`${isOn[channel]} and ${address[channel]} is null`),
+      })
+      .from(members)
+      .where(isAddressed(addressing));
+    reach.push({ channel, ...only(counts) });
+  }
+  return reach;
+}
