@@ -289,6 +289,40 @@ CREATE TABLE "notes" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deliveries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"message_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"channel" text NOT NULL,
+	"key" text,
+	"state" text NOT NULL,
+	"failure" text,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	CONSTRAINT "deliveries_one_each" UNIQUE("message_id","member_id","channel")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"link" text,
+	"author_id" uuid,
+	CONSTRAINT "messages_tenant" UNIQUE("institution_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sending_days" (
+	"institution_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"asked" integer NOT NULL,
+	CONSTRAINT "sending_days_institution_id_day_pk" PRIMARY KEY("institution_id","day")
+);
+--> statement-breakpoint
 CREATE TABLE "item_progress" (
 	"institution_id" uuid NOT NULL,
 	"item_id" uuid NOT NULL,
@@ -474,6 +508,11 @@ ALTER TABLE "members" ADD CONSTRAINT "members_institution_id_institutions_id_fk"
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_author_id_fk" FOREIGN KEY ("institution_id","author_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_message_id_fk" FOREIGN KEY ("institution_id","message_id") REFERENCES "public"."messages"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_author_id_fk" FOREIGN KEY ("institution_id","author_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sending_days" ADD CONSTRAINT "sending_days_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_progress" ADD CONSTRAINT "item_progress_item_id_fk" FOREIGN KEY ("institution_id","item_id") REFERENCES "public"."syllabus_items"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_progress" ADD CONSTRAINT "item_progress_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -518,6 +557,9 @@ CREATE UNIQUE INDEX "invites_one_join_code" ON "invites" USING btree ("instituti
 CREATE INDEX "invites_by_expiry" ON "invites" USING btree ("institution_id","expires_at","id");--> statement-breakpoint
 CREATE INDEX "members_by_name" ON "members" USING btree ("institution_id",lower("name"),"id");--> statement-breakpoint
 CREATE INDEX "notes_member" ON "notes" USING btree ("member_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "deliveries_once" ON "deliveries" USING btree ("key","member_id","channel") WHERE "deliveries"."key" is not null;--> statement-breakpoint
+CREATE INDEX "deliveries_due" ON "deliveries" USING btree ("channel","due_at") WHERE "deliveries"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "deliveries_by_member" ON "deliveries" USING btree ("member_id","channel","created_at","id");--> statement-breakpoint
 CREATE INDEX "item_progress_member" ON "item_progress" USING btree ("member_id","last_opened_at");--> statement-breakpoint
 CREATE INDEX "sessions_recording" ON "sessions" USING btree ("recording_asset_id");--> statement-breakpoint
 CREATE INDEX "sessions_course" ON "sessions" USING btree ("course_id","starts_at");--> statement-breakpoint
