@@ -27,6 +27,21 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "announcements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"course_id" uuid,
+	"member_ids" uuid[],
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"channels" text[] NOT NULL,
+	"send_at" timestamp (3) with time zone NOT NULL,
+	"status" text NOT NULL,
+	"message_id" uuid,
+	"reach" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "assessments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"institution_id" uuid NOT NULL,
@@ -105,6 +120,32 @@ CREATE TABLE "attendance" (
 	CONSTRAINT "attendance_once" UNIQUE("session_id","member_id")
 );
 --> statement-breakpoint
+CREATE TABLE "certificates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"enrollment_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"template_id" uuid,
+	"number" integer NOT NULL,
+	"check_key" text NOT NULL,
+	"kind" text NOT NULL,
+	"status" text DEFAULT 'valid' NOT NULL,
+	"name" text,
+	"course_title" text NOT NULL,
+	"institution_name" text NOT NULL,
+	"title" text NOT NULL,
+	"body_text" text NOT NULL,
+	"background_asset_id" uuid,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"issued_on" date NOT NULL,
+	"issued_by" uuid NOT NULL,
+	"revoked_at" timestamp (3) with time zone,
+	"revoked_by" uuid,
+	CONSTRAINT "certificates_check_key" UNIQUE("check_key"),
+	CONSTRAINT "certificates_serial" UNIQUE("institution_id","number")
+);
+--> statement-breakpoint
 CREATE TABLE "comments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"institution_id" uuid NOT NULL,
@@ -142,6 +183,7 @@ CREATE TABLE "courses" (
 	"min_attendance_pct" integer DEFAULT 0 NOT NULL,
 	"min_score_pct" integer DEFAULT 0 NOT NULL,
 	"exam_ids" uuid[],
+	"certificate_template_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "courses_tenant" UNIQUE("institution_id","id"),
 	CONSTRAINT "courses_price" CHECK ("courses"."price_minor" >= 0)
@@ -469,6 +511,9 @@ CREATE TABLE "local_gateway_payments" (
 );
 --> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_author_id_fk" FOREIGN KEY ("institution_id","author_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_message_id_fk" FOREIGN KEY ("institution_id","message_id") REFERENCES "public"."messages"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assessments" ADD CONSTRAINT "assessments_id_fk" FOREIGN KEY ("institution_id","id") REFERENCES "public"."syllabus_items"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assessments" ADD CONSTRAINT "assessments_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_assessment_id_fk" FOREIGN KEY ("institution_id","assessment_id") REFERENCES "public"."assessments"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -479,6 +524,13 @@ ALTER TABLE "assets" ADD CONSTRAINT "assets_uploader_id_fk" FOREIGN KEY ("instit
 ALTER TABLE "logos" ADD CONSTRAINT "logos_asset_id_fk" FOREIGN KEY ("institution_id","asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_session_id_fk" FOREIGN KEY ("institution_id","session_id") REFERENCES "public"."sessions"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificates" ADD CONSTRAINT "certificates_enrollment_id_fk" FOREIGN KEY ("institution_id","enrollment_id") REFERENCES "public"."enrollments"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificates" ADD CONSTRAINT "certificates_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificates" ADD CONSTRAINT "certificates_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificates" ADD CONSTRAINT "certificates_template_id_fk" FOREIGN KEY ("institution_id","template_id") REFERENCES "public"."certificate_templates"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificates" ADD CONSTRAINT "certificates_background_asset_id_fk" FOREIGN KEY ("institution_id","background_asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificates" ADD CONSTRAINT "certificates_issued_by_fk" FOREIGN KEY ("institution_id","issued_by") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificates" ADD CONSTRAINT "certificates_revoked_by_fk" FOREIGN KEY ("institution_id","revoked_by") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_assessment_id_fk" FOREIGN KEY ("institution_id","assessment_id") REFERENCES "public"."assessments"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_participant_id_fk" FOREIGN KEY ("institution_id","participant_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_submission_id_fk" FOREIGN KEY ("institution_id","submission_id") REFERENCES "public"."submissions"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -487,6 +539,7 @@ ALTER TABLE "course_trainers" ADD CONSTRAINT "course_trainers_course_id_fk" FORE
 ALTER TABLE "course_trainers" ADD CONSTRAINT "course_trainers_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "courses" ADD CONSTRAINT "courses_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "courses" ADD CONSTRAINT "courses_cover_asset_id_fk" FOREIGN KEY ("institution_id","cover_asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "courses" ADD CONSTRAINT "courses_certificate_template_id_fk" FOREIGN KEY ("institution_id","certificate_template_id") REFERENCES "public"."certificate_templates"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrollment_history" ADD CONSTRAINT "enrollment_history_enrollment_id_fk" FOREIGN KEY ("institution_id","enrollment_id") REFERENCES "public"."enrollments"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrollment_history" ADD CONSTRAINT "enrollment_history_actor_id_fk" FOREIGN KEY ("institution_id","actor_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -531,11 +584,17 @@ ALTER TABLE "syllabus_items" ADD CONSTRAINT "syllabus_items_course_id_fk" FOREIG
 ALTER TABLE "syllabus_items" ADD CONSTRAINT "syllabus_items_section_id_fk" FOREIGN KEY ("institution_id","section_id") REFERENCES "public"."sections"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "syllabus_items" ADD CONSTRAINT "syllabus_items_session_id_fk" FOREIGN KEY ("institution_id","session_id") REFERENCES "public"."syllabus_items"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "announcements_by_time" ON "announcements" USING btree ("institution_id","send_at","id");--> statement-breakpoint
+CREATE INDEX "announcements_due" ON "announcements" USING btree ("send_at") WHERE "announcements"."status" = 'scheduled';--> statement-breakpoint
 CREATE INDEX "assessments_course" ON "assessments" USING btree ("course_id");--> statement-breakpoint
 CREATE INDEX "attachments_asset" ON "attachments" USING btree ("asset_id");--> statement-breakpoint
 CREATE INDEX "questions_image" ON "questions" USING btree ("image_asset_id");--> statement-breakpoint
 CREATE INDEX "assets_uploader" ON "assets" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "attendance_member" ON "attendance" USING btree ("member_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "certificates_one_valid" ON "certificates" USING btree ("enrollment_id") WHERE "certificates"."status" = 'valid';--> statement-breakpoint
+CREATE INDEX "certificates_course" ON "certificates" USING btree ("course_id","number");--> statement-breakpoint
+CREATE INDEX "certificates_member" ON "certificates" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "certificates_background" ON "certificates" USING btree ("background_asset_id");--> statement-breakpoint
 CREATE INDEX "comments_thread" ON "comments" USING btree ("assessment_id","participant_id","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "comments_unanswered" ON "comments" USING btree ("institution_id","assessment_id","participant_id") WHERE "comments"."awaits_reply";--> statement-breakpoint
 CREATE INDEX "course_trainers_member" ON "course_trainers" USING btree ("member_id");--> statement-breakpoint
