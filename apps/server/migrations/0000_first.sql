@@ -146,6 +146,16 @@ CREATE TABLE "certificates" (
 	CONSTRAINT "certificates_serial" UNIQUE("institution_id","number")
 );
 --> statement-breakpoint
+CREATE TABLE "certificate_templates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body_text" text NOT NULL,
+	"background_asset_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "certificate_templates_tenant" UNIQUE("institution_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "comments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"institution_id" uuid NOT NULL,
@@ -531,6 +541,8 @@ ALTER TABLE "certificates" ADD CONSTRAINT "certificates_template_id_fk" FOREIGN 
 ALTER TABLE "certificates" ADD CONSTRAINT "certificates_background_asset_id_fk" FOREIGN KEY ("institution_id","background_asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "certificates" ADD CONSTRAINT "certificates_issued_by_fk" FOREIGN KEY ("institution_id","issued_by") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "certificates" ADD CONSTRAINT "certificates_revoked_by_fk" FOREIGN KEY ("institution_id","revoked_by") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificate_templates" ADD CONSTRAINT "certificate_templates_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificate_templates" ADD CONSTRAINT "certificate_templates_background_asset_id_fk" FOREIGN KEY ("institution_id","background_asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_assessment_id_fk" FOREIGN KEY ("institution_id","assessment_id") REFERENCES "public"."assessments"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_participant_id_fk" FOREIGN KEY ("institution_id","participant_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_submission_id_fk" FOREIGN KEY ("institution_id","submission_id") REFERENCES "public"."submissions"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -595,6 +607,7 @@ CREATE UNIQUE INDEX "certificates_one_valid" ON "certificates" USING btree ("enr
 CREATE INDEX "certificates_course" ON "certificates" USING btree ("course_id","number");--> statement-breakpoint
 CREATE INDEX "certificates_member" ON "certificates" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "certificates_background" ON "certificates" USING btree ("background_asset_id");--> statement-breakpoint
+CREATE INDEX "certificate_templates_background" ON "certificate_templates" USING btree ("background_asset_id");--> statement-breakpoint
 CREATE INDEX "comments_thread" ON "comments" USING btree ("assessment_id","participant_id","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "comments_unanswered" ON "comments" USING btree ("institution_id","assessment_id","participant_id") WHERE "comments"."awaits_reply";--> statement-breakpoint
 CREATE INDEX "course_trainers_member" ON "course_trainers" USING btree ("member_id");--> statement-breakpoint
