@@ -292,6 +292,19 @@ CREATE TABLE "rubrics" (
 	"criteria" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "presences" (
+	"institution_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"present_seconds" integer NOT NULL,
+	"since" bigint,
+	"until" bigint NOT NULL,
+	"focused_seconds" integer NOT NULL,
+	"focused_parts" jsonb NOT NULL,
+	"visits" jsonb NOT NULL,
+	CONSTRAINT "presences_session_id_member_id_pk" PRIMARY KEY("session_id","member_id")
+);
+--> statement-breakpoint
 CREATE TABLE "materials" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"institution_id" uuid NOT NULL,
@@ -565,6 +578,8 @@ ALTER TABLE "grade_history" ADD CONSTRAINT "grade_history_submission_id_fk" FORE
 ALTER TABLE "grade_history" ADD CONSTRAINT "grade_history_actor_id_fk" FOREIGN KEY ("institution_id","actor_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_comments" ADD CONSTRAINT "saved_comments_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rubrics" ADD CONSTRAINT "rubrics_author_id_fk" FOREIGN KEY ("institution_id","author_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presences" ADD CONSTRAINT "presences_session_id_fk" FOREIGN KEY ("institution_id","session_id") REFERENCES "public"."sessions"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presences" ADD CONSTRAINT "presences_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "materials" ADD CONSTRAINT "materials_id_fk" FOREIGN KEY ("institution_id","id") REFERENCES "public"."syllabus_items"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "materials" ADD CONSTRAINT "materials_asset_id_fk" FOREIGN KEY ("institution_id","asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_users_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -624,6 +639,7 @@ CREATE INDEX "payments_open" ON "payments" USING btree ("created_at") WHERE "pay
 CREATE INDEX "allowances_member" ON "allowances" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "grade_history_work" ON "grade_history" USING btree ("assessment_id","member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "rubrics_title" ON "rubrics" USING btree ("institution_id",lower("title"));--> statement-breakpoint
+CREATE INDEX "presences_member" ON "presences" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "materials_asset" ON "materials" USING btree ("asset_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_one_join_code" ON "invites" USING btree ("institution_id") WHERE "invites"."is_join_code";--> statement-breakpoint
 CREATE INDEX "invites_by_expiry" ON "invites" USING btree ("institution_id","expires_at","id");--> statement-breakpoint
