@@ -388,6 +388,14 @@ CREATE TABLE "sending_days" (
 	CONSTRAINT "sending_days_institution_id_day_pk" PRIMARY KEY("institution_id","day")
 );
 --> statement-breakpoint
+CREATE TABLE "notice_settings" (
+	"institution_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"is_on" boolean NOT NULL,
+	"by_sms" boolean NOT NULL,
+	CONSTRAINT "notice_settings_institution_id_kind_pk" PRIMARY KEY("institution_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "item_progress" (
 	"institution_id" uuid NOT NULL,
 	"item_id" uuid NOT NULL,
@@ -593,6 +601,7 @@ ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_member_id_fk" FOREIGN KEY ("
 ALTER TABLE "messages" ADD CONSTRAINT "messages_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_author_id_fk" FOREIGN KEY ("institution_id","author_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sending_days" ADD CONSTRAINT "sending_days_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_settings" ADD CONSTRAINT "notice_settings_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_progress" ADD CONSTRAINT "item_progress_item_id_fk" FOREIGN KEY ("institution_id","item_id") REFERENCES "public"."syllabus_items"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_progress" ADD CONSTRAINT "item_progress_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
