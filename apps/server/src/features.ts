@@ -1,11 +1,15 @@
 import { accountJobs } from './features/accounts/jobs.ts';
 import { accountHandlers } from './features/accounts/routes.ts';
+import { announcementJobs } from './features/announcements/jobs.ts';
+import { announcementHandlers } from './features/announcements/routes.ts';
 import { assessmentFileUses } from './features/assessments/files.ts';
 import { assessmentHandlers } from './features/assessments/routes.ts';
 import { assetJobs } from './features/assets/jobs.ts';
 import { logoUse } from './features/assets/logo.ts';
 import { assetHandlers } from './features/assets/routes.ts';
 import { attendanceHandlers } from './features/attendance/routes.ts';
+import { backgroundUses } from './features/certificates/backgrounds.ts';
+import { certificateHandlers } from './features/certificates/routes.ts';
 import { coverUse } from './features/courses/cover.ts';
 import { commentHandlers } from './features/comments/routes.ts';
 import { copyHandlers } from './features/copies/routes.ts';
@@ -16,9 +20,14 @@ import { gradingHandlers } from './features/grading/routes.ts';
 import { homeHandlers } from './features/home/routes.ts';
 import { institutionHandlers } from './features/institutions/routes.ts';
 import { libraryHandlers } from './features/library/routes.ts';
+import { liveHandlers } from './features/live/routes.ts';
 import { materialFileUse } from './features/materials/files.ts';
 import { materialHandlers } from './features/materials/routes.ts';
 import { memberHandlers } from './features/members/routes.ts';
+import { messageJobs } from './features/messages/jobs.ts';
+import { messageHandlers } from './features/messages/routes.ts';
+import { noticeHandlers } from './features/notices/routes.ts';
+import { reminderJobs } from './features/reminders/jobs.ts';
 import { scheduleHandlers } from './features/schedule/routes.ts';
 import { recordingUse } from './features/sessions/recording.ts';
 import { progressHandlers } from './features/progress/routes.ts';
@@ -40,9 +49,11 @@ import { forgetOldKeys } from './platform/once.ts';
 
 export const handlers: AllHandlers = {
   accounts: accountHandlers,
+  announcements: announcementHandlers,
   assessments: assessmentHandlers,
   assets: assetHandlers,
   attendance: attendanceHandlers,
+  certificates: certificateHandlers,
   comments: commentHandlers,
   copies: copyHandlers,
   courses: courseHandlers,
@@ -51,8 +62,11 @@ export const handlers: AllHandlers = {
   home: homeHandlers,
   institutions: institutionHandlers,
   library: libraryHandlers,
+  live: liveHandlers,
   materials: materialHandlers,
   members: memberHandlers,
+  messages: messageHandlers,
+  notices: noticeHandlers,
   progress: progressHandlers,
   schedule: scheduleHandlers,
   reports: reportHandlers,
@@ -65,10 +79,13 @@ export const handlers: AllHandlers = {
 
 export const jobs: Job<Context>[] = [
   ...accountJobs,
+  ...announcementJobs,
   ...assetJobs,
   ...enrollmentJobs,
+  ...reminderJobs,
   ...submissionJobs,
   ...syllabusJobs,
+  ...messageJobs,
   { name: 'forget-idempotency-keys', cron: '27 * * * *', run: forgetOldKeys },
 ];
 
@@ -79,4 +96,5 @@ export const assetUses: AssetUse[] = [
   recordingUse,
   ...submissionFileUses,
   ...assessmentFileUses,
+  ...backgroundUses,
 ];

@@ -1,6 +1,8 @@
 import { accountProblems, accounts } from './accounts.ts';
+import { announcementProblems, announcements } from './announcements.ts';
 import { assessmentProblems, assessments } from './assessments.ts';
 import { assetProblems, assets } from './assets.ts';
+import { certificateProblems, certificates } from './certificates.ts';
 import { comments } from './comments.ts';
 import { copies } from './copies.ts';
 import { attendance, attendanceProblems } from './attendance.ts';
@@ -10,8 +12,11 @@ import { grading, gradingProblems } from './grading.ts';
 import { home } from './home.ts';
 import { institutionProblems, institutions } from './institutions.ts';
 import { library, libraryProblems } from './library.ts';
+import { live, liveProblems } from './live.ts';
 import { materials } from './materials.ts';
 import { memberProblems, members } from './members.ts';
+import { messages } from './messages.ts';
+import { notices } from './notices.ts';
 import { progress, progressProblems } from './progress.ts';
 import { schedule } from './schedule.ts';
 import { reports } from './reports.ts';
@@ -24,9 +29,11 @@ import { system, systemProblems } from './system.ts';
 /** Every route, by feature. Validation, access, the client and OpenAPI all come from here. */
 export const contract = {
   accounts,
+  announcements,
   assessments,
   assets,
   attendance,
+  certificates,
   comments,
   copies,
   courses,
@@ -35,8 +42,11 @@ export const contract = {
   home,
   institutions,
   library,
+  live,
   materials,
   members,
+  messages,
+  notices,
   progress,
   schedule,
   reports,
@@ -50,14 +60,17 @@ export type Contract = typeof contract;
 
 export const problems = {
   ...accountProblems,
+  ...announcementProblems,
   ...assessmentProblems,
   ...assetProblems,
   ...attendanceProblems,
+  ...certificateProblems,
   ...courseProblems,
   ...enrollmentProblems,
   ...gradingProblems,
   ...institutionProblems,
   ...libraryProblems,
+  ...liveProblems,
   ...memberProblems,
   ...progressProblems,
   ...sessionProblems,

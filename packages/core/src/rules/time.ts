@@ -41,3 +41,9 @@ export function daysLater(instant: Date | string, days: number, timeZone: string
   const { day, time } = toWallClock(instant, timeZone);
   return fromWallClock({ day: addDaysTo(day, days), time }, timeZone);
 }
+
+/** As in "Berlin time", for a reader whose own zone is not known. */
+export function zoneName(timeZone: string): string {
+  const city = /^(?!Etc).*\/(.*)/.exec(timeZone)?.[1];
+  return city ? `${city.replaceAll('_', ' ')} time` : timeZone;
+}

@@ -1,5 +1,6 @@
 import type { CourseMode } from '@lectern/core/contract/courses';
 import { formatMoney } from '@lectern/core/rules/money';
+import { zoneName } from '@lectern/core/rules/time';
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import type { ListedCourse } from '../read.ts';
@@ -40,9 +41,7 @@ export function momentLabel(site: Site, instant: Instant): string {
 }
 
 export function zoneLabel({ seller }: Site): string {
-  const { timeZone } = seller;
-  const city = /^(?!Etc).*\/(.*)/.exec(timeZone)?.[1];
-  return city ? `${city.replaceAll('_', ' ')} time` : timeZone;
+  return zoneName(seller.timeZone);
 }
 
 export function startLabel(site: Site, { startsAt }: Offered): string {

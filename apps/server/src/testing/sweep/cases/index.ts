@@ -1,9 +1,11 @@
 import type { Contract } from '@lectern/core/contract';
 import type { Cases } from '../case.ts';
 import { accountCases } from './accounts.ts';
+import { announcementCases } from './announcements.ts';
 import { assessmentCases } from './assessments.ts';
 import { assetCases } from './assets.ts';
 import { attendanceCases } from './attendance.ts';
+import { certificateCases } from './certificates.ts';
 import { commentCases } from './comments.ts';
 import { copyCases } from './copies.ts';
 import { courseCases } from './courses.ts';
@@ -12,8 +14,11 @@ import { gradingCases } from './grading.ts';
 import { homeCases } from './home.ts';
 import { institutionCases } from './institutions.ts';
 import { libraryCases } from './library.ts';
+import { liveCases } from './live.ts';
 import { materialCases } from './materials.ts';
 import { memberCases } from './members.ts';
+import { messageCases } from './messages.ts';
+import { noticeCases } from './notices.ts';
 import { progressCases } from './progress.ts';
 import { scheduleCases } from './schedule.ts';
 import { reportCases } from './reports.ts';
@@ -25,9 +30,11 @@ import { systemCases } from './system.ts';
 
 export const cases: { [Feature in keyof Contract]: Cases<Contract[Feature]> } = {
   accounts: accountCases,
+  announcements: announcementCases,
   assessments: assessmentCases,
   assets: assetCases,
   attendance: attendanceCases,
+  certificates: certificateCases,
   comments: commentCases,
   copies: copyCases,
   courses: courseCases,
@@ -36,8 +43,11 @@ export const cases: { [Feature in keyof Contract]: Cases<Contract[Feature]> } = 
   home: homeCases,
   institutions: institutionCases,
   library: libraryCases,
+  live: liveCases,
   materials: materialCases,
   members: memberCases,
+  messages: messageCases,
+  notices: noticeCases,
   progress: progressCases,
   schedule: scheduleCases,
   reports: reportCases,

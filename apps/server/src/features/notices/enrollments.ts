@@ -1,0 +1,26 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../platform/context.ts';
+import { only, prepared } from '../../platform/database/queries.ts';
+import { courses } from '../courses/tables.ts';
+import type { EnrollmentRow } from '../enrollments/tables.ts';
+import { notify } from './notify.ts';
+
+const findCourse = prepared<{ courseId: string }>()((db, { courseId }) =>
+  db.select({ title: courses.title }).from(courses).where(eq(courses.id, courseId)),
+);
+
+export async function notifyOfEnrollment(
+  context: Context,
+  { id, institutionId, courseId, memberId }: EnrollmentRow,
+): Promise<void> {
+  const { title } = only(await findCourse(context.db, { courseId }));
+  await notify(context, {
+    institutionId,
+    recipients: [memberId],
+    kind: 'enrollmentConfirmed',
+    key: `enrolled:${id}`,
+    title: `You are enrolled: ${title}`,
+    body: `Your seat in ${title} is confirmed.`,
+    link: `/courses/${courseId}`,
+  });
+}
