@@ -25,7 +25,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern.
     async ({}, provide) => {
-      const server = await startTestServer({ ticking: true });
+      const server = await startTestServer({ ticking: true, background: true });
       await provide(server);
       await server.close();
     },

@@ -2,6 +2,7 @@ import { headers } from '@lectern/core/contract/system';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
 import { assetUses, handlers } from './features.ts';
+import { serveCertificateChecks } from './features/certificates/check-page.ts';
 import { serveStorefront } from './features/storefront/site.ts';
 import type { Context } from './platform/context.ts';
 import { sendProblems } from './platform/http/errors.ts';
@@ -12,7 +13,7 @@ import { logRequests } from './platform/log.ts';
 import { createRateLimits } from './platform/rate-limits.ts';
 import { ensureSecret } from './platform/secret.ts';
 
-type Parts = Pick<Context, 'db' | 'clock' | 'adapters' | 'config' | 'log'>;
+type Parts = Pick<Context, 'db' | 'clock' | 'adapters' | 'config' | 'log' | 'background'>;
 
 export async function buildApp(parts: Parts): Promise<{ app: Express; context: Context }> {
   const { db, clock, config, log } = parts;
@@ -36,6 +37,7 @@ export async function buildApp(parts: Parts): Promise<{ app: Express; context: C
     .use(securityHeaders(config))
     .use('/api', logRequests(log), otherOrigins, apiHeaders, createRouter(context, handlers))
     .use(serveStorefront(context))
+    .use(serveCertificateChecks(context))
     .use(serveWebApp(config))
     .use(sendProblems(log));
   return { app, context };

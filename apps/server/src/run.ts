@@ -3,6 +3,7 @@ import { createAdapters } from './adapters/configured.ts';
 import { buildApp } from './app.ts';
 import { jobs } from './features.ts';
 import { listen } from './listen.ts';
+import { createBackground } from './platform/background.ts';
 import { readConfig, type Environment } from './platform/config.ts';
 import type { Adapters, Context } from './platform/context.ts';
 import { openDatabase } from './platform/database/open.ts';
@@ -28,12 +29,13 @@ async function serve(environment: Environment, variation: Variation): Promise<vo
   );
   const { db } = database;
   const adapters = { ...createAdapters(config, db, log), ...variation.adapters };
+  const background = createBackground(log);
 
   try {
     const clock = { now: () => new Date() };
-    const { app, context } = await buildApp({ db, clock, adapters, config, log });
+    const { app, context } = await buildApp({ db, clock, adapters, config, log, background });
     await variation.prepare?.(context);
-    const listener = await listen(app, config);
+    const listener = await listen(app, context);
     const stopAsked = new Promise((resolve) =>
       process.on('SIGINT', resolve).on('SIGTERM', resolve),
     );
@@ -45,7 +47,7 @@ async function serve(environment: Environment, variation: Variation): Promise<vo
 
     const runningJobs = await startJobs(database, jobs, context, log);
     await stopAsked;
-    await Promise.all([listener.close(), runningJobs.stop()]);
+    await Promise.all([listener.close(), runningJobs.stop(), background.stop()]);
   } finally {
     await adapters.passwords.close();
     await database.close();

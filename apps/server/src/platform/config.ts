@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { iceServer } from '@lectern/core/contract/live';
 import * as z from 'zod';
 import { serverRoot } from './paths.ts';
 import { StartupError } from './startup-error.ts';
@@ -7,16 +8,22 @@ const webUrl = z.url({ protocol: /^https?$/ });
 const origin = webUrl.transform((url) => new URL(url).origin);
 const folder = z.string().transform((name) => path.resolve(name));
 
+const commaList = z.string().transform((list) => list.split(',').map((item) => item.trim()));
+const json = z.string().transform((text, { issues }): unknown => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    issues.push({ code: 'custom', message: 'Expected JSON', input: text });
+    return z.NEVER;
+  }
+});
+
 const settings = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: origin.optional(),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
-  CORS_ORIGINS: z
-    .string()
-    .transform((list) => list.split(',').map((item) => item.trim()))
-    .pipe(z.array(origin))
-    .default([]),
+  CORS_ORIGINS: commaList.pipe(z.array(origin)).default([]),
   DATA_DIR: folder.prefault('data'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   WEB_DIR: folder.prefault(path.join(serverRoot, '../mobile/dist')),
@@ -28,7 +35,10 @@ const settings = z.object({
   MAIL_FROM: z.email().optional(),
   SMS_GATEWAY_URL: webUrl.optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),
+  DAILY_SENDING_CAP: z.coerce.number().int().min(0).default(500),
+  UNCAPPED_INSTITUTIONS: commaList.pipe(z.array(z.uuid().toLowerCase())).default([]),
   ALLOW_TEST_CARDS: z.stringbool().default(false),
+  ICE_SERVERS: json.pipe(z.array(iceServer)).default([]),
   SENTRY_DSN: webUrl.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import type { Channel, MailMessage, SmsMessage } from '../adapters/channels/channel.ts';
 import type { LocalGateway } from '../adapters/payments/local-gateway.ts';
 import type { Storage } from '../adapters/storage/storage.ts';
+import type { Background } from './background.ts';
 import type { Config } from './config.ts';
 import type { Db } from './database/open.ts';
 import type { Passwords } from './passwords.ts';
@@ -49,4 +50,5 @@ export interface Context {
   secret: KeyObject;
   limits: RateLimits;
   assetUses: AssetUse[];
+  background: Background;
 }

@@ -6,6 +6,7 @@ import { createAdapters } from '../adapters/configured.ts';
 import { buildApp } from '../app.ts';
 import { jobs } from '../features.ts';
 import { listen } from '../listen.ts';
+import { createBackground } from '../platform/background.ts';
 import { readConfig, type Environment } from '../platform/config.ts';
 import type { Adapters, Context } from '../platform/context.ts';
 import { createLog } from '../platform/log.ts';
@@ -34,6 +35,8 @@ export interface TestServerOptions {
   settings?: Environment;
   adapters?: Partial<Adapters>;
   ticking?: boolean;
+  /** Without it, rows stand still between requests, and mail and SMS wait for `runJobs`. */
+  background?: boolean;
 }
 
 function recordingChannel<Message>(outbox: Message[]): Channel<Message> {
@@ -70,8 +73,16 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     newOneTimeCode: () => '000000',
     ...options.adapters,
   };
-  const { app, context } = await buildApp({ db: database.db, clock, adapters, config, log });
-  const listener = await listen(app, config);
+  const background = { ...createBackground(log), ...(!options.background && { start() {} }) };
+  const { app, context } = await buildApp({
+    db: database.db,
+    clock,
+    adapters,
+    config,
+    log,
+    background,
+  });
+  const listener = await listen(app, context);
 
   return {
     url: listener.url,
@@ -85,6 +96,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     },
     async close() {
       await listener.close();
+      await background.stop();
       await adapters.passwords.close();
       await database.close();
       await rm(DATA_DIR, { recursive: true, force: true });

@@ -1,6 +1,9 @@
 import * as z from 'zod';
-import { id, instant, page, paging } from './fields.ts';
+import { id, instant, page, paging, text } from './fields.ts';
 import type { Routes } from './route.ts';
+
+/** The kind of message that staff write. Reminders and notices have kinds of their own. */
+export const ANNOUNCEMENT = 'announcement';
 
 export const outsideChannels = ['email', 'sms'] as const;
 export type OutsideChannel = (typeof outsideChannels)[number];
@@ -10,8 +13,8 @@ export type ChannelName = (typeof channels)[number];
 
 /** `logged` is for a server with no transport: the message went to its log, and to nobody. */
 export const deliveryStates = ['queued', 'sent', 'failed', 'logged'] as const;
-export type DeliveryState = (typeof deliveryStates)[number];
 
+/** The transport did not take it; the institution's cap was reached; the member switched off or left. */
 export const failures = ['not_taken', 'daily_cap', 'withdrawn'] as const;
 
 /** How many people a channel reaches, and how many it leaves out for each reason. */
@@ -42,7 +45,7 @@ export const messages = {
     path: '/inbox',
     summary: 'List my announcements, reminders and notices, newest first',
     access: 'member',
-    input: paging,
+    input: paging.extend({ kind: text(1, 50).optional() }),
     output: page(inboxEntry).extend({ unread: z.int() }),
   },
   markRead: {

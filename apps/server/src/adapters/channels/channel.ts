@@ -10,6 +10,8 @@ export interface MailMessage {
   subject: string;
   text: string;
   html?: string;
+  /** Where a POST switches such mail off, for the mail program's own button (RFC 8058). */
+  unsubscribeUrl?: string;
 }
 
 export interface SmsMessage {

@@ -11,7 +11,7 @@ export function createSmtpChannel(smtpUrl: string, fromAddress: string): Channel
   });
 
   return {
-    async send({ to, fromName, subject, text, html }) {
+    async send({ to, fromName, subject, text, html, unsubscribeUrl }) {
       // Addresses go as objects: a string would be parsed, and could name more recipients.
       await transport.sendMail({
         from: { name: fromName, address: fromAddress },
@@ -19,6 +19,10 @@ export function createSmtpChannel(smtpUrl: string, fromAddress: string): Channel
         subject,
         text,
         html,
+        ...(unsubscribeUrl && {
+          list: { unsubscribe: unsubscribeUrl },
+          headers: { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
+        }),
       });
       return 'sent';
     },

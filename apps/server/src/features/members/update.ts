@@ -42,7 +42,7 @@ export async function updateMember(
 
 export async function setNotifications(
   { db }: Context,
-  caller: Caller,
+  caller: Pick<Caller, 'memberId'>,
   switches: Partial<Pick<MemberRow, 'notifyEmail' | 'notifySms'>>,
 ): Promise<void> {
   if (!hasChanges(switches)) return;

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
+import { outsideChannels } from '@lectern/core/contract/messages';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { members } from '../members/tables.ts';
 import { isAddressed, isReachable, type Addressing } from './reach.ts';
+import { sendSoon } from './send.ts';
 import { deliveries, messages } from './tables.ts';
 
 export interface NewMessage extends Addressing {
@@ -49,5 +51,17 @@ export async function queueMessage(context: Context, message: NewMessage): Promi
     select ${id}, ${institutionId}, ${kind}, ${title}, ${body}, ${link}, ${authorId}
     where exists (select from made)`);
 
-  return rowCount ? id : null;
+  if (!rowCount) return null;
+  for (const channel of outsideChannels) {
+    if (message.channels.includes(channel)) sendSoon(context, channel);
+  }
+  return id;
+}
+
+export async function requeueFailed(context: Context, messageId: string): Promise<void> {
+  await context.db
+    .update(deliveries)
+    .set({ state: 'queued', failure: null, attempts: 0, dueAt: context.clock.now() })
+    .where(and(eq(deliveries.messageId, messageId), eq(deliveries.state, 'failed')));
+  for (const channel of outsideChannels) sendSoon(context, channel);
 }

@@ -1,4 +1,4 @@
-import type { ChannelName, Reach } from '@lectern/core/contract/messages';
+import type { ChannelName, OutsideChannel, Reach } from '@lectern/core/contract/messages';
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { only } from '../../platform/database/queries.ts';
@@ -7,7 +7,7 @@ import { members } from '../members/tables.ts';
 // Whom a channel reaches. Each condition is for a query that has `members` in it.
 
 /** Member ids, or a query that selects one column of them. Repeats do no harm. */
-export type Recipients = readonly string[] | SQLWrapper;
+type Recipients = readonly string[] | SQLWrapper;
 
 export interface Addressing {
   institutionId: string;
@@ -27,6 +27,10 @@ export function isAddressed({ institutionId, recipients }: Omit<Addressing, 'cha
 
 export function isReachable(channel: ChannelName): SQL {
   return sql`${isPresent} and ${isOn[channel]} and ${address[channel]} is not null`;
+}
+
+export function addressOn(channel: OutsideChannel): SQL<string | null> {
+  return sql`case when ${isReachable(channel)} then ${address[channel]} end`;
 }
 
 function countWhere(condition: SQL): SQL<number> {
