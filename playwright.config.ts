@@ -14,6 +14,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
+    // A worker would download the whole app in every test, and hide requests from `page.route`.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     trace: 'retain-on-failure',
     screenshot: 'only-on-failure',
@@ -24,6 +26,9 @@ export default defineConfig({
         '--disable-component-update',
         '--disable-quic',
         '--disable-sync',
+        // Live lessons use made-up devices, and stay on the loopback interface.
+        '--use-fake-device-for-media-stream',
+        '--allow-loopback-in-peer-connection',
       ],
     },
   },

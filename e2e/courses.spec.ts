@@ -136,7 +136,7 @@ test('the room refuses the early, and then opens the meeting link', async ({
   await expect(page.getByRole('alert')).toContainText('The room opens 10 minutes before');
   server.clock.set(FIRST_SESSION);
   await button(page, 'Retry').click();
-  await expect(shown(page, 'This room carries no sound or picture yet')).toBeVisible();
+  await expect(shown(page, 'This lesson takes place at its meeting link')).toBeVisible();
 
   const meeting = context.waitForEvent('page');
   await button(page, 'Open meeting link').click();

@@ -40,6 +40,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-camera', { barcodeScannerEnabled: false }],
     'expo-video',
     '@react-native-community/datetimepicker',
   ],

@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
-import type { Config } from './platform/config.ts';
+import { serveLiveRooms } from './features/live/sockets.ts';
+import type { Context } from './platform/context.ts';
 import { StartupError } from './platform/startup-error.ts';
 
 const DRAIN_MS = 10_000;
@@ -12,7 +13,8 @@ export interface Listener {
   close(): Promise<void>;
 }
 
-export async function listen(app: Express, { HOST, PORT }: Config): Promise<Listener> {
+export async function listen(app: Express, context: Context): Promise<Listener> {
+  const { HOST, PORT } = context.config;
   const server = app.listen(PORT, HOST);
   // Longer than the idle time of proxies and phones, so that they close first and lose no request.
   server.keepAliveTimeout = 75_000;
@@ -23,6 +25,8 @@ export async function listen(app: Express, { HOST, PORT }: Config): Promise<List
     throw new StartupError(`Cannot listen on ${HOST}:${PORT}. Set PORT or HOST. ${error.message}`);
   });
 
+  const closeLiveRooms = serveLiveRooms(context, server);
+
   const { port } = server.address() as AddressInfo;
   const host = ['127.0.0.1', '0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
   return {
@@ -30,7 +34,7 @@ export async function listen(app: Express, { HOST, PORT }: Config): Promise<List
     async close() {
       const closeIdle = setInterval(() => server.closeIdleConnections(), 50);
       const giveUp = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
-      await new Promise((resolve) => server.close(resolve));
+      await Promise.all([closeLiveRooms(), new Promise((resolve) => server.close(resolve))]);
       clearInterval(closeIdle);
       clearTimeout(giveUp);
     },

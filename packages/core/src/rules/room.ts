@@ -11,9 +11,13 @@ interface Meeting {
   durationMin: number;
 }
 
+export function roomClosesAt(startsAt: Date | string, durationMin: number): Date {
+  return addMinutes(startsAt, durationMin + CLOSES_MINUTES_AFTER);
+}
+
 export function roomState(session: Meeting, now: Date): 'early' | 'open' | 'closed' {
   const { type, status, startsAt, durationMin } = session;
   if (type !== 'live' || !startsAt || status === 'cancelled' || status === 'ended') return 'closed';
   if (now < addMinutes(startsAt, -OPENS_MINUTES_BEFORE)) return 'early';
-  return now < addMinutes(startsAt, durationMin + CLOSES_MINUTES_AFTER) ? 'open' : 'closed';
+  return now < roomClosesAt(startsAt, durationMin) ? 'open' : 'closed';
 }

@@ -12,7 +12,7 @@ export function MeetingLinkButton({ url, onHero }: { url: string; onHero?: boole
     <Button
       variant={onHero ? 'onHero' : 'primary'}
       icon="open-outline"
-      label={t('sessions.room.openLink')}
+      label={t('sessions.openLink')}
       disabled={!useIsOnline()}
       onPress={() => void open.run()}
     />

@@ -1,9 +1,11 @@
 import { accounts } from './accounts';
+import { announcements } from './announcements';
 import { attendance } from './attendance';
 import { assessments } from './assessments';
 import { autosave } from './autosave';
 import { assets } from './assets';
 import { branding } from './branding';
+import { certificates } from './certificates';
 import { comments } from './comments';
 import { common } from './common';
 import { copies } from './copies';
@@ -12,9 +14,12 @@ import { enrollments } from './enrollments';
 import { grading } from './grading';
 import { home } from './home';
 import { library } from './library';
+import { live } from './live';
 import { markdown } from './markdown';
 import { materials } from './materials';
+import { messages } from './messages';
 import { navigation } from './navigation';
+import { notices } from './notices';
 import { participant } from './participant';
 import { people } from './people';
 import { platform, problems } from './platform';
@@ -31,11 +36,13 @@ import { syllabus } from './syllabus';
 /** One file for each area of the app, used as `t('common.retry')`. */
 export const en = {
   accounts,
+  announcements,
   attendance,
   assessments,
   autosave,
   assets,
   branding,
+  certificates,
   comments,
   common,
   copies,
@@ -44,9 +51,12 @@ export const en = {
   grading,
   home,
   library,
+  live,
   markdown,
   materials,
+  messages,
   navigation,
+  notices,
   participant,
   people,
   platform,

@@ -17,7 +17,7 @@ export const participant = {
     score: 'Average',
     bestExam: 'Best exam {{percent}}',
     focus: 'Focus',
-    focusDetail: 'in timed exams',
+    focusDetail: 'in lessons and exams',
     mastery: 'Mastery of outcomes',
     masteryHow: 'The mean score on the graded questions that are tagged with each outcome.',
   },

@@ -174,7 +174,7 @@ export const reports = {
     },
     focus: {
       title: 'Focus',
-      text: 'The time with the app in front, over the time taken, in timed exams. It never changes a grade.',
+      text: 'The time with the app in front, over the time present, in live lessons and timed exams. It never changes a grade.',
     },
     survey: {
       title: 'Survey average',

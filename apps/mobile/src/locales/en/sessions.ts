@@ -5,6 +5,7 @@ export const sessions = {
   cancelled: 'Cancelled',
   roomOpen: 'The room is open',
   join: 'Join',
+  joinOffline: 'You can join when you are back online.',
   joinNamed: 'Join {{title}}',
   editor: {
     newTitle: 'New session',
@@ -88,18 +89,5 @@ export const sessions = {
     addUncounted: 'Add sessions',
     added: 'Sessions added',
   },
-  room: {
-    title: 'Live room',
-    noMedia: 'This room carries no sound or picture yet',
-    useLink: 'The lesson takes place at the meeting link.',
-    noLink: 'This session has no meeting link. Ask the trainer where to meet.',
-    noLinkForStaff: 'Add a meeting link to the session, and everyone here can open it.',
-    present: 'You are marked present',
-    openLink: 'Open meeting link',
-    notes: 'Notes',
-    leave: 'Leave',
-    refused: 'You cannot join this room',
-    offline: 'You are offline',
-    offlineMessage: 'You join the room as soon as you are back online.',
-  },
+  openLink: 'Open meeting link',
 } as const;

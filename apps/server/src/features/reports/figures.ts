@@ -91,6 +91,10 @@ function describeLearner(
   const focus = focusIn(
     attempts.filter(({ submittedAt }) => submittedAt && isWithin(period, submittedAt)),
   );
+  for (const { focus: live } of sittings) {
+    focus.focused += live?.focused ?? 0;
+    focus.present += live?.present ?? 0;
+  }
   const missingWork = pieces.filter((piece) => piece.standing === 'missing').length;
   const averageScorePct = mean(scores);
 

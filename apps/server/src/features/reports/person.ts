@@ -62,7 +62,9 @@ function timelineOf(learner: Learner): Entry[] {
   const sessions = learner.sittings.flatMap((sitting): Entry[] => {
     const { startsAt: at, title } = sitting.session;
     const mark = markOf(sitting);
-    return sitting.hasBegun && mark ? [{ ...course, kind: 'session', at, title, mark }] : [];
+    const focusPct = sitting.focus && percentOf(sitting.focus.focused, sitting.focus.present);
+    const facts = { at, title, mark, focusPct };
+    return sitting.hasBegun && mark ? [{ ...course, ...facts, kind: 'session' }] : [];
   });
   const handIns = learner.pieces.flatMap(({ assessment: { title }, attempts }) =>
     attempts.filter(isHandIn).flatMap((attempt): Entry[] => {

@@ -1,11 +1,13 @@
 import type { SessionType } from '@lectern/core/contract/sessions';
 import type { RegisterMark, Sitting } from '@lectern/core/rules/completion';
 import { groupBy } from '@lectern/core/rules/lists';
+import type { Focus } from '@lectern/core/rules/presence';
 import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { attendance } from '../attendance/tables.ts';
 import { sessions } from '../sessions/tables.ts';
 import { isKept, syllabusItems } from '../syllabus/tables.ts';
+import { loadLiveFocus } from './live-focus.ts';
 import { isAnyOf, isScopedMember, type Scope, type Seat } from './scope.ts';
 
 export interface HeldSession {
@@ -18,7 +20,7 @@ export interface HeldSession {
   hasRegister: boolean;
 }
 
-export type SeatSitting = Sitting & { session: HeldSession };
+export type SeatSitting = Sitting & { session: HeldSession; focus?: Focus };
 
 /** The live and in-person sessions that are not cancelled, in the order of time, and who was there. */
 export interface Register {
@@ -26,7 +28,9 @@ export interface Register {
   sittingsOf(seat: Seat): SeatSitting[];
 }
 
-export async function loadRegister({ db }: Context, scope: Scope): Promise<Register> {
+export async function loadRegister(context: Context, scope: Scope): Promise<Register> {
+  const { db } = context;
+  const focusOf = await loadLiveFocus(context, scope);
   // One value a session, since a row for each mark costs several times as much to read.
   const marks = sql<Record<
     string,
@@ -80,6 +84,7 @@ export async function loadRegister({ db }: Context, scope: Scope): Promise<Regis
         hasBegun: session.hasBegun,
         hasRegister: session.hasRegister,
         mark: session.marks?.[memberId],
+        focus: focusOf(session.id, memberId),
       })),
   };
 }

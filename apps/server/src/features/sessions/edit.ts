@@ -6,6 +6,7 @@ import { hasChanges, toDate } from '../../platform/database/queries.ts';
 import type { InputOf } from '../../platform/http/router.ts';
 import { invalidField } from '../../platform/problem.ts';
 import { assertNotStale } from '../../platform/stale-edits.ts';
+import { notifyOfMove } from '../notices/sessions.ts';
 import { addItem, lockItem } from '../syllabus/items.ts';
 import { readerFor } from '../syllabus/reader.ts';
 import { moveFollowers } from './move.ts';
@@ -47,6 +48,12 @@ export async function lockSession(
   return readSession(context, readerFor(context, caller), id);
 }
 
+function isMoved(from: SessionView, to: InputOf<Contract['sessions']['update']>): boolean {
+  const { startsAt, location } = to;
+  if (startsAt && Date.parse(startsAt) !== from.startsAt?.getTime()) return true;
+  return Boolean(location) && location !== from.location;
+}
+
 export async function updateSession(
   context: Context,
   caller: Caller,
@@ -61,9 +68,16 @@ export async function updateSession(
     throw invalidField('type', 'Reinstate the session before you make it an archive.');
   }
   if (!hasChanges(changes)) return;
-  if (changes.startsAt) await moveFollowers(context, caller, session, changes.startsAt, moveScope);
+  const followers = changes.startsAt
+    ? await moveFollowers(context, caller, session, changes.startsAt, moveScope)
+    : [];
+  const startsAt = toDate(changes.startsAt);
+  // A lesson that was ended and is given a new time will be held again.
+  const hasNewStart = startsAt && startsAt.getTime() !== session.startsAt?.getTime();
+  const status = hasNewStart && session.status === 'ended' ? 'scheduled' : undefined;
   await context.db
     .update(sessions)
-    .set({ ...changes, startsAt: toDate(changes.startsAt) })
+    .set({ ...changes, startsAt, status })
     .where(eq(sessions.id, sessionId));
+  if (isMoved(session, changes)) await notifyOfMove(context, [sessionId, ...followers]);
 }

@@ -1,7 +1,7 @@
+import type { IncomingMessage } from 'node:http';
 import { admittedRoles, type Role } from '@lectern/core/contract/route';
 import { headers } from '@lectern/core/contract/system';
 import { and, eq, gt } from 'drizzle-orm';
-import type { Request } from 'express';
 import { signIns } from '../../features/accounts/tables.ts';
 import { members } from '../../features/members/tables.ts';
 import type { Caller, Context } from '../context.ts';
@@ -32,15 +32,15 @@ const findCaller = prepared<Claims & { now: Date }>()((db, { signInId, memberId,
 );
 
 /** Tabs share one cookie, so a tab that still shows someone else must not act with it. */
-export function assertExpectedMember(request: Request, memberId: string): void {
-  const expected = request.get(headers.expectedMember);
+export function assertExpectedMember(request: IncomingMessage, memberId: string): void {
+  const expected = request.headers[headers.expectedMember.toLowerCase()];
   if (expected && expected !== memberId) throw new Problem('member_mismatch');
 }
 
 /** The signed-in member, if the route's access rule admits them. */
 export async function admitCaller(
   context: Context,
-  request: Request,
+  request: IncomingMessage,
   access: keyof typeof admittedRoles,
 ): Promise<Caller> {
   const claims = readClaims(context, request);

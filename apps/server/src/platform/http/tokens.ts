@@ -1,3 +1,4 @@
+import type { IncomingMessage } from 'node:http';
 import { headers } from '@lectern/core/contract/system';
 import { parse as parseCookies } from 'cookie';
 import type { CookieOptions, Request, Response } from 'express';
@@ -41,14 +42,14 @@ export function clearTokenCookie(context: Context, { request, response }: Exchan
   response.clearCookie(COOKIE, cookieOptions(context, request));
 }
 
-function cookieToken(request: Request): string | undefined {
+function cookieToken(request: IncomingMessage): string | undefined {
   return request.headers.authorization
     ? undefined
     : parseCookies(request.headers.cookie ?? '')[COOKIE];
 }
 
 /** Browsers send cookies whoever asks, so a write that carries one must come from our pages. */
-export function assertOwnOrigin({ config }: Context, request: Request): void {
+export function assertOwnOrigin({ config }: Context, request: IncomingMessage): void {
   if (!cookieToken(request)) return;
   const origin = request.headers.origin ?? '';
   const sameHost = URL.canParse(origin) && new URL(origin).host === request.headers.host;
@@ -57,7 +58,7 @@ export function assertOwnOrigin({ config }: Context, request: Request): void {
 }
 
 /** The claims of the request's token, if it has one that this server signed. */
-export function readClaims(context: Context, request: Request): Claims | undefined {
+export function readClaims(context: Context, request: IncomingMessage): Claims | undefined {
   const token = cookieToken(request) ?? request.headers.authorization?.replace(/^Bearer /i, '');
   if (!token) return undefined;
   try {

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { RoomScreen } from '@/features/sessions/room-screen';
+import { RoomScreen } from '@/features/live/room-screen';
 
 export default function RoomRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

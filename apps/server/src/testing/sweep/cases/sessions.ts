@@ -2,7 +2,7 @@ import type { Contract } from '@lectern/core/contract';
 import type { Cases } from '../case.ts';
 import type { World } from '../world.ts';
 
-async function sessionStartingNow({ trainer, course, server }: World): Promise<string> {
+export async function sessionStartingNow({ trainer, course, server }: World): Promise<string> {
   const startsAt = server.clock.now().toISOString();
   return (await trainer.api.sessions.create({ id: course.id, type: 'live', startsAt })).id;
 }

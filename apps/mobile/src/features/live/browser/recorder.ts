@@ -1,0 +1,29 @@
+import type { LocalFile } from '@/platform/uploads';
+
+/** About 400 MB an hour, so five hours fit the limit for a video. */
+const QUALITY = { videoBitsPerSecond: 800_000, audioBitsPerSecond: 64_000 };
+
+export function recordStream(
+  stream: MediaStream,
+  onRecorded: (file: LocalFile) => void,
+): () => void {
+  const recorder = new MediaRecorder(stream, QUALITY);
+  const warn = (event: Event): void => event.preventDefault();
+  window.addEventListener('beforeunload', warn);
+
+  recorder.ondataavailable = ({ data: blob }) => {
+    window.removeEventListener('beforeunload', warn);
+    if (blob.size === 0) return;
+    const format = blob.type.includes('mp4') ? 'mp4' : 'webm';
+    onRecorded({
+      blob,
+      uri: URL.createObjectURL(blob),
+      name: `recording.${format}`,
+      mediaType: `video/${format}`,
+      sizeBytes: blob.size,
+    });
+  };
+  // In one piece: only then does Chrome write the length and the index that seeking needs.
+  recorder.start();
+  return () => recorder.stop();
+}

@@ -1,0 +1,77 @@
+import { button } from './support/controls.ts';
+import { shown } from './support/course-steps.ts';
+import { enrol, expect, FIRST_SESSION, publishCourse, test } from './support/fixtures.ts';
+import { allowDevicesOnLoopback, received } from './support/live-steps.ts';
+
+test('two browsers see and hear each other, the trainer mutes, and the recording plays', async ({
+  page,
+  browser,
+  school,
+  server,
+  openAs,
+}) => {
+  const { id, sessions } = await publishCourse(school.admin);
+  const room = `/sessions/${sessions[0]?.id}/room`;
+  const mina = await school.invite('participant', { name: 'Mina' });
+  await enrol(mina, id);
+  server.clock.set(FIRST_SESSION);
+  const trainer = await browser.newPage();
+  await Promise.all([page, trainer].map(allowDevicesOnLoopback));
+  await Promise.all([openAs(school.admin, room, trainer), openAs(mina, room)]);
+
+  await button(trainer, 'Record').click();
+  await expect(shown(page, /are being recorded/)).toBeVisible();
+  await button(page, 'Unmute').click();
+  await button(page, 'Turn camera on').click();
+  for (const [viewer, name] of [
+    [page, 'Deniz Aydın'],
+    [trainer, 'Mina'],
+  ] as const) {
+    await expect(viewer.getByLabel(`Picture of ${name}`)).toHaveJSProperty('readyState', 4);
+    await expect(viewer.locator('audio')).toHaveJSProperty('paused', false);
+    await expect.poll(async () => (await received(viewer)).frames).toBeGreaterThan(30);
+    await expect.poll(async () => (await received(viewer)).energy).toBeGreaterThan(0.001);
+  }
+
+  await button(trainer, 'Mute Mina').click();
+  await expect(shown(page, 'The trainer muted you')).toBeVisible();
+  await expect(trainer.locator('audio')).toHaveCount(0);
+  const sent = await page.evaluate(() =>
+    window.connections[0]?.getSenders().map(({ track }) => [track?.kind, track?.enabled]),
+  );
+  expect(sent).toEqual([
+    ['audio', false],
+    ['video', true],
+  ]);
+
+  // Ending the lesson stops the recording, and keeps it.
+  await button(trainer, 'End lesson').click();
+  await button(
+    trainer.getByRole('dialog').or(trainer.getByRole('alertdialog')),
+    'End lesson',
+  ).click();
+  await expect(shown(trainer, 'The recording is saved with the session')).toBeVisible();
+  await expect(shown(page, 'The lesson is over')).toBeVisible();
+  await trainer.close();
+
+  await button(page, 'Leave').click();
+  await page
+    .getByRole('button', { name: /Rows and columns/ })
+    .first()
+    .click();
+  const video = page.locator('video');
+  await expect(video).toHaveJSProperty('videoWidth', 640);
+  const { duration, soughtTo } = await video.evaluate(async (player: HTMLVideoElement) => {
+    player.currentTime = 1;
+    await new Promise((resolve) => player.addEventListener('seeked', resolve));
+    const reached = { duration: player.duration, soughtTo: player.currentTime };
+    await player.play();
+    return reached;
+  });
+  expect(duration).toBeGreaterThan(1);
+  expect(duration).toBeLessThan(120);
+  expect(soughtTo).toBeCloseTo(1, 0);
+  await expect
+    .poll(() => video.evaluate((player: HTMLVideoElement) => player.currentTime))
+    .toBeGreaterThan(1.5);
+});
