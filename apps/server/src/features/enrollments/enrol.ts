@@ -6,6 +6,7 @@ import { visibleTo } from '../../platform/course-access.ts';
 import { only } from '../../platform/database/queries.ts';
 import { Problem } from '../../platform/problem.ts';
 import { readPayout } from '../institutions/payout.ts';
+import { notifyOfEnrollment } from '../notices/enrollments.ts';
 import { ownEnrollment } from './read.ts';
 import {
   countSeatsLeft,
@@ -53,6 +54,7 @@ export async function ensureEnrollment(
     })
     .returning();
   await recordHistory(context, created, memberId);
+  if (offer !== 'buy') await notifyOfEnrollment(context, only(created));
   return only(created).id;
 }
 

@@ -4,6 +4,7 @@ import type { PaymentReport } from '../../adapters/payments/gateway.ts';
 import type { Caller, Context } from '../../platform/context.ts';
 import { inTransaction } from '../../platform/database/transaction.ts';
 import { found, Problem } from '../../platform/problem.ts';
+import { notifyOfEnrollment } from '../notices/enrollments.ts';
 import { countSeatsLeft, findSeat, lockEnrollment, setStatus } from './seats.ts';
 import { enrollments, isOpenPayment, payments, type EnrollmentRow } from './tables.ts';
 
@@ -18,6 +19,7 @@ async function activate(
     await setStatus(context, eq(enrollments.id, seat.id), 'cancelled', actorId);
   }
   await setStatus(context, eq(enrollments.id, paid.id), 'active', actorId);
+  await notifyOfEnrollment(context, paid);
 }
 
 async function settleSuccess(context: Context, payment: typeof payments.$inferSelect) {

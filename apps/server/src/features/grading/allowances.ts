@@ -9,6 +9,7 @@ import { toDate } from '../../platform/database/queries.ts';
 import type { InputOf } from '../../platform/http/router.ts';
 import { invalidField } from '../../platform/problem.ts';
 import type { Terms } from '../assessments/work.ts';
+import { notifyOfReturn } from '../notices/grades.ts';
 import { markReturned } from '../submissions/corrections.ts';
 import { settleScores } from '../submissions/score.ts';
 import { submissions, type SubmissionRow } from '../submissions/tables.ts';
@@ -108,4 +109,5 @@ export async function returnWork(
   await grant(context, assessment, submission.memberId, { redoBy, extraAttempts });
   await markReturned(context, id, note);
   await recordChanges(context, caller, 'returned', [changeOf(submission)]);
+  await notifyOfReturn(context, submission, extendDates(assessment, allowance?.extendedTo, redoBy));
 }

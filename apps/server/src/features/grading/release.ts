@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
+import { notifyOfGrades } from '../notices/grades.ts';
 import { releaseHeld } from '../submissions/corrections.ts';
 import { submissions } from '../submissions/tables.ts';
 import { changeOf, recordChanges } from './history.ts';
@@ -17,5 +18,6 @@ export async function releaseGrades(
   const released = await releaseHeld(context, and(eq(submissions.assessmentId, assessmentId), one));
   const changes = released.map((attempt) => changeOf(attempt));
   await recordChanges(context, caller, 'released', changes);
+  await notifyOfGrades(context, assessmentId, released);
   return released.length;
 }

@@ -19,7 +19,7 @@ function sectionLedBy({ id, sectionId }: SessionView, all: SessionView[]): strin
 
 /**
  * Moves the later sessions of a locked course along with one that is about to move. If they all
- * follow, so do the release dates and deadlines.
+ * follow, so do the release dates and deadlines. Gives the ids of those that followed.
  */
 export async function moveFollowers(
   context: Context,
@@ -27,9 +27,9 @@ export async function moveFollowers(
   moving: SessionView,
   to: string,
   scope: MoveScope,
-): Promise<void> {
+): Promise<string[]> {
   const { courseId, startsAt: from } = moving;
-  if (!from || scope === 'one') return;
+  if (!from || scope === 'one') return [];
   const { timeZone } = await readInstitution(context, caller.institutionId);
   const all = await listSessions(context, readerFor(context, caller), courseId);
   const moves = followMove(all, { from, to, scope }, timeZone, context.clock.now()).map(
@@ -41,7 +41,9 @@ export async function moveFollowers(
     where sessions.id = moved.id`);
 
   const shift = shiftOf({ from, to }, timeZone, context.clock.now());
-  if (scope !== 'all' || shift.days === 0) return;
-  await shiftReleases(context, courseId, sectionLedBy(moving, all), shift);
-  await shiftWork(context, courseId, shift);
+  if (scope === 'all' && shift.days !== 0) {
+    await shiftReleases(context, courseId, sectionLedBy(moving, all), shift);
+    await shiftWork(context, courseId, shift);
+  }
+  return moves.map(({ id }) => id);
 }

@@ -6,6 +6,7 @@ import type { Context } from '../../platform/context.ts';
 import { prepared, rawQuery } from '../../platform/database/queries.ts';
 import { listQuestions } from '../assessments/questions.ts';
 import type { Terms } from '../assessments/work.ts';
+import { notifyOfGrades } from '../notices/grades.ts';
 import { answers, type AnswerRow, type SubmissionRow } from './tables.ts';
 
 type Scoring = Pick<Terms, 'id' | 'kind' | 'holdGrades'>;
@@ -103,6 +104,11 @@ const writeScores = prepared<{ ids: string[]; attempts: string; earned: string }
   ),
 );
 
+/** A score that is shown at the hand-in is not waited for, and so needs no notice. */
+function awaitsGrade({ status, source, releasedAt }: SubmissionRow): boolean {
+  return !releasedAt && (status !== 'in_progress' || source !== 'online');
+}
+
 /** Scores locked attempts as given, and stores them. The only place where a score is written. */
 export async function settleScores(
   context: Context,
@@ -118,5 +124,8 @@ export async function settleScores(
     attempts: JSON.stringify(settled),
     earned: JSON.stringify(scored.flatMap(({ earned }) => earned)),
   });
+  const awaited = new Set(attempts.filter(awaitsGrade).map(({ id }) => id));
+  const released = settled.filter(({ id, releasedAt }) => releasedAt && awaited.has(id));
+  await notifyOfGrades(context, assessment.id, released);
   return settled;
 }
