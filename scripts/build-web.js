@@ -5,6 +5,7 @@ import zlib from 'node:zlib';
 import { glob } from 'tinyglobby';
 import { ensureFresh } from './freshness.js';
 import { run } from './run.js';
+import { addServiceWorker } from './service-worker.js';
 import { CommandError, MOBILE, readSetting, ROOT } from './workspace.js';
 
 const brotli = promisify(zlib.brotliCompress);
@@ -12,7 +13,7 @@ const gzip = promisify(zlib.gzip);
 
 const SOURCES = [
   'package-lock.json',
-  'scripts/build-web.js',
+  'scripts/{build-web,service-worker}.js',
   'packages/core',
   'apps/mobile/{app,src,assets,public}/**',
   'apps/mobile/{app.config.ts,babel.config.js,index.js,metro.config.js,package.json,tsconfig.json}',
@@ -73,6 +74,7 @@ async function buildWeb(output) {
       stdio: ['ignore', 'ignore', 'inherit'],
     });
     await deferSharedCode(path.join(draft, 'index.html'));
+    await addServiceWorker(draft);
     const files = await glob('**/*.{js,mjs,css,html,ttf,otf}', { cwd: draft, absolute: true });
     await Promise.all(files.map(writeCompressedCopies));
     await rm(output, { recursive: true });

@@ -2,8 +2,9 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { withLazyRoutes } from '@/platform/navigation/web-routes';
+import { keepShellOffline } from '@/platform/offline-shell';
 import { started } from './start';
 
 // The first download: the layouts, Home and the ways in. Each other screen is fetched on its own.
@@ -15,6 +16,7 @@ const firstRoutes = require.context(
 const routes = withLazyRoutes(firstRoutes);
 
 function App(): ReactNode {
+  useEffect(keepShellOffline, []);
   return <ExpoRoot context={routes} />;
 }
 

@@ -1,3 +1,4 @@
+import { wipeDownloadsAtSignOut } from '@/features/assets/kept-files';
 import { startDrafts } from '@/features/submissions/drafts/start';
 import { startPlatform } from '@/platform/start';
 
@@ -6,6 +7,7 @@ let isStarted = false;
 /** Settles once the first screen can be drawn. */
 export const started = startPlatform().then(() => {
   startDrafts();
+  wipeDownloadsAtSignOut();
   isStarted = true;
 });
 

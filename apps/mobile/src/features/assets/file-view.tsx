@@ -3,11 +3,13 @@ import { isImage, isPdf } from '@lectern/core/rules/files';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useIsOnline } from '@/platform/network';
 import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { FileRow } from './file-row';
 import { ImageView } from './image-view';
+import { useKept } from './kept-files';
 import { PdfView } from './pdf/pdf-view';
 
 /** Leaves room around the file by which to scroll the screen itself. */
@@ -17,12 +19,14 @@ const SHARE_OF_WINDOW = 0.66;
 export function FileView({ asset }: { asset: Asset }): ReactNode {
   const { t } = useTranslation();
   const maxHeight = useWindowDimensions().height * SHARE_OF_WINDOW;
+  const isOnline = useIsOnline();
+  const isAtHand = Boolean(useKept(asset)) || isOnline;
   const [failedId, setFailedId] = useState<string>();
 
   if (failedId === asset.id) {
     return (
       <Stack>
-        <Notice tone="warning" message={t('assets.cannotShow')}>
+        <Notice tone="warning" message={t(isAtHand ? 'assets.cannotShow' : 'assets.notDownloaded')}>
           <Button
             compact
             variant="secondary"

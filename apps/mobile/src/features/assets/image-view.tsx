@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { assetSource } from '@/platform/api';
+import { useKept } from './kept-files';
 import { ViewerFrame, type FileViewProps, type Look } from './viewer-frame';
 
 export function ImageView(props: FileViewProps): ReactNode {
@@ -12,6 +13,7 @@ export function ImageView(props: FileViewProps): ReactNode {
 }
 
 function Picture({ asset, maxHeight, onError, zoom, degrees }: FileViewProps & Look): ReactNode {
+  const kept = useKept(asset);
   const [frameWidth, setFrameWidth] = useState(0);
   const [ratio, setRatio] = useState(4 / 3);
 
@@ -31,7 +33,7 @@ function Picture({ asset, maxHeight, onError, zoom, degrees }: FileViewProps & L
       <ScrollView horizontal nestedScrollEnabled>
         <View style={[styles.stage, { width: Math.max(width, frameWidth), height }]}>
           <Image
-            source={assetSource(assetUrl(asset.id))}
+            source={kept ? { uri: kept } : assetSource(assetUrl(asset.id))}
             alt={asset.filename}
             contentFit="contain"
             allowDownscaling={false}

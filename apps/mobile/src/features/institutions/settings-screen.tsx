@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PublicPagesPanel } from '@/features/storefront/public-pages-panel';
 import { StoragePanel } from '@/features/assets/storage-panel';
+import { NoticesPanel } from '@/features/notices/notices-panel';
 import { api } from '@/platform/api';
 import { FormError, useApiForm } from '@/platform/forms';
 import { useMenuLeaveGuard } from '@/platform/navigation/use-leave-guard';
@@ -18,7 +19,7 @@ import { useIsWide } from '@/ui/use-is-wide';
 import { InstitutionFields } from './institution-fields';
 import { PayoutPanel } from './payout-panel';
 
-const TABS = ['institution', 'payout', 'public', 'storage'] as const;
+const TABS = ['institution', 'payout', 'notices', 'public', 'storage'] as const;
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -79,6 +80,7 @@ function Settings({ settings }: { settings: InstitutionSettings }): ReactNode {
         <InstitutionFields control={form.control} logoUrl={settings.logoUrl} />
       )}
       {tab === 'payout' && <PayoutPanel payout={settings.payout} />}
+      {tab === 'notices' && <NoticesPanel />}
       {tab === 'public' && <PublicPagesPanel />}
       {tab === 'storage' && <StoragePanel />}
     </Screen>

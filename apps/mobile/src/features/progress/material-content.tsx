@@ -4,6 +4,8 @@ import { isImage, isPdf } from '@lectern/core/rules/files';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FileView } from '@/features/assets/file-view';
+import { KeepSwitch } from '@/features/assets/keep-switch';
+import { keepFile, useKept } from '@/features/assets/kept-files';
 import { fileIcon, fileSize } from '@/features/assets/labels';
 import { openFile } from '@/features/assets/open-file';
 import { useAction } from '@/platform/actions';
@@ -12,6 +14,7 @@ import { useIsOnline } from '@/platform/network';
 import { useApiQuery } from '@/platform/queries';
 import { QueryView } from '@/platform/query-view';
 import { Button } from '@/ui/button';
+import { Stack } from '@/ui/layout';
 import { Markdown } from '@/ui/markdown';
 import { LinkedContent } from './linked-content';
 import { OutsideCard } from './outside-card';
@@ -37,8 +40,13 @@ function UploadedVideo({ viewing, assetId }: { viewing: Viewing; assetId: string
 function PageOrDocument({ viewing }: { viewing: Viewing }): ReactNode {
   const query = useApiQuery(api.materials.content, { id: viewing.id });
   function draw({ asset, body }: MaterialDetail): ReactNode {
-    if (asset) return <Document viewing={viewing} asset={asset} />;
-    return <Page viewing={viewing} text={body ?? ''} />;
+    if (!asset) return <Page viewing={viewing} text={body ?? ''} />;
+    return (
+      <Stack>
+        <Document viewing={viewing} asset={asset} />
+        <KeepSwitch asset={asset} />
+      </Stack>
+    );
   }
   return <QueryView query={query}>{draw}</QueryView>;
 }
@@ -48,11 +56,17 @@ function Page({ viewing, text }: { viewing: Viewing; text: string }): ReactNode 
   return <Markdown text={text} />;
 }
 
+async function keepAndOpen(asset: Asset): Promise<void> {
+  await keepFile(asset);
+  await openFile(asset);
+}
+
 function Document({ viewing, asset }: { viewing: Viewing; asset: Asset }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isShown = isPdf(asset.mediaType) || isImage(asset.mediaType);
-  const download = useAction(openFile, { refresh: false, onSuccess: viewing.onOpen });
+  const kept = useKept(asset);
+  const download = useAction(keepAndOpen, { refresh: false, onSuccess: viewing.onOpen });
   useOpenedOnSight(viewing.onOpen, isShown);
 
   if (isShown) return <FileView asset={asset} />;
@@ -63,10 +77,10 @@ function Document({ viewing, asset }: { viewing: Viewing; asset: Asset }): React
       detail={fileSize(asset.sizeBytes)}
     >
       <Button
-        icon="download-outline"
-        label={t('progress.viewer.downloadAndOpen')}
+        icon={kept ? 'open-outline' : 'download-outline'}
+        label={t(kept ? 'progress.viewer.openDownloaded' : 'progress.viewer.downloadAndOpen')}
         busy={download.busy}
-        disabled={!isOnline}
+        disabled={!isOnline && !kept}
         onPress={() => void download.run(asset)}
       />
     </OutsideCard>

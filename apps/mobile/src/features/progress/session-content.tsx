@@ -12,6 +12,7 @@ import { RegisterButton } from '@/features/sessions/register-button';
 import { assetSource } from '@/platform/api';
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/format';
+import { useIsOnline } from '@/platform/network';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Fact } from '@/ui/fact';
@@ -87,6 +88,7 @@ function Recording({ viewing, session }: Pick<Props, 'viewing' | 'session'>): Re
 
 function TimeAndPlace({ session, mayJoin }: Pick<Props, 'session' | 'mayJoin'>): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const format = useFormat();
   const room = roomState(session, useNow(ROOM_CHECK_MS));
   const { type, startsAt, durationMin, location, meetingUrl } = session;
@@ -101,6 +103,9 @@ function TimeAndPlace({ session, mayJoin }: Pick<Props, 'session' | 'mayJoin'>):
       <Fact icon="location-outline" text={location} />
       {mayJoin && room === 'early' && (
         <Text variant="detail">{t('progress.viewer.roomOpensSoon')}</Text>
+      )}
+      {mayJoin && room === 'open' && !isOnline && (
+        <Text variant="detail">{t('sessions.joinOffline')}</Text>
       )}
       {mayJoin && room === 'open' && <JoinButton session={session} />}
       {/* A live session's link is reached through its room, which records the attendance. */}

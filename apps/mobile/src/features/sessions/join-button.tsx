@@ -35,7 +35,15 @@ export function OpenRoomNotice({ sessions }: { sessions: Session[] }): ReactNode
   const now = useNow(ROOM_CHECK_MS);
   const isOnline = useIsOnline();
   const session = sessions.findLast((each) => roomState(each, now) === 'open');
-  if (!session || !isOnline) return null;
+  if (!session) return null;
+  if (!isOnline)
+    return (
+      <Notice
+        icon="videocam-outline"
+        message={t('sessions.joinOffline')}
+        detail={sessionTitle(session)}
+      />
+    );
   return (
     <Notice
       icon="videocam-outline"

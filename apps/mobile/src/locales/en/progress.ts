@@ -27,6 +27,7 @@ export const progress = {
     previewDetail: 'Enrol to open the rest of the course.',
     workInPreview: 'Participants answer it here. A preview makes no attempt.',
     downloadAndOpen: 'Download and open',
+    openDownloaded: 'Open',
     openLink: 'Open link',
     playFrom: 'Play video from {{site}}',
     loadsFrom: 'Nothing is loaded from {{site}} until you press play.',

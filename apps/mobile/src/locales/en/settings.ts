@@ -2,6 +2,7 @@ export const settings = {
   tabs: {
     institution: 'Institution',
     payout: 'Payout',
+    notices: 'Reminders',
     storage: 'Storage',
     public: 'Public pages',
   },

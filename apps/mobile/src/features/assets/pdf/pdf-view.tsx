@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { http } from '@/platform/api/http';
 import { LoadingState } from '@/ui/loading-state';
+import { findKept, readKept } from '../kept-files';
 import { ViewerFrame, type FileViewProps } from '../viewer-frame';
 import type PdfDocument from './pdf-document';
 
@@ -17,6 +18,8 @@ export function PdfView({ asset, maxHeight, onError }: FileViewProps): ReactNode
 
   // In base64, since only JSON passes into a phone's web view.
   async function readRange(begin: number, end: number): Promise<string> {
+    const kept = findKept(asset);
+    if (kept) return fromByteArray(readKept(kept, begin, end));
     const { data } = await http.get<ArrayBuffer>(`/assets/${asset.id}`, {
       headers: { Range: `bytes=${begin}-${end - 1}` },
       responseType: 'arraybuffer',
