@@ -1,24 +1,15 @@
 import type { Locator, Page } from '@playwright/test';
-import jsQR from 'jsqr';
 import { foundSchool } from '../apps/server/src/scenario/school.ts';
 import { shareCourse } from '../apps/server/src/scenario/storefront.ts';
 import { button, fill, heading } from './support/controls.ts';
 import { CARDS, expectEnrolled, openTab, payWith, shown } from './support/course-steps.ts';
 import { expect, PASSWORD, publishCourse, test, uniqueEmail } from './support/fixtures.ts';
+import { readPicture, scanCode } from './support/pictures.ts';
 
 const link = (page: Page, name: string | RegExp) => page.getByRole('link', { name, exact: true });
 
-/** Reads a QR code from the pixels on the screen, as a camera would. */
 async function scan(code: Locator): Promise<string | undefined> {
-  const png = (await code.screenshot({ scale: 'css' })).toString('base64');
-  const { pixels, width, height } = await code.page().evaluate(async (source) => {
-    const picture = await createImageBitmap(await (await fetch(source)).blob());
-    const { width, height } = picture;
-    const canvas = new OffscreenCanvas(width, height).getContext('2d');
-    canvas.drawImage(picture, 0, 0);
-    return { pixels: canvas.getImageData(0, 0, width, height).data, width, height };
-  }, `data:image/png;base64,${png}`);
-  return jsQR(Uint8ClampedArray.from(pixels), width, height)?.data;
+  return scanCode(await readPicture(code.page(), await code.screenshot({ scale: 'css' })));
 }
 
 test.describe('without JavaScript', () => {

@@ -4,7 +4,7 @@ export default defineConfig({
   dialect: 'postgresql',
   casing: 'snake_case',
   schema: [
-    './src/features/*/tables.ts',
+    './src/features/**/tables.ts',
     './src/platform/**/tables.ts',
     './src/adapters/**/tables.ts',
   ],

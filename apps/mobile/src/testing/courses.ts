@@ -68,7 +68,15 @@ export function makeCourse(changes: Partial<ParticipantCourse> = {}): Participan
 export function makeStaffCourse(changes: Partial<StaffCourse> = {}): StaffCourse {
   const course = makeCourse();
   const completionRule = { ...course.completionRule, examIds: null };
-  return { ...course, completionRule, view: 'staff', seatsTaken: 0, blockers: [], ...changes };
+  return {
+    ...course,
+    completionRule,
+    certificateTemplateId: null,
+    view: 'staff',
+    seatsTaken: 0,
+    blockers: [],
+    ...changes,
+  };
 }
 
 export function makeEnrollment(status: EnrollmentDetail['status']): EnrollmentDetail {

@@ -88,6 +88,8 @@ export type PublishBlocker = (typeof publishBlockers)[number];
 const staffCourse = course.extend({
   view: z.literal('staff').default('staff'),
   completionRule: completionRule.extend({ examIds }),
+  /** Null for the standard design. */
+  certificateTemplateId: id.nullable(),
   blockers: z.array(z.enum(publishBlockers)),
 });
 export type StaffCourse = z.output<typeof staffCourse>;
@@ -107,6 +109,7 @@ export const courseFields = z.object({
   capacity: wholeNumber(1, 100_000).nullable(),
   salesCloseAt: instantInput.nullable(),
   completionRule: completionRule.extend({ examIds: examIds.optional() }),
+  certificateTemplateId: id.nullable(),
   trainerIds: z.array(id).max(50),
 });
 

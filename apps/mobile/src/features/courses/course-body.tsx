@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { OwnCertificateRow } from '@/features/certificates/certificate-row';
 import { ProgressHero } from '@/features/progress/progress-summary';
 import { SyllabusOutline } from '@/features/progress/syllabus-outline';
 import { usePartInCourse } from '@/features/progress/use-part-in-course';
@@ -67,6 +68,7 @@ export function CourseBody({ course, actions }: Props): ReactNode {
         <Stack>
           {room}
           <ProgressHero entries={entries} next={next} />
+          <OwnCertificateRow courseId={course.id} />
           <ListRow
             icon="stats-chart-outline"
             title={t('participant.mine.title')}

@@ -14,11 +14,18 @@ export function MyCoursesScreen(): ReactNode {
     <CourseListScreen
       title={t('navigation.myCourses')}
       actions={
-        <IconButton
-          icon="stats-chart-outline"
-          label={t('participant.mine.title')}
-          onPress={() => router.push('/my-progress')}
-        />
+        <>
+          <IconButton
+            icon="ribbon-outline"
+            label={t('certificates.mine')}
+            onPress={() => router.push('/my-certificates')}
+          />
+          <IconButton
+            icon="stats-chart-outline"
+            label={t('participant.mine.title')}
+            onPress={() => router.push('/my-progress')}
+          />
+        </>
       }
       filter={{ enrolled: true }}
       progress={new Map(data?.courses.map((progress) => [progress.courseId, progress]))}

@@ -62,6 +62,7 @@ export const courses = {
     examsThatCount: 'Exams that count',
     allExams: 'All exams',
     completionRule: 'Completion rule',
+    certificateTemplate: 'Certificate template',
     mode: 'Mode',
     price: 'Price',
     priceHint: 'Leave it empty for a free course.',

@@ -25,7 +25,14 @@ const staffWork: MenuEntry[] = [
   schedule,
   { href: '/grading', label: 'grading', icon: 'create-outline', covers: ['/assessments'] },
   { href: '/people', label: 'people', icon: 'people-outline', covers: ['/members'] },
+  { href: '/announcements', label: 'announcements', icon: 'megaphone-outline' },
   { href: '/reports', label: 'reports', icon: 'bar-chart-outline' },
+  {
+    href: '/certificates',
+    label: 'certificates',
+    icon: 'ribbon-outline',
+    covers: ['/certificate-templates'],
+  },
 ];
 
 const account: MenuEntry = { href: '/account', label: 'account', icon: 'person-outline' };
@@ -49,7 +56,14 @@ const menus: Record<Role, MenuEntry[]> = {
       href: '/my-courses',
       label: 'myCourses',
       icon: 'book-outline',
-      covers: ['/courses', '/items', '/sessions', '/my-progress'],
+      covers: [
+        '/courses',
+        '/items',
+        '/sessions',
+        '/my-progress',
+        '/my-certificates',
+        '/certificates',
+      ],
     },
     {
       href: '/homework',
@@ -58,6 +72,7 @@ const menus: Record<Role, MenuEntry[]> = {
       covers: ['/assessments', '/submissions'],
     },
     { ...schedule, hasNoTab: true },
+    { href: '/inbox', label: 'inbox', icon: 'notifications-outline', hasNoTab: true },
     { href: '/profile', label: 'profile', icon: 'person-outline' },
   ],
 };

@@ -6,6 +6,7 @@ import { found } from '../../platform/problem.ts';
 import { readInstitution } from '../institutions/settings.ts';
 import { institutions } from '../institutions/tables.ts';
 import { members } from '../members/tables.ts';
+import { removeHolderName } from '../certificates/issue.ts';
 import { anonymiseMembers, setNotifications } from '../members/update.ts';
 import { forgetCodesOf } from './codes.ts';
 import { endSignInsOf } from './sign-ins.ts';
@@ -50,6 +51,7 @@ export async function updateProfile(
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
   const user = await lockOwnUser(context, userId);
   await anonymiseMembers(context, userId);
+  await removeHolderName(context, userId);
   await endSignInsOf(context, userId);
   await forgetCodesOf(context, user);
   await context.db

@@ -9,6 +9,7 @@ import { assertNotStale } from '../../platform/stale-edits.ts';
 import { addFeedbackSurvey } from '../assessments/feedback-survey.ts';
 import { assessments } from '../assessments/tables.ts';
 import { assertAttachableImage } from '../assets/access.ts';
+import { certificateTemplates } from '../certificates/templates/tables.ts';
 import { readInstitution } from '../institutions/settings.ts';
 import { members } from '../members/tables.ts';
 import { lacksPayout } from './publish.ts';
@@ -53,6 +54,16 @@ async function assertExamsOf({ db }: Context, courseId: string, examIds: string[
   }
 }
 
+async function assertOwnTemplate({ db }: Context, caller: Caller, id: string): Promise<void> {
+  const { institutionId, id: templateId } = certificateTemplates;
+  const [template] = await db
+    .select({ templateId })
+    .from(certificateTemplates)
+    .where(and(eq(templateId, id), eq(institutionId, caller.institutionId)))
+    .for('key share');
+  if (!template) throw invalidField('certificateTemplateId', 'Choose one of your templates.');
+}
+
 export async function createCourse(
   context: Context,
   caller: Caller,
@@ -60,6 +71,8 @@ export async function createCourse(
 ): Promise<string> {
   const { institutionId } = caller;
   if (fields.coverAssetId) await assertAttachableImage(context, caller, fields.coverAssetId);
+  if (fields.certificateTemplateId)
+    await assertOwnTemplate(context, caller, fields.certificateTemplateId);
   const currency = fields.currency ?? (await readInstitution(context, institutionId)).currency;
   const course = only(
     await context.db
@@ -99,6 +112,8 @@ export async function updateCourse(
     throw new Problem('payout_not_ready', { field: 'priceMinor' });
   }
   if (fields.coverAssetId) await assertAttachableImage(context, caller, fields.coverAssetId);
+  if (fields.certificateTemplateId)
+    await assertOwnTemplate(context, caller, fields.certificateTemplateId);
   if (completionRule?.examIds) await assertExamsOf(context, id, completionRule.examIds);
 
   const changes = { ...fields, ...completionRule, salesCloseAt: toDate(fields.salesCloseAt) };

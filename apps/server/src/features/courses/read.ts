@@ -22,6 +22,7 @@ const detailColumns = (reader: Bindable<Omit<Reader, 'hasAccess'>>) => ({
   description: courses.description,
   outcomes: courses.outcomes,
   coverAssetId: courses.coverAssetId,
+  certificateTemplateId: courses.certificateTemplateId,
   completionRule: {
     minAttendancePct: courses.minAttendancePct,
     minScorePct: courses.minScorePct,

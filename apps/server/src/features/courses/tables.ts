@@ -13,6 +13,7 @@ import {
 import { instant, primaryId } from '../../platform/database/columns.ts';
 import { sameInstitution } from '../../platform/database/tenancy.ts';
 import { assets } from '../assets/tables.ts';
+import { certificateTemplates } from '../certificates/templates/tables.ts';
 import { institutions } from '../institutions/tables.ts';
 import { members } from '../members/tables.ts';
 
@@ -39,12 +40,15 @@ export const courses = pgTable(
     minScorePct: integer().notNull().default(0),
     /** The exams whose scores count. Null for all of them. */
     examIds: uuid().array(),
+    /** Null for the standard design. */
+    certificateTemplateId: uuid(),
     createdAt: instant().notNull(),
   },
   (table) => [
     unique('courses_tenant').on(table.institutionId, table.id),
     index('courses_newest').on(table.institutionId, table.createdAt, table.id),
     sameInstitution(table, table.coverAssetId, assets),
+    sameInstitution(table, table.certificateTemplateId, certificateTemplates),
     index('courses_cover').on(table.coverAssetId),
     index('courses_series').on(table.seriesId),
     check('courses_price', sql`${table.priceMinor} >= 0`),

@@ -27,7 +27,7 @@ import {
 
 const PREFIXES = ['/at', '/c'];
 
-async function sendPage(response: Response, page: Html): Promise<void> {
+export async function sendPage(response: Response, page: Html): Promise<void> {
   response.type('html').send(await toDocument(page));
 }
 
@@ -38,7 +38,12 @@ async function sendAtOwnAddress(request: Request, response: Response, path: stri
 }
 
 // Express knows an error handler by its four parameters.
-const sendRefusal: ErrorRequestHandler = async (error: unknown, _request, response, next) => {
+export const sendRefusal: ErrorRequestHandler = async (
+  error: unknown,
+  _request,
+  response,
+  next,
+) => {
   if (error instanceof Problem && error.document.code === 'too_many_requests') {
     return sendPage(response.status(429).set('Retry-After', '60'), tooManyVisitsPage());
   }

@@ -1,6 +1,7 @@
 import type { StaffCourse } from '@lectern/core/contract/courses';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { STANDARD_DESIGN, useTemplateOptions } from '@/features/certificates/use-template-options';
 import { ConflictSheet } from '@/platform/autosave/conflict-sheet';
 import { pick } from '@/platform/autosave/edits';
 import { useMe } from '@/platform/sign-in';
@@ -61,6 +62,7 @@ function PartValue({
   values,
 }: Pick<Props, 'course' | 'part'> & { values: CourseValues }): ReactNode {
   const { t } = useTranslation();
+  const templates = useTemplateOptions();
   const team = useTeam(course);
   if (part === 'cover') return <CoverPicture assetId={values.coverAssetId} />;
 
@@ -75,6 +77,9 @@ function PartValue({
     price: [values.price ? `${values.price} ${values.currency}` : t('courses.free')],
     capacity: [values.capacity],
     salesClose: [values.salesCloseOn],
+    certificateTemplate: templates
+      .filter(({ value }) => value === (values.certificateTemplateId ?? STANDARD_DESIGN))
+      .map(({ label }) => label),
     completionRule: [
       t('courses.editor.ruleSummary', thresholds),
       ...exams.map(({ title }) => title),

@@ -2,6 +2,7 @@ import { findWarnings, type WarningCode } from '@lectern/core/rules/publishing';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { STANDARD_DESIGN, useTemplateOptions } from '@/features/certificates/use-template-options';
 import { serverNow } from '@/platform/clock';
 import { ChoiceInput } from '@/ui/choice-field';
 import { Notice } from '@/ui/notice';
@@ -48,7 +49,28 @@ export function RulesTab(props: TabProps): ReactNode {
         <Notice tone="warning" message={t('courses.editor.nothingToScore')} />
       )}
       <ExamsField {...props} />
+      <TemplateField {...props} />
     </Section>
+  );
+}
+
+function TemplateField({ control, disabled }: TabProps): ReactNode {
+  const { t } = useTranslation();
+  const options = useTemplateOptions();
+  const { value, onChange, error } = useField<string, CourseValues, CourseValues>({
+    control,
+    name: 'certificateTemplateId',
+  });
+  return (
+    <ChoiceInput<string>
+      variant="chips"
+      label={t('courses.fields.certificateTemplate')}
+      options={options}
+      value={value ?? STANDARD_DESIGN}
+      onChange={(chosen) => onChange(chosen === STANDARD_DESIGN ? null : chosen)}
+      error={error}
+      disabled={disabled}
+    />
   );
 }
 

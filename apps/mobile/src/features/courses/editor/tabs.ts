@@ -37,4 +37,5 @@ export const places: Record<Place, Spot> = {
   capacity: { tab: 'price', focus: 'capacity' },
   salesClose: { tab: 'price' },
   completionRule: { tab: 'rules' },
+  certificateTemplate: { tab: 'rules' },
 };

@@ -15,7 +15,13 @@ type Change = Partial<z.output<typeof courseFields>>;
 export type CourseValues = CourseBasics &
   Pick<
     StaffCourse,
-    'description' | 'outcomes' | 'coverAssetId' | 'trainerIds' | 'capacity' | 'completionRule'
+    | 'description'
+    | 'outcomes'
+    | 'coverAssetId'
+    | 'trainerIds'
+    | 'capacity'
+    | 'completionRule'
+    | 'certificateTemplateId'
   > & {
     /** A day on the institution's calendar. */
     salesCloseOn: string | null;
@@ -32,7 +38,8 @@ export type PartName =
   | 'price'
   | 'capacity'
   | 'salesClose'
-  | 'completionRule';
+  | 'completionRule'
+  | 'certificateTemplate';
 
 export type CourseForm = Autosave<CourseValues, PartName>;
 
@@ -51,6 +58,7 @@ export function toFormValues(course: StaffCourse, timeZone: string): CourseValue
     capacity,
     salesCloseOn: salesCloseAt && toWallClock(salesCloseAt, timeZone).day,
     completionRule,
+    certificateTemplateId: course.certificateTemplateId,
   };
 }
 
@@ -88,6 +96,7 @@ export function partsOf(course: StaffCourse, timeZone: string): Record<PartName,
         .transform(({ salesCloseOn }) => ({ salesCloseAt: salesCloseOn && endOf(salesCloseOn) })),
     },
     completionRule: alone('completionRule'),
+    certificateTemplate: alone('certificateTemplateId'),
   };
 }
 

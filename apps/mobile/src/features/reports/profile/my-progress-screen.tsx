@@ -2,6 +2,7 @@ import type { CourseProgress } from '@lectern/core/contract/report-parts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OwnCertificateRow } from '@/features/certificates/certificate-row';
 import { percentLabel } from '@/features/progress/progress-summary';
 import { api } from '@/platform/api';
 import { isOnline } from '@/platform/network';
@@ -67,6 +68,7 @@ export function MyProgressScreen({ courseId }: { courseId?: string }): ReactNode
                     <ProgressBar onHero percent={course.progressPct} label={t('progress.label')} />
                   </HeroCard>
                 )}
+                <OwnCertificateRow courseId={course.courseId} />
                 <WhatIsLeft course={course} />
                 {course.missingWork > 0 && (
                   <Notice

@@ -1,7 +1,7 @@
 import { html } from 'hono/html';
 import { frame, type Html } from './layout.ts';
 
-function plainPage(title: string, content: Html): Html {
+export function plainPage(title: string, content: Html): Html {
   return frame(
     html`<title>${title}</title> <meta name="robots" content="noindex" />`,
     null,

@@ -1,0 +1,1 @@
+export { MyCertificatesScreen as default } from '@/features/certificates/my-certificates-screen';
