@@ -2,6 +2,7 @@ import { isStaff } from '@lectern/core/contract/route';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InboxButton } from '@/features/messages/home-parts';
 import { api, assetSource } from '@/platform/api';
 import { useNow } from '@/platform/clock';
 import { isOnline } from '@/platform/network';
@@ -37,11 +38,14 @@ export function HomeScreen(): ReactNode {
       actions={
         !isWide &&
         !isStaff(member.role) && (
-          <IconButton
-            icon="calendar-outline"
-            label={t('navigation.schedule')}
-            onPress={() => router.navigate('/schedule')}
-          />
+          <>
+            <IconButton
+              icon="calendar-outline"
+              label={t('navigation.schedule')}
+              onPress={() => router.navigate('/schedule')}
+            />
+            <InboxButton />
+          </>
         )
       }
       onRefresh={() => isOnline() && query.refetch()}

@@ -3,6 +3,7 @@ import { roomState } from '@lectern/core/rules/room';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LatestReceived } from '@/features/messages/home-parts';
 import { DueSoon, useDueSoon } from '@/features/submissions/list/due-soon';
 import { EmptyState } from '@/ui/empty-state';
 import { Columns, Stack } from '@/ui/layout';
@@ -27,6 +28,7 @@ export function ParticipantBlocks({ home, now }: { home: ParticipantHome; now: D
           {!next && due.length === 0 && <NothingAhead hasCourses={hasCourses} />}
         </Stack>
         {due.length > 0 && <DueSoon items={due} />}
+        <LatestReceived />
       </Stack>
       {later.length > 0 && (
         <Section title={t('home.comingUp')}>

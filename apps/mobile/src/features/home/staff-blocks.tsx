@@ -2,6 +2,7 @@ import type { StaffHome } from '@lectern/core/contract/home';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LatestAnnounced } from '@/features/announcements/latest-announced';
 import { JoinCodeCard } from '@/features/members/join-code';
 import { AttentionPreview } from '@/features/reports/attention/attention-preview';
 import { EmptyState } from '@/ui/empty-state';
@@ -26,6 +27,7 @@ export function StaffBlocks({ home, now }: Props): ReactNode {
         <CheckIns now={now} />
         <ComingUp home={home} now={now} />
         <GettingStarted home={home} />
+        <LatestAnnounced />
       </Stack>
       <Stack gap="xl">
         {home.hasCourses && (

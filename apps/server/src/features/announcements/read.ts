@@ -73,7 +73,8 @@ async function readSummaries(
     .select({ ...groups, count: count() })
     .from(deliveries)
     .where(inArray(deliveries.messageId, messageIds))
-    .groupBy(...Object.values(groups));
+    .groupBy(...Object.values(groups))
+    .orderBy(...Object.values(groups));
 
   return rows.map((row) => {
     const tally = tallies.filter((group) => group.messageId === row.messageId);

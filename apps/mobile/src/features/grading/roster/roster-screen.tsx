@@ -2,6 +2,7 @@ import type { StaffAssessment } from '@lectern/core/contract/assessments';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MessagePeopleButton } from '@/features/announcements/message-people-button';
 import { api } from '@/platform/api';
 import { useTabParam } from '@/platform/navigation/use-tab-param';
 import { isOnline } from '@/platform/network';
@@ -46,6 +47,7 @@ function Roster({ assessment }: { assessment: StaffAssessment }): ReactNode {
   const [chosen, setChosen] = useState<OpenFor>();
 
   const people = query.data?.items ?? [];
+  const shown = people.filter((entry) => isIn[filter](entry) && isNamed(entry, search));
   const filters = rosterFilters.flatMap((value) => {
     const count = people.filter(isIn[value]).length;
     const label = withCount(t(`grading.roster.filters.${value}`), count);
@@ -97,10 +99,13 @@ function Roster({ assessment }: { assessment: StaffAssessment }): ReactNode {
                   onChange={setFilter}
                 />
               </ChipStrip>
+              {filter === 'missing' && (
+                <MessagePeopleButton memberIds={shown.map(({ id }) => id)} />
+              )}
             </>
           )
         }
-        items={people.filter((entry) => isIn[filter](entry) && isNamed(entry, search))}
+        items={shown}
         keyOf={(entry) => entry.id}
         renderItem={(entry) => (
           <RosterRow

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MessagePeopleButton } from '@/features/announcements/message-people-button';
 import { api } from '@/platform/api';
 import { useApiQuery } from '@/platform/queries';
 import { EmptyState } from '@/ui/empty-state';
@@ -42,6 +43,7 @@ function AttentionList({ people, namesCourse, onRefresh }: Props): ReactNode {
         />
         <HowButton label={t('reports.tabs.attention')} how={explain('attention', 'verdicts')} />
       </View>
+      <MessagePeopleButton memberIds={people.map(({ memberId }) => memberId)} />
     </Gutters>
   );
 

@@ -1,0 +1,8 @@
+export const messages = {
+  inbox: 'Inbox',
+  inboxWithUnread: 'Inbox, {{count}} unread',
+  unread: 'New',
+  markAllRead: 'Mark all as read',
+  none: 'No messages yet',
+  noneMessage: 'Announcements and reminders from your courses appear here.',
+} as const;
