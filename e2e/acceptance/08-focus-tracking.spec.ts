@@ -55,5 +55,6 @@ test('60 s in the background out of 120 s present shows as focus 50%', async ({
 
   await page.clock.resume();
   await openAs(school.admin, '/reports');
+  await button(page, /^Data Analysis,/).click();
   await expect(button(page, 'Focus: 50%')).toBeVisible();
 });

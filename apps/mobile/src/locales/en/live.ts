@@ -20,7 +20,7 @@ export const live = {
   openInBrowser: 'Open in browser',
   tooLarge: 'This course has {{count}} participants',
   tooLargeDetail:
-    'The room suits {{comfortable}} people, and takes at most {{most}}. For more, add a meeting link to the session.',
+    'The room suits {{comfortable}} people, you included, and takes at most {{most}}. For more, add a meeting link to the session.',
   focus: {
     detail:
       'The app counts the seconds for which this room is in front. Nothing outside the app is observed, and it never changes your grade.',

@@ -73,7 +73,7 @@ export async function updateSession(
     : [];
   const startsAt = toDate(changes.startsAt);
   // A lesson that was ended and is given a new time will be held again.
-  const hasNewStart = startsAt && startsAt.getTime() !== session.startsAt?.getTime();
+  const hasNewStart = isMoved(session, { startsAt: changes.startsAt });
   const status = hasNewStart && session.status === 'ended' ? 'scheduled' : undefined;
   await context.db
     .update(sessions)
