@@ -1,6 +1,7 @@
 import { assetUrl, type Asset } from '@lectern/core/contract/assets';
 import { Directory, File, Paths } from 'expo-file-system';
 import { useSyncExternalStore } from 'react';
+import { reportCrash } from '@/platform/crash-reports';
 import { signInState, watchSignIn } from '@/platform/sign-in/state';
 import { downloadToCache, safeFilename } from './download-to-cache';
 
@@ -63,14 +64,19 @@ export function readKept(uri: string, begin: number, end: number): Uint8Array {
   }
 }
 
+function wipeDownloads(): void {
+  const folders = [new Directory(Paths.document, 'kept'), new Directory(Paths.cache, 'downloads')];
+  for (const folder of folders) if (folder.exists) folder.delete();
+}
+
 /** From now on, nothing that was downloaded outlasts a sign-in. */
 export function wipeDownloadsAtSignOut(): void {
   watchSignIn(() => {
-    if (signInState().me) return;
-    const folders = [
-      new Directory(Paths.document, 'kept'),
-      new Directory(Paths.cache, 'downloads'),
-    ];
-    for (const folder of folders) if (folder.exists) folder.delete();
+    try {
+      if (!signInState().me) wipeDownloads();
+    } catch (error) {
+      // A file that cannot be deleted must not stop the sign-out.
+      reportCrash(error);
+    }
   });
 }

@@ -127,6 +127,19 @@ test('returned work is told with the date to redo it by', async () => {
   ]);
 });
 
+test.each([true, false])('a certificate is told once if its switch is on (%s)', async (isOn) => {
+  const { admin, api, ada, courseId: id, first } = await classWithSessions();
+  await admin.api.notices.update({ kind: 'certificateIssued', isOn });
+  server.clock.set('2027-03-10T09:00:00Z');
+  const memberId = ada.member.id;
+  await api.attendance.mark({ id: first.id, marks: [{ memberId, status: 'present' }] });
+  const { items } = await api.certificates.issue({ id, memberId });
+  await api.certificates.issue({ id, memberId });
+
+  const links = (await noticesOf(ada, 'certificateIssued')).map(([, link]) => link);
+  expect(links).toEqual(isOn ? [`/certificates/${items[0].id}`] : []);
+});
+
 test.each([
   'sessionMoved',
   'sessionCancelled',

@@ -1,4 +1,5 @@
 import type { Contract } from '@lectern/core/contract';
+import { isEqual } from 'date-fns/isEqual';
 import { eq } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { lockEditableCourse } from '../../platform/course-access.ts';
@@ -50,7 +51,7 @@ export async function lockSession(
 
 function isMoved(from: SessionView, to: InputOf<Contract['sessions']['update']>): boolean {
   const { startsAt, location } = to;
-  if (startsAt && Date.parse(startsAt) !== from.startsAt?.getTime()) return true;
+  if (startsAt && !(from.startsAt && isEqual(startsAt, from.startsAt))) return true;
   return Boolean(location) && location !== from.location;
 }
 
