@@ -4,10 +4,10 @@ import { button, fill, heading, menuLink } from '../support/controls.ts';
 import { enrol, expect, PASSWORD, publishCourse, test, type Person } from '../support/fixtures.ts';
 
 async function addPhone({ api }: Person): Promise<string> {
-  const phone = uniquePhone();
-  await api.accounts.requestContactCode({ phone, currentPassword: PASSWORD });
-  await api.accounts.proveContact({ phone, code: CODE });
-  return phone;
+  const contact = { channel: 'sms', address: uniquePhone() } as const;
+  await api.accounts.requestContactCode({ ...contact, currentPassword: PASSWORD });
+  await api.accounts.proveContact({ ...contact, code: CODE });
+  return contact.address;
 }
 
 test('with SMS off for one of two participants, SMS goes to one and e-mail to both', async ({

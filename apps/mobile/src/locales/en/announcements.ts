@@ -10,7 +10,7 @@ export const announcements = {
   everyone: 'All participants',
   named_one: '{{count}} person',
   named_other: '{{count}} people',
-  to: 'To {{audience}}',
+  to: 'To: {{audience}}',
   channels: { inApp: 'In-app', email: 'E-mail', sms: 'SMS' },
   form: {
     audience: 'To',

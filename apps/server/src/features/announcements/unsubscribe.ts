@@ -49,7 +49,7 @@ export async function sendUnsubscribePage(
   const content = isOn
     ? html`<h1>Stop e-mail from ${name}?</h1>
         <p>You will get no more announcements or reminders by e-mail.</p>
-        <form method="post">
+        <form method="post" style="margin-top:20px">
           <button class="button" style="width:100%;font-size:16px">Stop e-mail</button>
         </form>`
     : html`<h1>E-mail from ${name} is off</h1>
