@@ -6,10 +6,12 @@ import { recordClosing, recordFocus } from './presence.ts';
 import { leaveRoom, occupantsOf, putOut } from './rooms.ts';
 
 export const liveHandlers: Handlers<Contract['live']> = {
-  async leave(context, { caller, params, input }) {
+  async leave(context, { caller, params, input, once }) {
     const visit = { caller, sessionId: params.id, visitId: input.visitId };
-    await recordFocus(context, visit, input.focusedSeconds);
-    await leaveRoom(context, visit);
+    await once(async (inside) => {
+      await recordFocus(inside, visit, input.focusedSeconds);
+      await leaveRoom(inside, visit);
+    });
   },
 
   async end(context, { caller, params, once }) {
