@@ -3,12 +3,12 @@ import { parseISO } from 'date-fns/parseISO';
 import type { Completion } from './completion.ts';
 
 export const certificateKinds = ['completion', 'participation'] as const;
-export type CertificateKind = (typeof certificateKinds)[number];
+type CertificateKind = (typeof certificateKinds)[number];
 
 export const certificateStatuses = ['valid', 'revoked', 'replaced'] as const;
 export type CertificateStatus = (typeof certificateStatuses)[number];
 
-export interface Wording {
+interface Wording {
   title: string;
   bodyText: string;
 }

@@ -5,22 +5,23 @@ import { seenBy } from './read.ts';
 import { certificates } from './tables.ts';
 import { certificateTemplates } from './templates/tables.ts';
 
-export const backgroundUses: AssetUse[] = [
-  {
-    column: certificateTemplates.backgroundAssetId,
-    async isReadable({ db }, { institutionId, role }, assetId) {
-      const using = and(
-        eq(certificateTemplates.institutionId, institutionId),
-        eq(certificateTemplates.backgroundAssetId, assetId),
-      );
-      return isStaff(role) && (await db.$count(certificateTemplates, using)) > 0;
-    },
+const templateUse: AssetUse = {
+  column: certificateTemplates.backgroundAssetId,
+  async isReadable({ db }, { institutionId, role }, assetId) {
+    const using = and(
+      eq(certificateTemplates.institutionId, institutionId),
+      eq(certificateTemplates.backgroundAssetId, assetId),
+    );
+    return isStaff(role) && (await db.$count(certificateTemplates, using)) > 0;
   },
-  {
-    column: certificates.backgroundAssetId,
-    async isReadable({ db }, caller, assetId) {
-      const using = and(eq(certificates.backgroundAssetId, assetId), seenBy(caller));
-      return (await db.$count(certificates, using)) > 0;
-    },
+};
+
+const certificateUse: AssetUse = {
+  column: certificates.backgroundAssetId,
+  async isReadable({ db }, caller, assetId) {
+    const using = and(eq(certificates.backgroundAssetId, assetId), seenBy(caller));
+    return (await db.$count(certificates, using)) > 0;
   },
-];
+};
+
+export const backgroundUses: AssetUse[] = [templateUse, certificateUse];

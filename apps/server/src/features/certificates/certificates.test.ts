@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { handIn, setExam } from '../../scenario/homework.ts';
 import { PASSWORD } from '../../scenario/people.ts';
 import { enrol, foundSchool, publishCourse } from '../../scenario/school.ts';
@@ -196,4 +196,13 @@ test('a deleted account keeps its serial, loses its name, and is issued nothing 
   const page = await checkPage(certificate);
   expect(page).toContain('2027-00001');
   expect(page).not.toContain('Ben');
+});
+
+describe('past the limit on public reads', async () => {
+  const limited = await serverForTests({ settings: { PUBLIC_READS_PER_MINUTE: '1' } });
+
+  test('someone guessing at check pages is told to wait', async () => {
+    const guess = async () => (await fetch(`${limited.url}/verify/guess`)).status;
+    expect([await guess(), await guess()]).toEqual([404, 429]);
+  });
 });
