@@ -1,5 +1,5 @@
 export const notices = {
-  intro: 'Participants get these in the app and by e-mail.',
+  intro: 'These go by e-mail and to each participant’s inbox.',
   introDetail:
     'SMS is off until you switch it on, since your gateway charges for each one. Members can switch off e-mail and SMS for themselves.',
   bySms: 'Also by SMS',
