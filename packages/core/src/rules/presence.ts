@@ -14,7 +14,7 @@ interface Visit {
   placedTo: number;
 }
 
-export interface Totals {
+interface Totals {
   /** Of the stays that have ended. */
   presentSeconds: number;
   /** When the stay under way began. */
