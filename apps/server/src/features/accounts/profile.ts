@@ -8,6 +8,7 @@ import { forgetSavedCommentsOf } from '../grading/saved-comments.ts';
 import { readInstitution } from '../institutions/settings.ts';
 import { institutions } from '../institutions/tables.ts';
 import { members } from '../members/tables.ts';
+import { removeHolderName } from '../certificates/issue.ts';
 import { anonymiseMembers, setNotifications } from '../members/update.ts';
 import { forgetCodesOf } from './codes.ts';
 import { endSignInsOf } from './sign-ins.ts';
@@ -54,6 +55,7 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
   await anonymiseMembers(context, userId);
   await forgetCommentsOf(context, userId);
   await forgetSavedCommentsOf(context, userId);
+  await removeHolderName(context, userId);
   await endSignInsOf(context, userId);
   await forgetCodesOf(context, user);
   await context.db
