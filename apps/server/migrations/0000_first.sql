@@ -384,8 +384,9 @@ CREATE TABLE "messages" (
 CREATE TABLE "sending_days" (
 	"institution_id" uuid NOT NULL,
 	"day" date NOT NULL,
+	"purpose" text NOT NULL,
 	"asked" integer NOT NULL,
-	CONSTRAINT "sending_days_institution_id_day_pk" PRIMARY KEY("institution_id","day")
+	CONSTRAINT "sending_days_institution_id_day_purpose_pk" PRIMARY KEY("institution_id","day","purpose")
 );
 --> statement-breakpoint
 CREATE TABLE "notice_settings" (
