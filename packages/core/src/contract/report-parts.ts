@@ -24,7 +24,7 @@ export const person = z.object({ memberId: id, name: z.string(), group: z.string
 export const distribution = z.array(z.object({ fromPct: z.int(), count: z.int() }));
 
 /** One person in one course. The verdict covers everything up to the period's end. */
-const ownFigures = z.object({
+export const ownFigures = z.object({
   courseId: id,
   courseTitle: z.string(),
   attended: z.int(),
