@@ -20,7 +20,7 @@ export default {
       // expo-font loads the first without declaring it; expo-router's `Tabs` is the second.
       ignoreDependencies: ['expo-asset', '@react-navigation/bottom-tabs'],
     },
-    'apps/server': {},
+    'apps/server': { entry: ['src/testing/database-writer.ts'] },
     'packages/core': { includeEntryExports: true },
   },
 } satisfies KnipConfig;

@@ -7,7 +7,7 @@ import { StartupError } from './platform/startup-error.ts';
 
 const DRAIN_MS = 10_000;
 
-export interface Listener {
+interface Listener {
   url: string;
   /** Takes no new requests, and gives those under way time to finish. */
   close(): Promise<void>;

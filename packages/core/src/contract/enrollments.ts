@@ -41,7 +41,6 @@ const payment = z.object({
   /** Paid with a test card: no money moved. */
   isTest: z.boolean(),
 });
-export type Payment = z.output<typeof payment>;
 
 const enrollmentDetail = enrollment.extend({
   memberName: z.string(),

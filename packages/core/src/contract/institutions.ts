@@ -11,7 +11,6 @@ export const institution = z.object({
   currency: z.string(),
   createdAt: instant,
 });
-export type Institution = z.output<typeof institution>;
 
 const institutionSettings = institution.extend({
   smsSender: z.string(),

@@ -8,7 +8,7 @@ export interface Period {
   end: Date | null;
 }
 
-export function startOfDayIn(day: string, timeZone: string): Date {
+function startOfDayIn(day: string, timeZone: string): Date {
   return fromWallClock({ day, time: '00:00' }, timeZone);
 }
 
@@ -24,7 +24,7 @@ export function isWithin({ start, end }: Period, instant: Date): boolean {
   return (!start || instant >= start) && (!end || instant < end);
 }
 
-export function daysFromTo(from: string, to: string): number {
+function daysFromTo(from: string, to: string): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
 }
 
@@ -34,7 +34,7 @@ export function daysBefore(from: string, to: string): { from: string; to: string
 }
 
 export const steps = ['day', 'week', 'month'] as const;
-export type Step = (typeof steps)[number];
+type Step = (typeof steps)[number];
 
 /** The step that gives a chart a readable number of bars. */
 export function stepFor(from: string, to: string): Step {

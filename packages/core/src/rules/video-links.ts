@@ -5,7 +5,7 @@ export const embedOrigins = {
 } as const;
 
 /** How a link is shown: in our own player, in its site's player, or in the browser. */
-export type Playback =
+type Playback =
   | { kind: 'file' | 'browser'; site: string; url: string }
   | { kind: 'embed'; site: keyof typeof embedOrigins; url: string };
 

@@ -8,7 +8,7 @@ import { serverRoot } from '../paths.ts';
 import { openEmbedded } from './embedded.ts';
 import { openPostgres } from './postgres.ts';
 
-export type DatabaseLocation = { url: string } | { folder: string } | { memory: true };
+type DatabaseLocation = { url: string } | { folder: string } | { memory: true };
 
 /** The database handle, or a transaction of it. */
 export type Db = PgDatabase<NodePgQueryResultHKT>;

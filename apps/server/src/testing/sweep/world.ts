@@ -7,7 +7,7 @@ import type { TestServer } from '../test-server.ts';
 export const neighbours = ['classmate', 'outsider', 'otherTrainer'] as const;
 export type Neighbour = (typeof neighbours)[number];
 
-export interface Foreigners {
+interface Foreigners {
   foreignAdmin: Person;
   foreignParticipant: Person;
 }
