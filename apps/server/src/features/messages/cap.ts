@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { only } from '../../platform/database/queries.ts';
 import { institutions } from '../institutions/tables.ts';
-import { sendingDays } from './tables.ts';
+import { sendingDays, type Purpose } from './tables.ts';
 
 // Anyone may found an institution, so all but the server's first may send only so much a day.
 
@@ -24,7 +24,7 @@ function leftAfter({ config }: Context, asked: number): number {
   return Math.max(0, config.DAILY_SENDING_CAP - asked);
 }
 
-/** How many more e-mails and SMS may go today, or null where there is no cap. */
+/** How many more e-mails and SMS may be announced today, or null where there is no cap. */
 export async function readAllowance(
   context: Context,
   institutionId: string,
@@ -33,7 +33,13 @@ export async function readAllowance(
   const [row] = await context.db
     .select()
     .from(sendingDays)
-    .where(and(eq(sendingDays.institutionId, institutionId), eq(sendingDays.day, today(context))));
+    .where(
+      and(
+        eq(sendingDays.institutionId, institutionId),
+        eq(sendingDays.day, today(context)),
+        eq(sendingDays.purpose, 'announcements'),
+      ),
+    );
   return leftAfter(context, row?.asked ?? 0);
 }
 
@@ -41,20 +47,22 @@ export async function readAllowance(
 export async function spendAllowance(
   context: Context,
   institutionId: string,
+  purpose: Purpose,
   wanted: number,
 ): Promise<number> {
   if (!(await isCapped(context, institutionId))) return wanted;
   const { asked } = only(
     await context.db
       .insert(sendingDays)
-      .values({ institutionId, day: today(context), asked: wanted })
+      .values({ institutionId, day: today(context), purpose, asked: wanted })
       .onConflictDoUpdate({
-        target: [sendingDays.institutionId, sendingDays.day],
+        target: [sendingDays.institutionId, sendingDays.day, sendingDays.purpose],
         set: { asked: sql`${sendingDays.asked} + ${wanted}` },
       })
       .returning(),
   );
   const granted = Math.min(wanted, leftAfter(context, asked - wanted));
-  if (granted < wanted) context.log.warn({ institutionId }, 'The daily sending cap is reached');
+  if (granted < wanted)
+    context.log.warn({ institutionId, purpose }, 'The daily sending cap is reached');
   return granted;
 }

@@ -1,13 +1,15 @@
-import type { OutsideChannel } from '@lectern/core/contract/messages';
+import { ANNOUNCEMENT, type OutsideChannel } from '@lectern/core/contract/messages';
+import { groupBy } from '@lectern/core/rules/lists';
 import { fitSms } from '@lectern/core/rules/sms';
 import { addMinutes } from 'date-fns/addMinutes';
 import { inArray } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
+import { only } from '../../platform/database/queries.ts';
 import { afterCommit } from '../../platform/database/transaction.ts';
 import { spendAllowance } from './cap.ts';
 import { claimDue, type Claimed } from './claim.ts';
 import { writeMail } from './mail.ts';
-import { deliveries } from './tables.ts';
+import { deliveries, type Purpose } from './tables.ts';
 
 const AT_A_TIME = 5;
 /** The waits double from one minute, so the last try comes about 34 hours after the first. */
@@ -53,13 +55,24 @@ async function sendBatch(
   return outcomes;
 }
 
+function purposeOf({ kind }: Claimed['message']): Purpose {
+  return kind === ANNOUNCEMENT ? 'announcements' : 'notices';
+}
+
 /** A delivery counts toward the cap at its first attempt, so that an outage uses none of it up. */
 async function findOverCap(context: Context, batch: Claimed[]): Promise<Set<Claimed>> {
   const fresh = batch.filter(({ attempts, to }) => attempts === 1 && to);
   const over: Claimed[] = [];
-  for (const institutionId of new Set(fresh.map(({ message }) => message.institutionId))) {
-    const own = fresh.filter(({ message }) => message.institutionId === institutionId);
-    over.push(...own.slice(await spendAllowance(context, institutionId, own.length)));
+  const byCap = groupBy(fresh, ({ message }) => `${message.institutionId}:${purposeOf(message)}`);
+  for (const own of byCap.values()) {
+    const { message } = only(own);
+    const granted = await spendAllowance(
+      context,
+      message.institutionId,
+      purposeOf(message),
+      own.length,
+    );
+    over.push(...own.slice(granted));
   }
   return new Set(over);
 }

@@ -149,6 +149,24 @@ test('every institution after the first has a daily cap, which the operator can 
   expect(await later.tallyOf(lifted)).toEqual(['2 email logged', '2 sms logged']);
 });
 
+test('reminders have a cap of their own, and use up none of the announcements’', async () => {
+  const server = await openServer({ settings: { DAILY_SENDING_CAP: '4' } });
+  await foundSchool(server.url);
+  server.clock.advance({ seconds: 1 });
+  const { create, reach, tallyOf, institutionId, ids } = await foundSchoolOf(server, 2);
+  const reminder = { ...note, institutionId, kind: 'sessionNear', recipients: ids };
+  await queueMessage(server.context, reminder);
+  await queueMessage(server.context, reminder);
+  await server.runJobs();
+  const { mail, sms } = server.outbox;
+  expect([...mail, ...sms].filter(({ text }) => text.includes(note.body))).toHaveLength(4);
+
+  expect((await reach({})).leftToday).toBe(4);
+  const sent = await create(note);
+  await server.runJobs();
+  expect(await tallyOf(sent)).toEqual(['2 email logged', '2 sms logged']);
+});
+
 test('a key tells each member once, and a message that is rolled back tells nobody', async () => {
   const server = await openServer({ background: true });
   const { institutionId, ids } = await foundSchoolOf(server, 2);

@@ -68,6 +68,10 @@ export const deliveries = pgTable(
   ],
 );
 
+/** Each has a cap of its own, so that a busy day's reminders cannot hold back an announcement. */
+const purposes = ['announcements', 'notices'] as const;
+export type Purpose = (typeof purposes)[number];
+
 /** How many e-mails and SMS an institution with a cap has asked to send on a day, in UTC. */
 export const sendingDays = pgTable(
   'sending_days',
@@ -76,7 +80,8 @@ export const sendingDays = pgTable(
       .notNull()
       .references(() => institutions.id),
     day: date().notNull(),
+    purpose: text({ enum: purposes }).notNull(),
     asked: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.institutionId, table.day] })],
+  (table) => [primaryKey({ columns: [table.institutionId, table.day, table.purpose] })],
 );
