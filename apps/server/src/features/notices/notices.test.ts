@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { grade, handIn } from '../../scenario/homework.ts';
 import { enrol, FIRST_SESSION, pay, publishCourse } from '../../scenario/school.ts';
-import { serverForTests } from '../../testing/api-tests.ts';
+import { refusal, serverForTests } from '../../testing/api-tests.ts';
 import { foundClass } from '../../testing/homework-class.ts';
 import { noticesOf } from '../../testing/notices.ts';
 import { signUpByPhone, uniquePhone } from '../../testing/phones.ts';
@@ -84,6 +84,37 @@ test('a cancellation is told once with its reason, and so is taking it back', as
   expect((await noticesOf(ada, 'sessionCancelled')).map(([body]) => body).sort()).toEqual([
     'Rows and columns (Data Analysis) on Tue 9 Mar, 19:00 (Berlin time) is cancelled. Jonas is ill.',
     'Rows and columns (Data Analysis) takes place after all, on Tue 9 Mar, 19:00 (Berlin time).',
+  ]);
+});
+
+test('deleting a coming session is told, and so is undoing it, but not a refused deletion', async () => {
+  const { api, ada, courseId, first, add } = await classWithSessions();
+  expect((await refusal(api.syllabus.removeItem({ id: first.id }))).code).toBe('last_session');
+  await add('2027-03-16T18:00:00Z');
+  await api.syllabus.removeItem({ id: first.id });
+  await api.syllabus.restoreItem({ id: first.id });
+  await api.syllabus.restoreItem({ id: first.id });
+
+  const session = 'Rows and columns (Data Analysis) on Tue 9 Mar, 19:00 (Berlin time)';
+  expect((await noticesOf(ada, 'sessionCancelled')).sort()).toEqual([
+    [`${session} is back on.`, `/courses/${courseId}`],
+    [`${session} is cancelled.`, `/courses/${courseId}`],
+  ]);
+});
+
+test('a deleted section is one notice, of its coming sessions, and none if unreleased', async () => {
+  const { api, ada, courseId, add } = await classWithSessions();
+  for (const releaseAt of [null, '2027-03-20T08:00:00Z']) {
+    const { id } = await api.syllabus.createSection({ id: courseId, title: 'Extra' });
+    await api.syllabus.updateSection({ id, releaseAt });
+    for (const day of ['02-01', '03-23', '03-24']) {
+      await add(`2027-${day}T18:00:00Z`, { sectionId: id });
+    }
+    await api.syllabus.removeSection({ id });
+  }
+
+  expect((await noticesOf(ada, 'sessionCancelled')).map(([body]) => body)).toEqual([
+    '2 sessions of Data Analysis are cancelled, from Tue 23 Mar, 19:00 (Berlin time).',
   ]);
 });
 

@@ -108,3 +108,36 @@ export async function notifyOfReinstatement(context: Context, id: string): Promi
     body: `${itemName(session)} takes place after all, on ${whenAndWhere(session)}.`,
   });
 }
+
+/** One notice for all the coming sessions among some syllabus items. It leads to their course. */
+async function notifyOfItems(
+  context: Context,
+  items: SQL | undefined,
+  news: 'cancelled' | 'back on',
+): Promise<void> {
+  const [first, ...later] = await listComing(context, and(items, eq(sessions.status, 'scheduled')));
+  if (!first) return;
+  const { courseId, courseTitle } = first;
+  const when = momentIn(first.timeZone, first.startsAt);
+  const several = {
+    title: `${later.length + 1} sessions ${news}: ${courseTitle}`,
+    body: `${later.length + 1} sessions of ${courseTitle} are ${news}, from ${when}.`,
+  };
+  await notify(context, {
+    ...aboutSession(first),
+    kind: 'sessionCancelled',
+    title: `Session ${news}: ${first.title ?? courseTitle}`,
+    body: `${itemName(first)} on ${when} is ${news}.`,
+    link: `/courses/${courseId}`,
+    ...(later.length > 0 && several),
+  });
+}
+
+/** To those who planned to come, a deletion is a cancellation. Call it while the items still show. */
+export function notifyOfDeletion(context: Context, items: SQL | undefined): Promise<void> {
+  return notifyOfItems(context, items, 'cancelled');
+}
+
+export function notifyOfRestoration(context: Context, ids: string[]): Promise<void> {
+  return notifyOfItems(context, inArray(syllabusItems.id, ids), 'back on');
+}

@@ -4,6 +4,7 @@ import type { Caller, Context } from '../../platform/context.ts';
 import { Problem } from '../../platform/problem.ts';
 import { attendance } from '../attendance/tables.ts';
 import type { CourseRow } from '../courses/tables.ts';
+import { notifyOfDeletion, notifyOfRestoration } from '../notices/sessions.ts';
 import { submissions } from '../submissions/tables.ts';
 import { assertItemsFit, lockItem, lockLooseItem, resolvePlace, withAttached } from './items.ts';
 import { assertSectionsFit, lockSection } from './sections.ts';
@@ -25,6 +26,7 @@ async function deleteItems(
   deletedWith: string,
 ): Promise<void> {
   const { db, clock } = context;
+  await notifyOfDeletion(context, which);
   const deleted = await db
     .update(syllabusItems)
     .set({ deletedAt: clock.now(), deletedWith })
@@ -44,11 +46,16 @@ async function deleteItems(
 }
 
 async function restoreItems(context: Context, course: CourseRow, deletedWith: string) {
-  await context.db
+  const restored = await context.db
     .update(syllabusItems)
     .set({ deletedAt: null, deletedWith: null })
-    .where(and(eq(syllabusItems.courseId, course.id), eq(syllabusItems.deletedWith, deletedWith)));
+    .where(and(eq(syllabusItems.courseId, course.id), eq(syllabusItems.deletedWith, deletedWith)))
+    .returning({ id: syllabusItems.id });
   await assertItemsFit(context, course.id);
+  await notifyOfRestoration(
+    context,
+    restored.map(({ id }) => id),
+  );
 }
 
 export async function deleteItem(context: Context, caller: Caller, id: string): Promise<void> {
