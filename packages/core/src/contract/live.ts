@@ -57,7 +57,14 @@ export const clientMessage = z.discriminatedUnion('type', [
   sending.extend({ type: z.literal('sending') }),
   z.object({ type: z.literal('signal'), to: id, signal }),
   z.object({ type: z.literal('mute'), peerId: id }),
-  z.object({ type: z.literal('focus'), focusedSeconds }),
+  z.object({
+    type: z.literal('focus'),
+    focusedSeconds,
+    /** If given, it must be the socket's own session. */
+    sessionId: id.optional(),
+    /** Not counted: the server measures presence itself. */
+    presentSeconds: z.number().optional(),
+  }),
   z.object({ type: z.literal('leave') }),
 ]);
 export type ClientMessage = z.output<typeof clientMessage>;

@@ -14,7 +14,7 @@ import { enrollments, isEnrolled } from '../enrollments/tables.ts';
 import { members } from '../members/tables.ts';
 import { findOpenRoom, joinSession } from '../sessions/join.ts';
 import { recordEntry } from './presence.ts';
-import { assertPlaceFor, seat, send, type Occupant } from './rooms.ts';
+import { assertPlaceFor, occupantsOf, seat, send, type Occupant } from './rooms.ts';
 
 export interface Connection {
   socket: WebSocket;
@@ -43,9 +43,9 @@ export async function admit(context: Context, connection: Connection): Promise<O
 
   const silent = { microphone: false, camera: false, recording: false };
   const peer = { ...silent, id: randomUUID(), name, teaches, carriesMedia };
-  const occupant = { caller, sessionId, visitId, socket, peer };
-  assertPlaceFor(occupant);
   const closesAt = roomClosesAt(session.startsAt, session.durationMin);
+  const occupant = { caller, sessionId, visitId, socket, peer, closesAt };
+  assertPlaceFor(occupant);
   if (!teaches) await recordEntry(context, occupant, closesAt);
 
   send(socket, { type: 'welcome', selfId: peer.id, iceServers: config.ICE_SERVERS, classSize });
@@ -57,9 +57,17 @@ export async function admit(context: Context, connection: Connection): Promise<O
 export async function assertStillAdmitted(
   context: Context,
   request: IncomingMessage,
-  { sessionId, peer }: Occupant,
+  occupant: Occupant,
 ): Promise<void> {
+  const { sessionId, peer } = occupant;
   const caller = await admitCaller(context, request, peer.teaches ? 'staff' : 'participant');
-  const { meetingUrl } = await findOpenRoom(context, caller, sessionId);
-  if (meetingUrl) throw new Problem('room_closed');
+  const { meetingUrl, startsAt, durationMin } = await findOpenRoom(context, caller, sessionId);
+  if (meetingUrl || !startsAt) throw new Problem('room_closed');
+
+  // A lesson that is made longer while it runs is measured to its new close.
+  const closesAt = roomClosesAt(startsAt, durationMin);
+  const hasMoved = closesAt.getTime() !== occupant.closesAt.getTime();
+  if (!hasMoved || peer.teaches || !occupantsOf(sessionId).includes(occupant)) return;
+  occupant.closesAt = closesAt;
+  await recordEntry(context, occupant, closesAt);
 }

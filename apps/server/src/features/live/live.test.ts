@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { HEARTBEAT_MS, MAX_BROWSERS, MAX_MESSAGE_BYTES } from '@lectern/core/contract/live';
 import { eq } from 'drizzle-orm';
@@ -108,6 +109,28 @@ describe('focus', () => {
     server.clock.advance({ days: 3 });
     expect(await focusPct()).toBe(10);
   });
+
+  test('is measured to the new close of a lesson that is made longer', async () => {
+    const { id, admin, mina, enter, focusPct } = await lesson();
+    vi.useFakeTimers({ toFake: ['setInterval'] });
+    const phone = await enter(mina);
+    await admin.api.sessions.update({ id, durationMin: 180 });
+    vi.advanceTimersByTime(HEARTBEAT_MS);
+    await report(phone, 0);
+    pass(10_000);
+    await report(phone, 5000);
+    expect(await focusPct()).toBe(50);
+  });
+
+  test("takes a ping that names its session and presence, and trusts the server's", async () => {
+    const { id, mina, enter, focusPct } = await lesson();
+    const phone = await enter(mina);
+    pass(120);
+    phone.send({ type: 'focus', sessionId: id, focusedSeconds: 60, presentSeconds: 60 });
+    phone.send({ type: 'focus', sessionId: randomUUID(), focusedSeconds: 90, presentSeconds: 90 });
+    expect(await reasonOut(phone)).toBe('invalid_input');
+    expect(await focusPct()).toBe(50);
+  });
 });
 
 describe('the door', () => {
@@ -190,6 +213,20 @@ describe('in the room', () => {
     const again = await enter(mina);
     again.send({ ...on, recording: true });
     expect(await reasonOut(again)).toBe('not_allowed');
+  });
+
+  test('neither a signal nor a mute reaches another room', async () => {
+    const [here, there] = [await lesson(), await lesson()];
+    const [trainer, stranger] = [await here.enter(here.admin), await there.enter(there.mina)];
+    const heard: string[] = [];
+    await report(stranger, 0);
+    stranger.socket.on('message', (data: Buffer) => heard.push(JSON.parse(data.toString()).type));
+
+    trainer.send({ type: 'signal', to: stranger.selfId, signal: { type: 'offer', sdp: '' } });
+    trainer.send({ type: 'mute', peerId: stranger.selfId });
+    await report(trainer, 0);
+    await report(stranger, 0);
+    expect(heard).toEqual(['signal']);
   });
 
   test('a malformed, oversized or too frequent message ends the connection', async () => {

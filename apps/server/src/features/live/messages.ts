@@ -45,6 +45,7 @@ export async function handleMessage(
       return announcePeers(sessionId);
     }
     case 'focus':
+      if (message.sessionId && message.sessionId !== sessionId) throw new Problem('invalid_input');
       return peer.teaches ? undefined : recordFocus(context, sender, message.focusedSeconds);
     case 'leave':
       return leaveRoom(context, sender);

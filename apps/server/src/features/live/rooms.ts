@@ -10,6 +10,8 @@ const MAX_UNSENT_BYTES = 1024 * 1024;
 export interface Occupant extends Visit {
   socket: WebSocket;
   peer: Peer;
+  /** The room's closing time, as this socket last saw it. */
+  closesAt: Date;
 }
 
 /** Who is connected, by session. It is all rebuilt by reconnects after a restart. */
