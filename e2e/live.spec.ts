@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { button } from './support/controls.ts';
 import { shown } from './support/course-steps.ts';
 import { enrol, expect, FIRST_SESSION, publishCourse, test } from './support/fixtures.ts';
@@ -74,4 +75,30 @@ test('two browsers see and hear each other, the trainer mutes, and the recording
   await expect
     .poll(() => video.evaluate((player: HTMLVideoElement) => player.currentTime))
     .toBeGreaterThan(1.5);
+});
+
+test('a recording that cannot be uploaded is downloaded, also after leaving', async ({
+  page,
+  school,
+  server,
+  openAs,
+}) => {
+  const { sessions } = await publishCourse(school.admin);
+  server.clock.set(FIRST_SESSION);
+  await allowDevicesOnLoopback(page);
+  await openAs(school.admin, `/sessions/${sessions[0]?.id}/room`);
+  const json = { type: 'about:blank', title: '', status: 413, code: 'storage_full', detail: '' };
+  await page.route('**/api/assets', (route) => route.fulfill({ status: 413, json }));
+
+  await button(page, 'Record').click();
+  await expect(shown(page, /are being recorded/)).toBeVisible();
+  const picture = page.getByLabel('Picture of Deniz Aydın');
+  const secondsShown = () => picture.evaluate((video: HTMLVideoElement) => video.currentTime);
+  await expect.poll(secondsShown).toBeGreaterThan((await secondsShown()) + 1.5);
+  const download = page.waitForEvent('download');
+  await button(page, 'Leave').click();
+
+  await expect(shown(page, /It is in your downloads/)).toBeVisible();
+  expect((await download).suggestedFilename()).toMatch(/^recording\.(webm|mp4)$/);
+  expect(statSync(await (await download).path()).size).toBeGreaterThan(1000);
 });

@@ -92,4 +92,9 @@ test('a trainer is told that the phone cannot record, and that the class is larg
   expect(screen.getByText('This device cannot record the lesson')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Attach a recording' })).toBeVisible();
   expect(screen.getByText('This course has 24 participants')).toBeVisible();
+
+  // Another trainer has recorded since this one came in.
+  serve(contract.sessions.get, { ...makeSession(), recordingAssetId: selfId });
+  await press('Attach a recording');
+  expect(await screen.findByText('Replace the recording?')).toBeOnTheScreen();
 });

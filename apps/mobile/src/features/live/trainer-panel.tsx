@@ -1,16 +1,17 @@
 import { COMFORTABLE_BROWSERS, MAX_BROWSERS } from '@lectern/core/contract/live';
 import type { Session } from '@lectern/core/contract/sessions';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UploadList } from '@/features/assets/upload-list';
 import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
 import { queryClient } from '@/platform/cache';
-import { pickVideos, useUploads } from '@/platform/uploads';
+import { pickVideos, useUploads, type LocalFile } from '@/platform/uploads';
 import { Button } from '@/ui/button';
 import { Inline, Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { useConfirm, useToast } from '@/ui/overlay-provider';
+import { downloadUnlessSaved } from './browser/keep-recording';
 import type { Visit, VisitState } from './visit';
 
 interface Props {
@@ -25,32 +26,47 @@ export function TrainerPanel({ session, visit, state }: Props): ReactNode {
   const confirm = useConfirm();
   const toast = useToast();
   const { id } = session;
-  const [isRecorded, setRecorded] = useState(session.recordingAssetId !== null);
   const end = useAction(api.live.end);
   const uploads = useUploads({
     key: `recording:${id}`,
     async onUploaded(asset) {
       await api.sessions.update({ id, recordingAssetId: asset.id });
-      setRecorded(true);
       toast(t('live.recording.saved'));
       void queryClient.invalidateQueries();
     },
   });
 
   async function mayReplace(confirmLabel: string): Promise<boolean> {
-    if (!isRecorded && uploads.items.length === 0) return true;
+    // Read afresh, since another trainer or device may have made one during the lesson.
+    const { recordingAssetId, videoUrl } = await api.sessions.get({ id });
+    const isComing = uploads.items.length > 0 || state.peers.some((peer) => peer.recording);
+    if (!recordingAssetId && !videoUrl && !isComing) return true;
     const message = t('live.recording.replaceMessage');
     return confirm({ title: t('live.recording.replace'), message, confirmLabel });
   }
 
+  /** An earlier upload that finished later would take the new recording's place. */
+  function dropEarlierUploads(): void {
+    for (const earlier of uploads.items) uploads.cancel(earlier.id);
+  }
+
+  function upload(recording: LocalFile): void {
+    dropEarlierUploads();
+    downloadUnlessSaved(recording, () => toast(t('live.recording.downloaded')));
+    uploads.add([recording]);
+  }
+
   async function record(): Promise<void> {
     if (!(await mayReplace(t('live.recording.start')))) return;
-    visit.startRecording((file) => uploads.add([file]));
+    visit.startRecording(upload);
   }
 
   async function pickRecording(): Promise<void> {
     if (!(await mayReplace(t('live.recording.attach')))) return;
-    uploads.add((await pickVideos()).slice(0, 1));
+    const [file] = await pickVideos();
+    if (!file) return;
+    dropEarlierUploads();
+    uploads.add([file]);
   }
 
   async function endLesson(): Promise<void> {
@@ -70,7 +86,7 @@ export function TrainerPanel({ session, visit, state }: Props): ReactNode {
   return (
     <Stack>
       {status !== 'out' && (
-        <Inline>
+        <Inline wrap>
           {canRecord && (
             <Button
               grow

@@ -134,8 +134,13 @@ export function createVisit(sessionId: string, teaches: boolean): Visit {
     setDevices: setSending,
     mute: (peerId) => socket?.send({ type: 'mute', peerId }),
     startRecording(onRecorded) {
-      if (!socket || !room.record) return;
-      stopRecorder ??= room.record(onRecorded);
+      if (!socket || !room.record || stopRecorder) return;
+      const stop = room.record((file) => {
+        // A recorder stops by itself when its devices are unplugged.
+        if (stopRecorder === stop) stopRecording();
+        onRecorded(file);
+      });
+      stopRecorder = stop;
       setSending({ recording: true });
     },
     stopRecording,

@@ -49,6 +49,8 @@ export const live = {
     start: 'Record',
     stop: 'Stop recording',
     saved: 'The recording is saved with the session',
+    downloaded:
+      'The recording was not uploaded. It is in your downloads: attach it to the session.',
     replace: 'Replace the recording?',
     replaceMessage: 'A session keeps one recording. The new one takes the place of the old.',
     cannot: 'This device cannot record the lesson',

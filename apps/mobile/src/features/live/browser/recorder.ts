@@ -2,12 +2,15 @@ import type { LocalFile } from '@/platform/uploads';
 
 /** About 400 MB an hour, so five hours fit the limit for a video. */
 const QUALITY = { videoBitsPerSecond: 800_000, audioBitsPerSecond: 64_000 };
+/** The iOS player cannot play WebM, which is what Chrome makes unless asked. */
+const PLAYS_EVERYWHERE = 'video/mp4;codecs=avc1,mp4a.40.2';
 
 export function recordStream(
   stream: MediaStream,
   onRecorded: (file: LocalFile) => void,
 ): () => void {
-  const recorder = new MediaRecorder(stream, QUALITY);
+  const mimeType = MediaRecorder.isTypeSupported(PLAYS_EVERYWHERE) ? PLAYS_EVERYWHERE : undefined;
+  const recorder = new MediaRecorder(stream, { ...QUALITY, mimeType });
   const warn = (event: Event): void => event.preventDefault();
   window.addEventListener('beforeunload', warn);
 
