@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { certificateKinds, certificateStatuses, PLACEHOLDER } from '../rules/certificates.ts';
-import { id, instant, page, paging, text } from './fields.ts';
+import { editBase, id, instant, page, paging, text } from './fields.ts';
 import { ownFigures } from './report-parts.ts';
 import type { Problems, Routes } from './route.ts';
 
@@ -142,7 +142,7 @@ export const certificates = {
     path: '/certificate-templates/:id',
     summary: 'Change a template. Certificates already issued stay as they are',
     access: 'admin',
-    input: templateFields.partial(),
+    input: templateFields.partial().extend(editBase),
     output: template,
   },
   removeTemplate: {

@@ -7,12 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
 import { serverUrl } from '@/platform/api/server';
+import { ConflictSheet } from '@/platform/autosave/conflict-sheet';
 import { serverNow } from '@/platform/clock';
-import { FormError, useApiForm } from '@/platform/forms';
+import { FormError } from '@/platform/forms';
 import { useLeaveGuard } from '@/platform/navigation/use-leave-guard';
 import { useApiQuery } from '@/platform/queries';
 import { QueryScreen } from '@/platform/query-view';
 import { useMe } from '@/platform/sign-in';
+import { differing, useEditForm } from '@/platform/use-edit-form';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
@@ -27,6 +29,14 @@ import { BackgroundInput } from './background-input';
 import { CertificateSheet } from './certificate-sheet';
 
 const LIST = '/certificates';
+
+type Values = Pick<CertificateTemplate, 'title' | 'bodyText'> & {
+  backgroundAssetId?: string | null;
+};
+
+function valuesOf({ title, bodyText, backgroundAssetId = null }: Values): Values {
+  return { title, bodyText, backgroundAssetId };
+}
 
 export function EditTemplateScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
@@ -51,12 +61,12 @@ export function EditTemplateScreen({ id }: { id: string }): ReactNode {
 export function TemplateScreen({ template }: { template?: CertificateTemplate }): ReactNode {
   const { t } = useTranslation();
   const { institution } = useMe();
-  const form = useApiForm({
+  const { form, conflict } = useEditForm({
     schema: templateFields,
-    defaultValues: template ?? { ...standardWording.completion, backgroundAssetId: null },
-    submit: (values) =>
+    saved: valuesOf(template ?? standardWording.completion),
+    submit: (values, base) =>
       template
-        ? api.certificates.updateTemplate({ id: template.id, ...values })
+        ? api.certificates.updateTemplate({ id: template.id, ...differing(values, base), base })
         : api.certificates.createTemplate(values),
     confirmation: t('common.saved'),
     onSuccess: () => goBack(LIST),
@@ -78,6 +88,14 @@ export function TemplateScreen({ template }: { template?: CertificateTemplate })
         </>
       }
     >
+      {conflict && (
+        <ConflictSheet
+          {...conflict}
+          label={conflict.theirs.title}
+          mine={<Version values={conflict.mine} />}
+          theirs={<Version values={conflict.theirs} />}
+        />
+      )}
       <Columns>
         <Stack gap="xl">
           <TextField control={control} name="title" label={t('certificates.templates.title')} />
@@ -112,6 +130,15 @@ export function TemplateScreen({ template }: { template?: CertificateTemplate })
         </Section>
       </Columns>
     </Screen>
+  );
+}
+
+function Version({ values }: { values: Values }): ReactNode {
+  return (
+    <>
+      <Text variant="cardTitle">{values.title}</Text>
+      <Text selectable>{values.bodyText}</Text>
+    </>
   );
 }
 

@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { handIn, setExam } from '../../scenario/homework.ts';
 import { PASSWORD } from '../../scenario/people.ts';
@@ -5,6 +6,7 @@ import { enrol, foundSchool, publishCourse } from '../../scenario/school.ts';
 import { upload } from '../../scenario/uploads.ts';
 import { outcomesOf, refusal, serverForTests } from '../../testing/api-tests.ts';
 import { samplePdf, samplePng } from '../../testing/sample-files.ts';
+import { enrollments } from '../enrollments/tables.ts';
 
 const server = await serverForTests();
 
@@ -52,6 +54,14 @@ test('both thresholds earn completion, attendance alone participation, and a sco
   expect(await heldBy(ben)).toMatchObject([{ name: 'Ben', title: 'Certificate of Participation' }]);
   expect((await refusal(issue(cem))).code).toBe('not_eligible');
   expect(await heldBy(cem)).toEqual([]);
+});
+
+test.each(['refunded', 'cancelled'])('someone %s is issued nothing', async (status) => {
+  const { ada, issue } = await finishedCourse();
+  await server.context.db.update(enrollments).set({ status }).where(eq(enrollments.id, ada.seatId));
+
+  expect((await issue()).map(({ name }) => name)).toEqual(['Ben']);
+  expect((await refusal(issue(ada))).code).toBe('not_found');
 });
 
 test('each holder is told once, with a link to their certificate', async () => {
@@ -171,6 +181,18 @@ test('a template needs {name}, known placeholders, a picture, and to be our own'
   const certificateTemplateId = (await create({})).id;
   const stolen = foreign.api.courses.create({ title: 'Law', certificateTemplateId });
   expect(JSON.stringify(await refusal(stolen))).toContain('Choose one of your templates.');
+});
+
+test('an edit from a stale copy of a template is refused only where it would overwrite', async () => {
+  const { certificates } = (await foundSchool(server.url)).admin.api;
+  const base = { title: 'Diploma', bodyText: '{name}' };
+  const { id } = await certificates.createTemplate(base);
+  const edit = (changes) => certificates.updateTemplate({ id, base, ...changes });
+  await edit({ title: 'Award' });
+
+  expect((await refusal(edit({ title: 'Prize' }))).code).toBe('edit_conflict');
+  const merged = await edit({ bodyText: 'For {name}' });
+  expect(merged).toMatchObject({ title: 'Award', bodyText: 'For {name}' });
 });
 
 test('the check page is unindexed, keeps names as text, and is not found by serial or id', async () => {

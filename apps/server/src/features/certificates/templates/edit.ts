@@ -5,6 +5,7 @@ import { hasChanges, only } from '../../../platform/database/queries.ts';
 import type { InputOf } from '../../../platform/http/router.ts';
 import { lockInstitution } from '../../../platform/institution-lock.ts';
 import { found, Problem } from '../../../platform/problem.ts';
+import { assertNotStale } from '../../../platform/stale-edits.ts';
 import { assertAttachableImage } from '../../assets/access.ts';
 import { courses } from '../../courses/tables.ts';
 import { certificates } from '../tables.ts';
@@ -33,6 +34,10 @@ export async function readTemplate(
   return found(await db.select().from(templates).where(ownTemplates(caller, id)));
 }
 
+async function lockTemplate({ db }: Context, caller: Caller, id: string): Promise<TemplateRow> {
+  return found(await db.select().from(templates).where(ownTemplates(caller, id)).for('update'));
+}
+
 export async function createTemplate(
   context: Context,
   caller: Caller,
@@ -54,18 +59,19 @@ export async function updateTemplate(
   context: Context,
   caller: Caller,
   id: string,
-  changes: InputOf<Contract['certificates']['updateTemplate']>,
+  { base, ...changes }: InputOf<Contract['certificates']['updateTemplate']>,
 ): Promise<void> {
-  await readTemplate(context, caller, id);
+  assertNotStale(await lockTemplate(context, caller, id), changes, base);
   const { backgroundAssetId } = changes;
   if (backgroundAssetId) await assertAttachableImage(context, caller, backgroundAssetId);
   if (!hasChanges(changes)) return;
   await context.db.update(templates).set(changes).where(ownTemplates(caller, id));
 }
 
-export async function removeTemplate({ db }: Context, caller: Caller, id: string): Promise<void> {
+export async function removeTemplate(context: Context, caller: Caller, id: string): Promise<void> {
+  const { db } = context;
   // The lock waits for any course that is taking this template up.
-  found(await db.select().from(templates).where(ownTemplates(caller, id)).for('update'));
+  await lockTemplate(context, caller, id);
   if ((await db.$count(courses, eq(courses.certificateTemplateId, id))) > 0) {
     throw new Problem('template_in_use');
   }
