@@ -43,8 +43,14 @@ export function ListRow({
     <>
       {leading ?? (icon && <Icon name={icon} size={inner ? 20 : 22} />)}
       <View style={styles.words}>
-        <Text variant={inner ? 'strong' : 'cardTitle'}>{title}</Text>
-        {detail ? <Text variant="detail">{detail}</Text> : null}
+        <Text variant={inner ? 'strong' : 'cardTitle'} align="left">
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="detail" align="left">
+            {detail}
+          </Text>
+        ) : null}
       </View>
       {badge ? <View style={styles.badge}>{badge}</View> : null}
       {chevron && <Icon name="chevron-forward" size={18} tone="muted" />}

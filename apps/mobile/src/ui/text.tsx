@@ -29,7 +29,8 @@ type Props = TextProps & {
   variant?: keyof typeof typography;
   /** Subtitles, details and labels are muted unless told otherwise. */
   tone?: Ink;
-  align?: 'center' | 'right';
+  /** `left` keeps an Arabic name beside its icon, where a browser would send it to the far edge. */
+  align?: 'left' | 'center' | 'right';
   /** Makes it a heading of this level for screen readers. */
   level?: 1 | 2 | 3;
 };

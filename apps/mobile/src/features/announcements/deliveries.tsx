@@ -63,7 +63,9 @@ export function RecipientCard({ recipient }: { recipient: Recipient }): ReactNod
       <Inline>
         <Avatar name={recipient.name} />
         <Stack grow gap="xs">
-          <Text variant="cardTitle">{recipient.name}</Text>
+          <Text variant="cardTitle" align="left">
+            {recipient.name}
+          </Text>
           <View style={styles.badges}>
             {recipient.deliveries.map(({ channel, state, failure }) => (
               <Badge
