@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { handIn, setExam } from '../../apps/server/src/scenario/homework.ts';
 import { button, heading } from '../support/controls.ts';
 import { row, shown } from '../support/course-steps.ts';
-import { enrol, expect, publishCourse, test } from '../support/fixtures.ts';
+import { enrol, expect, publishCourse, samplePng, test, upload } from '../support/fixtures.ts';
 import { readPicture, scanCode, type Picture } from '../support/pictures.ts';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausenbergerdorff Featherstonehaugh-Okonkwo';
@@ -48,13 +48,14 @@ async function expectNameDrawn(page: Page, picture: Picture, name: string): Prom
   const lines = await linesOf(page.getByTestId('certificate').getByText(name));
   expect(lines.length).toBeGreaterThan(0);
   for (const { left, right, top, bottom } of lines) {
-    const margin = (bottom - top) / 4;
+    // The band must take in the baseline, along which Arabic letters join.
+    const margin = (bottom - top) / 6;
     const inked = inkedColumns(picture, top + margin, bottom - margin);
     expect(inked[0]).toBeCloseTo(left, 1.4);
     expect(inked.at(-1)).toBeCloseTo(right, 1.4);
     // Letters fill most of a line, and leave gaps.
     const filled = inked.length / ((right - left) * picture.width);
-    expect(filled).toBeGreaterThan(0.5);
+    expect(filled).toBeGreaterThan(0.6);
     expect(filled).toBeLessThan(1);
   }
 }
@@ -65,6 +66,7 @@ test('staff issue certificates, and each holder shares an image that can be chec
   openAs,
 }) => {
   const { admin } = school;
+  await admin.api.institutions.setLogo({ assetId: await upload(admin, samplePng) });
   const completionRule = { minAttendancePct: 80, minScorePct: 50 };
   const { id, sessions } = await publishCourse(admin, { completionRule }, '2027-02-23T18:00:00Z');
   const exam = await setExam(admin, id);
@@ -78,6 +80,8 @@ test('staff issue certificates, and each holder shares an image that can be chec
 
   await openAs(admin, '/certificates');
   await row(page, 'Data Analysis').click();
+  const arabic = page.getByText(NAMES[0]!, { exact: true });
+  await expect(arabic).toHaveCSS('text-align', 'left');
   await button(page, 'Issue 3 certificates').click();
   await expect(button(page, 'Nothing new to issue')).toBeDisabled();
 

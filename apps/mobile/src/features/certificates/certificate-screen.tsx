@@ -36,9 +36,14 @@ function CertificateDetail({ certificate }: { certificate: Certificate }): React
   const { id, status, serial, courseId } = certificate;
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const manages = isStaff(useMe().member.role);
+  const { member, institution } = useMe();
+  const manages = isStaff(member.role);
   const paper = useRef<View>(null);
-  const [isDrawn, setIsDrawn] = useState(certificate.backgroundAssetId === null);
+  const [isBackgroundSettled, setBackgroundSettled] = useState(false);
+  const [isLogoSettled, setLogoSettled] = useState(false);
+  const isDrawn =
+    (isBackgroundSettled || !certificate.backgroundAssetId) &&
+    (isLogoSettled || !institution.logoUrl);
 
   const share = useAction(
     async () => {
@@ -72,7 +77,8 @@ function CertificateDetail({ certificate }: { certificate: Certificate }): React
         <CertificateSheet
           face={certificate}
           paperRef={paper}
-          onBackgroundSettled={() => setIsDrawn(true)}
+          onBackgroundSettled={() => setBackgroundSettled(true)}
+          onLogoSettled={() => setLogoSettled(true)}
         />
         <Stack>
           <Card>

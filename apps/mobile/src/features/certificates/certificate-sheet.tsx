@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, Platform, StyleSheet, View } from 'react-native';
 import { QrCode } from '@/features/storefront/qr-code';
 import { assetSource } from '@/platform/api';
+import { useMe } from '@/platform/sign-in';
 import { Text, type Ink } from '@/ui/text';
 import { colors, tones } from '@/ui/theme';
 import { useTheme } from '@/ui/theme-provider';
@@ -20,6 +21,7 @@ interface Props {
   /** The paper, for taking its picture. */
   paperRef?: Ref<View>;
   onBackgroundSettled?: () => void;
+  onLogoSettled?: () => void;
 }
 
 /** Every size below is in hundredths of the paper's width, so that any screen gives the same picture. */
@@ -34,6 +36,7 @@ const SIZES = {
 };
 const A4_HEIGHT = 141;
 const QR_SIDE = 25;
+const LOGO_SIDE = 14;
 const SERIF = Platform.select({ ios: 'Georgia', android: 'serif', default: 'Georgia, serif' });
 
 function sizeOfName({ length }: string): keyof typeof SIZES {
@@ -55,9 +58,16 @@ export function CertificateSheet(props: Props): ReactNode {
   );
 }
 
-function Paper({ face, paperRef, onBackgroundSettled, unit }: Props & { unit: number }): ReactNode {
+function Paper({
+  face,
+  paperRef,
+  onBackgroundSettled,
+  onLogoSettled,
+  unit,
+}: Props & { unit: number }): ReactNode {
   const { t } = useTranslation();
   const { primary, primaryEdge } = useTheme();
+  const { logoUrl } = useMe().institution;
   const { status, backgroundAssetId } = face;
   const isValid = status === 'valid';
   const ink = isValid ? 'primary' : 'muted';
@@ -93,6 +103,15 @@ function Paper({ face, paperRef, onBackgroundSettled, unit }: Props & { unit: nu
       <View style={[styles.mat, { padding: 1.6 * unit }]}>
         <View style={[styles.frame, { borderColor: edge, padding: 5 * unit, gap: 5 * unit }]}>
           <View style={[styles.centred, { gap: 3.5 * unit, paddingTop: 3 * unit }]}>
+            {logoUrl && (
+              <Image
+                testID="certificate-logo"
+                source={assetSource(logoUrl)}
+                resizeMode="contain"
+                style={{ width: LOGO_SIDE * unit, height: LOGO_SIDE * unit }}
+                onLoadEnd={onLogoSettled}
+              />
+            )}
             <Line unit={unit} bold tone="muted">
               {face.institutionName}
             </Line>

@@ -2,7 +2,7 @@ import { contract } from '@lectern/core/contract';
 import { standardWording } from '@lectern/core/rules/certificates';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
-import { serve } from '@/testing/fake-server';
+import { problem, serve } from '@/testing/fake-server';
 import { press, type } from '@/testing/gestures';
 import { makeMe } from '@/testing/members';
 import { renderApp } from '@/testing/render-app';
@@ -29,10 +29,10 @@ async function layOutPaper() {
   fireEvent(await screen.findByTestId('certificate'), 'layout', { nativeEvent: { layout } });
 }
 
-async function openOwn(changes = {}) {
+async function openOwn(changes = {}, me = makeMe('participant')) {
   serve(contract.certificates.list, { items: [{ ...certificate, ...changes }], nextCursor: null });
   serve(contract.certificates.get, { ...certificate, ...changes });
-  await renderApp('/my-certificates', makeMe('participant'));
+  await renderApp('/my-certificates', me);
   await press(/Data Analysis/);
   await layOutPaper();
 }
@@ -45,6 +45,17 @@ test("a participant's certificate goes to the share sheet as a picture", async (
   await press('Share as image');
   const asPng = expect.objectContaining({ mimeType: 'image/png' });
   await waitFor(() => expect(shareAsync).toHaveBeenCalledWith('file:///shot.png', asPng));
+});
+
+test("sharing waits for the institution's logo", async () => {
+  const me = makeMe('participant');
+  me.institution.logoUrl = '/api/assets/logo';
+  await openOwn({}, me);
+  const share = () => screen.getByRole('button', { name: 'Share as image' });
+  expect(share()).toBeBusy();
+
+  fireEvent(screen.getByTestId('certificate-logo'), 'loadEnd');
+  expect(share()).not.toBeBusy();
 });
 
 test('a notice to the class leads on to my own certificate', async () => {
@@ -100,5 +111,23 @@ test("a template's preview follows the typing", async () => {
   await press('Save');
   await waitFor(() =>
     expect(created).toMatchObject([{ input: { bodyText: '<b>{name}</b> passed' } }]),
+  );
+});
+
+test("saving over a colleague's change to a template asks first", async () => {
+  const template = { id: 'one', title: 'Diploma', bodyText: '{name}', backgroundAssetId: null };
+  serve(contract.certificates.templates, { items: [template], nextCursor: null });
+  await renderApp('/certificate-templates/one', makeMe('admin'));
+  await type('Title', 'Prize');
+  serve(contract.certificates.templates, { items: [{ ...template, title: 'Award' }] });
+  const refused = serve(contract.certificates.updateTemplate, problem('edit_conflict'));
+  await press('Save');
+  expect(await screen.findByText('Award')).toBeOnTheScreen();
+  expect(refused).toMatchObject([{ input: { title: 'Prize', base: { title: 'Diploma' } } }]);
+
+  const saved = serve(contract.certificates.updateTemplate, template);
+  await press('Keep mine');
+  await waitFor(() =>
+    expect(saved).toMatchObject([{ input: { title: 'Prize', base: { title: 'Award' } } }]),
   );
 });
