@@ -1,7 +1,9 @@
 import { contract } from '@lectern/core/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { forgetDrafts } from '@/features/submissions/drafts/forget';
 import { api } from '@/platform/api';
+import { reportCrash } from '@/platform/crash-reports';
 import { FormSheet } from '@/platform/form-sheet';
 import { useApiForm } from '@/platform/forms';
 import { signOut, useMe } from '@/platform/sign-in';
@@ -51,10 +53,15 @@ export function PasswordSheet({ onClose }: SheetProps): ReactNode {
 export function DeleteAccountSheet({ onClose }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { hasPassword, currentPassword } = useCurrentPassword();
+  const me = useMe();
   const form = useApiForm({
     schema: contract.accounts.deleteAccount.input,
     defaultValues: { currentPassword },
-    submit: (values) => api.accounts.deleteAccount(values).then(signOut),
+    async submit(values) {
+      await api.accounts.deleteAccount(values);
+      await signOut();
+      await forgetDrafts(me).catch(reportCrash);
+    },
     problemFields: { wrong_password: 'currentPassword' },
     confirmation: t('accounts.deletion.done'),
     refresh: false,

@@ -1,9 +1,14 @@
 import { contract } from '@lectern/core/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { removeShelved } from '@/features/submissions/drafts/file-shelf';
+import { storageKey } from '@/features/submissions/drafts/store';
 import { setConnected } from '@/testing/device';
 import { problem, serve } from '@/testing/fake-server';
 import { makeMe } from '@/testing/members';
 import { renderApp } from '@/testing/render-app';
+
+jest.mock('@/features/submissions/drafts/file-shelf');
 
 const mina = makeMe('participant', 'Mina');
 const signedIn = { token: 'token', member: mina.member };
@@ -93,6 +98,24 @@ test('someone deactivated everywhere can delete their account from the sign-in s
     email: 'mina@example.com',
     password: 'a long password',
   });
+});
+
+test("deleting an account wipes its unsent work from the device, and nobody else's", async () => {
+  serve(contract.accounts.deleteAccount);
+  await renderApp('/profile', mina);
+  const edit = storageKey('edit', 'try.essay', mina.member.id);
+  const file = storageKey('file', '1', mina.member.id);
+  const bens = storageKey('edit', 'try.essay', 'member-Ben');
+  await AsyncStorage.multiSet([edit, file, bens].map((key) => [key, '{}']));
+
+  await press('Delete account');
+  await type('Current password', 'a long password');
+  await press('Delete my account');
+
+  expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
+  const keys = await AsyncStorage.getAllKeys();
+  expect(keys.filter((key) => key.includes('.drafts.'))).toEqual([bens]);
+  expect(removeShelved).toHaveBeenCalledWith(file);
 });
 
 test('an invite link offers a signed-in member to join, and joins only on a tap', async () => {
