@@ -2,6 +2,7 @@ import { contract } from '@lectern/core/contract';
 import { act, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
 import { makeSession } from '@/testing/courses';
 import { problem, serve } from '@/testing/fake-server';
 import { press, waitSeconds } from '@/testing/gestures';
@@ -65,6 +66,15 @@ test('a participant sees their own camera, is told of focus, and is offered the 
   hear({ type: 'out', problem: problem('lesson_ended').document });
   expect(screen.getByText('The lesson is over')).toBeVisible();
   await waitSeconds(60);
+  expect([sockets.length, leavings.length]).toEqual([1, 1]);
+});
+
+test('opening another screen over the room leaves it', async () => {
+  const leavings = serve(contract.live.leave);
+  await enter('participant');
+  act(() => router.push('/profile'));
+  await waitSeconds(30);
+  expect(sockets[0].sent.at(-1)).toEqual({ type: 'leave' });
   expect([sockets.length, leavings.length]).toEqual([1, 1]);
 });
 

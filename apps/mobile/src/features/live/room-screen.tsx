@@ -1,4 +1,5 @@
 import { isStaff } from '@lectern/core/contract/route';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sessionDetail } from '@/features/sessions/labels';
@@ -24,6 +25,7 @@ export function RoomScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const isOnline = useIsOnline();
+  const isInSight = useIsFocused();
   const teaches = isStaff(useMe().member.role);
   const { result: session, error, again } = useActionOnOpen(() => api.sessions.join({ id }));
 
@@ -40,6 +42,8 @@ export function RoomScreen({ id }: { id: string }): ReactNode {
     );
   }
   if (session) {
+    // A screen that another has covered stays mounted, and would keep the microphone open.
+    if (!isInSight) return null;
     return (
       <LazyView
         code={lessonCode}
