@@ -9,7 +9,6 @@ export default {
     },
     'apps/mobile': {
       entry: [
-        'index.js',
         'metro.config.js',
         // Metro picks the twins by platform, so nothing imports them by name.
         'src/**/*.{web,ios,android,native}.{ts,tsx}',
