@@ -102,3 +102,30 @@ test('a recording that cannot be uploaded is downloaded, also after leaving', as
   expect((await download).suggestedFilename()).toMatch(/^recording\.(webm|mp4)$/);
   expect(statSync(await (await download).path()).size).toBeGreaterThan(1000);
 });
+
+test('someone who refuses the camera and microphone still sees and hears the trainer', async ({
+  page,
+  browser,
+  school,
+  server,
+  openAs,
+}) => {
+  const { id, sessions } = await publishCourse(school.admin);
+  const room = `/sessions/${sessions[0]?.id}/room`;
+  const mina = await school.invite('participant', { name: 'Mina' });
+  await enrol(mina, id);
+  server.clock.set(FIRST_SESSION);
+  const trainer = await browser.newPage();
+  await Promise.all([page, trainer].map(allowDevicesOnLoopback));
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Refused', 'NotAllowedError'));
+  });
+  await Promise.all([openAs(school.admin, room, trainer), openAs(mina, room)]);
+
+  await expect(shown(page, 'You are listening only')).toBeVisible();
+  await expect.poll(async () => (await received(page)).frames).toBeGreaterThan(10);
+  await expect.poll(async () => (await received(page)).energy).toBeGreaterThan(0.001);
+  expect((await received(trainer)).bytes).toBe(0);
+  await trainer.close();
+});

@@ -1,4 +1,4 @@
-import { setHomework } from '../../apps/server/src/scenario/homework.ts';
+import { handIn, setHomework } from '../../apps/server/src/scenario/homework.ts';
 import { CODE, uniquePhone } from '../../apps/server/src/testing/phones.ts';
 import { button, fill, heading, menuLink } from '../support/controls.ts';
 import { enrol, expect, PASSWORD, publishCourse, test, type Person } from '../support/fixtures.ts';
@@ -71,4 +71,27 @@ test('those missing a homework are messaged from its list, and read it from Home
   await expect(button(page, /Tell me if you are stuck/)).not.toContainText('New');
   await menuLink(page, 'Home').click();
   await expect(button(page, /Need more time\?/)).not.toContainText('New');
+});
+
+test('those who need attention are messaged from the report, and nobody else', async ({
+  page,
+  server,
+  school,
+  openAs,
+}) => {
+  const course = await publishCourse(school.admin);
+  const [behind, onTime] = [await school.invite('participant'), await school.invite('participant')];
+  for (const participant of [behind, onTime]) await enrol(participant, course.id);
+  const { id } = await setHomework(school.admin, course.id, { dueAt: '2027-03-02T18:00:00Z' });
+  await handIn(onTime, id, ['Done']);
+  server.clock.advance({ days: 2 });
+
+  await openAs(school.admin, `/reports?course=${course.id}&tab=attention`);
+  await button(page, 'Message these people').click();
+  await fill(page, { Title: 'How is it going?', Message: 'Tell me if you are stuck.' });
+  await button(page, 'Send').click();
+  await expect(page.getByText('In-app: 1 sent')).toBeVisible();
+  const inboxOf = async ({ api }) => JSON.stringify(await api.messages.inbox());
+  expect(await inboxOf(behind)).toContain('How is it going?');
+  expect(await inboxOf(onTime)).not.toContain('How is it going?');
 });
