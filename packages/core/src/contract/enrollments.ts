@@ -15,6 +15,10 @@ export type EnrollmentStatus = (typeof enrollmentStatuses)[number];
 export const paymentStatuses = ['pending', 'succeeded', 'failed', 'refunded'] as const;
 export type PaymentStatus = (typeof paymentStatuses)[number];
 
+export const deskMethods = ['transfer', 'cash'] as const;
+export type DeskMethod = (typeof deskMethods)[number];
+export const paymentMethods = [...deskMethods, 'card'] as const;
+
 export const enrollment = z.object({
   id,
   courseId: id,
@@ -75,6 +79,7 @@ export const enrollmentProblems = {
   hold_lapsed: [409, 'Your seat is no longer held. Go back to the course and buy it again.'],
   nothing_to_pay: [409, 'This enrollment has nothing to pay.'],
   already_enrolled: [409, 'This person has a seat in the course already.'],
+  own_payment: [403, 'Another admin has to record a payment of your own.'],
   not_paid: [409, 'This enrollment has not been paid for.'],
 } as const satisfies Problems;
 

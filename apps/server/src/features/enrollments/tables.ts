@@ -1,4 +1,8 @@
-import { enrollmentStatuses, paymentStatuses } from '@lectern/core/contract/enrollments';
+import {
+  enrollmentStatuses,
+  paymentMethods,
+  paymentStatuses,
+} from '@lectern/core/contract/enrollments';
 import { enrolledStatuses } from '@lectern/core/rules/sales';
 import { gt, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import {
@@ -15,6 +19,7 @@ import { instant, primaryId } from '../../platform/database/columns.ts';
 import { isOneOf } from '../../platform/database/queries.ts';
 import { sameInstitution } from '../../platform/database/tenancy.ts';
 import { courses } from '../courses/tables.ts';
+import { institutions } from '../institutions/tables.ts';
 import { members } from '../members/tables.ts';
 
 export const enrollments = pgTable(
@@ -29,6 +34,8 @@ export const enrollments = pgTable(
     currency: text().notNull(),
     holdExpiresAt: instant(),
     paidWithoutSeat: boolean().notNull().default(false),
+    /** Set once the buyer has chosen to pay by transfer. */
+    transferReference: text(),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -96,13 +103,32 @@ export const payments = pgTable(
     isTest: boolean().notNull(),
     createdAt: instant().notNull(),
     paidAt: instant(),
+    method: text({ enum: paymentMethods }).notNull().default('card'),
+    /** The admin who took or confirmed the money; null for the gateway. */
+    recordedBy: uuid(),
+    /** Null until it is paid, and always for a test payment. */
+    receiptNumber: integer(),
+    refundedAt: instant(),
+    refundedBy: uuid(),
+    refundReason: text(),
   },
   (table) => [
     sameInstitution(table, table.enrollmentId, enrollments),
+    sameInstitution(table, table.recordedBy, members),
+    sameInstitution(table, table.refundedBy, members),
+    unique('payments_receipt').on(table.institutionId, table.receiptNumber),
     index('payments_open')
       .on(table.createdAt)
       .where(sql`${table.status} in ('pending', 'failed')`),
   ],
 );
+
+/** A row, since a sequence would leave a gap after each rollback. */
+export const receiptCounters = pgTable('receipt_counters', {
+  institutionId: uuid()
+    .primaryKey()
+    .references(() => institutions.id),
+  lastNumber: integer().notNull(),
+});
 
 export const isOpenPayment = sql`${payments.status} in ('pending', 'failed')`;

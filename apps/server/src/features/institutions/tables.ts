@@ -9,5 +9,7 @@ export const institutions = pgTable('institutions', {
   currency: text().notNull(),
   smsSender: text().notNull(),
   testCards: boolean().notNull().default(false),
+  /** How to pay by bank transfer or in cash. Null while those are off. */
+  paymentInstructions: text(),
   createdAt: instant().notNull(),
 });

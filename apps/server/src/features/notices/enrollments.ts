@@ -12,11 +12,13 @@ const findCourse = prepared<{ courseId: string }>()((db, { courseId }) =>
 export async function notifyOfEnrollment(
   context: Context,
   { id, institutionId, courseId, memberId }: EnrollmentRow,
+  /** Everyone who was enrolled in the same step. */
+  recipients = [memberId],
 ): Promise<void> {
   const { title } = only(await findCourse(context.db, { courseId }));
   await notify(context, {
     institutionId,
-    recipients: [memberId],
+    recipients,
     kind: 'enrollmentConfirmed',
     key: `enrolled:${id}`,
     title: `You are enrolled: ${title}`,
