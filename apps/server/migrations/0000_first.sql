@@ -218,6 +218,7 @@ CREATE TABLE "enrollments" (
 	"currency" text NOT NULL,
 	"hold_expires_at" timestamp (3) with time zone,
 	"paid_without_seat" boolean DEFAULT false NOT NULL,
+	"transfer_reference" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "enrollments_tenant" UNIQUE("institution_id","id")
 );
@@ -234,8 +235,20 @@ CREATE TABLE "payments" (
 	"is_test" boolean NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"paid_at" timestamp (3) with time zone,
+	"method" text DEFAULT 'card' NOT NULL,
+	"recorded_by" uuid,
+	"receipt_number" integer,
+	"refunded_at" timestamp (3) with time zone,
+	"refunded_by" uuid,
+	"refund_reason" text,
 	CONSTRAINT "payments_enrollment" UNIQUE("enrollment_id"),
-	CONSTRAINT "payments_provider_ref" UNIQUE("provider_ref")
+	CONSTRAINT "payments_provider_ref" UNIQUE("provider_ref"),
+	CONSTRAINT "payments_receipt" UNIQUE("institution_id","receipt_number")
+);
+--> statement-breakpoint
+CREATE TABLE "receipt_counters" (
+	"institution_id" uuid PRIMARY KEY NOT NULL,
+	"last_number" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "allowances" (
@@ -281,6 +294,7 @@ CREATE TABLE "institutions" (
 	"currency" text NOT NULL,
 	"sms_sender" text NOT NULL,
 	"test_cards" boolean DEFAULT false NOT NULL,
+	"payment_instructions" text,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -579,6 +593,9 @@ ALTER TABLE "enrollment_history" ADD CONSTRAINT "enrollment_history_actor_id_fk"
 ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_course_id_fk" FOREIGN KEY ("institution_id","course_id") REFERENCES "public"."courses"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_enrollment_id_fk" FOREIGN KEY ("institution_id","enrollment_id") REFERENCES "public"."enrollments"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_recorded_by_fk" FOREIGN KEY ("institution_id","recorded_by") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_refunded_by_fk" FOREIGN KEY ("institution_id","refunded_by") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_counters" ADD CONSTRAINT "receipt_counters_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allowances" ADD CONSTRAINT "allowances_assessment_id_fk" FOREIGN KEY ("institution_id","assessment_id") REFERENCES "public"."assessments"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allowances" ADD CONSTRAINT "allowances_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grade_history" ADD CONSTRAINT "grade_history_assessment_id_fk" FOREIGN KEY ("institution_id","assessment_id") REFERENCES "public"."assessments"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
