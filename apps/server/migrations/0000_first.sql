@@ -292,6 +292,7 @@ CREATE TABLE "institutions" (
 	"primary_color" text NOT NULL,
 	"time_zone" text NOT NULL,
 	"currency" text NOT NULL,
+	"country" text,
 	"sms_sender" text NOT NULL,
 	"test_cards" boolean DEFAULT false NOT NULL,
 	"payment_instructions" text,
