@@ -14,10 +14,12 @@ import { coverUse } from './features/courses/cover.ts';
 import { commentHandlers } from './features/comments/routes.ts';
 import { copyHandlers } from './features/copies/routes.ts';
 import { courseHandlers } from './features/courses/routes.ts';
+import { deskHandlers } from './features/desk/routes.ts';
 import { enrollmentJobs } from './features/enrollments/jobs.ts';
 import { enrollmentHandlers } from './features/enrollments/routes.ts';
 import { gradingHandlers } from './features/grading/routes.ts';
 import { homeHandlers } from './features/home/routes.ts';
+import { importHandlers } from './features/imports/routes.ts';
 import { institutionHandlers } from './features/institutions/routes.ts';
 import { libraryHandlers } from './features/library/routes.ts';
 import { liveHandlers } from './features/live/routes.ts';
@@ -32,6 +34,7 @@ import { scheduleHandlers } from './features/schedule/routes.ts';
 import { recordingUse } from './features/sessions/recording.ts';
 import { progressHandlers } from './features/progress/routes.ts';
 import { reportHandlers } from './features/reports/routes.ts';
+import { saleHandlers } from './features/sales/routes.ts';
 import { sessionHandlers } from './features/sessions/routes.ts';
 import { storefrontHandlers } from './features/storefront/routes.ts';
 import { submissionFileUses } from './features/submissions/files.ts';
@@ -57,9 +60,11 @@ export const handlers: AllHandlers = {
   comments: commentHandlers,
   copies: copyHandlers,
   courses: courseHandlers,
+  desk: deskHandlers,
   enrollments: enrollmentHandlers,
   grading: gradingHandlers,
   home: homeHandlers,
+  imports: importHandlers,
   institutions: institutionHandlers,
   library: libraryHandlers,
   live: liveHandlers,
@@ -70,6 +75,7 @@ export const handlers: AllHandlers = {
   progress: progressHandlers,
   schedule: scheduleHandlers,
   reports: reportHandlers,
+  sales: saleHandlers,
   sessions: sessionHandlers,
   storefront: storefrontHandlers,
   submissions: submissionHandlers,

@@ -24,7 +24,9 @@ type Call<R extends Route> =
 
 type FeatureClient<Feature> = {
   [
-    Name in keyof Feature as Feature[Name] extends { bytes: string } ? never : Name
+    Name in keyof Feature as Feature[Name] extends { bytes: string; output?: undefined }
+      ? never
+      : Name
   ]: Feature[Name] extends Route ? Call<Feature[Name]> : never;
 };
 

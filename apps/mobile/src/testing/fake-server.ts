@@ -45,7 +45,8 @@ async function answer(config: InternalAxiosRequestConfig): Promise<unknown> {
       new RegExp(`^${fillPath(route, () => '[^/]+')}$`).test(url),
   );
   if (!match) return problem('not_found');
-  const request = { url, input: data ? JSON.parse(data) : params, headers: headers.toJSON() };
+  const input = data && !match.route.bytes ? JSON.parse(data) : params;
+  const request = { url, input, headers: headers.toJSON() };
   match.received.push(request);
   return typeof match.reply === 'function' ? match.reply(request) : match.reply;
 }

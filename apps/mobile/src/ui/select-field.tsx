@@ -15,7 +15,7 @@ type Props<Value extends OptionValue> = FieldProps & {
 };
 
 /** One of a long list, such as a time zone, chosen in a searchable sheet. */
-function SelectInput<Value extends OptionValue>({
+export function SelectInput<Value extends OptionValue>({
   options,
   value,
   onChange,

@@ -7,9 +7,11 @@ import { comments } from './comments.ts';
 import { copies } from './copies.ts';
 import { attendance, attendanceProblems } from './attendance.ts';
 import { courseProblems, courses } from './courses.ts';
+import { desk, deskProblems } from './desk.ts';
 import { enrollmentProblems, enrollments } from './enrollments.ts';
 import { grading, gradingProblems } from './grading.ts';
 import { home } from './home.ts';
+import { importProblems, imports } from './imports.ts';
 import { institutionProblems, institutions } from './institutions.ts';
 import { library, libraryProblems } from './library.ts';
 import { live, liveProblems } from './live.ts';
@@ -20,6 +22,7 @@ import { notices } from './notices.ts';
 import { progress, progressProblems } from './progress.ts';
 import { schedule } from './schedule.ts';
 import { reports } from './reports.ts';
+import { sales } from './sales.ts';
 import { sessionProblems, sessions } from './sessions.ts';
 import { storefront } from './storefront.ts';
 import { submissionProblems, submissions } from './submissions.ts';
@@ -37,9 +40,11 @@ export const contract = {
   comments,
   copies,
   courses,
+  desk,
   enrollments,
   grading,
   home,
+  imports,
   institutions,
   library,
   live,
@@ -50,6 +55,7 @@ export const contract = {
   progress,
   schedule,
   reports,
+  sales,
   sessions,
   storefront,
   submissions,
@@ -66,8 +72,10 @@ export const problems = {
   ...attendanceProblems,
   ...certificateProblems,
   ...courseProblems,
+  ...deskProblems,
   ...enrollmentProblems,
   ...gradingProblems,
+  ...importProblems,
   ...institutionProblems,
   ...libraryProblems,
   ...liveProblems,

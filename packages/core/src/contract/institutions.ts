@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { currency, id, instant, text, timeZone } from './fields.ts';
+import { currency, id, instant, optionalText, text, timeZone } from './fields.ts';
 import type { Problems, Routes } from './route.ts';
 
 export const institution = z.object({
@@ -13,10 +13,13 @@ export const institution = z.object({
 });
 
 const institutionSettings = institution.extend({
+  country: z.string().nullable(),
   smsSender: z.string(),
   payout: z.object({
     /** Whether there is a way to be paid, without which a paid course cannot be published. */
     ready: z.boolean(),
+    /** How to pay by bank transfer or in cash. Null while those are off. */
+    instructions: z.string().nullable(),
     testCards: z.boolean(),
     /** False on a public server whose operator has not allowed test cards. */
     testCardsAllowed: z.boolean(),
@@ -29,6 +32,11 @@ export const institutionFields = z.object({
   primaryColor: text(1, 7).regex(/^#[0-9a-f]{6}$/i, 'Enter a colour such as #1E3A8A.'),
   timeZone,
   currency,
+  /** By which local phone numbers are read. */
+  country: text(1, 2)
+    .toUpperCase()
+    .regex(/^[A-Z]{2}$/, 'Enter a country code such as GB.')
+    .nullish(),
   smsSender: text(1, 11).regex(
     /^[A-Za-z0-9 ]*$/,
     'Use only the letters A to Z, digits and spaces.',
@@ -36,12 +44,13 @@ export const institutionFields = z.object({
 });
 
 export const newInstitution = institutionFields
-  .omit({ smsSender: true })
+  .omit({ smsSender: true, country: true })
   .partial({ primaryColor: true, timeZone: true, currency: true });
 export type NewInstitution = z.output<typeof newInstitution>;
 
 export const institutionProblems = {
   test_cards_not_allowed: [403, 'The operator of this server has not allowed test cards.'],
+  real_payout_is_on: [409, 'Test cards stay off while you take real payments.'],
 } as const satisfies Problems;
 
 export const institutions = {
@@ -74,6 +83,14 @@ export const institutions = {
     summary: 'Choose the ways in which the institution is paid',
     access: 'admin',
     input: z.object({ testCards: z.boolean() }),
+    output: institutionSettings,
+  },
+  setPaymentInstructions: {
+    method: 'PUT',
+    path: '/institution/payment-instructions',
+    summary: 'Take bank transfers and cash, which switches test cards off. Null stops them',
+    access: 'admin',
+    input: z.object({ instructions: optionalText(1000) }),
     output: institutionSettings,
   },
 } as const satisfies Routes;

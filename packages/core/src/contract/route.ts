@@ -29,7 +29,7 @@ export interface Route {
   input?: z.ZodObject;
   /** A reply carries only what this names. With neither `output` nor `bytes` it is a 204. */
   output?: z.ZodType | OutputByAudience;
-  /** The media type of a route that exchanges bytes; its handler writes the reply itself. */
+  /** The media type of a route that exchanges bytes. Without `output`, its handler replies. */
   bytes?: string;
   /** With `format=csv`, its handler writes the reply as a table itself. */
   csv?: true;

@@ -12,6 +12,7 @@ import { SelectField } from '@/ui/select-field';
 import { TextField } from '@/ui/text-field';
 import { BrandPreview } from './brand-preview';
 import { ColorField } from './color-field';
+import { countryOptions } from './countries';
 import { LogoSetting } from './logo-setting';
 import { timeZoneOptions } from './time-zones';
 
@@ -47,6 +48,13 @@ export function InstitutionFields({ control, logoUrl }: Props): ReactNode {
             label={t('settings.currency')}
             hint={t('settings.currencyHint')}
             options={currencyOptions}
+          />
+          <SelectField
+            control={control}
+            name="country"
+            label={t('settings.country')}
+            hint={t('settings.countryHint')}
+            options={countryOptions}
           />
           <TextField
             control={control}

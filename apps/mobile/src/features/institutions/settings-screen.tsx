@@ -37,10 +37,10 @@ function Settings({ settings }: { settings: InstitutionSettings }): ReactNode {
   const isOnline = useIsOnline();
   const isWide = useIsWide();
   const [tab, setTab] = useTabParam(TABS);
-  const { name, primaryColor, timeZone, currency, smsSender } = settings;
+  const { name, primaryColor, timeZone, currency, country, smsSender } = settings;
   const form = useApiForm({
     schema: institutionFields,
-    defaultValues: { name, primaryColor, timeZone, currency, smsSender },
+    defaultValues: { name, primaryColor, timeZone, currency, country, smsSender },
     submit: api.institutions.update,
     confirmation: t('settings.saved'),
   });
@@ -49,8 +49,11 @@ function Settings({ settings }: { settings: InstitutionSettings }): ReactNode {
 
   // The form may have opened on a cached copy, which must not be saved over newer settings.
   useEffect(() => {
-    reset({ name, primaryColor, timeZone, currency, smsSender }, { keepDirtyValues: true });
-  }, [reset, name, primaryColor, timeZone, currency, smsSender]);
+    reset(
+      { name, primaryColor, timeZone, currency, country, smsSender },
+      { keepDirtyValues: true },
+    );
+  }, [reset, name, primaryColor, timeZone, currency, country, smsSender]);
 
   const title = t('navigation.settings');
   const tabs = TABS.map((value) => ({ value, label: t(`settings.tabs.${value}`) }));

@@ -10,9 +10,11 @@ import { comments } from './comments';
 import { common } from './common';
 import { copies } from './copies';
 import { courses } from './courses';
+import { desk } from './desk';
 import { enrollments } from './enrollments';
 import { grading } from './grading';
 import { home } from './home';
+import { imports } from './imports';
 import { library } from './library';
 import { live } from './live';
 import { markdown } from './markdown';
@@ -47,9 +49,11 @@ export const en = {
   common,
   copies,
   courses,
+  desk,
   enrollments,
   grading,
   home,
+  imports,
   library,
   live,
   markdown,

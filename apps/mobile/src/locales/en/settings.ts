@@ -20,6 +20,8 @@ export const settings = {
   timeZoneHint: 'Staff enter times in this zone. Sessions already planned do not move.',
   currency: 'Currency',
   currencyHint: 'For new courses. Existing prices keep their currency.',
+  country: 'Country',
+  countryHint: 'Imported phone numbers without a country code are read as local to it.',
   smsSender: 'SMS sender name',
   smsSenderHint: 'Up to 11 letters and digits.',
   team: 'Team and invites',

@@ -7,6 +7,7 @@ export const institutions = pgTable('institutions', {
   primaryColor: text().notNull(),
   timeZone: text().notNull(),
   currency: text().notNull(),
+  country: text(),
   smsSender: text().notNull(),
   testCards: boolean().notNull().default(false),
   /** How to pay by bank transfer or in cash. Null while those are off. */

@@ -106,7 +106,8 @@ function serve(context: Context, route: Route, handler: AnyHandler): express.Req
     });
 
     const result = await handler(context, { caller, params, input, once, request, response });
-    if (!route.bytes && !response.headersSent) sendReply(route, caller, result, response);
+    const repliesItself = route.bytes && !route.output;
+    if (!repliesItself && !response.headersSent) sendReply(route, caller, result, response);
   };
 }
 

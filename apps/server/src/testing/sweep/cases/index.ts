@@ -9,9 +9,11 @@ import { certificateCases } from './certificates.ts';
 import { commentCases } from './comments.ts';
 import { copyCases } from './copies.ts';
 import { courseCases } from './courses.ts';
+import { deskCases } from './desk.ts';
 import { enrollmentCases } from './enrollments.ts';
 import { gradingCases } from './grading.ts';
 import { homeCases } from './home.ts';
+import { importCases } from './imports.ts';
 import { institutionCases } from './institutions.ts';
 import { libraryCases } from './library.ts';
 import { liveCases } from './live.ts';
@@ -22,6 +24,7 @@ import { noticeCases } from './notices.ts';
 import { progressCases } from './progress.ts';
 import { scheduleCases } from './schedule.ts';
 import { reportCases } from './reports.ts';
+import { saleCases } from './sales.ts';
 import { sessionCases } from './sessions.ts';
 import { storefrontCases } from './storefront.ts';
 import { submissionCases } from './submissions.ts';
@@ -38,9 +41,11 @@ export const cases: { [Feature in keyof Contract]: Cases<Contract[Feature]> } = 
   comments: commentCases,
   copies: copyCases,
   courses: courseCases,
+  desk: deskCases,
   enrollments: enrollmentCases,
   grading: gradingCases,
   home: homeCases,
+  imports: importCases,
   institutions: institutionCases,
   library: libraryCases,
   live: liveCases,
@@ -51,6 +56,7 @@ export const cases: { [Feature in keyof Contract]: Cases<Contract[Feature]> } = 
   progress: progressCases,
   schedule: scheduleCases,
   reports: reportCases,
+  sales: saleCases,
   sessions: sessionCases,
   storefront: storefrontCases,
   submissions: submissionCases,

@@ -1,0 +1,121 @@
+import { strToU8, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import { foundSchool } from '../../scenario/school.ts';
+import { refusal, serverForTests } from '../../testing/api-tests.ts';
+
+const server = await serverForTests();
+const { admin } = await foundSchool(server.url);
+await admin.api.institutions.update({ country: 'GB' });
+
+const preview = (data, options = {}, { api } = admin) =>
+  api.imports.run({ dryRun: true, ...options }, { data });
+const CLEAN = 'Name,Email,Phone\nZoë Müller,zoe@example.com,07700 900123\n';
+const ZOE = { name: 'Zoë Müller', email: 'zoe@example.com', phone: '+447700900123', problem: null };
+const listOf = (count) =>
+  [
+    'Name,Email,Phone',
+    ...Array.from({ length: count }, (_, n) => `P ${n},p${n}@example.com,0770${1_000_000 + n}`),
+  ].join('\n');
+
+function workbook(rows) {
+  const cell = (value, at) =>
+    typeof value === 'number'
+      ? `<c r="${at}"><v>${value}</v></c>`
+      : `<c r="${at}" t="inlineStr"><is><t>${value}</t></is></c>`;
+  const xml = rows.map(
+    (cells, index) =>
+      `<row r="${index + 1}">${cells.map((value, column) => cell(value, 'ABC'[column] + (index + 1))).join('')}</row>`,
+  );
+  return Buffer.from(
+    zipSync({
+      'xl/workbook.xml': strToU8(
+        '<workbook xmlns:r="r"><sheets><sheet name="A" sheetId="1" r:id="r1"/></sheets></workbook>',
+      ),
+      'xl/_rels/workbook.xml.rels': strToU8(
+        '<Relationships><Relationship Id="r1" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet" Target="worksheets/sheet1.xml"/></Relationships>',
+      ),
+      'xl/worksheets/sheet1.xml': strToU8(
+        `<worksheet><sheetData>${xml.join('')}</sheetData></worksheet>`,
+      ),
+    }),
+  );
+}
+
+test.each([
+  ['commas', CLEAN, 2],
+  ['semicolons', CLEAN.replaceAll(',', ';'), 2],
+  ['a sep= line', `sep=;\r\n${CLEAN.replaceAll(',', ';')}`, 3],
+  ['a title and empty rows', `Spring, 2027\n\n${CLEAN.replace('\n', '\n,,\n')}`, 5],
+  ['UTF-16 with tabs', Buffer.from(`\uFEFF${CLEAN.replaceAll(',', '\t')}`, 'utf16le'), 2],
+  [
+    'French headers',
+    'NOM;PRÉNOM;Courriel;Téléphone\nMüller;Zoë; ZOE@example.com;0044 7700 900123',
+    2,
+  ],
+  ['no header', 'Zoë Müller\tzoe@example.com\t07700 900123', 1],
+  [
+    'XLSX',
+    workbook([['Spring'], ['Name', 'Email', 'Phone'], [ZOE.name, ZOE.email, 7700900123]]),
+    3,
+  ],
+])('a list with %s gives the same person', async (_form, data, row) => {
+  expect((await preview(data)).rows).toEqual([{ ...ZOE, group: null, row }]);
+});
+
+test('a code page is asked for, never guessed', async () => {
+  const data = Buffer.from(CLEAN, 'latin1');
+  expect(await refusal(preview(data))).toMatchObject({ code: 'list_encoding', values: { row: 2 } });
+  expect((await preview(data, { encoding: 'windows-1252' })).rows).toMatchObject([ZOE]);
+});
+
+test('columns can be remapped', async () => {
+  const { rows } = await preview('Name,Kid,Email\nMum,Ada,a@example.com', {
+    columns: 'group,name,email',
+  });
+  expect(rows).toMatchObject([{ name: 'Ada', group: 'Mum', problem: null }]);
+});
+
+test('each problem is named by its row', async () => {
+  const { rows } = await preview(
+    `${CLEAN}Al,,4.47E+11\nBo,bo@,\n,c@example.com,\nZo,ZOE@example.com,\nDi,,\nLee, Jo,j@example.com,1`,
+  );
+  expect(rows.slice(1).map(({ row, problem }) => `${row} ${problem}`)).toEqual(
+    [
+      /^3 .*shortened/,
+      /^4 .*not an e-mail/,
+      /^5 The name/,
+      /^6 .*in row 2/,
+      /^7 .*needed/,
+      /^8 .*more cells/,
+    ].map((pattern) => expect.stringMatching(pattern)),
+  );
+});
+
+test('a local number needs a country', async () => {
+  const other = await foundSchool(server.url);
+  expect((await preview(CLEAN, {}, other.admin)).rows[0].problem).toMatch(/country in Settings/);
+});
+
+test.each([
+  ['list_empty', 'Name,Email\n'],
+  ['list_open_quote', `${CLEAN}"Al,al@example.com\n`],
+  ['list_unreadable', Buffer.from('PK\x03\x04 broken')],
+  ['list_too_long', listOf(20_001)],
+  [
+    'list_too_long',
+    Buffer.from(zipSync({ 'xl/a.xml': new Uint8Array(41 * 1024 ** 2) }, { level: 1 })),
+  ],
+])('refuses with %s', async (code, data) => {
+  expect((await refusal(preview(data))).code).toBe(code);
+});
+
+test('previewing adds nobody, importing twice adds nobody twice, and nothing is sent', async () => {
+  const data = `${listOf(5000)}\nNo address,,`;
+  const sent = server.outbox.mail.length;
+  await preview(data);
+  const first = await admin.api.imports.run({}, { data });
+  const second = await admin.api.imports.run({}, { data });
+  expect([first.added, second.added]).toEqual([5000, 0]);
+  expect(second.memberIds).toEqual(first.memberIds);
+  expect(server.outbox.mail).toHaveLength(sent);
+});

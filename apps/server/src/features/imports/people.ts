@@ -1,0 +1,81 @@
+import { email as emailField, text } from '@lectern/core/contract/fields';
+import type { ColumnUse, ListRow } from '@lectern/core/contract/imports';
+import parsePhoneNumber, { isSupportedCountry } from 'libphonenumber-js';
+import type { Line, Table } from './table.ts';
+
+interface Reading {
+  value: string | null;
+  problem?: string;
+}
+
+const shortText = text(0, 80);
+
+function readEmail(typed: string): Reading {
+  if (!typed) return { value: null };
+  const { data } = emailField.safeParse(typed);
+  return data ? { value: data } : { value: typed, problem: `“${typed}” is not an e-mail address.` };
+}
+
+function readPhone(typed: string, country: string | null): Reading {
+  if (!typed) return { value: null };
+  const refuse = (why: string): Reading => ({ value: typed, problem: `“${typed}” ${why}` });
+  if (/^[\d.,]+e\+?\d+$/i.test(typed)) {
+    return refuse(
+      'is a phone number that a spreadsheet shortened. Format the column as text, and enter it again.',
+    );
+  }
+  const dialled = typed.replace(/^'/, '').replace(/^00/, '+').replace(/^\(\+/, '+(');
+  const defaultCountry = country && isSupportedCountry(country) ? country : undefined;
+  const phone = parsePhoneNumber(dialled, { defaultCountry, extract: false });
+  if (phone?.isPossible()) return { value: phone.number };
+  return !defaultCountry && /^[\d(]/.test(dialled)
+    ? refuse('has no country code. Add one, or choose your country in Settings.')
+    : refuse('is not a phone number.');
+}
+
+/** Beside a first or a last name, a column headed "Name" may hold the other, or both. */
+function joinName(first: string, name: string, last: string): string {
+  if (name && first && last) return name;
+  const parts = [
+    name.startsWith(`${first} `) ? '' : first,
+    name,
+    name.endsWith(` ${last}`) ? '' : last,
+  ];
+  return parts.filter(Boolean).join(' ');
+}
+
+function readRow({ row, cells }: Line, table: Table, country: string | null): ListRow {
+  const cell = (wanted: ColumnUse): string =>
+    cells.find((value, index) => value && table.columns[index]?.use === wanted) ?? '';
+  const name = joinName(cell('firstName'), cell('name'), cell('lastName'));
+  const group = cell('group');
+  const email = readEmail(cell('email'));
+  const phone = readPhone(cell('phone'), country);
+  const problems = [
+    cells.slice(table.headerWidth ?? cells.length).some(Boolean) &&
+      'It has more cells than the header. Put quotation marks around text that holds the separator.',
+    !name && 'The name is missing.',
+    !shortText.safeParse(name).success && 'The name is longer than 80 characters.',
+    !shortText.safeParse(group).success && 'The group is longer than 80 characters.',
+    !email.value && !phone.value && 'An e-mail address or a phone number is needed.',
+    email.problem,
+    phone.problem,
+  ];
+  const problem = problems.filter(Boolean).join(' ') || null;
+  return { row, name, email: email.value, phone: phone.value, group: group || null, problem };
+}
+
+/** Each row as it would be stored, or with what is wrong with it. */
+export function readPeople(table: Table, country: string | null): ListRow[] {
+  const rowByAddress = new Map<string, number>();
+  return table.lines.map((line) => {
+    const person = readRow(line, table, country);
+    if (person.problem) return person;
+    const addresses = [person.email, person.phone].filter((address) => address !== null);
+    const taken = addresses.find((address) => rowByAddress.has(address));
+    if (taken)
+      return { ...person, problem: `${taken} is already in row ${rowByAddress.get(taken)}.` };
+    for (const address of addresses) rowByAddress.set(address, person.row);
+    return person;
+  });
+}
