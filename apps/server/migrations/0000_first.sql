@@ -336,6 +336,7 @@ CREATE TABLE "invites" (
 	"code" text NOT NULL,
 	"role" text NOT NULL,
 	"is_join_code" boolean DEFAULT false NOT NULL,
+	"member_id" uuid,
 	"created_by" uuid NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	"used_by" uuid,
@@ -351,6 +352,9 @@ CREATE TABLE "members" (
 	"email" text,
 	"phone" text,
 	"group" text,
+	"listed_email" text,
+	"listed_phone" text,
+	"invited_at" timestamp (3) with time zone,
 	"notify_email" boolean DEFAULT true NOT NULL,
 	"notify_sms" boolean DEFAULT true NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
@@ -611,6 +615,7 @@ ALTER TABLE "materials" ADD CONSTRAINT "materials_id_fk" FOREIGN KEY ("instituti
 ALTER TABLE "materials" ADD CONSTRAINT "materials_asset_id_fk" FOREIGN KEY ("institution_id","asset_id") REFERENCES "public"."assets"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_users_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_fk" FOREIGN KEY ("institution_id","created_by") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -671,6 +676,8 @@ CREATE INDEX "presences_member" ON "presences" USING btree ("member_id");--> sta
 CREATE INDEX "materials_asset" ON "materials" USING btree ("asset_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_one_join_code" ON "invites" USING btree ("institution_id") WHERE "invites"."is_join_code";--> statement-breakpoint
 CREATE INDEX "invites_by_expiry" ON "invites" USING btree ("institution_id","expires_at","id");--> statement-breakpoint
+CREATE INDEX "members_unclaimed_email" ON "members" USING btree ("email") WHERE "members"."user_id" is null;--> statement-breakpoint
+CREATE INDEX "members_unclaimed_phone" ON "members" USING btree ("phone") WHERE "members"."user_id" is null;--> statement-breakpoint
 CREATE INDEX "members_by_name" ON "members" USING btree ("institution_id",lower("name"),"id");--> statement-breakpoint
 CREATE INDEX "notes_member" ON "notes" USING btree ("member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "deliveries_once" ON "deliveries" USING btree ("key","member_id","channel") WHERE "deliveries"."key" is not null;--> statement-breakpoint
