@@ -1,10 +1,11 @@
 import type { RequestOf } from '@lectern/core/client';
 import type { Contract } from '@lectern/core/contract';
+import type { Contact } from '@lectern/core/contract/accounts';
 import type { StaffCourse } from '@lectern/core/contract/courses';
 import { testCards, type EnrollmentDetail } from '@lectern/core/contract/enrollments';
 import type { NewInstitution } from '@lectern/core/contract/institutions';
 import type { Role } from '@lectern/core/contract/route';
-import { register, type Person, type Registration } from './people.ts';
+import { register, uniqueEmail, type Person, type Registration } from './people.ts';
 
 export interface School {
   admin: Person;
@@ -78,4 +79,15 @@ export async function pay(
 export async function enrol(participant: Person, courseId: string): Promise<EnrollmentDetail> {
   const enrollment = await participant.api.enrollments.enrol({ id: courseId });
   return enrollment.status === 'pending_payment' ? pay(participant, enrollment.id) : enrollment;
+}
+
+/** Adds someone at the desk, by e-mail. They have no account. */
+export async function listPerson(
+  { api }: Person,
+  name = 'Ada Obi',
+  group: string | null = null,
+): Promise<{ id: string; contact: Contact }> {
+  const email = uniqueEmail();
+  const { id } = await api.desk.addPerson({ name, email, phone: null, group });
+  return { id, contact: { channel: 'email', address: email } };
 }

@@ -109,6 +109,34 @@ export const accounts = {
     input: z.object({ email, code: oneTimeCode, password: newPassword }),
     output: signedIn,
   },
+  requestClaimCode: {
+    method: 'POST',
+    path: '/auth/claim/request',
+    summary:
+      'Send a code to an address that staff have listed. The reply does not tell if they have',
+    access: 'public',
+    input: contact,
+  },
+  findPlaces: {
+    method: 'POST',
+    path: '/auth/claim/places',
+    summary: 'List the places waiting at an address, with its code, which stays good',
+    access: 'public',
+    input: contact.extend({ code: oneTimeCode }),
+    output: z.object({
+      items: z.array(z.object({ memberId: id, name: z.string(), institutionName: z.string() })),
+      /** Whether an account has this e-mail already, so that its password is needed. */
+      hasPassword: z.boolean(),
+    }),
+  },
+  acceptPlace: {
+    method: 'POST',
+    path: '/auth/claim',
+    summary: "Accept a place and sign in. An e-mail needs its account's password, or a new one",
+    access: 'public',
+    input: contact.extend({ code: oneTimeCode, memberId: id, password: newPassword.optional() }),
+    output: signedIn,
+  },
   logout: {
     method: 'POST',
     path: '/auth/logout',

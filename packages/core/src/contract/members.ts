@@ -45,6 +45,8 @@ export const memberProblems = {
   invite_invalid: [400, 'This code is wrong, used or expired. Ask for a new one.'],
   deactivated: [403, 'Your access has been switched off. Ask your institution.'],
   last_admin: [409, 'An institution needs an admin. Make someone else an admin first.'],
+  place_gone: [409, 'This place can no longer be claimed. Ask your institution.'],
+  already_member: [409, 'Your account has another place at this institution. Ask its desk.'],
   member_deleted: [409, 'This person has deleted their account.'],
 } as const satisfies Problems;
 
@@ -56,6 +58,9 @@ export const members = {
     access: 'staff',
     input: paging.extend({
       group: z.enum(['staff', 'participants']).optional(),
+      /** A group label, in any case. */
+      label: text(1, 80).optional(),
+      courseId: id.optional(),
       search: text(0, 100).optional(),
     }),
     output: page(member),

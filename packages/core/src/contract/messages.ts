@@ -23,6 +23,8 @@ export const reach = z.object({
   reached: z.int(),
   switchedOff: z.int(),
   noAddress: z.int(),
+  /** Listed by staff, and not yet invited. */
+  notInvited: z.int(),
 });
 export type Reach = z.output<typeof reach>;
 

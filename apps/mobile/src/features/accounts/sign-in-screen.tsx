@@ -79,6 +79,11 @@ export function SignInScreen({ invite }: { invite?: string }): ReactNode {
             onPress={() => router.push('/reset-password')}
           />
         )}
+        <Button
+          variant="link"
+          label={t('desk.claim.title')}
+          onPress={() => router.push('/claim')}
+        />
       </Stack>
     </AuthScreen>
   );

@@ -21,10 +21,16 @@ export function audienceLabel({ namedCount, courseTitle }: Announcement): string
 }
 
 /** "Left out: 2 switched it off, 1 with no phone number" */
-export function leftOutLabel({ channel, switchedOff, noAddress }: Reach): string | undefined {
+export function leftOutLabel({
+  channel,
+  switchedOff,
+  noAddress,
+  notInvited,
+}: Reach): string | undefined {
   const reasons = [
     switchedOff > 0 && i18n.t('announcements.reach.switchedOff', { count: switchedOff }),
     noAddress > 0 && i18n.t(`announcements.reach.noAddress.${channel}`, { count: noAddress }),
+    notInvited > 0 && i18n.t('desk.notInvited', { count: notInvited }),
   ].filter(Boolean);
   if (reasons.length === 0) return undefined;
   return i18n.t('announcements.reach.leftOut', { reasons: reasons.join(', ') });

@@ -2,18 +2,18 @@ import type { EnrollmentDetail } from '@lectern/core/contract/enrollments';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
 import { useFormat } from '@/platform/format';
 import { useApiQuery, usePagedQuery } from '@/platform/queries';
 import { QueryListScreen } from '@/platform/query-list-screen';
 import { useMe } from '@/platform/sign-in';
 import { Avatar } from '@/ui/avatar';
-import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
+import { CancelEnrollment } from './cancel-enrollment';
 import { EnrollmentBadge } from './enrollment-badge';
+import { GiveSeatButton } from './give-seat-button';
 
 export function ParticipantsScreen({ courseId }: { courseId: string }): ReactNode {
   const { t } = useTranslation();
@@ -49,7 +49,7 @@ function Participant({ enrollment }: { enrollment: EnrollmentDetail }): ReactNod
 
   const lines: string[] = [
     holdExpiresAt
-      ? t('enrollments.participants.heldUntil', { time: format.time(holdExpiresAt) })
+      ? t('enrollments.participants.heldUntil', { time: format.until(holdExpiresAt) })
       : t('enrollments.participants.since', { date: format.date(createdAt) }),
   ];
   if (payment) {
@@ -68,6 +68,9 @@ function Participant({ enrollment }: { enrollment: EnrollmentDetail }): ReactNod
       title={memberName}
       detail={detail}
       badge={<EnrollmentBadge status={status} />}
+      trailing={
+        isAdmin && status === 'active' && <CancelEnrollment id={enrollment.id} name={memberName} />
+      }
       // Someone who only holds a seat has no profile that a trainer may open.
       onPress={
         status === 'pending_payment'
@@ -81,22 +84,13 @@ function Participant({ enrollment }: { enrollment: EnrollmentDetail }): ReactNod
 function PaidWithoutSeat(props: { enrollment: EnrollmentDetail; detail: string }): ReactNode {
   const { id, memberName: name } = props.enrollment;
   const { t } = useTranslation();
-  const giveSeat = useAction(api.enrollments.giveSeat, {
-    confirmation: t('enrollments.participants.seatGiven'),
-  });
   return (
     <Notice
       tone="warning"
       message={t('enrollments.participants.withoutSeat', { name })}
       detail={props.detail}
     >
-      <Button
-        compact
-        label={t('enrollments.participants.giveSeat')}
-        accessibilityLabel={t('enrollments.participants.giveSeatTo', { name })}
-        busy={giveSeat.busy}
-        onPress={() => void giveSeat.run({ id })}
-      />
+      <GiveSeatButton id={id} name={name} />
     </Notice>
   );
 }

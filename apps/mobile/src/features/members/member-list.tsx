@@ -19,6 +19,8 @@ import type { ScreenFrameProps } from '@/ui/screen-frame';
 import { SearchInput } from '@/ui/search-input';
 import { Sheet } from '@/ui/sheet';
 import { MemberMenu } from './member-menu';
+import { PeopleTools, type PeopleFilter } from './people-tools';
+import { SelectionActions, SelectionBox } from './selection';
 
 const TYPING_PAUSE_MS = 250;
 const LONGEST_SEARCH = 100;
@@ -36,13 +38,42 @@ export function MemberList({ frame, group, invite }: Props): ReactNode {
   const isAdmin = me.role === 'admin';
   const [typed, setTyped] = useState('');
   const [search] = useDebounce(typed.trim().slice(0, LONGEST_SEARCH), TYPING_PAUSE_MS);
-  const query = usePagedQuery(api.members.list, { group, search });
+  const [filter, setFilter] = useState<PeopleFilter>({});
+  const [selected, setSelected] = useState<string[]>();
+  const query = usePagedQuery(api.members.list, { group, search, ...filter });
   const [refusal, setRefusal] = useState<{ name: string; error: unknown }>();
   const dismiss = (): void => setRefusal(undefined);
 
   function describe({ role, email, phone }: Member): string {
     const title = isStaff(role) && t(`navigation.roles.${role}`);
     return [title, email, phone].filter(Boolean).join(' · ');
+  }
+
+  function badgeOf({ active, userId }: Member): ReactNode {
+    if (!active) return <Badge tone="bad" label={t('people.deactivated')} />;
+    return !userId && <Badge tone="warning" label={t('desk.unclaimed')} />;
+  }
+
+  function toggle(id: string): void {
+    setSelected((ids = []) =>
+      ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id],
+    );
+  }
+
+  function pressOf({ id, role }: Member): (() => void) | undefined {
+    if (selected) return () => toggle(id);
+    return isStaff(role) ? undefined : () => router.push(`/members/${id}`);
+  }
+
+  function controlOf(member: Member): ReactNode {
+    const { id, name } = member;
+    if (selected)
+      return (
+        <SelectionBox name={name} checked={selected.includes(id)} onPress={() => toggle(id)} />
+      );
+    return (
+      isAdmin && <MemberMenu member={member} onRefused={(error) => setRefusal({ name, error })} />
+    );
   }
 
   return (
@@ -54,30 +85,39 @@ export function MemberList({ frame, group, invite }: Props): ReactNode {
           <>
             {frame.toolbar}
             <SearchInput label={t('people.search')} value={typed} onChange={setTyped} />
+            {group === 'participants' && (
+              <PeopleTools
+                filter={filter}
+                onFilter={setFilter}
+                isSelecting={Boolean(selected)}
+                onToggleSelecting={() => setSelected(selected ? undefined : [])}
+              />
+            )}
           </>
+        }
+        footer={
+          selected && (
+            <SelectionActions
+              memberIds={selected}
+              onSelectAll={() => setSelected(query.data?.map(({ id }) => id) ?? [])}
+            />
+          )
         }
         renderItem={(member) => (
           <ListRow
             leading={<Avatar name={member.name} />}
             title={member.id === me.id ? t('people.you', { name: member.name }) : member.name}
             detail={describe(member)}
-            badge={!member.active && <Badge tone="bad" label={t('people.deactivated')} />}
-            onPress={isStaff(member.role) ? undefined : () => router.push(`/members/${member.id}`)}
-            trailing={
-              isAdmin && (
-                <MemberMenu
-                  member={member}
-                  onRefused={(error) => setRefusal({ name: member.name, error })}
-                />
-              )
-            }
+            badge={badgeOf(member)}
+            onPress={pressOf(member)}
+            trailing={controlOf(member)}
           />
         )}
         empty={
-          search ? (
+          search || filter.courseId || filter.label ? (
             <EmptyState
               icon="search-outline"
-              title={t('people.noMatches', { search })}
+              title={search ? t('people.noMatches', { search }) : t('desk.filters.noMatches')}
               message={t('people.noMatchesMessage')}
             />
           ) : (

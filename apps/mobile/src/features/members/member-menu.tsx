@@ -10,6 +10,7 @@ import { ActionMenuButton, type MenuAction } from '@/ui/action-menu';
 import type { Question } from '@/ui/confirm-dialog';
 import type { IconName } from '@/ui/icon';
 import { useConfirm } from '@/ui/overlay-provider';
+import { useDeskActions } from './use-desk-actions';
 
 const ROLE_ICONS: Record<Role, IconName> = {
   admin: 'shield-checkmark-outline',
@@ -23,7 +24,9 @@ interface Props {
 }
 
 /** What an admin can do to a member. Each change asks first. */
-export function MemberMenu({ member: { id, name, role, active }, onRefused }: Props): ReactNode {
+export function MemberMenu({ member, onRefused }: Props): ReactNode {
+  const { id, name, role, active } = member;
+  const desk = useDeskActions(member);
   const { t } = useTranslation();
   const confirm = useConfirm();
   const disabled = !useIsOnline();
@@ -66,11 +69,14 @@ export function MemberMenu({ member: { id, name, role, active }, onRefused }: Pr
 
   const otherRoles = active ? roles.filter((each) => each !== role) : [];
   return (
-    <ActionMenuButton
-      plain
-      label={t('people.manage', { name })}
-      title={name}
-      actions={[...otherRoles.map(roleAction), accessAction()]}
-    />
+    <>
+      <ActionMenuButton
+        plain
+        label={t('people.manage', { name })}
+        title={name}
+        actions={[...desk.actions, ...otherRoles.map(roleAction), accessAction()]}
+      />
+      {desk.sheets}
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ImportButton } from '@/features/imports/import-button';
 import { useTabParam } from '@/platform/navigation/use-tab-param';
 import { useIsOnline } from '@/platform/network';
 import { Button } from '@/ui/button';
@@ -26,9 +27,8 @@ export function PeopleScreen(): ReactNode {
   const frame = {
     title,
     toolbar: <ChipGroup tabs label={title} options={tabs} value={tab} onChange={setTab} />,
-    actions: (
-      <Button {...invite} compact icon="person-add-outline" label={t('people.invite.open')} />
-    ),
+    actions: (<><ImportButton />
+      <Button {...invite} compact icon="person-add-outline" label={t('people.invite.open')} /></>),
   };
 
   return (

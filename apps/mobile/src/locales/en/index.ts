@@ -28,6 +28,7 @@ import { platform, problems } from './platform';
 import { progress } from './progress';
 import { reportDetails } from './report-details';
 import { reports } from './reports';
+import { sales } from './sales';
 import { schedule } from './schedule';
 import { sessions } from './sessions';
 import { settings } from './settings';
@@ -68,6 +69,7 @@ export const en = {
   progress,
   reportDetails,
   reports,
+  sales,
   schedule,
   sessions,
   settings,

@@ -14,7 +14,7 @@ import { createUser, findUser, lockOwnUser, lockUser, updateUser } from './users
 
 type Input<Name extends keyof Contract['accounts']> = InputOf<Contract['accounts'][Name]>;
 
-async function isRightGuess(
+export async function isRightGuess(
   { adapters, limits }: Context,
   account: string,
   password: string,

@@ -14,7 +14,7 @@ const RESEND_SECONDS = 30;
 const SENDER = 'Lectern';
 
 /** A code opens only the door it was sent for. Proving a contact is tied to the asking user. */
-type Purpose = 'sign-in' | 'reset' | `prove:${string}`;
+type Purpose = 'sign-in' | 'reset' | 'claim' | `prove:${string}`;
 
 function codeFor(address: string, purpose: Purpose): SQL | undefined {
   return and(eq(oneTimeCodes.address, address), eq(oneTimeCodes.purpose, purpose));
@@ -22,8 +22,9 @@ function codeFor(address: string, purpose: Purpose): SQL | undefined {
 
 function wording(purpose: Purpose, code: string): string {
   const use =
-    { 'sign-in': 'sign in', reset: 'reset your password' }[purpose as string] ??
-    'confirm that this is you';
+    { 'sign-in': 'sign in', reset: 'reset your password', claim: 'claim your place' }[
+      purpose as string
+    ] ?? 'confirm that this is you';
   return `${code} is your code to ${use}. It works for ${CODE_MINUTES} minutes. Never pass it on.`;
 }
 
@@ -68,11 +69,8 @@ export async function sendCode(
   }
 }
 
-/**
- * Uses the code up if it is right. Otherwise counts the try and gives the refusal, which the
- * caller must return to `once` and not throw, or the count would be rolled back.
- */
-export async function spendCode(
+/** A wrong code costs a try and gives the refusal. The right one stays good. */
+export async function checkCode(
   { db, clock, secret }: Context,
   address: string,
   purpose: Purpose,
@@ -87,8 +85,26 @@ export async function spendCode(
   if (stored?.codeHash !== keyedHash(secret, address, code)) {
     return new Problem('wrong_code', { field: 'code' });
   }
-  await db.delete(oneTimeCodes).where(codeFor(address, purpose));
+  await db
+    .update(oneTimeCodes)
+    .set({ tries: sql`${oneTimeCodes.tries} - 1` })
+    .where(codeFor(address, purpose));
   return undefined;
+}
+
+/**
+ * Uses the code up if it is right. Otherwise counts the try and gives the refusal, which the
+ * caller must return to `once` and not throw, or the count would be rolled back.
+ */
+export async function spendCode(
+  context: Context,
+  address: string,
+  purpose: Purpose,
+  code: string,
+): Promise<Problem | undefined> {
+  const refusal = await checkCode(context, address, purpose, code);
+  if (!refusal) await context.db.delete(oneTimeCodes).where(codeFor(address, purpose));
+  return refusal;
 }
 
 /** The codes that the user asked for, and those sent to their addresses. */

@@ -11,6 +11,7 @@ import {
 } from '../../platform/http/tokens.ts';
 import { readMember } from '../members/list.ts';
 import { readContact, readPhone } from './addresses.ts';
+import { acceptPlace, findPlaces, requestClaimCode } from './by-claim.ts';
 import {
   changePassword,
   confirmsPassword,
@@ -73,6 +74,17 @@ export const accountHandlers: Handlers<Contract['accounts']> = {
 
   async resetPassword(context, { input, once, ...exchange }) {
     return replySignedIn(context, exchange, await resetPassword(context, once, input));
+  },
+
+  async requestClaimCode(context, call) {
+    await countCodeRequest(context, call);
+    await requestClaimCode(context, readContact(call.input));
+  },
+
+  findPlaces: (context, { input }) => findPlaces(context, readContact(input), input.code),
+
+  async acceptPlace(context, { input, once, ...exchange }) {
+    return replySignedIn(context, exchange, await acceptPlace(context, once, input));
   },
 
   async logout(context, call) {

@@ -46,7 +46,14 @@ export async function startSignIn(
   user: User,
   destination: Destination,
 ): Promise<Claims> {
-  const memberId = await memberAt(context, user, destination);
+  return startSignInAs(context, user, await memberAt(context, user, destination));
+}
+
+export async function startSignInAs(
+  context: Context,
+  user: User,
+  memberId: string,
+): Promise<Claims> {
   await rememberMember(context, user.id, memberId);
   const values = { userId: user.id, expiresAt: addDays(context.clock.now(), SIGN_IN_DAYS) };
   const signIn = only(await context.db.insert(signIns).values(values).returning());

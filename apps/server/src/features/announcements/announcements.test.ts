@@ -71,8 +71,8 @@ describe('who gets it', () => {
       { memberId: byPhone.member.id, channel: 'sms', state: 'queued' },
     ]);
     expect(sent.reach).toEqual([
-      { channel: 'email', reached: 0, switchedOff: 1, noAddress: 1 },
-      { channel: 'sms', reached: 1, switchedOff: 0, noAddress: 1 },
+      { channel: 'email', reached: 0, switchedOff: 1, noAddress: 1, notInvited: 0 },
+      { channel: 'sms', reached: 1, switchedOff: 0, noAddress: 1, notInvited: 0 },
     ]);
     expect(preview.items.slice(1)).toEqual(sent.reach);
   });

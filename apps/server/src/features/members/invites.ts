@@ -8,7 +8,7 @@ import { keyset, toPage } from '../../platform/database/paging.ts';
 import { only } from '../../platform/database/queries.ts';
 import { lockInstitution } from '../../platform/institution-lock.ts';
 import { found, Problem } from '../../platform/problem.ts';
-import { invites } from './tables.ts';
+import { invites, members } from './tables.ts';
 
 type InviteRow = typeof invites.$inferSelect;
 type Author = Pick<Caller, 'institutionId' | 'memberId'>;
@@ -16,16 +16,17 @@ type Author = Pick<Caller, 'institutionId' | 'memberId'>;
 /** Without 0, O, 1, I and L, which people confuse. */
 const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 const INVITE_DAYS = 14;
+const DESK_CODE_DAYS = 7;
 const NEVER = new Date('9999-12-31');
 
-function newCode(): string {
+export function newCode(): string {
   return Array.from({ length: 8 }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 }
 
 async function insertCode(
   { db }: Context,
   { institutionId, memberId }: Author,
-  terms: Pick<InviteRow, 'role' | 'expiresAt' | 'isJoinCode'>,
+  terms: Pick<InviteRow, 'role' | 'expiresAt' | 'isJoinCode'> & { memberId?: string },
 ): Promise<string> {
   const values = { ...terms, institutionId, createdBy: memberId, code: newCode() };
   return only(await db.insert(invites).values(values).returning()).id;
@@ -35,6 +36,7 @@ function invitesOf(caller: Caller): SQL | undefined {
   return and(
     eq(invites.institutionId, caller.institutionId),
     not(invites.isJoinCode),
+    isNull(invites.memberId),
     caller.role === 'admin' ? undefined : eq(invites.createdBy, caller.memberId),
   );
 }
@@ -102,4 +104,31 @@ export async function replaceJoinCode(context: Context, author: Author): Promise
   await lockInstitution(context, author.institutionId);
   await removeJoinCode(context, author.institutionId);
   await insertCode(context, author, { role: 'participant', expiresAt: NEVER, isJoinCode: true });
+}
+
+function deskCodeOf({ institutionId }: Caller, memberId: string): SQL | undefined {
+  return and(eq(invites.institutionId, institutionId), eq(invites.memberId, memberId));
+}
+
+export async function replaceDeskCode(
+  context: Context,
+  caller: Caller,
+  memberId: string,
+): Promise<void> {
+  const { db, clock } = context;
+  await lockInstitution(context, caller.institutionId);
+  const thisMember = and(eq(members.id, memberId), eq(members.institutionId, caller.institutionId));
+  const { userId, role } = found(await db.select().from(members).where(thisMember));
+  if (userId) throw new Problem('already_claimed');
+  await db.delete(invites).where(deskCodeOf(caller, memberId));
+  const expiresAt = addDays(clock.now(), DESK_CODE_DAYS);
+  await insertCode(context, caller, { role, expiresAt, isJoinCode: false, memberId });
+}
+
+export async function readDeskCode(
+  { db }: Context,
+  caller: Caller,
+  memberId: string,
+): Promise<InviteRow> {
+  return found(await db.select().from(invites).where(deskCodeOf(caller, memberId)));
 }

@@ -6,6 +6,7 @@ import { only } from '../../platform/database/queries.ts';
 import { Problem } from '../../platform/problem.ts';
 import type { User } from '../accounts/tables.ts';
 import { createInstitution } from '../institutions/settings.ts';
+import { claimPlace } from './claim.ts';
 import { isUsable, replaceJoinCode } from './invites.ts';
 import { invites, members, type MemberRow } from './tables.ts';
 
@@ -67,14 +68,22 @@ export async function joinByCode(context: Context, user: User, code: string): Pr
   const [invite] = await db.select().from(invites).where(usable);
   if (!invite) throw new Problem('invite_invalid', { field: 'inviteCode' });
 
-  const { institutionId, role } = invite;
-  const member = await findOwnMember(context, user, institutionId);
-  if (member && !outranks(role, member.role)) return member.id;
-
-  if (!invite.isJoinCode) {
+  async function useUp(): Promise<void> {
     const used = await db.update(invites).set({ usedBy: user.id }).where(usable);
     if (!used.rowCount) throw new Problem('invite_invalid', { field: 'inviteCode' });
   }
+
+  const { institutionId, role, memberId } = invite;
+  if (memberId) {
+    await claimPlace(context, user, { institutionId, memberId });
+    await useUp();
+    return memberId;
+  }
+
+  const member = await findOwnMember(context, user, institutionId);
+  if (member && !outranks(role, member.role)) return member.id;
+
+  if (!invite.isJoinCode) await useUp();
   if (!member) return addMember(context, user, { institutionId, role });
   await db.update(members).set({ role }).where(eq(members.id, member.id));
   return member.id;

@@ -13,22 +13,26 @@ import { members, type MemberRow } from './tables.ts';
 
 const isOnStaff = ne(members.role, 'participant');
 
-/** The members whom staff may see. */
-export function knownTo({ db }: Context, caller: Caller): SQL | undefined {
-  const inInstitution = eq(members.institutionId, caller.institutionId);
-  if (caller.role === 'admin') return inInstitution;
+function isTaughtBy({ db }: Context, caller: Caller, courseId?: string): SQL {
   const taught = db
     .select({ id: enrollments.memberId })
     .from(enrollments)
     .innerJoin(courses, eq(courses.id, enrollments.courseId))
-    .where(and(managedBy(caller), isEnrolled));
-  return and(inInstitution, or(isOnStaff, inArray(members.id, taught)));
+    .where(and(managedBy(caller), isEnrolled, courseId ? eq(courses.id, courseId) : undefined));
+  return inArray(members.id, taught);
+}
+
+/** The members whom staff may see. */
+export function knownTo(context: Context, caller: Caller): SQL | undefined {
+  const inInstitution = eq(members.institutionId, caller.institutionId);
+  if (caller.role === 'admin') return inInstitution;
+  return and(inInstitution, or(isOnStaff, isTaughtBy(context, caller)));
 }
 
 export async function listMembers(
   context: Context,
   caller: Caller,
-  { group, search, cursor, limit }: InputOf<Contract['members']['list']>,
+  { group, label, courseId, search, cursor, limit }: InputOf<Contract['members']['list']>,
 ): Promise<Page<MemberRow>> {
   const byName = keyset(sql`lower(${members.name})`, members.id);
   const searched = sql`concat_ws(' ', ${members.name}, ${members.email}, ${members.phone})`;
@@ -41,6 +45,8 @@ export async function listMembers(
         isNull(members.deletedAt),
         group === 'staff' ? isOnStaff : undefined,
         group === 'participants' ? eq(members.role, 'participant') : undefined,
+        label ? sql`lower(${members.group}) = lower(${label})` : undefined,
+        courseId ? isTaughtBy(context, caller, courseId) : undefined,
         search ? contains(searched, search) : undefined,
         byName.after(cursor),
       ),

@@ -17,8 +17,8 @@ interface ListedPerson {
 /** Keeps one statement under PostgreSQL's limit on parameters. */
 const ROWS_PER_INSERT = 2000;
 
-function addressesOf({ email, phone }: Pick<ListedPerson, 'email' | 'phone'>): string[] {
-  return [email, phone].filter((address) => address !== null);
+function addressesOf(contacts: Record<string, string | null>): string[] {
+  return Object.values(contacts).filter((address) => address !== null);
 }
 
 /** Gives each person's member, in order. Whoever is there already is left as they are. */
@@ -30,11 +30,17 @@ export async function ensureListedMembers(
   const { db, clock } = context;
   await lockInstitution(context, institutionId);
   const present = await db
-    .select({ id: members.id, email: members.email, phone: members.phone })
+    .select({
+      id: members.id,
+      email: members.email,
+      phone: members.phone,
+      listedEmail: members.listedEmail,
+      listedPhone: members.listedPhone,
+    })
     .from(members)
     .where(and(eq(members.institutionId, institutionId), isNull(members.deletedAt)));
   const idByAddress = new Map(
-    present.flatMap((member) => addressesOf(member).map((address) => [address, member.id])),
+    present.flatMap(({ id, ...contacts }) => addressesOf(contacts).map((address) => [address, id])),
   );
 
   const shared = { institutionId, role: 'participant', createdAt: clock.now() } as const;

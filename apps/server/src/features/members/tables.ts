@@ -20,6 +20,11 @@ export const members = pgTable(
     phone: text(),
     /** A label for reports, such as the company that sends them. */
     group: text(),
+    /** The contacts that staff listed, kept after a claim so that an import still knows them. */
+    listedEmail: text(),
+    listedPhone: text(),
+    /** Until then, someone without a user gets no e-mail or SMS. */
+    invitedAt: instant(),
     notifyEmail: boolean().notNull().default(true),
     notifySms: boolean().notNull().default(true),
     active: boolean().notNull().default(true),
@@ -29,6 +34,12 @@ export const members = pgTable(
   (table) => [
     unique('members_tenant').on(table.institutionId, table.id),
     unique('members_user').on(table.userId, table.institutionId),
+    index('members_unclaimed_email')
+      .on(table.email)
+      .where(sql`${table.userId} is null`),
+    index('members_unclaimed_phone')
+      .on(table.phone)
+      .where(sql`${table.userId} is null`),
     index('members_by_name').on(table.institutionId, sql`lower(${table.name})`, table.id),
   ],
 );
@@ -43,12 +54,15 @@ export const invites = pgTable(
     code: text().notNull().unique(),
     role: text({ enum: roles }).notNull(),
     isJoinCode: boolean().notNull().default(false),
+    /** Makes it a desk code, which claims this listed member. */
+    memberId: uuid(),
     createdBy: uuid().notNull(),
     expiresAt: instant().notNull(),
     usedBy: uuid().references(() => users.id),
   },
   (table) => [
     sameInstitution(table, table.createdBy, members),
+    sameInstitution(table, table.memberId, members),
     uniqueIndex('invites_one_join_code')
       .on(table.institutionId)
       .where(sql`${table.isJoinCode}`),

@@ -1,4 +1,4 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, ne } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { hasChanges } from '../../platform/database/queries.ts';
 import { lockInstitution } from '../../platform/institution-lock.ts';
@@ -14,7 +14,10 @@ async function countOthers({ db }: Context, { id, institutionId }: MemberRow) {
   const others = and(eq(members.institutionId, institutionId), ne(members.id, id), members.active);
   return {
     people: await db.$count(members, others),
-    admins: await db.$count(members, and(others, eq(members.role, 'admin'))),
+    admins: await db.$count(
+      members,
+      and(others, eq(members.role, 'admin'), isNotNull(members.userId)),
+    ),
   };
 }
 
@@ -73,6 +76,8 @@ export async function anonymiseMembers(context: Context, userId: string): Promis
       name: DELETED_NAME,
       email: null,
       phone: null,
+      listedEmail: null,
+      listedPhone: null,
       group: null,
       active: false,
       deletedAt: clock.now(),

@@ -18,6 +18,8 @@ export interface Addressing {
 const isOn = { inApp: sql`true`, email: members.notifyEmail, sms: members.notifySms };
 const address = { inApp: members.id, email: members.email, sms: members.phone };
 const isPresent = sql`${members.active} and ${members.deletedAt} is null`;
+/** Someone whom staff have only listed hears nothing until they are invited. */
+const isInvited = sql`(${members.userId} is not null or ${members.invitedAt} is not null)`;
 
 export function isAddressed({ institutionId, recipients }: Omit<Addressing, 'channels'>): SQL {
   const ids =
@@ -26,7 +28,7 @@ export function isAddressed({ institutionId, recipients }: Omit<Addressing, 'cha
 }
 
 export function isReachable(channel: ChannelName): SQL {
-  return sql`${isPresent} and ${isOn[channel]} and ${address[channel]} is not null`;
+  return sql`${isPresent} and ${isInvited} and ${isOn[channel]} and ${address[channel]} is not null`;
 }
 
 export function addressOn(channel: OutsideChannel): SQL<string | null> {
@@ -45,6 +47,7 @@ export async function measureReach({ db }: Context, addressing: Addressing): Pro
         reached: countWhere(isReachable(channel)),
         switchedOff: countWhere(sql`not ${isOn[channel]}`),
         noAddress: countWhere(sql`${isOn[channel]} and ${address[channel]} is null`),
+        notInvited: countWhere(sql`not ${isInvited} and ${address[channel]} is not null`),
       })
       .from(members)
       .where(isAddressed(addressing));

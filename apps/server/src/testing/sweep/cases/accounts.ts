@@ -1,6 +1,6 @@
 import type { Contract } from '@lectern/core/contract';
 import { PASSWORD, uniqueEmail } from '../../../scenario/people.ts';
-import { foundSchool, publishCourse } from '../../../scenario/school.ts';
+import { foundSchool, listPerson, publishCourse } from '../../../scenario/school.ts';
 import { shareCourse } from '../../../scenario/storefront.ts';
 import { CODE, uniquePhone } from '../../phones.ts';
 import type { Cases } from '../case.ts';
@@ -38,6 +38,23 @@ export const accountCases: Cases<Contract['accounts']> = {
     const email = await registeredEmail(world);
     await visitor.api.accounts.requestReset({ email });
     return { owner: visitor, request: { email, code: CODE, password: 'a new password' } };
+  },
+  async requestClaimCode({ server, admin }) {
+    const { contact } = await listPerson(admin);
+    return { owner: server.visitor, request: contact };
+  },
+  async findPlaces({ server: { visitor }, admin }) {
+    const { contact } = await listPerson(admin);
+    await visitor.api.accounts.requestClaimCode(contact);
+    return { owner: visitor, request: { ...contact, code: CODE } };
+  },
+  async acceptPlace({ server: { visitor }, admin }) {
+    const { id: memberId, contact } = await listPerson(admin);
+    await visitor.api.accounts.requestClaimCode(contact);
+    return {
+      owner: visitor,
+      request: { ...contact, code: CODE, memberId, password: 'a password' },
+    };
   },
   logout: async ({ invite }) => ({ owner: await invite('participant'), request: {} }),
   switchInstitution: ({ participant }) => ({

@@ -1,0 +1,42 @@
+import { contract } from '@lectern/core/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '@/platform/api';
+import { FormSheet } from '@/platform/form-sheet';
+import { useApiForm } from '@/platform/forms';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+
+export function AddPersonSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const form = useApiForm({
+    schema: contract.desk.addPerson.input,
+    defaultValues: { name: '', email: null, phone: null, group: null },
+    submit: (person) => api.desk.addPerson(person),
+    confirmation: t('desk.add.done'),
+    onSuccess: onClose,
+  });
+  const field = { control: form.control, onSubmit: form.submit };
+
+  return (
+    <FormSheet
+      title={t('desk.add.open')}
+      form={form}
+      submitLabel={t('desk.add.submit')}
+      onClose={onClose}
+    >
+      <Text variant="detail">{t('desk.add.note')}</Text>
+      <TextField {...field} name="name" autoCapitalize="words" label={t('accounts.fields.name')} />
+      <TextField {...field} name="email" kind="email" nullable label={t('accounts.fields.email')} />
+      <TextField
+        {...field}
+        name="phone"
+        kind="phone"
+        nullable
+        label={t('accounts.fields.phone')}
+        hint={t('accounts.fields.phoneHint')}
+      />
+      <TextField {...field} name="group" nullable label={t('desk.add.group')} />
+    </FormSheet>
+  );
+}

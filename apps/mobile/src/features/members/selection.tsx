@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EnrolSheet } from '@/features/desk/enrol-sheet';
+import { useInvitation } from '@/features/desk/use-invitation';
+import { useIsOnline } from '@/platform/network';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { Inline, Stack } from '@/ui/layout';
+import { Touchable } from '@/ui/touchable';
+
+interface BoxProps {
+  name: string;
+  checked: boolean;
+  onPress: () => void;
+}
+
+export function SelectionBox({ name, checked, onPress }: BoxProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      aria-label={t('desk.select.person', { name })}
+      onPress={onPress}
+      style={styles.box}
+    >
+      <Icon name={checked ? 'checkbox' : 'square-outline'} size={24} />
+    </Touchable>
+  );
+}
+
+interface ActionsProps {
+  memberIds: string[];
+  onSelectAll: () => void;
+}
+
+export function SelectionActions({ memberIds, onSelectAll }: ActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const invite = useInvitation();
+  const [isEnrolling, setEnrolling] = useState(false);
+  const count = memberIds.length;
+  const disabled = !useIsOnline() || count === 0;
+
+  return (
+    <Stack gap="xs">
+      <Button variant="link" label={t('desk.select.all')} onPress={onSelectAll} />
+      <Inline>
+        <Button
+          grow
+          variant="secondary"
+          label={t('desk.select.invite', { count })}
+          disabled={disabled}
+          onPress={() => void invite(memberIds)}
+        />
+        <Button
+          grow
+          label={t('desk.select.enrol', { count })}
+          disabled={disabled}
+          onPress={() => setEnrolling(true)}
+        />
+      </Inline>
+      {isEnrolling && <EnrolSheet memberIds={memberIds} onClose={() => setEnrolling(false)} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
+});

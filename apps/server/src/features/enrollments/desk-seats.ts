@@ -1,0 +1,55 @@
+import type { DeskMethod } from '@lectern/core/contract/enrollments';
+import { addMinutes } from 'date-fns/addMinutes';
+import { and, eq, or } from 'drizzle-orm';
+import type { Caller, Context } from '../../platform/context.ts';
+import { only } from '../../platform/database/queries.ts';
+import { Problem } from '../../platform/problem.ts';
+import type { CourseRow } from '../courses/tables.ts';
+import { notifyOfEnrollment } from '../notices/enrollments.ts';
+import { recordDeskPayments } from './desk-payments.ts';
+import { lockEnrollment, recordHistory, setStatus } from './seats.ts';
+import { enrollments, isPending } from './tables.ts';
+
+interface Terms {
+  priceMinor: number;
+  method: DeskMethod;
+}
+
+/** Gives the new enrollments' ids. The course is locked, and has a seat for each. */
+export async function seatAtDesk(
+  context: Context,
+  caller: Caller,
+  course: CourseRow,
+  memberIds: string[],
+  { priceMinor, method }: Terms,
+): Promise<string[]> {
+  const now = context.clock.now();
+  const isFree = priceMinor === 0;
+  const shared = {
+    institutionId: course.institutionId,
+    courseId: course.id,
+    priceMinor,
+    currency: course.currency,
+    status: isFree ? 'active' : 'pending_payment',
+    // A paid seat is held only until its payment is recorded, just below.
+    holdExpiresAt: isFree ? null : addMinutes(now, 30),
+    createdAt: now,
+  } as const;
+  const created = await context.db
+    .insert(enrollments)
+    .values(memberIds.map((memberId) => ({ ...shared, memberId })))
+    .returning();
+  await recordHistory(context, created, caller.memberId);
+  if (isFree) await notifyOfEnrollment(context, only(created), memberIds);
+  else await recordDeskPayments(context, caller, created, method);
+  return created.map(({ id }) => id);
+}
+
+export async function cancelAtDesk(context: Context, caller: Caller, id: string): Promise<void> {
+  const which = and(eq(enrollments.id, id), eq(enrollments.institutionId, caller.institutionId));
+  const { enrollment, course } = await lockEnrollment(context, which);
+  if (course.status === 'archived') throw new Problem('course_archived');
+  if (enrollment.status === 'completed') throw new Problem('enrollment_completed');
+  const stands = or(eq(enrollments.status, 'active'), isPending);
+  await setStatus(context, and(which, stands), 'cancelled', caller.memberId);
+}
