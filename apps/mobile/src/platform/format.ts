@@ -13,6 +13,8 @@ export interface Formats {
   dateTime: (instant: Instant) => string;
   /** "19:00", with the zone likewise. */
   time: (instant: Instant) => string;
+  /** A deadline: the time alone if it is today. */
+  until: (instant: Instant) => string;
   /** "Tue 2 Mar", with the year unless it is this one. */
   date: (instant: Instant) => string;
   /** "Tuesday, 2 March" */
@@ -59,8 +61,11 @@ export function formatsFor(institutionZone: string, viewerZone: string): Formats
     return show(instant, isThisYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
   };
 
+  const dateTime = (instant: Instant): string => `${date(instant)}, ${time(instant)}`;
+
   return {
-    dateTime: (instant) => `${date(instant)}, ${time(instant)}`,
+    dateTime,
+    until: (instant) => (date(instant) === date(serverNow()) ? time(instant) : dateTime(instant)),
     time,
     date,
     longDate: (instant) => show(instant, 'EEEE, d MMMM'),

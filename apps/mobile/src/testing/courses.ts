@@ -92,6 +92,8 @@ export function makeEnrollment(status: EnrollmentDetail['status']): EnrollmentDe
     paymentId: null,
     payment: null,
     paidWithoutSeat: false,
+    transferReference: null,
+    paymentInstructions: null,
     createdAt: minutesFromNow(0),
   };
 }

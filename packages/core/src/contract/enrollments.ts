@@ -51,6 +51,10 @@ const enrollmentDetail = enrollment.extend({
   payment: payment.nullable(),
   /** The money came after the seat was gone, and an admin has to decide. */
   paidWithoutSeat: z.boolean(),
+  /** What to quote on a transfer, once that way to pay is chosen. */
+  transferReference: z.string().nullable(),
+  /** Given while a seat is held, where the institution takes transfers. */
+  paymentInstructions: z.string().nullable(),
 });
 export type EnrollmentDetail = z.output<typeof enrollmentDetail>;
 
@@ -80,6 +84,7 @@ export const enrollmentProblems = {
   nothing_to_pay: [409, 'This enrollment has nothing to pay.'],
   already_enrolled: [409, 'This person has a seat in the course already.'],
   own_payment: [403, 'Another admin has to record a payment of your own.'],
+  no_transfer_expected: [409, 'This person has not chosen to pay by transfer.'],
   not_paid: [409, 'This enrollment has not been paid for.'],
 } as const satisfies Problems;
 
@@ -111,6 +116,13 @@ export const enrollments = {
     method: 'DELETE',
     path: '/enrollments/:id/hold',
     summary: 'Give up a seat that I have not paid for',
+    access: 'participant',
+    output: enrollmentDetail,
+  },
+  chooseTransfer: {
+    method: 'POST',
+    path: '/enrollments/:id/transfer',
+    summary: 'Choose to pay by bank transfer, which holds my seat for 3 days',
     access: 'participant',
     output: enrollmentDetail,
   },

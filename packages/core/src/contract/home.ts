@@ -38,6 +38,8 @@ const staffHome = common.extend({
     .nullable(),
   /** Courses in which money came after the seat was gone. Empty for trainers. */
   paidWithoutSeat: z.array(z.object({ courseId: id, courseTitle: z.string(), count: z.int() })),
+  /** Seats held for a bank transfer. 0 for trainers. */
+  transfersToConfirm: z.int(),
 });
 export type StaffHome = z.output<typeof staffHome>;
 

@@ -25,6 +25,11 @@ export function MyCoursesScreen(): ReactNode {
             label={t('participant.mine.title')}
             onPress={() => router.push('/my-progress')}
           />
+          <IconButton
+            icon="receipt-outline"
+            label={t('sales.purchases.title')}
+            onPress={() => router.push('/purchases')}
+          />
         </>
       }
       filter={{ enrolled: true }}

@@ -101,7 +101,9 @@ function Seat(props: { taken: EnrollmentDetail; onHoldAgain: () => void }): Reac
       <EmptyState
         icon="time-outline"
         title={t('enrollments.checkout.lapsed')}
-        message={t('enrollments.checkout.lapsedMessage')}
+        message={t(
+          `enrollments.${enrollment.transferReference ? 'transfer' : 'checkout'}.lapsedMessage`,
+        )}
         action={{ label: t('enrollments.checkout.holdAgain'), onPress: onHoldAgain }}
       />
     );

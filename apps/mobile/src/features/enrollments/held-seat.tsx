@@ -1,4 +1,5 @@
 import type { EnrollmentDetail } from '@lectern/core/contract/enrollments';
+import { priceText } from '@lectern/core/rules/money';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ import { Text } from '@/ui/text';
 import { CheckoutFrame, returnToCourse } from './checkout-frame';
 import { PaymentSheet } from './payment-sheet';
 import { TestPaymentNotice } from './test-payment-notice';
+import { TransferDetails } from './transfer-details';
 
 interface Props {
   enrollment: EnrollmentDetail;
@@ -33,8 +35,11 @@ export function HeldSeat({ enrollment, readAt, heldUntil, now }: Props): ReactNo
   const [isSheetOpen, setSheetOpen] = useState(false);
   const [sentAt, setSentAt] = useState<number>();
   const { id, courseId, priceMinor, currency, payment } = enrollment;
+  const { transferReference: reference, paymentInstructions: instructions } = enrollment;
+  const isByCard = !reference && !instructions;
   const minutesLeft = Math.max(1, differenceInMinutes(heldUntil, now, { roundingMethod: 'round' }));
 
+  const chooseTransfer = useAction(api.enrollments.chooseTransfer);
   const release = useAction(api.enrollments.releaseHold, {
     confirmation: t('enrollments.checkout.gaveUp'),
     onSuccess: () => returnToCourse(courseId),
@@ -43,7 +48,7 @@ export function HeldSeat({ enrollment, readAt, heldUntil, now }: Props): ReactNo
   async function askToGiveUp(): Promise<void> {
     const isSure = await confirm({
       title: t('enrollments.checkout.giveUpTitle'),
-      message: t('enrollments.checkout.giveUpMessage'),
+      message: t(`enrollments.${reference ? 'transfer' : 'checkout'}.giveUpMessage`),
       confirmLabel: t('enrollments.checkout.giveUpConfirm'),
       cancelLabel: t('enrollments.checkout.keepSeat'),
       destructive: true,
@@ -66,18 +71,30 @@ export function HeldSeat({ enrollment, readAt, heldUntil, now }: Props): ReactNo
           {t('enrollments.checkout.offlineMessage')}
         </Text>
       )}
-      <Button
-        icon="card-outline"
-        label={isSent ? t('enrollments.checkout.confirming') : t('enrollments.checkout.payByCard')}
-        busy={isSent}
-        disabled={!isOnline}
-        onPress={() => setSheetOpen(true)}
-      />
+      {isByCard ? (
+        <Button
+          icon="card-outline"
+          label={
+            isSent ? t('enrollments.checkout.confirming') : t('enrollments.checkout.payByCard')
+          }
+          busy={isSent}
+          disabled={!isOnline}
+          onPress={() => setSheetOpen(true)}
+        />
+      ) : (
+        <Button
+          icon="business-outline"
+          label={t('enrollments.transfer.choose')}
+          busy={chooseTransfer.busy}
+          disabled={!isOnline}
+          onPress={() => void chooseTransfer.run({ id })}
+        />
+      )}
     </>
   );
 
   return (
-    <CheckoutFrame courseId={courseId} footer={footer}>
+    <CheckoutFrame courseId={courseId} footer={reference ? undefined : footer}>
       <Stack>
         <HeroCard
           eyebrow={t('enrollments.checkout.total', { currency })}
@@ -85,11 +102,22 @@ export function HeldSeat({ enrollment, readAt, heldUntil, now }: Props): ReactNo
         />
         <Notice
           icon="time-outline"
-          message={t('enrollments.heldUntil', { time: format.time(heldUntil) })}
-          detail={t('enrollments.checkout.minutesLeft', { count: minutesLeft })}
+          message={t('enrollments.heldUntil', { time: format.until(heldUntil) })}
+          detail={
+            isByCard
+              ? t('enrollments.checkout.minutesLeft', { count: minutesLeft })
+              : t(`enrollments.transfer.${reference ? 'awaited' : 'offer'}`)
+          }
         />
-        <TestPaymentNotice />
-        {failure && !isSheetOpen && (
+        {isByCard && <TestPaymentNotice />}
+        {reference && (
+          <TransferDetails
+            reference={reference}
+            amount={priceText(priceMinor, currency)}
+            instructions={instructions}
+          />
+        )}
+        {isByCard && failure && !isSheetOpen && (
           <Notice tone="bad" message={t('enrollments.checkout.lastFailure', { reason: failure })} />
         )}
         <Button

@@ -35,7 +35,7 @@ export function OfferFooter({ course, offer }: Props): ReactNode {
     if (offer === 'closed') return undefined;
     if (!isOnline) return t('enrollments.offer.offline');
     const heldUntil = course.enrollment?.holdExpiresAt;
-    return heldUntil ? t('enrollments.heldUntil', { time: format.time(heldUntil) }) : undefined;
+    return heldUntil ? t('enrollments.heldUntil', { time: format.until(heldUntil) }) : undefined;
   }
   const explanation = explain();
 

@@ -1,6 +1,5 @@
 import type { ParticipantHome } from '@lectern/core/contract/home';
 import { isAfter } from 'date-fns/isAfter';
-import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openCheckout } from '@/features/enrollments/open-checkout';
@@ -18,7 +17,7 @@ export function HeldSeats({ home, now }: { home: ParticipantHome; now: Date }): 
       icon="card-outline"
       message={t('home.held', { course: courseTitle })}
       detail={t('home.heldUntil', {
-        time: isSameDay(until, now) ? format.time(until) : format.dateTime(until),
+        time: format.until(until),
       })}
       onPress={() => openCheckout(courseId)}
     />

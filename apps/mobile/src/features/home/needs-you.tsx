@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToGrade } from '@/features/grading/use-to-grade';
+import { AwaitedTransfers } from '@/features/sales/awaited-transfers';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 
@@ -28,5 +29,10 @@ export function NeedsYou({ home }: { home: StaffHome }): ReactNode {
       />,
     );
   }
-  return cards.length > 0 && <Section title={t('home.needsYou')}>{cards}</Section>;
+  return (
+    <>
+      {cards.length > 0 && <Section title={t('home.needsYou')}>{cards}</Section>}
+      {home.transfersToConfirm > 0 && <AwaitedTransfers count={home.transfersToConfirm} />}
+    </>
+  );
 }

@@ -12,6 +12,7 @@ import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { SwitchRow } from '@/ui/switch-row';
+import { PaymentInstructions } from './payment-instructions';
 
 type Props = Pick<InstitutionSettings, 'payout'>;
 
@@ -19,7 +20,9 @@ export function PayoutPanel({ payout }: Props): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const setPayout = useAction(api.institutions.setPayout);
-  const status = payout.ready ? 'testOnly' : 'notReady';
+  const isReal = Boolean(payout.instructions);
+  const readyAs = isReal ? 'real' : 'testOnly';
+  const status = payout.ready ? readyAs : 'notReady';
 
   return (
     <>
@@ -28,13 +31,14 @@ export function PayoutPanel({ payout }: Props): ReactNode {
         message={t(`settings.payout.${status}`)}
         detail={t(`settings.payout.${status}Detail`)}
       />
+      <PaymentInstructions instructions={payout.instructions} />
       <Columns>
         <Section title={t('settings.payout.ways')}>
           <SwitchRow
             label={t('settings.payout.testCards')}
             detail={t('settings.payout.testCardsDetail')}
             value={payout.testCards}
-            disabled={!payout.testCardsAllowed || !isOnline || setPayout.busy}
+            disabled={isReal || !payout.testCardsAllowed || !isOnline || setPayout.busy}
             onChange={(testCards) => void setPayout.run({ testCards })}
           />
           {!payout.testCardsAllowed && (

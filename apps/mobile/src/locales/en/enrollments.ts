@@ -46,6 +46,20 @@ export const enrollments = {
     offlineMessage: 'Checkout carries on as soon as you are back online.',
     toCourse: 'Back to the course',
   },
+  transfer: {
+    choose: 'Pay by bank transfer',
+    offer: 'Choosing a transfer holds your seat for 3 days.',
+    awaited: 'Quote the reference. You are enrolled once the institution confirms your payment.',
+    giveUpMessage: 'Someone else can then take it. If you have sent the money, keep your seat.',
+    lapsedMessage: 'If you have sent the money, tell the institution: they can still confirm it.',
+    labels: { reference: 'Reference', amount: 'Amount', instructions: 'How to pay' },
+    copy: {
+      reference: 'Copy the reference',
+      amount: 'Copy the amount',
+      instructions: 'Copy the instructions',
+    },
+    copied: 'Copied',
+  },
   card: {
     title: 'Card details',
     number: 'Card number',

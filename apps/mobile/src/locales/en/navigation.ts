@@ -10,6 +10,7 @@ export const navigation = {
   inbox: 'Inbox',
   reports: 'Reports',
   certificates: 'Certificates',
+  sales: 'Sales',
   settings: 'Settings',
   account: 'Account',
   catalogue: 'Catalogue',

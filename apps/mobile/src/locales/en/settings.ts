@@ -33,7 +33,14 @@ export const settings = {
     notReadyDetail: 'Free courses work now. A paid course can be published once you can be paid.',
     testOnly: 'Payout is in test mode',
     testOnlyDetail: 'You can publish paid courses, but no real money is taken.',
-    ways: 'Ways to be paid',
+    real: 'You take bank transfers and cash',
+    realDetail: 'Confirm each payment under Sales. Test cards stay off meanwhile.',
+    transfers: 'Bank transfer and cash',
+    instructions: 'Payment instructions',
+    instructionsHint:
+      'Buyers see these at checkout: your account’s name and number, and where to pay in cash. Saving them switches test cards off. Empty them to stop taking transfers.',
+    saveInstructions: 'Save instructions',
+    ways: 'Trying it out',
     testCards: 'Test cards',
     testCardsDetail:
       'For trying out checkout. Anyone with a test number gets a seat without paying, and it never counts as revenue.',

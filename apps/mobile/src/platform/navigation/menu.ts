@@ -40,6 +40,7 @@ const account: MenuEntry = { href: '/account', label: 'account', icon: 'person-o
 const menus: Record<Role, MenuEntry[]> = {
   admin: [
     ...staffWork,
+    { href: '/sales', label: 'sales', icon: 'cash-outline' },
     { href: '/settings', label: 'settings', icon: 'settings-outline' },
     account,
   ],
@@ -62,6 +63,7 @@ const menus: Record<Role, MenuEntry[]> = {
         '/sessions',
         '/my-progress',
         '/my-certificates',
+        '/purchases',
         '/certificates',
       ],
     },

@@ -5,6 +5,7 @@ import type { Caller, Context } from '../../platform/context.ts';
 import { inTransaction } from '../../platform/database/transaction.ts';
 import { found, Problem } from '../../platform/problem.ts';
 import { notifyOfEnrollment } from '../notices/enrollments.ts';
+import { enrollmentAt } from './read.ts';
 import { numberReceipts } from './receipt-numbers.ts';
 import { countSeatsLeft, findSeat, lockEnrollment, setStatus } from './seats.ts';
 import { enrollments, isOpenPayment, isPending, payments, type EnrollmentRow } from './tables.ts';
@@ -86,10 +87,7 @@ export async function handlePaymentReport(outer: Context, report: PaymentReport)
 
 /** An admin's decision on money that came after the seat was gone. */
 export async function giveSeat(context: Context, caller: Caller, id: string): Promise<void> {
-  const { enrollment } = await lockEnrollment(
-    context,
-    and(eq(enrollments.id, id), eq(enrollments.institutionId, caller.institutionId)),
-  );
+  const { enrollment } = await lockEnrollment(context, enrollmentAt(caller, id));
   if (isEnrolled(enrollment)) return;
   if (!enrollment.paidWithoutSeat) throw new Problem('not_paid');
   const seat = await findSeat(context, enrollment);

@@ -7,8 +7,9 @@ import { keyset, toPage } from '../../platform/database/paging.ts';
 import type { ResultOf } from '../../platform/http/router.ts';
 import { found } from '../../platform/problem.ts';
 import { courses } from '../courses/tables.ts';
+import { institutions } from '../institutions/tables.ts';
 import { members } from '../members/tables.ts';
-import { enrollments, payments, takesSeat } from './tables.ts';
+import { enrollments, isPending, payments, takesSeat } from './tables.ts';
 
 type EnrollmentView = ResultOf<Contract['enrollments']['get']>;
 
@@ -21,22 +22,31 @@ function selectEnrollments({ db }: Context) {
       memberName: members.name,
       paymentId: payments.id,
       payment: payments,
+      paymentInstructions: sql<
+        string | null
+      >`case when ${isPending} then ${institutions.paymentInstructions} end`,
       cursor: byName.cursor,
     })
     .from(enrollments)
     .innerJoin(courses, eq(courses.id, enrollments.courseId))
     .innerJoin(members, eq(members.id, enrollments.memberId))
+    .innerJoin(institutions, eq(institutions.id, enrollments.institutionId))
     .leftJoin(payments, eq(payments.enrollmentId, enrollments.id));
 }
 
 /** Sales are for admins, and for the person who pays. */
 function asSeenBy<View extends EnrollmentView>(caller: Caller, view: View): View {
   if (caller.role === 'admin' || view.memberId === caller.memberId) return view;
-  return { ...view, payment: null, paymentId: null };
+  return { ...view, payment: null, paymentId: null, transferReference: null };
 }
 
 export function ownEnrollment(caller: Caller, id: string): SQL | undefined {
   return and(eq(enrollments.id, id), eq(enrollments.memberId, caller.memberId));
+}
+
+/** Any enrollment of the caller's institution, for an admin's routes. */
+export function enrollmentAt({ institutionId }: Caller, id: string): SQL | undefined {
+  return and(eq(enrollments.id, id), eq(enrollments.institutionId, institutionId));
 }
 
 export async function readEnrollment(

@@ -4,6 +4,7 @@ import { ensurePayment, payByTestCard } from './checkout.ts';
 import { ensureEnrollment, releaseHold } from './enrol.ts';
 import { giveSeat } from './payment-events.ts';
 import { listEnrollments, readEnrollment } from './read.ts';
+import { chooseTransfer } from './transfers.ts';
 
 export const enrollmentHandlers: Handlers<Contract['enrollments']> = {
   async enrol(context, { caller, params, once }) {
@@ -18,6 +19,11 @@ export const enrollmentHandlers: Handlers<Contract['enrollments']> = {
 
   async releaseHold(context, { caller, params, once }) {
     await once((inside) => releaseHold(inside, caller, params.id));
+    return readEnrollment(context, caller, params.id);
+  },
+
+  async chooseTransfer(context, { caller, params, once }) {
+    await once((inside) => chooseTransfer(inside, caller, params.id));
     return readEnrollment(context, caller, params.id);
   },
 

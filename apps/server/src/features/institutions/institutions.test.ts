@@ -67,7 +67,12 @@ test("on a public server, test cards need the operator's leave", async () => {
 
   makeServerPublic();
   const { payout } = await admin.api.institutions.settings();
-  expect(payout).toEqual({ ready: false, testCards: false, testCardsAllowed: false });
+  expect(payout).toEqual({
+    ready: false,
+    instructions: null,
+    testCards: false,
+    testCardsAllowed: false,
+  });
   const switchOn = admin.api.institutions.setPayout({ testCards: true });
   expect((await refusal(switchOn)).code).toBe('test_cards_not_allowed');
   expect((await refusal(pay(holder, hold.id))).code).toBe('payments_unavailable');

@@ -1,5 +1,5 @@
 import type { InstitutionSettings } from '@lectern/core/contract/institutions';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Config } from '../../platform/config.ts';
 import type { Caller, Context } from '../../platform/context.ts';
 import { only, prepared } from '../../platform/database/queries.ts';
@@ -15,7 +15,7 @@ function testCardsAllowed(config: Config): boolean {
 
 const findPayout = prepared<{ id: string }>()((db, { id }) =>
   db
-    .select({ testCards: institutions.testCards })
+    .select({ testCards: institutions.testCards, instructions: institutions.paymentInstructions })
     .from(institutions)
     .where(eq(institutions.id, id)),
 );
@@ -24,7 +24,13 @@ export async function readPayout({ db, config }: Context, institutionId: string)
   const chosen = only(await findPayout(db, { id: institutionId }));
   const allowed = testCardsAllowed(config);
   const testCards = allowed && chosen.testCards;
-  return { ready: testCards, testCards, testCardsAllowed: allowed };
+  const { instructions } = chosen;
+  return {
+    ready: testCards || instructions !== null,
+    instructions,
+    testCards,
+    testCardsAllowed: allowed,
+  };
 }
 
 export async function setPayout(
@@ -33,5 +39,21 @@ export async function setPayout(
   { testCards }: { testCards: boolean },
 ): Promise<void> {
   if (testCards && !testCardsAllowed(config)) throw new Problem('test_cards_not_allowed');
-  await db.update(institutions).set({ testCards }).where(eq(institutions.id, caller.institutionId));
+  const takesNoRealMoney = testCards ? isNull(institutions.paymentInstructions) : undefined;
+  const changed = await db
+    .update(institutions)
+    .set({ testCards })
+    .where(and(eq(institutions.id, caller.institutionId), takesNoRealMoney));
+  if (!changed.rowCount) throw new Problem('real_payout_is_on');
+}
+
+export async function setPaymentInstructions(
+  { db }: Context,
+  caller: Caller,
+  instructions: string | null,
+): Promise<void> {
+  await db
+    .update(institutions)
+    .set({ paymentInstructions: instructions, testCards: instructions ? false : undefined })
+    .where(eq(institutions.id, caller.institutionId));
 }

@@ -2,7 +2,7 @@ import type { Contract } from '@lectern/core/contract';
 import type { Caller, Context } from '../../platform/context.ts';
 import type { Handlers } from '../../platform/http/router.ts';
 import { setLogo } from '../assets/logo.ts';
-import { readPayout, setPayout } from './payout.ts';
+import { readPayout, setPaymentInstructions, setPayout } from './payout.ts';
 import { readInstitution, updateInstitution } from './settings.ts';
 
 async function readSettings(context: Context, { institutionId }: Caller) {
@@ -25,6 +25,11 @@ export const institutionHandlers: Handlers<Contract['institutions']> = {
 
   async setPayout(context, { caller, input }) {
     await setPayout(context, caller, input);
+    return readSettings(context, caller);
+  },
+
+  async setPaymentInstructions(context, { caller, input }) {
+    await setPaymentInstructions(context, caller, input.instructions);
     return readSettings(context, caller);
   },
 };

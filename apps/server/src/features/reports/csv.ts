@@ -22,7 +22,7 @@ function* csvChunks({ header, rows }: Sheet): Generator<string> {
   }
 }
 
-async function sendCsv(response: Response, sheet: Sheet): Promise<void> {
+export async function sendCsv(response: Response, sheet: Sheet): Promise<void> {
   // A name given here would overrule the app's, which tells the course and the period.
   response.attachment().type('text/csv; charset=utf-8');
   await pipeline(Readable.from(csvChunks(sheet)), response);

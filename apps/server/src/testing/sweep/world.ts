@@ -1,4 +1,6 @@
 import type { StaffCourse } from '@lectern/core/contract/courses';
+import { eq } from 'drizzle-orm';
+import { institutions } from '../../features/institutions/tables.ts';
 import type { Person } from '../../scenario/people.ts';
 import { enrol, foundSchool, publishCourse, type School } from '../../scenario/school.ts';
 import type { TestServer } from '../test-server.ts';
@@ -33,6 +35,14 @@ export interface World extends School, Foreigners {
 export async function foundForeignSchool(url: string): Promise<Foreigners> {
   const { admin, invite } = await foundSchool(url, { name: 'Harbour College' });
   return { foreignAdmin: admin, foreignParticipant: await invite('participant') };
+}
+
+/** Behind the API, which would switch off the test cards that other cases pay with. */
+export async function allowTransfers({ server, admin }: World): Promise<void> {
+  await server.context.db
+    .update(institutions)
+    .set({ paymentInstructions: 'IBAN DE02' })
+    .where(eq(institutions.id, admin.member.institutionId));
 }
 
 export async function buildWorld(server: TestServer): Promise<World> {

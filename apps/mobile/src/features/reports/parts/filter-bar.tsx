@@ -19,7 +19,7 @@ import { useReportFilter } from './use-report-filter';
 const ALL = '';
 
 /** The course, the period and the group, on one line at any width. */
-export function FilterBar(): ReactNode {
+export function FilterBar({ withoutGroups }: { withoutGroups?: boolean }): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { filter, setFilter } = useReportFilter();
@@ -45,7 +45,7 @@ export function FilterBar(): ReactNode {
         icon={isWide ? 'calendar-outline' : undefined}
         onPress={() => setOpen('period')}
       />
-      {(groups.length > 0 || filter.group !== undefined) && (
+      {!withoutGroups && (groups.length > 0 || filter.group !== undefined) && (
         <DropButton
           label={t('reports.filter.group')}
           value={filter.group ?? t('reports.filter.allGroups')}

@@ -14,6 +14,9 @@ const MAX_COLUMNS = 10;
 const SHORT_TABLE = 10;
 const LONGEST_WORD = 14;
 
+const REPORT_NOTES =
+  'Late counts as attended. Excused sessions and work, and work that waits for a grade, are left out. A dash means that there is nothing to measure.';
+
 const TONES = new Map([
   ['Complete', 'good'],
   ['Behind', 'warning'],
@@ -111,12 +114,17 @@ interface Letterhead {
 }
 
 export interface Printout {
+  /** A receipt goes without the notes on how a report counts. */
+  kind?: 'receipt';
   title: string;
   subtitle: string;
   sections: Html[];
 }
 
-export function printPage(letterhead: Letterhead, { title, subtitle, sections }: Printout): Html {
+export function printPage(
+  letterhead: Letterhead,
+  { kind, title, subtitle, sections }: Printout,
+): Html {
   const { name, logo, printedOn, timeZone } = letterhead;
   const { primary, onPrimary, primaryEdge } = brandColors(letterhead.primaryColor);
   return html`<!doctype html>
@@ -132,16 +140,13 @@ export function printPage(letterhead: Letterhead, { title, subtitle, sections }:
         <header>
           ${logo && html`<img src="${logo}" alt="" />`}
           <b>${name}</b>
-          <small>Report of ${printedOn}</small>
+          <small>${kind === 'receipt' ? 'Printed on' : 'Report of'} ${printedOn}</small>
         </header>
         <h1>${title}</h1>
         <p>${subtitle}</p>
         ${sections}
         <footer>
-          <p>
-            Late counts as attended. Excused sessions and work, and work that waits for a grade, are
-            left out. A dash means that there is nothing to measure. Times are in ${timeZone}.
-          </p>
+          <p>${kind !== 'receipt' && REPORT_NOTES} Times are in ${timeZone}.</p>
         </footer>
       </body>
     </html>`;

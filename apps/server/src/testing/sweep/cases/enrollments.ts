@@ -4,7 +4,7 @@ import { handlePaymentReport } from '../../../features/enrollments/payment-event
 import { enrol, publishCourse } from '../../../scenario/school.ts';
 import { payUnheard } from '../../late-payment.ts';
 import type { Attempt, Cases } from '../case.ts';
-import type { World } from '../world.ts';
+import { allowTransfers, type World } from '../world.ts';
 
 async function heldSeat({ trainer, participant }: World): Promise<Attempt<{ id: string }>> {
   const course = await publishCourse(trainer, { priceMinor: 4900 });
@@ -24,6 +24,10 @@ export const enrollmentCases: Cases<Contract['enrollments']> = {
     request: { id: (await enrol(participant, course.id)).id },
   }),
   releaseHold: heldSeat,
+  async chooseTransfer(world) {
+    await allowTransfers(world);
+    return heldSeat(world);
+  },
   startPayment: heldSeat,
   async payByTestCard(world) {
     const { owner, request } = await heldSeat(world);

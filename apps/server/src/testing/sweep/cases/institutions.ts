@@ -10,5 +10,9 @@ export const institutionCases: Cases<Contract['institutions']> = {
     owner: admin,
     request: { assetId: await upload(admin, samplePng) },
   }),
-  setPayout: ({ admin }) => ({ owner: admin, request: { testCards: true } }),
+  setPaymentInstructions: ({ admin }) => ({ owner: admin, request: { instructions: null } }),
+  async setPayout({ admin }) {
+    await admin.api.institutions.setPaymentInstructions({ instructions: null });
+    return { owner: admin, request: { testCards: true } };
+  },
 };

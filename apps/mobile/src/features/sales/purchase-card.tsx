@@ -1,0 +1,101 @@
+import { describeCall } from '@lectern/core/client';
+import { contract } from '@lectern/core/contract';
+import type { Purchase, SaleStatus } from '@lectern/core/contract/sales';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { printPage } from '@/features/reports/print/print-page';
+import { useAction } from '@/platform/actions';
+import { http } from '@/platform/api/http';
+import { useFormat } from '@/platform/format';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { joinDetails } from '@/ui/join-details';
+import { Inline, Stack } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import type { Tone } from '@/ui/theme';
+import { useIsWide } from '@/ui/use-is-wide';
+
+const TONES: Record<SaleStatus, Tone> = {
+  awaiting: 'warning',
+  needsSeat: 'bad',
+  paid: 'good',
+  refunded: 'neutral',
+  lapsed: 'neutral',
+};
+
+export function isUnpaid({ status }: Purchase): boolean {
+  return status === 'awaiting' || status === 'lapsed';
+}
+
+async function printReceipt(id: string): Promise<void> {
+  const { data } = await http.request<string>(describeCall(contract.sales.receipt, { id }));
+  await printPage(data);
+}
+
+interface Props {
+  purchase: Purchase;
+  title: string;
+  /** Lines before and after the payment's own. */
+  subtitle?: string;
+  note?: string;
+  /** Buttons beside the receipt's. */
+  children?: ReactNode;
+}
+
+export function PurchaseCard({ purchase, title, subtitle, note, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isWide = useIsWide();
+  const print = useAction(printReceipt, { refresh: false });
+  const { id, status, reference, receiptNumber: number } = purchase;
+  const facts = joinDetails(
+    format.date(purchase.at),
+    t(`sales.methods.${purchase.method}`),
+    number !== null && t('sales.receiptNumber', { number }),
+    reference && t('sales.reference', { reference }),
+  );
+  const buttons = (
+    <Inline gap="sm" wrap justify="flex-end" style={isWide && styles.buttons}>
+      {!isUnpaid(purchase) && (
+        <Button
+          compact
+          variant="secondary"
+          icon="print-outline"
+          label={t('sales.receipt')}
+          accessibilityLabel={t('sales.printReceipt', { about: title })}
+          busy={print.busy}
+          onPress={() => void print.run(id)}
+        />
+      )}
+      {children}
+    </Inline>
+  );
+
+  return (
+    <Card>
+      <Stack gap="sm">
+        <Inline align={isWide ? 'center' : 'flex-start'}>
+          <Stack grow gap="xs">
+            <Text variant="strong">{title}</Text>
+            <Text variant="detail">{[subtitle, facts, note].filter(Boolean).join('\n')}</Text>
+          </Stack>
+          <Stack gap="xs" align="flex-end">
+            <Text variant="strong">{format.money(purchase.amountMinor, purchase.currency)}</Text>
+            <Inline gap="xs">
+              {purchase.isTest && <Badge tone="note" label={t('sales.test')} />}
+              <Badge tone={TONES[status]} label={t(`sales.statuses.${status}`)} />
+            </Inline>
+          </Stack>
+          {isWide && buttons}
+        </Inline>
+        {!isWide && buttons}
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { width: 220 },
+});

@@ -1,0 +1,148 @@
+import { eq } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import { enrol, foundSchool, publishCourse } from '../../scenario/school.ts';
+import { orderByTransfer, takeTransfers } from '../../scenario/transfers.ts';
+import { outcomesOf, serverForTests } from '../../testing/api-tests.ts';
+import { members } from '../members/tables.ts';
+
+const { url, clock, context } = await serverForTests();
+
+/** A course at 49 euros that is sold by transfer, and two people who want it. */
+async function shop(fields = {}) {
+  const school = await foundSchool(url);
+  await takeTransfers(school.admin);
+  const { id } = await publishCourse(school.admin, { priceMinor: 4900, capacity: 1, ...fields });
+  const buyer = await school.invite('participant', { name: 'Mina Okafor' });
+  return { ...school, id, buyer, rival: await school.invite('participant', { name: 'Tomas' }) };
+}
+
+const confirm = ({ api }, { id }, method = 'transfer') => api.sales.confirm({ id, method });
+const textAt = async ({ http }, path) => (await http.get(path)).data;
+const statusOf = async ({ api }, { id }) => (await api.enrollments.get({ id })).status;
+const listed = async ({ api }, filter = {}) => (await api.sales.list(filter)).items;
+const revenue = async ({ api }) =>
+  (await api.reports.enrollments({ currency: 'EUR' })).rows.map((row) => row.payment.amountMinor);
+const expectRefused = async (call, code) => expect(await outcomesOf([call])).toEqual({ [code]: 1 });
+
+test('payment instructions are payout, and switch test cards off', async () => {
+  const { admin, buyer, id } = await shop();
+  const { payout } = await admin.api.institutions.settings();
+  expect(payout).toMatchObject({ ready: true, testCards: false });
+  await expectRefused(admin.api.institutions.setPayout({ testCards: true }), 'real_payout_is_on');
+  await expectRefused(enrol(buyer, id), 'payments_unavailable');
+
+  const emptied = await admin.api.institutions.setPaymentInstructions({ instructions: ' ' });
+  expect(emptied.payout).toMatchObject({ ready: false, instructions: null });
+});
+
+test('a transfer holds the seat for 3 days, however often it is chosen', async () => {
+  const { admin, buyer, rival, id } = await shop();
+  const order = await orderByTransfer(buyer, id);
+  expect(order).toMatchObject({
+    payment: null,
+    paymentInstructions: expect.stringMatching('IBAN'),
+  });
+  expect(Date.parse(order.holdExpiresAt) - context.clock.now().getTime()).toBe(259_200_000);
+
+  clock.advance({ hours: 71, minutes: 59 });
+  expect(await orderByTransfer(buyer, id)).toEqual(order);
+  await expectRefused(orderByTransfer(rival, id), 'course_full');
+  await expectRefused(buyer.api.sales.receipt({ id: order.id }), 'not_paid');
+  await expectRefused(admin.api.sales.refund({ id: order.id, reason: 'No' }), 'not_paid');
+  expect(await admin.api.home.get()).toMatchObject({ transfersToConfirm: 1 });
+  expect(await revenue(admin)).toEqual([]);
+
+  clock.advance({ minutes: 1 });
+  expect(await listed(admin)).toMatchObject([{ status: 'lapsed' }]);
+  await confirm(admin, order);
+  expect(await statusOf(buyer, order)).toBe('active');
+});
+
+test('two admins at once make one payment, at the frozen price', async () => {
+  const { admin, invite, buyer, id } = await shop();
+  const colleague = await invite('admin');
+  const order = await orderByTransfer(buyer, id);
+  await admin.api.courses.update({ id, priceMinor: 9900 });
+  await Promise.all([confirm(admin, order), confirm(colleague, order)]);
+
+  expect(await listed(admin)).toMatchObject([{ status: 'paid', receiptNumber: 1 }]);
+  expect(await statusOf(buyer, order)).toBe('active');
+  expect(await revenue(admin)).toEqual([4900]);
+});
+
+test('a buyer who has become an admin cannot confirm their own transfer', async () => {
+  const { buyer, id } = await shop();
+  const order = await orderByTransfer(buyer, id);
+  await context.db.update(members).set({ role: 'admin' }).where(eq(members.id, buyer.member.id));
+  await expectRefused(confirm(buyer, order), 'own_payment');
+});
+
+test('money that comes after the seat was gone waits for a decision', async () => {
+  const { admin, buyer, rival, id } = await shop();
+  const order = await orderByTransfer(buyer, id);
+  clock.advance({ hours: 72 });
+  await orderByTransfer(rival, id);
+  expect(await confirm(admin, order)).toMatchObject({ status: 'needsSeat', receiptNumber: 1 });
+
+  await admin.api.sales.refund({ id: order.id, reason: 'The course is full' });
+  expect(await admin.api.home.get()).toMatchObject({ paidWithoutSeat: [] });
+  await expectRefused(admin.api.enrollments.giveSeat({ id: order.id }), 'not_paid');
+});
+
+test('a refund frees the seat, leaves the revenue, and stays on record', async () => {
+  const { admin, buyer, rival, id } = await shop();
+  const order = await orderByTransfer(buyer, id);
+  await confirm(admin, order, 'cash');
+  await admin.api.sales.refund({ id: order.id, reason: 'Moved away' });
+  await admin.api.sales.refund({ id: order.id, reason: 'Twice' });
+
+  expect(await confirm(admin, order)).toMatchObject({
+    status: 'refunded',
+    method: 'cash',
+    recordedByName: 'Deniz Aydın',
+    refundedByName: 'Deniz Aydın',
+    refundReason: 'Moved away',
+  });
+  expect((await buyer.api.courses.get({ id })).enrollment).toBeNull();
+  expect(await revenue(admin)).toEqual([]);
+  expect(await textAt(buyer, `/sales/${order.id}/receipt`)).toContain('Refunded in full');
+  expect((await confirm(admin, await orderByTransfer(rival, id))).receiptNumber).toBe(2);
+
+  const { items } = await buyer.api.sales.purchases({});
+  expect(items).toMatchObject([{ status: 'refunded', receiptNumber: 1 }]);
+  expect(items[0]).not.toHaveProperty('refundReason');
+});
+
+test('currencies and tests are totalled apart, and only real money is numbered', async () => {
+  const { admin, invite } = await foundSchool(url);
+  const buyer = await invite('participant', { name: '=Mina <b>' });
+  const offer = async (priceMinor, currency) =>
+    (await publishCourse(admin, { priceMinor, currency })).id;
+  const tried = await enrol(buyer, await offer(1000, 'EUR'));
+  await takeTransfers(admin);
+  const euros = await orderByTransfer(buyer, await offer(4900, 'EUR'));
+  const yen = await orderByTransfer(buyer, await offer(5000, 'JPY'));
+  await orderByTransfer(buyer, await offer(700, 'EUR'));
+  const paid = await Promise.all([confirm(admin, euros), confirm(admin, yen, 'cash')]);
+
+  expect(paid.map((sale) => sale.receiptNumber).sort()).toEqual([1, 2]);
+  expect((await admin.api.sales.totals({})).totals).toMatchObject([
+    { currency: 'EUR', isTest: false, keptMinor: 4900, awaitedMinor: 700 },
+    { currency: 'JPY', isTest: false, keptMinor: 5000 },
+    { currency: 'EUR', isTest: true, keptMinor: 1000 },
+  ]);
+  const receipt = await textAt(buyer, `/sales/${tried.id}/receipt`);
+  expect(receipt).toContain('Test receipt');
+  expect(receipt).toContain('=Mina &lt;b&gt;');
+
+  const search = euros.transferReference.toLowerCase();
+  expect(await listed(admin, { search })).toMatchObject([{ id: euros.id }]);
+  expect(await listed(admin, { status: 'awaiting' })).toMatchObject([{ amountMinor: 700 }]);
+  expect(await listed(admin, { to: '2020-01-01' })).toEqual([]);
+  const { nextCursor: cursor } = await admin.api.sales.list({ limit: 3 });
+  expect(await listed(admin, { cursor })).toHaveLength(1);
+  const csv = await textAt(admin, '/sales/csv?method=cash');
+  expect(csv.trim().split('\r\n').slice(1)).toEqual([
+    expect.stringContaining("'=Mina <b>,Data Analysis,Paid,5000,JPY,Cash,no"),
+  ]);
+});
