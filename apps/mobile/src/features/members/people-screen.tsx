@@ -27,8 +27,12 @@ export function PeopleScreen(): ReactNode {
   const frame = {
     title,
     toolbar: <ChipGroup tabs label={title} options={tabs} value={tab} onChange={setTab} />,
-    actions: (<><ImportButton />
-      <Button {...invite} compact icon="person-add-outline" label={t('people.invite.open')} /></>),
+    actions: (
+      <>
+        <ImportButton />
+        <Button {...invite} compact icon="person-add-outline" label={t('people.invite.open')} />
+      </>
+    ),
   };
 
   return (

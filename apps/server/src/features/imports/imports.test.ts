@@ -91,6 +91,12 @@ test('each problem is named by its row', async () => {
   );
 });
 
+test('control characters in a name are a problem', async () => {
+  expect((await preview(CLEAN.replace('Zoë', '\x1B[32mZoë'))).rows[0].problem).toMatch(
+    /unreadable/,
+  );
+});
+
 test('a local number needs a country', async () => {
   const other = await foundSchool(server.url);
   expect((await preview(CLEAN, {}, other.admin)).rows[0].problem).toMatch(/country in Settings/);

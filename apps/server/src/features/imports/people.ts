@@ -55,6 +55,7 @@ function readRow({ row, cells }: Line, table: Table, country: string | null): Li
     cells.slice(table.headerWidth ?? cells.length).some(Boolean) &&
       'It has more cells than the header. Put quotation marks around text that holds the separator.',
     !name && 'The name is missing.',
+    /\p{Cc}/u.test(name + group) && 'Remove the unreadable characters.',
     !shortText.safeParse(name).success && 'The name is longer than 80 characters.',
     !shortText.safeParse(group).success && 'The group is longer than 80 characters.',
     !email.value && !phone.value && 'An e-mail address or a phone number is needed.',
