@@ -3,7 +3,7 @@ import { PASSWORD, personAt, register } from '../../scenario/people.ts';
 import { enrol, foundSchool, listPerson, publishCourse } from '../../scenario/school.ts';
 import { outcomesOf, refusal, serverForTests } from '../../testing/api-tests.ts';
 
-const { url, clock, visitor, outbox } = await serverForTests();
+const { url, clock, visitor, outbox, runJobs } = await serverForTests();
 const { accounts } = visitor.api;
 
 const code = '000000';
@@ -119,12 +119,14 @@ test('nothing is sent to a listed person before their invitation', async () => {
   const { id, contact } = await listPerson(admin);
   const course = await publishCourse(admin);
   await admin.api.desk.enrol({ id: course.id, memberIds: [id], priceMinor: 0 });
+  await runJobs();
+  expect(mailTo(contact)).toEqual([]);
+
   const memberIds = [id, admin.member.id];
   expect(await admin.api.desk.invite({ memberIds })).toEqual({ invited: 1 });
   await admin.api.desk.invite({ memberIds });
-  await expect
-    .poll(() => mailTo(contact).map(({ subject }) => subject), { timeout: 5000 })
-    .toEqual(['Your place at Northside Academy']);
+  await runJobs();
+  expect(mailTo(contact)).toMatchObject([{ subject: 'Your place at Northside Academy' }]);
 });
 
 test('an admin who has not claimed their place cannot be the last one', async () => {

@@ -8,7 +8,7 @@ import { excuseEarlierSessions } from '../attendance/excuse.ts';
 import { seatAtDesk } from '../enrollments/desk-seats.ts';
 import { countSeatsLeft, lockSeats } from '../enrollments/seats.ts';
 import { enrollments, takesSeat } from '../enrollments/tables.ts';
-import { isAmong } from '../members/invitations.ts';
+import { assertOwnMembers, isAmong } from '../members/invitations.ts';
 import { members } from '../members/tables.ts';
 
 /** Keeps one statement under PostgreSQL's limit on parameters. */
@@ -24,6 +24,7 @@ export async function enrolAtDesk(
   const { db, clock } = context;
   const course = await lockSeats(context, courseId, managedBy(caller));
   if (course.status !== 'published') throw new Problem('not_on_sale');
+  await assertOwnMembers(context, caller, memberIds);
 
   const ownSeat = and(eq(enrollments.memberId, members.id), eq(enrollments.courseId, courseId));
   const people = await db
@@ -31,7 +32,6 @@ export async function enrolAtDesk(
     .from(members)
     .leftJoin(enrollments, and(ownSeat, takesSeat(clock.now())))
     .where(isAmong(caller, memberIds));
-  if (people.length < new Set(memberIds).size) throw new Problem('not_found');
   const newcomers = people
     .filter(({ role, active, seat }) => role === 'participant' && active && !seat)
     .map(({ id }) => id);

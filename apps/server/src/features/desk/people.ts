@@ -5,7 +5,7 @@ import type { InputOf } from '../../platform/http/router.ts';
 import { Problem } from '../../platform/problem.ts';
 import { readPhone } from '../accounts/addresses.ts';
 import { readInstitution } from '../institutions/settings.ts';
-import { markInvited } from '../members/invitations.ts';
+import { assertOwnMembers, markInvited } from '../members/invitations.ts';
 import { ensureListedMembers } from '../members/listed.ts';
 import { queueMessage } from '../messages/queue.ts';
 
@@ -27,6 +27,7 @@ export async function sendInvitations(
   memberIds: string[],
 ): Promise<number> {
   const { institutionId } = caller;
+  await assertOwnMembers(context, caller, memberIds);
   const recipients = await markInvited(context, caller, memberIds);
   const { name } = await readInstitution(context, institutionId);
   const address = context.config.PUBLIC_URL;

@@ -8,7 +8,7 @@ import { enrollments } from '../enrollments/tables.ts';
 import { institutions } from '../institutions/tables.ts';
 import { members, type MemberRow } from './tables.ts';
 
-export interface Place {
+interface Place {
   memberId: string;
   name: string;
   institutionId: string;
