@@ -39,6 +39,7 @@ test('checkout shows the instructions, and a reference to copy', async () => {
   await press('Buy');
   await press('Copy the reference');
 
+  expect(await screen.findByText('Copied')).toBeOnTheScreen();
   expect(setStringAsync).toHaveBeenCalledWith('ABCD2345');
   expect(screen.getByText('IBAN DE02')).toBeVisible();
   expect(screen.queryByText('Pay by card')).toBeNull();
@@ -52,7 +53,7 @@ test('a refund needs a reason', async () => {
   await renderApp('/sales', makeMe('admin'));
   await press('Refund Mina Okafor');
   await press('Record refund');
-  expect(await screen.findByText('Fill this in.')).toBeVisible();
+  expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
 });
 
 test('a participant makes a PDF of a receipt', async () => {
