@@ -21,8 +21,8 @@ export function SaleCard({ sale }: { sale: Sale }): ReactNode {
     refundedAt &&
       t('sales.refundedBy', {
         date: format.date(refundedAt),
-        name: sale.refundedByName,
-        reason: sale.refundReason,
+        name: sale.refundedByName ?? '',
+        reason: sale.refundReason ?? '',
       }),
   );
 

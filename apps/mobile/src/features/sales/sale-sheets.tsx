@@ -36,7 +36,10 @@ export function ConfirmSheet({ sale, onClose }: Props): ReactNode {
     >
       <ListRow
         title={sale.memberName}
-        detail={joinDetails(sale.courseTitle, t('sales.reference', { reference: sale.reference }))}
+        detail={joinDetails(
+          sale.courseTitle,
+          sale.reference && t('sales.reference', { reference: sale.reference }),
+        )}
       />
       {sale.status === 'lapsed' && <Notice tone="warning" message={t('sales.confirm.lapsed')} />}
       <ChoiceField
