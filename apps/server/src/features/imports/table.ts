@@ -17,7 +17,7 @@ export interface Table {
 
 /** How far down a header is looked for. */
 export const TOP_LINES = 30;
-export const MAX_COLUMNS = 200;
+const MAX_COLUMNS = 200;
 
 const countHeaders = ({ cells }: Line): number => cells.filter(recogniseHeader).length;
 const countFilled = ({ cells }: Line): number => cells.filter(Boolean).length;
