@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { lockInstitution } from '../../platform/institution-lock.ts';
+import { users } from '../accounts/tables.ts';
 import { members } from './tables.ts';
 
 // A listed member was put in by staff, and has no user until someone claims the place.
@@ -32,12 +33,16 @@ export async function ensureListedMembers(
   const present = await db
     .select({
       id: members.id,
-      email: members.email,
+      // Whoever only typed an address at sign-up must not be given its owner's place.
+      email: sql<
+        string | null
+      >`case when ${users.emailProved} is not false then ${members.email} end`,
       phone: members.phone,
       listedEmail: members.listedEmail,
       listedPhone: members.listedPhone,
     })
     .from(members)
+    .leftJoin(users, eq(users.id, members.userId))
     .where(and(eq(members.institutionId, institutionId), isNull(members.deletedAt)));
   const idByAddress = new Map(
     present.flatMap(({ id, ...contacts }) => addressesOf(contacts).map((address) => [address, id])),
