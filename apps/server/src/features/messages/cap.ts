@@ -1,18 +1,22 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
-import { only } from '../../platform/database/queries.ts';
+import { only, prepared } from '../../platform/database/queries.ts';
 import { institutions } from '../institutions/tables.ts';
 import { sendingDays, type Purpose } from './tables.ts';
 
 // Anyone may found an institution, so all but the server's first may send only so much a day.
 
-async function isCapped({ db, config }: Context, institutionId: string): Promise<boolean> {
-  if (config.UNCAPPED_INSTITUTIONS.includes(institutionId)) return false;
-  const [first] = await db
+const findFirst = prepared<object>()((db) =>
+  db
     .select({ id: institutions.id })
     .from(institutions)
     .orderBy(institutions.createdAt, institutions.id)
-    .limit(1);
+    .limit(1),
+);
+
+async function isCapped({ db, config }: Context, institutionId: string): Promise<boolean> {
+  if (config.UNCAPPED_INSTITUTIONS.includes(institutionId)) return false;
+  const [first] = await findFirst(db, {});
   return first?.id !== institutionId;
 }
 

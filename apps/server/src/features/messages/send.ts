@@ -7,7 +7,7 @@ import type { Context } from '../../platform/context.ts';
 import { only } from '../../platform/database/queries.ts';
 import { afterCommit } from '../../platform/database/transaction.ts';
 import { spendAllowance } from './cap.ts';
-import { claimDue, type Claimed } from './claim.ts';
+import { BATCH_SIZE, claimDue, type Claimed } from './claim.ts';
 import { writeMail } from './mail.ts';
 import { deliveries, type Purpose } from './tables.ts';
 
@@ -28,8 +28,8 @@ export function sendSoon(context: Context, channel: OutsideChannel): void {
 export async function sendDue(context: Context, channel: OutsideChannel): Promise<void> {
   while (!context.background.isStopping()) {
     const batch = await claimDue(context, channel);
-    if (batch.length === 0) return;
     await record(context, await sendBatch(context, channel, batch));
+    if (batch.length < BATCH_SIZE) return;
   }
 }
 
