@@ -61,6 +61,10 @@ export const importProblems = {
     413,
     'A list can have at most 20,000 rows and 10 MB. Split it into smaller ones.',
   ],
+  list_far_apart: [
+    400,
+    'This workbook has too many cells, or cells far outside the list. Copy the list into a new workbook.',
+  ],
   list_too_wide: [400, 'A list can have at most 200 columns. Remove those that are not needed.'],
   list_unreadable: [
     400,

@@ -17,7 +17,7 @@ const listOf = (count) =>
     ...Array.from({ length: count }, (_, n) => `P ${n},p${n}@example.com,0770${1_000_000 + n}`),
   ].join('\n');
 
-function workbook(rows) {
+function workbook(rows, { below = '', dimension = 'A1', shared = '' } = {}) {
   const cell = (value, at) =>
     typeof value === 'number'
       ? `<c r="${at}"><v>${value}</v></c>`
@@ -32,10 +32,11 @@ function workbook(rows) {
         '<workbook xmlns:r="r"><sheets><sheet name="A" sheetId="1" r:id="r1"/></sheets></workbook>',
       ),
       'xl/_rels/workbook.xml.rels': strToU8(
-        '<Relationships><Relationship Id="r1" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet" Target="worksheets/sheet1.xml"/></Relationships>',
+        '<Relationships><Relationship Id="r1" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet" Target="worksheets/sheet1.xml"/><Relationship Id="r2" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/sharedStrings" Target="sharedStrings.xml"/></Relationships>',
       ),
+      'xl/sharedStrings.xml': strToU8(`<sst><si><t>${shared}</t></si></sst>`),
       'xl/worksheets/sheet1.xml': strToU8(
-        `<worksheet><sheetData>${xml.join('')}</sheetData></worksheet>`,
+        `<worksheet><dimension ref="${dimension}"/><sheetData>${xml.join('')}${below}</sheetData></worksheet>`,
       ),
     }),
   );
@@ -60,6 +61,40 @@ test.each([
   ],
 ])('a list with %s gives the same person', async (_form, data, row) => {
   expect((await preview(data)).rows).toEqual([{ ...ZOE, group: null, row }]);
+});
+
+const SHEET = [
+  ['Name', 'Email', 'Phone'],
+  [ZOE.name, ZOE.email, ZOE.phone],
+];
+
+test.each([
+  ['in the last corner', '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'],
+  ['far to the right', '<row r="20000"><c r="XFD20000"><v>1</v></c></row>'],
+  ['far down, in a row with no number', '<row><c r="A999999999"><v>1</v></c></row>'],
+  ['missing from a far row', '<row r="999999999"/>'],
+])('a workbook with a cell %s is refused', async (_where, below) => {
+  expect((await refusal(preview(workbook(SHEET, { below })))).code).toBe('list_far_apart');
+});
+
+test('a huge declared dimension and far cells that are only formatted do no harm', async () => {
+  const below = '<row r="1048576"><c r="XFD1048576"/></row>';
+  const { rows } = await preview(workbook(SHEET, { below, dimension: 'A1:XFD1048576' }));
+  expect(rows).toMatchObject([ZOE]);
+});
+
+test('a workbook that repeats one long text past the size limit is refused', async () => {
+  const below = Array.from(
+    { length: 2000 },
+    (_, n) => `<row><c r="A${n + 3}" t="s"><v>0</v></c></row>`,
+  ).join('');
+  const data = workbook(SHEET, { below, shared: 'x'.repeat(30_000) });
+  expect((await refusal(preview(data))).code).toBe('list_too_long');
+});
+
+test('empty cells in pasted rows keep their columns', async () => {
+  const { rows } = await preview(`Group\tName\tEmail\tPhone\n\tAl\t\t07700 900123`);
+  expect(rows).toMatchObject([{ group: null, name: 'Al', email: null, phone: ZOE.phone }]);
 });
 
 test('a code page is asked for, never guessed', async () => {

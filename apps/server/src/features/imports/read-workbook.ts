@@ -1,6 +1,7 @@
 import { unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 import { Problem } from '../../platform/problem.ts';
+import { refuseFarApartCells } from './sheet-extent.ts';
 import { likeness, tidy, type Line } from './table.ts';
 
 const MAX_UNPACKED_BYTES = 40 * 1024 ** 2;
@@ -16,10 +17,20 @@ function withinSize(bytes: Buffer): Buffer {
       return true;
     },
   });
+  refuseFarApartCells(parts);
   return Buffer.from(zipSync(parts, { level: 0 }));
 }
 
 async function readSheets(bytes: Buffer): Promise<{ name: string; lines: Line[] }[]> {
+  // A workbook stores repeated text once, so its size does not bound the text in its cells.
+  let characters = 0;
+  function readCell(cell: unknown): string {
+    const text = String(cell);
+    characters += text.length;
+    if (characters > MAX_UNPACKED_BYTES) throw new Problem('list_too_long');
+    return tidy(text);
+  }
+
   try {
     const sheets = await readXlsxFile(withinSize(bytes));
     return sheets.map(({ sheet, data }) => ({
@@ -27,7 +38,7 @@ async function readSheets(bytes: Buffer): Promise<{ name: string; lines: Line[] 
       lines: data
         .map((cells, index) => ({
           row: index + 1,
-          cells: cells.map((cell) => tidy(String(cell ?? ''))),
+          cells: cells.map((cell) => (cell === null ? '' : readCell(cell))),
         }))
         .filter(({ cells }) => cells.some(Boolean)),
     }));
