@@ -72,6 +72,7 @@ test.each([
   ['in the last corner', '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'],
   ['far to the right', '<row r="20000"><c r="XFD20000"><v>1</v></c></row>'],
   ['far down, in a row with no number', '<row><c r="A999999999"><v>1</v></c></row>'],
+  ['missing from a far row with a prefix', '<row x:r="999999999"/>'],
   ['missing from a far row', '<row r="999999999"/>'],
 ])('a workbook with a cell %s is refused', async (_where, below) => {
   expect((await refusal(preview(workbook(SHEET, { below })))).code).toBe('list_far_apart');
@@ -101,6 +102,15 @@ test('a code page is asked for, never guessed', async () => {
   const data = Buffer.from(CLEAN, 'latin1');
   expect(await refusal(preview(data))).toMatchObject({ code: 'list_encoding', values: { row: 2 } });
   expect((await preview(data, { encoding: 'windows-1252' })).rows).toMatchObject([ZOE]);
+});
+
+test('people above a second, fuller header are not dropped', async () => {
+  const { rows } = await preview(`Name,Email\nAl,al@example.com\n\n${CLEAN}`);
+  expect(rows.map(({ row, problem }) => [row, problem === null])).toEqual([
+    [2, true],
+    [4, false],
+    [5, false],
+  ]);
 });
 
 test('columns can be remapped', async () => {

@@ -7,7 +7,16 @@ const MAX_CELLS = 5_000_000;
 /** A row takes memory even when it is empty. */
 const CELLS_PER_ROW = 4;
 
-function readAddress(address = ''): { row: number; column: number } {
+const withoutPrefix = (name: string): string => name.slice(name.indexOf(':') + 1);
+
+/** The `r` attribute under any prefix, as the reader takes it. */
+function position(attributes: Record<string, string>): string {
+  const found = Object.entries(attributes).filter(([name]) => withoutPrefix(name) === 'r');
+  if (found.length > 1) throw new Problem('list_unreadable');
+  return found[0]?.[1] ?? '';
+}
+
+function readAddress(address: string): { row: number; column: number } {
   const [, letters, digits] = /^([A-Z]{1,3})(\d+)$/.exec(address) ?? [];
   if (!letters) throw new Problem('list_unreadable');
   const column = letters.split('').reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
@@ -19,16 +28,16 @@ function countCells(xml: string): number {
   let lastRow = 0;
   let column = 0;
   let isInSheet = false;
-  const filled = { rows: 0, columns: 0 };
+  const filled = { rows: 0, columns: 1 };
   const parser = new Parser();
   parser.on('openTag', (name, attributes) => {
-    const tag = name.slice(name.indexOf(':') + 1);
+    const tag = withoutPrefix(name);
     if (tag === 'sheetData') isInSheet = true;
     if (!isInSheet) return;
     if (tag === 'row') {
-      lastRow = Math.max(lastRow + 1, Number(attributes().r) || 0);
+      lastRow = Math.max(lastRow + 1, Number(position(attributes())) || 0);
     } else if (tag === 'c') {
-      const address = readAddress(attributes().r);
+      const address = readAddress(position(attributes()));
       lastRow = Math.max(lastRow, address.row);
       column = address.column;
     } else if (tag === 'v' || tag === 'is') {

@@ -32,8 +32,10 @@ export function likeness(lines: Line[]): number {
 function splitAtHeader(lines: Line[]): { header?: Line; body: Line[] } {
   const top = lines.slice(0, TOP_LINES);
   const scores = top.map((line) => (hasContact(line) ? 0 : countHeaders(line)));
-  const best = Math.max(0, ...scores);
   const firstContact = top.findIndex(hasContact);
+  // A fuller header further down must not turn the people above it into a title.
+  const bestAbove = Math.max(0, ...scores.slice(0, Math.max(0, firstContact)));
+  const best = bestAbove > 1 ? bestAbove : Math.max(0, ...scores);
   const recognised = scores.indexOf(best);
   if (best > 1 || (best === 1 && (firstContact < 0 || recognised < firstContact))) {
     return { header: lines[recognised], body: lines.slice(recognised + 1) };
