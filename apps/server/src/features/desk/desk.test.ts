@@ -1,9 +1,11 @@
+import { inArray } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { PASSWORD, personAt, register } from '../../scenario/people.ts';
 import { enrol, foundSchool, listPerson, publishCourse } from '../../scenario/school.ts';
 import { outcomesOf, refusal, serverForTests } from '../../testing/api-tests.ts';
+import { deliveries } from '../messages/tables.ts';
 
-const { url, clock, visitor, outbox, runJobs } = await serverForTests();
+const { url, clock, context, visitor, outbox, runJobs } = await serverForTests();
 const { accounts } = visitor.api;
 
 const code = '000000';
@@ -104,6 +106,14 @@ describe('a desk code', () => {
     expect(await problemOf(login(PASSWORD))).toBe('invite_invalid');
   });
 
+  test.each([{ role: 'admin' }, { active: false }])('ends with the change %o', async (change) => {
+    const { admin, id } = await listed();
+    const { code: inviteCode } = await admin.api.desk.makeCode({ id });
+    await admin.api.members.update({ id, ...change });
+    await admin.api.members.update({ id, active: true });
+    expect(await problemOf(register(url, { inviteCode }))).toBe('invite_invalid');
+  });
+
   test('moves someone who joined by themselves, unless they have a course there', async () => {
     const { admin, invite, id } = await listed();
     const [busy, idle] = [await invite('participant'), await invite('participant')];
@@ -153,6 +163,22 @@ describe('enrolling', () => {
     expect(items).toMatchObject([paid, paid]);
     await admin.api.desk.cancel({ id: items[0].id });
     expect((await admin.api.courses.get({ id })).seatsLeft).toBe(1);
+  });
+
+  test('takes more people than fit one statement, numbers their receipts and tells nobody', async () => {
+    const { admin } = await foundSchool(url);
+    const { id } = await publishCourse(admin);
+    const people = Array.from({ length: 7000 }, (_, n) => `Person,p${n}@crowd.example`);
+    const data = ['Name,E-mail', ...people].join('\n');
+    const { memberIds } = await admin.api.imports.run({}, { data });
+    const enrolling = admin.api.desk.enrol({ id, memberIds, priceMinor: 100 });
+    expect(await enrolling).toEqual({ enrolled: 7000, skipped: 0 });
+
+    expect((await admin.api.sales.totals({})).totals).toMatchObject([{ keptMinor: 700_000 }]);
+    expect((await admin.api.sales.list({ search: '7000' })).items).toMatchObject([
+      { receiptNumber: 7000 },
+    ]);
+    expect(await context.db.$count(deliveries, inArray(deliveries.memberId, memberIds))).toBe(0);
   });
 
   test('excuses a late joiner on request, and People finds them by course and group', async () => {

@@ -110,6 +110,14 @@ function deskCodeOf({ institutionId }: Caller, memberId: string): SQL | undefine
   return and(eq(invites.institutionId, institutionId), eq(invites.memberId, memberId));
 }
 
+export async function removeDeskCode(
+  { db }: Context,
+  caller: Caller,
+  memberId: string,
+): Promise<void> {
+  await db.delete(invites).where(deskCodeOf(caller, memberId));
+}
+
 export async function replaceDeskCode(
   context: Context,
   caller: Caller,
@@ -120,7 +128,7 @@ export async function replaceDeskCode(
   const thisMember = and(eq(members.id, memberId), eq(members.institutionId, caller.institutionId));
   const { userId, role } = found(await db.select().from(members).where(thisMember));
   if (userId) throw new Problem('already_claimed');
-  await db.delete(invites).where(deskCodeOf(caller, memberId));
+  await removeDeskCode(context, caller, memberId);
   const expiresAt = addDays(clock.now(), DESK_CODE_DAYS);
   await insertCode(context, caller, { role, expiresAt, isJoinCode: false, memberId });
 }

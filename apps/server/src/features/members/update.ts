@@ -5,7 +5,7 @@ import { lockInstitution } from '../../platform/institution-lock.ts';
 import { found, Problem } from '../../platform/problem.ts';
 import type { User } from '../accounts/tables.ts';
 import { endFeed } from '../schedule/feeds.ts';
-import { removeJoinCode, revokeInvitesBy } from './invites.ts';
+import { removeJoinCode, removeDeskCode, revokeInvitesBy } from './invites.ts';
 import { members, notes, type MemberRow } from './tables.ts';
 
 const DELETED_NAME = 'Deleted account';
@@ -39,6 +39,8 @@ export async function updateMember(
     throw new Problem('last_admin');
   }
   if (!isAdminNow && (!active || role !== member.role)) await revokeInvitesBy(context, memberId);
+  // A code that was handed out for one role must not open another, nor come back to life.
+  if (!active || role !== member.role) await removeDeskCode(context, caller, memberId);
   if (!active) await endFeed(context, memberId);
   await db.update(members).set({ role, active }).where(thisMember);
 }
