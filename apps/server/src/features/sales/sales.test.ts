@@ -1,8 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { grade, handIn, setHomework } from '../../scenario/homework.ts';
 import { enrol, foundSchool, publishCourse } from '../../scenario/school.ts';
 import { orderByTransfer, takeTransfers } from '../../scenario/transfers.ts';
 import { outcomesOf, serverForTests } from '../../testing/api-tests.ts';
+import { gradersCopy, rosterOf } from '../../testing/homework-class.ts';
 import { members } from '../members/tables.ts';
 
 const { url, clock, context } = await serverForTests();
@@ -111,6 +113,25 @@ test('a refund frees the seat, leaves the revenue, and stays on record', async (
   const { items } = await buyer.api.sales.purchases({});
   expect(items).toMatchObject([{ status: 'refunded', receiptNumber: 1 }]);
   expect(items[0]).not.toHaveProperty('refundReason');
+});
+
+test('graded work outlives a refund, and counts again when its author comes back', async () => {
+  const { admin, buyer, id } = await shop();
+  const order = await orderByTransfer(buyer, id);
+  await confirm(admin, order);
+  const homework = await setHomework(admin, id);
+  const work = await handIn(buyer, homework.id, ['My reading']);
+  await grade(admin, work, [8]);
+
+  await admin.api.sales.refund({ id: order.id, reason: 'Moved away' });
+  await expectRefused(buyer.api.assessments.get({ id: homework.id }), 'not_found');
+  expect(await gradersCopy(admin, work.id)).toMatchObject({
+    scorePct: 80,
+    answers: [{ value: 'My reading' }],
+  });
+
+  await confirm(admin, await orderByTransfer(buyer, id));
+  expect(await rosterOf(admin, homework.id)).toEqual({ 'Mina Okafor': ['graded', 80] });
 });
 
 test('currencies and tests are totalled apart, and only real money is numbered', async () => {
