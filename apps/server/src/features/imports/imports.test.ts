@@ -151,6 +151,7 @@ test.each([
   ['list_empty', 'Name,Email\n'],
   ['list_open_quote', `${CLEAN}"Al,al@example.com\n`],
   ['list_unreadable', Buffer.from('PK\x03\x04 broken')],
+  ['list_unreadable', workbook(SHEET, { below: '<row r="&#57;99999999"/>' })],
   ['list_too_long', listOf(20_001)],
   [
     'list_too_long',

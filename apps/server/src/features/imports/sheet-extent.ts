@@ -35,7 +35,9 @@ function countCells(xml: string): number {
     if (tag === 'sheetData') isInSheet = true;
     if (!isInSheet) return;
     if (tag === 'row') {
-      lastRow = Math.max(lastRow + 1, Number(position(attributes())) || 0);
+      const row = Number(position(attributes()));
+      if (Number.isNaN(row)) throw new Problem('list_unreadable');
+      lastRow = Math.max(lastRow + 1, row);
     } else if (tag === 'c') {
       const address = readAddress(position(attributes()));
       lastRow = Math.max(lastRow, address.row);
