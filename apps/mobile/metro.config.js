@@ -2,11 +2,12 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// These settings are written into the code, and Metro's cache would otherwise keep old values.
+// These settings, and the absolute path of each DOM component, are written into the code. Metro's
+// cache is shared by the whole machine, and would otherwise give old values or another checkout's.
 const publicSettings = Object.entries(process.env).filter(([name]) =>
   name.startsWith('EXPO_PUBLIC_'),
 );
-config.cacheVersion = JSON.stringify(publicSettings.sort());
+config.cacheVersion = JSON.stringify([__dirname, publicSettings.sort()]);
 
 // Metro keeps all that a package re-exports. Of zod, the app needs neither the other languages
 // (English is imported separately) nor the tools that compile and convert schemas.
