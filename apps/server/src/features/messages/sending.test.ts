@@ -26,8 +26,9 @@ async function foundSchoolOf(server, size) {
   const { admin } = await foundSchool(server.url);
   const { institutionId } = admin.member;
   const { rows } = await server.context.db.execute(sql`
-    insert into members (institution_id, role, name, email, phone, created_at)
-    select ${institutionId}, 'participant', 'Person ' || n, n || '@example.com', '+4477009' || n, now()
+    insert into members (institution_id, role, name, email, phone, created_at, invited_at)
+    select ${institutionId}, 'participant', 'Person ' || n, n || '@example.com', '+4477009' || n,
+      now(), now()
     from generate_series(10001, ${10_000 + size}) n returning id`);
   server.clock.advance({ seconds: 1 });
 
