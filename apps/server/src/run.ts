@@ -28,7 +28,7 @@ async function serve(environment: Environment, variation: Variation): Promise<vo
     log,
   );
   const { db } = database;
-  const adapters = { ...createAdapters(config, db, log), ...variation.adapters };
+  const adapters = { ...(await createAdapters(config, db, log)), ...variation.adapters };
   const background = createBackground(log);
 
   try {

@@ -10,9 +10,14 @@ import { createSmsGatewayChannel } from './channels/sms-gateway.ts';
 import { createSmtpChannel } from './channels/smtp.ts';
 import { createLocalGateway } from './payments/local-gateway.ts';
 import { createDiskStorage } from './storage/disk-storage.ts';
+import type { Storage } from './storage/storage.ts';
+
+export async function createStorage(config: Config): Promise<Storage> {
+  return createDiskStorage(path.join(config.DATA_DIR, 'files'));
+}
 
 /** The adapters that the settings ask for. */
-export function createAdapters(config: Config, db: Db, log: Logger): Adapters {
+export async function createAdapters(config: Config, db: Db, log: Logger): Promise<Adapters> {
   const { SMTP_URL, MAIL_FROM, PUBLIC_URL, SMS_GATEWAY_URL, SMS_GATEWAY_TOKEN } = config;
   const from = MAIL_FROM ?? `lectern@${new URL(PUBLIC_URL ?? 'http://localhost').hostname}`;
   return {
@@ -21,7 +26,7 @@ export function createAdapters(config: Config, db: Db, log: Logger): Adapters {
       ? createSmsGatewayChannel(SMS_GATEWAY_URL, SMS_GATEWAY_TOKEN)
       : createLoggingChannel('sms', log),
     payments: createLocalGateway(db),
-    storage: createDiskStorage(path.join(config.DATA_DIR, 'files')),
+    storage: await createStorage(config),
     passwords: createPasswords(),
     newOneTimeCode: () => String(randomInt(1_000_000)).padStart(6, '0'),
   };

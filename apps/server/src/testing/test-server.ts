@@ -66,7 +66,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const clock = createMovableClock(TEST_START, options);
   const outbox: TestServer['outbox'] = { mail: [], sms: [] };
   const adapters: Adapters = {
-    ...createAdapters(config, database.db, log),
+    ...(await createAdapters(config, database.db, log)),
     mail: recordingChannel(outbox.mail),
     sms: recordingChannel(outbox.sms),
     passwords: createPasswords(CHEAPEST_BCRYPT_COST),

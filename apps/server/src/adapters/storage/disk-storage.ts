@@ -1,21 +1,32 @@
-import { createReadStream, mkdirSync } from 'node:fs';
-import { open, readFile, rm } from 'node:fs/promises';
+import { createReadStream, createWriteStream, mkdirSync } from 'node:fs';
+import { open, readFile, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { FileStore } from '@tus/file-store';
 import { MemoryLocker } from '@tus/server';
 import { fileTypeFromFile } from 'file-type';
 import type { Storage } from './storage.ts';
 
+async function sync(name: string, flags: 'r' | 'r+'): Promise<void> {
+  const file = await open(name, flags);
+  await file.sync().finally(() => file.close());
+}
+
 export function createDiskStorage(folder: string): Storage {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   const pathOf = (name: string) => path.join(folder, name);
+
+  async function makeDurable(assetId: string): Promise<void> {
+    await sync(pathOf(assetId), 'r+');
+    // A new file's name is kept in its folder, which Windows cannot sync.
+    if (process.platform !== 'win32') await sync(folder, 'r');
+  }
 
   return {
     uploads: { datastore: new FileStore({ directory: folder }), locker: new MemoryLocker() },
 
     async seal(assetId) {
-      const file = await open(pathOf(assetId), 'r+');
-      await file.sync().finally(() => file.close());
+      await makeDurable(assetId);
       return (await fileTypeFromFile(pathOf(assetId)))?.mime;
     },
 
@@ -31,6 +42,17 @@ export function createDiskStorage(folder: string): Storage {
     read: (assetId) => readFile(pathOf(assetId)),
 
     stream: (assetId) => createReadStream(pathOf(assetId)),
+
+    async write(assetId, bytes) {
+      const draft = pathOf(`${assetId}.draft`);
+      try {
+        await pipeline(bytes, createWriteStream(draft));
+        await rename(draft, pathOf(assetId));
+      } finally {
+        await rm(draft, { force: true });
+      }
+      await makeDurable(assetId);
+    },
 
     async remove(assetId) {
       await rm(pathOf(assetId), { force: true });

@@ -13,5 +13,7 @@ export interface Storage {
   /** The whole of a small file. */
   read(assetId: string): Promise<Buffer>;
   stream(assetId: string): Readable;
+  /** Stores a whole file, durably. If `bytes` fails, nothing is stored. */
+  write(assetId: string, bytes: Readable): Promise<void>;
   remove(assetId: string): Promise<void>;
 }
