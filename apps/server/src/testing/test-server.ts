@@ -9,6 +9,7 @@ import { listen } from '../listen.ts';
 import { createBackground } from '../platform/background.ts';
 import { readConfig, type Environment } from '../platform/config.ts';
 import type { Adapters, Context } from '../platform/context.ts';
+import type { Database } from '../platform/database/open.ts';
 import { createLog } from '../platform/log.ts';
 import { createPasswords } from '../platform/passwords.ts';
 import { createMovableClock, type MovableClock } from '../scenario/clock.ts';
@@ -34,6 +35,8 @@ export interface TestServer {
 export interface TestServerOptions {
   settings?: Environment;
   adapters?: Partial<Adapters>;
+  /** In place of a new one. It is closed with the server. */
+  database?: Database;
   ticking?: boolean;
   /** Without it, rows stand still between requests, and mail and SMS wait for `runJobs`. */
   background?: boolean;
@@ -62,7 +65,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     },
   });
 
-  const database = await openTestDatabase();
+  const database = options.database ?? (await openTestDatabase());
   const clock = createMovableClock(TEST_START, options);
   const outbox: TestServer['outbox'] = { mail: [], sms: [] };
   const adapters: Adapters = {

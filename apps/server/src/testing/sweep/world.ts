@@ -45,8 +45,8 @@ export async function allowTransfers({ server, admin }: World): Promise<void> {
     .where(eq(institutions.id, admin.member.institutionId));
 }
 
-export async function buildWorld(server: TestServer): Promise<World> {
-  const school = await foundSchool(server.url);
+export async function buildWorld(server: TestServer, given?: School): Promise<World> {
+  const school = given ?? (await foundSchool(server.url));
   const trainer = await school.invite('trainer');
   const participant = await school.invite('participant');
   const classmate = await school.invite('participant');
