@@ -23,4 +23,5 @@ CREATE TABLE "room_seats" (
 ALTER TABLE "room_messages" ADD CONSTRAINT "room_messages_seat_id_room_seats_id_fk" FOREIGN KEY ("seat_id") REFERENCES "public"."room_seats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_seats" ADD CONSTRAINT "room_seats_session_id_fk" FOREIGN KEY ("institution_id","session_id") REFERENCES "public"."sessions"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_seats" ADD CONSTRAINT "room_seats_member_id_fk" FOREIGN KEY ("institution_id","member_id") REFERENCES "public"."members"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "room_messages_seat" ON "room_messages" USING btree ("seat_id");
+CREATE INDEX "room_messages_seat" ON "room_messages" USING btree ("seat_id");--> statement-breakpoint
+ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_transfer_reference" UNIQUE("institution_id","transfer_reference");
