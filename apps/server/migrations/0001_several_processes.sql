@@ -1,3 +1,14 @@
+CREATE TABLE "discarded_assets" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "upload_locks" (
+	"asset_id" uuid PRIMARY KEY NOT NULL,
+	"holder" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"is_wanted" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "room_messages" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"seat_id" uuid NOT NULL,
@@ -18,6 +29,12 @@ CREATE TABLE "room_seats" (
 	"taken_at" timestamp (3) with time zone NOT NULL,
 	"held_until" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "room_seats_visit" UNIQUE("session_id","member_id","visit_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer NOT NULL,
+	"expire" bigint
 );
 --> statement-breakpoint
 ALTER TABLE "room_messages" ADD CONSTRAINT "room_messages_seat_id_room_seats_id_fk" FOREIGN KEY ("seat_id") REFERENCES "public"."room_seats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
