@@ -49,11 +49,22 @@ export const newInstitution = institutionFields
 export type NewInstitution = z.output<typeof newInstitution>;
 
 export const institutionProblems = {
+  institutions_closed: [
+    403,
+    'This server takes no new institutions. Join one with an invite code.',
+  ],
   test_cards_not_allowed: [403, 'The operator of this server has not allowed test cards.'],
   real_payout_is_on: [409, 'Test cards stay off while you take real payments.'],
 } as const satisfies Problems;
 
 export const institutions = {
+  creation: {
+    method: 'GET',
+    path: '/institutions/creation',
+    summary: 'Tell whether this server takes a new institution',
+    access: 'public',
+    output: z.object({ open: z.boolean() }),
+  },
   settings: {
     method: 'GET',
     path: '/institution',

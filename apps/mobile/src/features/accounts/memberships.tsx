@@ -16,6 +16,7 @@ import { Section } from '@/ui/section';
 import type { SheetProps } from './account-sheets';
 import { AccountField } from './fields';
 import { blankInstitution } from './new-institution';
+import { useCreationOpen } from './use-creation-open';
 import { useJoinForm } from './use-join-form';
 
 async function moveTo(call: () => Promise<SignedIn>): Promise<void> {
@@ -26,6 +27,7 @@ async function moveTo(call: () => Promise<SignedIn>): Promise<void> {
 export function Memberships(): ReactNode {
   const { t } = useTranslation();
   const { memberships } = useMe();
+  const canCreate = useCreationOpen();
   const [sheet, setSheet] = useState<'join' | 'create'>();
   const close = (): void => setSheet(undefined);
 
@@ -39,11 +41,13 @@ export function Memberships(): ReactNode {
         title={t('accounts.institutions.joinAnother')}
         onPress={() => setSheet('join')}
       />
-      <ListRow
-        icon="add-circle-outline"
-        title={t('accounts.institutions.createAnother')}
-        onPress={() => setSheet('create')}
-      />
+      {canCreate && (
+        <ListRow
+          icon="add-circle-outline"
+          title={t('accounts.institutions.createAnother')}
+          onPress={() => setSheet('create')}
+        />
+      )}
       {sheet === 'join' && <JoinSheet onClose={close} />}
       {sheet === 'create' && <CreateSheet onClose={close} />}
     </Section>

@@ -1,7 +1,7 @@
 import { newInstitution } from '@lectern/core/contract/institutions';
 import { inviteCode } from '@lectern/core/contract/members';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -20,6 +20,7 @@ import { AuthScreen } from './auth-screen';
 import { CredentialFields, newPerson, signUpWith } from './credentials';
 import { AccountField, blankCredentials } from './fields';
 import { blankInstitution } from './new-institution';
+import { useCreationOpen } from './use-creation-open';
 
 const destination = z.discriminatedUnion('goal', [
   z.object({ goal: z.literal('create'), institution: newInstitution }),
@@ -67,11 +68,16 @@ export function RegisterScreen({ invite, newNumber, onBack }: Props): ReactNode 
     submit: createAccount,
     problemFields: { email_taken: 'email', wrong_code: 'code', invite_invalid: 'inviteCode' },
   });
-  const { control } = form;
+  const { control, setValue } = form;
   const [goal, color] = useWatch({
     control,
     name: ['goal', 'institution.primaryColor'],
   });
+
+  const canCreate = useCreationOpen();
+  useEffect(() => {
+    if (!canCreate) setValue('goal', 'join');
+  }, [canCreate, setValue]);
 
   const toSignIn = (): void => router.dismissTo({ pathname: '/sign-in', params: { code: invite } });
 
@@ -79,7 +85,7 @@ export function RegisterScreen({ invite, newNumber, onBack }: Props): ReactNode 
     <ThemeProvider primaryColor={goal === 'create' ? color : null}>
       <AuthScreen
         title={t('accounts.register.title')}
-        subtitle={t('accounts.register.subtitle')}
+        subtitle={t(canCreate ? 'accounts.register.subtitle' : 'accounts.register.joinOnly')}
         back={onBack ?? '/sign-in'}
         otherWay={{
           question: t('accounts.register.haveAccount'),
@@ -93,15 +99,17 @@ export function RegisterScreen({ invite, newNumber, onBack }: Props): ReactNode 
           <CredentialFields form={form} password="newPassword" />
         </Stack>
         <Stack gap="lg">
-          <ChoiceField
-            control={control}
-            name="goal"
-            label={t('accounts.register.institution')}
-            options={[
-              { value: 'create', label: t('accounts.register.create') },
-              { value: 'join', label: t('accounts.register.join') },
-            ]}
-          />
+          {canCreate && (
+            <ChoiceField
+              control={control}
+              name="goal"
+              label={t('accounts.register.institution')}
+              options={[
+                { value: 'create', label: t('accounts.register.create') },
+                { value: 'join', label: t('accounts.register.join') },
+              ]}
+            />
+          )}
           {goal === 'create' ? (
             <>
               <AccountField form={form} name="institution.name" as="institutionName" />

@@ -28,6 +28,7 @@ export const accounts = {
   register: {
     title: 'Create account',
     subtitle: 'Start your own institution, or join one.',
+    joinOnly: 'Join your institution with the code that it gave you.',
     newNumber: 'This number is new to us. Tell us who you are, and the same code signs you up.',
     institution: 'Your institution',
     create: 'Create one',

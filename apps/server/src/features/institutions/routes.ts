@@ -2,6 +2,7 @@ import type { Contract } from '@lectern/core/contract';
 import type { Caller, Context } from '../../platform/context.ts';
 import type { Handlers } from '../../platform/http/router.ts';
 import { setLogo } from '../assets/logo.ts';
+import { isCreationOpen } from './creation.ts';
 import { readPayout, setPaymentInstructions, setPayout } from './payout.ts';
 import { readInstitution, updateInstitution } from './settings.ts';
 
@@ -11,6 +12,8 @@ async function readSettings(context: Context, { institutionId }: Caller) {
 }
 
 export const institutionHandlers: Handlers<Contract['institutions']> = {
+  creation: async (context) => ({ open: await isCreationOpen(context) }),
+
   settings: (context, { caller }) => readSettings(context, caller),
 
   async update(context, { caller, input }) {

@@ -4,6 +4,7 @@ import { eq, getTableColumns } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { hasChanges, only } from '../../platform/database/queries.ts';
 import { logos } from '../assets/tables.ts';
+import { assertCreationOpen } from './creation.ts';
 import { institutions } from './tables.ts';
 
 type InstitutionRow = typeof institutions.$inferSelect;
@@ -15,9 +16,11 @@ function smsSenderFor(name: string): string {
 }
 
 export async function createInstitution(
-  { db, clock }: Context,
+  context: Context,
   { name, primaryColor = '#000000', timeZone = 'UTC', currency = 'USD' }: NewInstitution,
 ): Promise<string> {
+  await assertCreationOpen(context);
+  const { db, clock } = context;
   const smsSender = smsSenderFor(name);
   const values = { name, primaryColor, timeZone, currency, smsSender, createdAt: clock.now() };
   return only(await db.insert(institutions).values(values).returning()).id;

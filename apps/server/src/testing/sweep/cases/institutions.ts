@@ -4,6 +4,7 @@ import { samplePng } from '../../sample-files.ts';
 import type { Cases } from '../case.ts';
 
 export const institutionCases: Cases<Contract['institutions']> = {
+  creation: ({ server }) => ({ owner: server.visitor, request: {} }),
   settings: ({ admin }) => ({ owner: admin, request: {} }),
   update: ({ admin }) => ({ owner: admin, request: { primaryColor: '#1E3A8A' } }),
   setLogo: async ({ admin }) => ({
