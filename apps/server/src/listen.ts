@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
 import { serveLiveRooms } from './features/live/sockets.ts';
@@ -9,6 +10,7 @@ const DRAIN_MS = 10_000;
 
 interface Listener {
   url: string;
+  server: Server;
   /** Takes no new requests, and gives those under way time to finish. */
   close(): Promise<void>;
 }
@@ -31,6 +33,7 @@ export async function listen(app: Express, context: Context): Promise<Listener> 
   const host = ['127.0.0.1', '0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
   return {
     url: `http://${host.includes(':') ? `[${host}]` : host}:${port}`,
+    server,
     async close() {
       const closeIdle = setInterval(() => server.closeIdleConnections(), 50);
       const giveUp = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
