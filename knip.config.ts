@@ -3,7 +3,7 @@ import type { KnipConfig } from 'knip';
 export default {
   workspaces: {
     '.': {
-      entry: ['scripts/check-*', 'bench/main.ts'],
+      entry: ['scripts/check-*', 'scripts/test-install.ts', 'bench/main.ts'],
       // Run by scripts/check.js, where knip does not look for commands.
       ignoreDependencies: ['prettier'],
     },

@@ -9,7 +9,7 @@ export const SERVER_BUILD = path.join(SERVER, 'dist');
 export function ensureServerBuilt() {
   return ensureFresh({
     root: ROOT,
-    sources: ['package-lock.json', 'packages/core', 'apps/server'],
+    sources: ['package{,-lock}.json', 'packages/core', 'apps/server'],
     output: SERVER_BUILD,
     build: () => {
       console.log('Building the server…');

@@ -16,12 +16,14 @@ async function build() {
 }
 
 /**
- * The server runs in this process, so that signals reach it.
- * @param {string} entry
+ * Runs the `lectern` command in this process, so that signals reach it.
+ * @type {Command}
  */
-async function serve(entry) {
-  await build();
-  await import(pathToFileURL(path.join(SERVER_BUILD, entry)).href);
+async function lectern(args) {
+  const [name = 'start'] = args;
+  await (['start', 'demo'].includes(name) ? build() : ensureServerBuilt());
+  process.argv.splice(2, Infinity, ...args);
+  await import(pathToFileURL(path.join(SERVER_BUILD, 'main.js')).href);
 }
 
 /** @type {Command} */
@@ -41,8 +43,9 @@ function exportPhones(args) {
 
 /** @type {Record<string, Command>} */
 export const commands = {
-  start: () => serve('main.js'),
-  demo: () => serve('demo.js'),
+  start: () => lectern(['start']),
+  demo: () => lectern(['demo']),
+  lectern,
   dev: develop,
   build,
   bench,
@@ -52,6 +55,7 @@ export const commands = {
   'test:api': testApi,
   'test:app': testApp,
   'test:e2e': testInBrowser,
+  'test:install': (args) => run('tsx', ['scripts/test-install.ts', ...args]),
   'export:phones': exportPhones,
   'db:generate': (args) => run('drizzle-kit', ['generate', ...args], { cwd: SERVER }),
 };
