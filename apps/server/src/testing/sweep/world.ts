@@ -45,11 +45,18 @@ export async function allowTransfers({ server, admin }: World): Promise<void> {
     .where(eq(institutions.id, admin.member.institutionId));
 }
 
-export async function buildWorld(server: TestServer, given?: School): Promise<World> {
-  const school = given ?? (await foundSchool(server.url));
+/** The benchmark brings its own, from a large class. */
+interface GivenPeople {
+  school?: School;
+  participant?: Person;
+  classmate?: Person;
+}
+
+export async function buildWorld(server: TestServer, given: GivenPeople = {}): Promise<World> {
+  const school = given.school ?? (await foundSchool(server.url));
   const trainer = await school.invite('trainer');
-  const participant = await school.invite('participant');
-  const classmate = await school.invite('participant');
+  const participant = given.participant ?? (await school.invite('participant'));
+  const classmate = given.classmate ?? (await school.invite('participant'));
 
   async function newCourse(): Promise<StaffCourse> {
     const course = await publishCourse(trainer);
