@@ -1,24 +1,31 @@
 import { statSync } from 'node:fs';
+import type { Page } from '@playwright/test';
 import { button } from './support/controls.ts';
 import { shown } from './support/course-steps.ts';
-import { enrol, expect, FIRST_SESSION, publishCourse, test } from './support/fixtures.ts';
+import { enrol, expect, FIRST_SESSION, publishCourse, test as base } from './support/fixtures.ts';
 import { allowDevicesOnLoopback, received } from './support/live-steps.ts';
+
+/** A lesson at its start. Mina has the test's `page`, and the trainer one of their own. */
+const test = base.extend<{ lesson: { trainer: Page; enterBoth: () => Promise<unknown> } }>({
+  async lesson({ page, browser, school, server, openAs }, provide) {
+    const { id, sessions } = await publishCourse(school.admin);
+    const room = `/sessions/${sessions[0]?.id}/room`;
+    const mina = await school.invite('participant', { name: 'Mina' });
+    await enrol(mina, id);
+    server.clock.set(FIRST_SESSION);
+    const trainer = await browser.newPage();
+    await Promise.all([page, trainer].map(allowDevicesOnLoopback));
+    const enterBoth = () => Promise.all([openAs(school.admin, room, trainer), openAs(mina, room)]);
+    await provide({ trainer, enterBoth });
+    await trainer.close();
+  },
+});
 
 test('two browsers see and hear each other, the trainer mutes, and the recording plays', async ({
   page,
-  browser,
-  school,
-  server,
-  openAs,
+  lesson: { trainer, enterBoth },
 }) => {
-  const { id, sessions } = await publishCourse(school.admin);
-  const room = `/sessions/${sessions[0]?.id}/room`;
-  const mina = await school.invite('participant', { name: 'Mina' });
-  await enrol(mina, id);
-  server.clock.set(FIRST_SESSION);
-  const trainer = await browser.newPage();
-  await Promise.all([page, trainer].map(allowDevicesOnLoopback));
-  await Promise.all([openAs(school.admin, room, trainer), openAs(mina, room)]);
+  await enterBoth();
 
   await button(trainer, 'Record').click();
   await expect(shown(page, /are being recorded/)).toBeVisible();
@@ -105,27 +112,16 @@ test('a recording that cannot be uploaded is downloaded, also after leaving', as
 
 test('someone who refuses the camera and microphone still sees and hears the trainer', async ({
   page,
-  browser,
-  school,
-  server,
-  openAs,
+  lesson: { trainer, enterBoth },
 }) => {
-  const { id, sessions } = await publishCourse(school.admin);
-  const room = `/sessions/${sessions[0]?.id}/room`;
-  const mina = await school.invite('participant', { name: 'Mina' });
-  await enrol(mina, id);
-  server.clock.set(FIRST_SESSION);
-  const trainer = await browser.newPage();
-  await Promise.all([page, trainer].map(allowDevicesOnLoopback));
   await page.addInitScript(() => {
     navigator.mediaDevices.getUserMedia = () =>
       Promise.reject(new DOMException('Refused', 'NotAllowedError'));
   });
-  await Promise.all([openAs(school.admin, room, trainer), openAs(mina, room)]);
+  await enterBoth();
 
   await expect(shown(page, 'You are listening only')).toBeVisible();
   await expect.poll(async () => (await received(page)).frames).toBeGreaterThan(10);
   await expect.poll(async () => (await received(page)).energy).toBeGreaterThan(0.001);
   expect((await received(trainer)).bytes).toBe(0);
-  await trainer.close();
 });

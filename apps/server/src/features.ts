@@ -22,6 +22,7 @@ import { homeHandlers } from './features/home/routes.ts';
 import { importHandlers } from './features/imports/routes.ts';
 import { institutionHandlers } from './features/institutions/routes.ts';
 import { libraryHandlers } from './features/library/routes.ts';
+import { liveJobs } from './features/live/jobs.ts';
 import { liveHandlers } from './features/live/routes.ts';
 import { materialFileUse } from './features/materials/files.ts';
 import { materialHandlers } from './features/materials/routes.ts';
@@ -47,6 +48,7 @@ import type { AssetUse, Context } from './platform/context.ts';
 import type { AllHandlers } from './platform/http/router.ts';
 import type { Job } from './platform/jobs.ts';
 import { forgetOldKeys } from './platform/once.ts';
+import { forgetEndedLimits } from './platform/rate-limits.ts';
 
 // What the features give to the platform.
 
@@ -88,11 +90,13 @@ export const jobs: Job<Context>[] = [
   ...announcementJobs,
   ...assetJobs,
   ...enrollmentJobs,
+  ...liveJobs,
   ...reminderJobs,
   ...submissionJobs,
   ...syllabusJobs,
   ...messageJobs,
   { name: 'forget-idempotency-keys', cron: '27 * * * *', run: forgetOldKeys },
+  { name: 'forget-ended-rate-limits', cron: '47 * * * *', run: forgetEndedLimits },
 ];
 
 export const assetUses: AssetUse[] = [

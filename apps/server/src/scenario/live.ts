@@ -29,7 +29,7 @@ interface Options {
 
 export function knock(
   url: string,
-  { token, member }: Person,
+  { token, member }: Pick<Person, 'token' | 'member'>,
   sessionId: string,
   { visitId = randomUUID(), carriesMedia = false, headers }: Options = {},
 ): RoomVisit {

@@ -1,56 +1,58 @@
-import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
-import { socketQuery } from '@lectern/core/contract/live';
+import { SOCKET_PATH, socketQuery, type ServerMessage } from '@lectern/core/contract/live';
 import { isStaff } from '@lectern/core/contract/route';
 import { roomClosesAt } from '@lectern/core/rules/room';
 import { and, eq } from 'drizzle-orm';
-import type { WebSocket } from 'ws';
 import type { Context } from '../../platform/context.ts';
 import { inTransaction } from '../../platform/database/transaction.ts';
 import { admitCaller } from '../../platform/http/caller.ts';
 import { assertOwnOrigin } from '../../platform/http/tokens.ts';
-import { found, Problem } from '../../platform/problem.ts';
+import { Problem } from '../../platform/problem.ts';
 import { enrollments, isEnrolled } from '../enrollments/tables.ts';
-import { members } from '../members/tables.ts';
 import { findOpenRoom, joinSession } from '../sessions/join.ts';
+import type { SessionView } from '../sessions/read.ts';
 import { recordEntry } from './presence.ts';
-import { assertPlaceFor, occupantsOf, seat, send, type Occupant } from './rooms.ts';
+import { changeRoom, changeRoomFrom, takeSeat, type Seat } from './seats.ts';
 
-export interface Connection {
-  socket: WebSocket;
-  request: IncomingMessage;
-  query: URLSearchParams;
+export interface Occupant extends Seat {
+  /** The room's closing time, as this socket last saw it. */
+  closesAt: Date;
 }
 
-export async function admit(context: Context, connection: Connection): Promise<Occupant> {
-  const { socket, request } = connection;
-  const { db, config } = context;
+function closingTimeOf({ meetingUrl, startsAt, durationMin }: SessionView): Date {
+  if (meetingUrl || !startsAt) throw new Problem('room_closed');
+  return roomClosesAt(startsAt, durationMin);
+}
+
+export async function admit(
+  context: Context,
+  request: IncomingMessage,
+): Promise<{ occupant: Occupant; welcome: ServerMessage }> {
   assertOwnOrigin(context, request);
   const caller = await admitCaller(context, request, 'member');
-  const query = socketQuery.safeParse(Object.fromEntries(connection.query)).data;
+  const search = new URLSearchParams(request.url?.slice(SOCKET_PATH.length));
+  const query = socketQuery.safeParse(Object.fromEntries(search)).data;
   if (!query) throw new Problem('invalid_input');
-  const { sessionId, visitId, memberId, carriesMedia } = query;
+  const { visitId, memberId, carriesMedia } = query;
   if (memberId !== caller.memberId) throw new Problem('member_mismatch');
-
-  const session = await inTransaction(context, (inside) => joinSession(inside, caller, sessionId));
-  if (session.meetingUrl || !session.startsAt) throw new Problem('room_closed');
   const teaches = isStaff(caller.role);
-  const { name } = found(
-    await db.select({ name: members.name }).from(members).where(eq(members.id, memberId)),
-  );
-  const inClass = and(eq(enrollments.courseId, session.courseId), isEnrolled);
-  const classSize = teaches ? await db.$count(enrollments, inClass) : null;
 
-  const silent = { microphone: false, camera: false, recording: false };
-  const peer = { ...silent, id: randomUUID(), name, teaches, carriesMedia };
-  const closesAt = roomClosesAt(session.startsAt, session.durationMin);
-  const occupant = { caller, sessionId, visitId, socket, peer, closesAt };
-  assertPlaceFor(occupant);
-  if (!teaches) await recordEntry(context, occupant, closesAt);
+  // One transaction, so that whoever is turned away is not marked present.
+  return inTransaction(context, async (inside) => {
+    const session = await joinSession(inside, caller, query.sessionId);
+    const closesAt = closingTimeOf(session);
+    const wanted = { caller, sessionId: session.id, visitId, teaches, carriesMedia };
+    const seat = await changeRoom(inside, session.id, () => takeSeat(inside, wanted));
+    if (!teaches) await recordEntry(inside, seat, closesAt);
 
-  send(socket, { type: 'welcome', selfId: peer.id, iceServers: config.ICE_SERVERS, classSize });
-  seat(occupant);
-  return occupant;
+    const inClass = and(eq(enrollments.courseId, session.courseId), isEnrolled);
+    const classSize = teaches ? await inside.db.$count(enrollments, inClass) : null;
+    const iceServers = context.config.ICE_SERVERS;
+    return {
+      occupant: { ...seat, closesAt },
+      welcome: { type: 'welcome', selfId: seat.id, iceServers, classSize },
+    };
+  });
 }
 
 /** Refuses after a sign-out, a deactivation, a change of role, a refund or the room's close. */
@@ -59,15 +61,12 @@ export async function assertStillAdmitted(
   request: IncomingMessage,
   occupant: Occupant,
 ): Promise<void> {
-  const { sessionId, peer } = occupant;
-  const caller = await admitCaller(context, request, peer.teaches ? 'staff' : 'participant');
-  const { meetingUrl, startsAt, durationMin } = await findOpenRoom(context, caller, sessionId);
-  if (meetingUrl || !startsAt) throw new Problem('room_closed');
+  const { sessionId, teaches } = occupant;
+  const caller = await admitCaller(context, request, teaches ? 'staff' : 'participant');
+  const closesAt = closingTimeOf(await findOpenRoom(context, caller, sessionId));
 
   // A lesson that is made longer while it runs is measured to its new close.
-  const closesAt = roomClosesAt(startsAt, durationMin);
-  const hasMoved = closesAt.getTime() !== occupant.closesAt.getTime();
-  if (!hasMoved || peer.teaches || !occupantsOf(sessionId).includes(occupant)) return;
+  if (teaches || closesAt.getTime() === occupant.closesAt.getTime()) return;
   occupant.closesAt = closesAt;
-  await recordEntry(context, occupant, closesAt);
+  await changeRoomFrom(context, occupant, (inside) => recordEntry(inside, occupant, closesAt));
 }

@@ -8,6 +8,7 @@ import type { Person } from '../../scenario/people.ts';
 import { enrol, FIRST_SESSION, foundSchool, publishCourse } from '../../scenario/school.ts';
 import { refusal, serverForTests } from '../../testing/api-tests.ts';
 import { enrollments } from '../enrollments/tables.ts';
+import { roomSeats } from './tables.ts';
 
 const ICE_SERVERS = [{ urls: 'turn:turn.example.com', username: 'lectern', credential: 'secret' }];
 const server = await serverForTests({ settings: { ICE_SERVERS: JSON.stringify(ICE_SERVERS) } });
@@ -37,6 +38,7 @@ async function lesson(priceMinor = 0) {
     enter: (person: Person, options?: Options) => enterRoom(server.url, person, id, options),
     refusalOf: (person: Person, options?: Options) =>
       reasonOut(knock(server.url, person, id, options)),
+    statusOfSession: async () => (await admin.api.sessions.get({ id })).status,
     focusPct: async () => (await admin.api.reports.summary({ courseId: course.id })).focusPct,
   };
 }
@@ -213,6 +215,37 @@ describe('in the room', () => {
     const again = await enter(mina);
     again.send({ ...on, recording: true });
     expect(await reasonOut(again)).toBe('not_allowed');
+  });
+
+  test('the session is live while a trainer is in its room', async () => {
+    const { id, admin, mina, enter, statusOfSession } = await lesson();
+    await enter(mina);
+    expect(await statusOfSession()).toBe('scheduled');
+    const trainer = await enter(admin);
+    expect(await statusOfSession()).toBe('live');
+    trainer.send({ type: 'leave' });
+    await once(trainer.socket, 'close');
+    expect(await statusOfSession()).toBe('scheduled');
+    await enter(admin);
+    await admin.api.live.end({ id });
+    expect(await statusOfSession()).toBe('ended');
+  });
+
+  test('a seat that nobody renews is given up, and then cleared', async () => {
+    const { id, admin, mina, enter } = await lesson();
+    const { db } = server.context;
+    const lapsed = await enter(mina);
+    const closed = once(lapsed.socket, 'close');
+    await db
+      .update(roomSeats)
+      .set({ heldUntil: new Date(0) })
+      .where(eq(roomSeats.id, lapsed.selfId));
+
+    const trainer = await enter(admin);
+    expect((await trainer.next('peers')).peers).toMatchObject([{ id: trainer.selfId }]);
+    await closed;
+    await server.runJobs();
+    expect(await db.$count(roomSeats, eq(roomSeats.sessionId, id))).toBe(1);
   });
 
   test('neither a signal nor a mute reaches another room', async () => {

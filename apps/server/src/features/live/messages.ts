@@ -2,7 +2,17 @@ import { clientMessage, type ClientMessage } from '@lectern/core/contract/live';
 import type { Context } from '../../platform/context.ts';
 import { Problem } from '../../platform/problem.ts';
 import { recordFocus } from './presence.ts';
-import { announcePeers, leaveRoom, occupantsOf, send, type Occupant } from './rooms.ts';
+import {
+  changeRoomFrom,
+  inRoom,
+  isSeated,
+  leaveRoom,
+  post,
+  setSending,
+  type Seat,
+} from './seats.ts';
+
+type Focus = Extract<ClientMessage, { type: 'focus' }>;
 
 function readMessage(text: string): ClientMessage {
   try {
@@ -12,42 +22,43 @@ function readMessage(text: string): ClientMessage {
   }
 }
 
-export async function handleMessage(
-  context: Context,
-  sender: Occupant,
-  text: string,
-): Promise<void> {
-  const { sessionId, peer } = sender;
-  const occupants = occupantsOf(sessionId);
-  if (!occupants.includes(sender)) return;
-  const message = readMessage(text);
-  // Whoever a message is for may just have left.
-  const find = (peerId: string) => occupants.find((each) => each.peer.id === peerId);
+async function takeFocus(context: Context, sender: Seat, message: Focus): Promise<void> {
+  const { sessionId = sender.sessionId, focusedSeconds } = message;
+  if (sessionId !== sender.sessionId) throw new Problem('invalid_input');
+  if (sender.teaches || !(await isSeated(context, sender))) return;
+  await recordFocus(context, sender, focusedSeconds);
+}
 
+async function act(
+  context: Context,
+  sender: Seat,
+  message: Exclude<ClientMessage, Focus>,
+): Promise<void> {
+  const { id, sessionId, teaches } = sender;
   switch (message.type) {
     case 'sending': {
       const { microphone, camera, recording } = message;
-      if (recording && !peer.teaches) throw new Problem('not_allowed');
-      sender.peer = { ...peer, microphone, camera, recording };
-      return announcePeers(sessionId);
+      if (recording && !teaches) throw new Problem('not_allowed');
+      return setSending(context, inRoom(sessionId, id), { microphone, camera, recording });
     }
     case 'signal': {
-      const receiver = find(message.to);
-      if (!receiver) return;
-      return send(receiver.socket, { type: 'signal', from: peer.id, signal: message.signal });
+      const { to, signal } = message;
+      return post(context, inRoom(sessionId, to), { type: 'signal', from: id, signal });
     }
     case 'mute': {
-      if (!peer.teaches) throw new Problem('not_allowed');
-      const speaker = find(message.peerId);
-      if (!speaker) return;
-      speaker.peer = { ...speaker.peer, microphone: false };
-      send(speaker.socket, { type: 'muted' });
-      return announcePeers(sessionId);
+      if (!teaches) throw new Problem('not_allowed');
+      const speaker = inRoom(sessionId, message.peerId);
+      await setSending(context, speaker, { microphone: false });
+      return post(context, speaker, { type: 'muted' });
     }
-    case 'focus':
-      if (message.sessionId && message.sessionId !== sessionId) throw new Problem('invalid_input');
-      return peer.teaches ? undefined : recordFocus(context, sender, message.focusedSeconds);
     case 'leave':
       return leaveRoom(context, sender);
   }
+}
+
+export async function handleMessage(context: Context, sender: Seat, text: string): Promise<void> {
+  const message = readMessage(text);
+  // The commonest message, and nobody else hears of it.
+  if (message.type === 'focus') return takeFocus(context, sender, message);
+  return changeRoomFrom(context, sender, (inside) => act(inside, sender, message));
 }

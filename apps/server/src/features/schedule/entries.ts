@@ -6,6 +6,7 @@ import { prepared, type Bindable } from '../../platform/database/queries.ts';
 import { shownTo, type ViewerNow } from '../../platform/item-access.ts';
 import { listMyWork, type AssessmentView } from '../assessments/list.ts';
 import { courses } from '../courses/tables.ts';
+import { currentStatus } from '../live/tables.ts';
 import { sessions } from '../sessions/tables.ts';
 import { syllabusItems } from '../syllabus/tables.ts';
 
@@ -26,7 +27,7 @@ function selectSessions(db: Db, viewer: Bindable<ViewerNow>, when: SQL | undefin
       title: sessions.title,
       durationMin: sessions.durationMin,
       location: sessions.location,
-      status: sessions.status,
+      status: currentStatus,
       cancelReason: sessions.cancelReason,
     })
     .from(sessions)

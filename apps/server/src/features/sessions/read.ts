@@ -7,6 +7,7 @@ import { prepared, type Bindable } from '../../platform/database/queries.ts';
 import type { ResultOf } from '../../platform/http/router.ts';
 import { shownTo } from '../../platform/item-access.ts';
 import { found } from '../../platform/problem.ts';
+import { currentStatus } from '../live/tables.ts';
 import { itemColumns, readerFor, type Reader } from '../syllabus/reader.ts';
 import { syllabusItems } from '../syllabus/tables.ts';
 import { sessions } from './tables.ts';
@@ -15,7 +16,7 @@ export type SessionView = ResultOf<Contract['sessions']['update']>;
 
 function selectSessions(db: Db, reader: Bindable<Reader>, which: SQL) {
   return db
-    .select({ ...getTableColumns(sessions), ...itemColumns(reader) })
+    .select({ ...getTableColumns(sessions), status: currentStatus, ...itemColumns(reader) })
     .from(sessions)
     .innerJoin(syllabusItems, eq(syllabusItems.id, sessions.id))
     .where(and(which, shownTo(reader)))
