@@ -13,6 +13,17 @@ export interface Job<C> {
 
 const pollingIntervalSeconds = 10;
 
+const lockName = (jobName: string) => `lectern job ${jobName}`;
+
+/** Waits for a run under way to end, and lets none begin on any server until `work` is done. */
+export function withoutJob(
+  database: Database,
+  jobName: string,
+  work: () => Promise<void>,
+): Promise<void> {
+  return exclusively(database, { name: lockName(jobName), whenBusy: 'wait' }, work);
+}
+
 /** Runs each job once now and then on its schedule, never twice at a time across all servers. */
 export async function startJobs<C>(
   database: Database,
@@ -49,7 +60,7 @@ export async function startJobs<C>(
 
   async function runOnce(job: Job<C>): Promise<void> {
     if (phase !== 'running') return;
-    const lock = { name: `lectern job ${job.name}`, whenBusy: 'skip' } as const;
+    const lock = { name: lockName(job.name), whenBusy: 'skip' } as const;
     const run: Promise<void> = exclusively(database, lock, () => job.run(context))
       .catch((err) => log.error({ err, job: job.name }, 'Job failed'))
       .finally(() => running.delete(run));

@@ -7,6 +7,8 @@ import { StartupError } from '../startup-error.ts';
 
 type Unlock = () => Promise<void>;
 
+export class FolderInUse extends StartupError {}
+
 // The holder touches the lock every second. A lock left untouched for `stale` is anyone's.
 const heartbeat = { update: 1000, stale: 10_000 };
 const retryMs = 100;
@@ -45,7 +47,7 @@ async function acquire(folder: string, lockPath: string): Promise<Unlock> {
     const touch = statSync(lockPath, { throwIfNoEntry: false })?.mtimeMs;
     firstTouch ??= touch;
     if (touch !== undefined && touch !== firstTouch) {
-      throw new StartupError(
+      throw new FolderInUse(
         `Another Lectern server is using ${folder}. Stop it, or give this one its own DATA_DIR.`,
       );
     }

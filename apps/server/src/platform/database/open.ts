@@ -1,14 +1,14 @@
 import { join } from 'node:path';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
 import type { Logger } from 'pino';
-import { serverRoot } from '../paths.ts';
+import type { Config } from '../config.ts';
 import { openEmbedded } from './embedded.ts';
+import { lockMigrations, migrate } from './migrations.ts';
 import { openPostgres } from './postgres.ts';
 
-type DatabaseLocation = { url: string } | { folder: string } | { memory: true };
+type DatabaseLocation = { url: string; poolSize?: number } | { folder: string } | { memory: true };
 
 /** The database handle, or a transaction of it. */
 export type Db = PgDatabase<NodePgQueryResultHKT>;
@@ -21,19 +21,31 @@ export interface Database {
   close(): Promise<void>;
 }
 
+export function locateDatabase(config: Config): { url: string } | { folder: string } {
+  const { DATABASE_URL: url, DATA_DIR } = config;
+  return url ? { url } : { folder: join(DATA_DIR, 'database') };
+}
+
 /** Opens the database and brings its schema up to date. */
 export async function openDatabase(location: DatabaseLocation, log: Logger): Promise<Database> {
-  const { pool, close } =
-    'url' in location
-      ? await openPostgres(location.url, log)
-      : await openEmbedded('folder' in location ? location.folder : undefined, log);
-
+  const database = await openAsItIs(location, log);
   try {
-    await applyMigrations(pool);
+    await inOwnSession(database, async (client) => {
+      await lockMigrations(client);
+      await migrate(client);
+    });
   } catch (error) {
-    await close();
+    await database.close();
     throw error;
   }
+  return database;
+}
+
+export async function openAsItIs(location: DatabaseLocation, log: Logger): Promise<Database> {
+  const { pool, close } =
+    'url' in location
+      ? await openPostgres(location.url, log, location.poolSize)
+      : await openEmbedded('folder' in location ? location.folder : undefined, log);
 
   let closing: Promise<void> | undefined;
   return {
@@ -44,14 +56,23 @@ export async function openDatabase(location: DatabaseLocation, log: Logger): Pro
   };
 }
 
-async function applyMigrations(pool: pg.Pool): Promise<void> {
+/** One transaction for upkeep, which may take as long as it needs. */
+export async function inOwnSession<Result>(
+  { pool }: Database,
+  work: (client: pg.ClientBase) => Promise<Result>,
+): Promise<Result> {
   const client = await pool.connect();
   try {
-    // Servers that start together take turns.
-    await client.query(`select pg_advisory_lock(hashtext('lectern migrations'))`);
-    await migrate(drizzle({ client }), { migrationsFolder: join(serverRoot, 'migrations') });
+    await client.query(`
+      begin;
+      set local statement_timeout = 0;
+      set local lock_timeout = 0;
+      set local idle_in_transaction_session_timeout = 0`);
+    const result = await work(client);
+    await client.query('commit');
+    return result;
   } finally {
-    // Ending the connection frees the lock, whatever state a failure left it in.
+    // Ending the connection rolls back and frees its locks, whatever state a failure left it in.
     client.release(true);
   }
 }
