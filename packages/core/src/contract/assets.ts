@@ -23,6 +23,7 @@ export const assetProblems = {
   daily_upload_limit: [413, 'You can upload 4 GB a day. Try again tomorrow.'],
   file_empty: [422, 'This file is empty.'],
   not_an_image: [422, 'Choose a PNG, JPEG, WebP or GIF image.'],
+  file_not_stored: [507, 'The server could not store the file. Its disk may be full. Try later.'],
 } as const satisfies Problems;
 
 const TUS_CHUNK = 'application/offset+octet-stream';

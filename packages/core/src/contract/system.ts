@@ -40,6 +40,7 @@ export const systemProblems = {
   idempotency_key_reused: [422, 'This Idempotency-Key was used for a different request.'],
   too_many_requests: [429, 'Too many tries. Wait {{minutes}} min and try again.'],
   server_error: [500, 'Something went wrong on the server. Try again.'],
+  unavailable: [503, 'The server cannot do this at the moment. Try again shortly.'],
 } as const satisfies Problems;
 
 export const system = {

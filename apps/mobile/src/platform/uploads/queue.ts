@@ -109,7 +109,7 @@ async function save(entry: Entry, asset: Asset): Promise<void> {
 }
 
 function stop(id: number, error: unknown): void {
-  if (error instanceof ApiError && error.code === 'unreachable') {
+  if (error instanceof ApiError && ['unreachable', 'unavailable'].includes(error.code)) {
     change(id, { status: 'interrupted' });
     setTimeout(resumeInterrupted, RESUME_AFTER_MS);
   } else {

@@ -78,6 +78,16 @@ test('a dropped upload waits for the network, and then goes on by itself', async
   expect(statuses()).toEqual(['sending']);
 });
 
+test("an upload goes on by itself after the server's database was away", async () => {
+  const { statuses } = await begin([file('a')]);
+  const problem = { type: '', title: '', status: 503, code: 'unavailable', detail: '' };
+  await act(async () => mockSent[0].reject(new ApiError(problem)));
+  expect(statuses()).toEqual(['interrupted']);
+
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(statuses()).toEqual(['sending']);
+});
+
 test('Retry after a failed attaching does not send the file again', async () => {
   const onUploaded = jest.fn().mockRejectedValueOnce(new DeviceError('No room.'));
   const { result, attached } = await begin([file('a')], onUploaded);

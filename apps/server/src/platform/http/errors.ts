@@ -2,6 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import type { ErrorRequestHandler } from 'express';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { isOutage } from '../outage.ts';
 import { Problem } from '../problem.ts';
 
 const DATA_EXCEPTION_CLASS = '22';
@@ -30,7 +31,7 @@ export function sendProblems(log: Logger): ErrorRequestHandler {
     if (!problem) log.error({ err: error, route: response.locals.route }, 'Request failed');
     if (response.headersSent) return request.socket.destroy();
 
-    const { document } = problem ?? new Problem('server_error');
+    const { document } = problem ?? new Problem(isOutage(error) ? 'unavailable' : 'server_error');
     const minutes = document.status === 429 && Number(document.values?.minutes);
     if (minutes) response.set('Retry-After', String(minutes * 60));
     response.removeHeader('Content-Disposition');
