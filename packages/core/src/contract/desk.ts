@@ -7,7 +7,25 @@ const memberIds = z
   .min(1, 'Choose at least one person.')
   .max(20_000, 'Choose at most 20,000 people.');
 
+const passedOver = z.object({
+  memberId: id,
+  name: z.string(),
+  /** `holding` is a seat that is held and not yet paid for. */
+  reason: z.enum(['holding', 'deactivated', 'staff', 'enrolled']),
+});
+export type PassedOver = z.output<typeof passedOver>;
+
+const deskEnrollment = z.object({
+  enrolled: z.int(),
+  /** Those of the enrolled who had paid and got no seat. No new payment is recorded for them. */
+  alreadyPaid: z.int(),
+  skipped: z.int(),
+  passedOver: z.array(passedOver),
+});
+export type DeskEnrollment = z.output<typeof deskEnrollment>;
+
 export const deskProblems = {
+  unproved_member: [409, '{{name}} has signed up here with this e-mail, and has not proved it.'],
   already_listed: [409, 'Someone here has this e-mail or phone already.'],
   already_claimed: [409, 'This person has claimed their place already.'],
   too_few_seats: [409, 'The course has too few seats left for these people. Nobody was enrolled.'],
@@ -29,6 +47,8 @@ export const desk = {
         email: email.nullable(),
         phone: phone.nullable(),
         group: optionalText(80),
+        /** Lists them even if a member has signed up with this e-mail and not proved it. */
+        listApart: z.boolean().optional(),
       })
       .refine((person) => person.email !== null || person.phone !== null, {
         path: ['email'],
@@ -66,7 +86,7 @@ export const desk = {
       method: z.enum(['cash', 'transfer']).default('cash'),
       excuseEarlier: z.boolean().default(false),
     }),
-    output: z.object({ enrolled: z.int(), skipped: z.int() }),
+    output: deskEnrollment,
   },
   cancel: {
     method: 'POST',

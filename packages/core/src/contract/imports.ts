@@ -35,6 +35,19 @@ export const listEncodings = [
 ] as const;
 export type ListEncoding = (typeof listEncodings)[number];
 
+/** For a row whose e-mail a member has typed and never proved: neither, that member, or a new place. */
+export const unprovedChoices = ['leaveOut', 'samePerson', 'listApart'] as const;
+export type UnprovedChoice = (typeof unprovedChoices)[number];
+
+const match = z.object({
+  /** Whether staff listed the row's address, or the member proved it, or only typed it. */
+  kind: z.enum(['listed', 'proved', 'unproved']),
+  name: z.string(),
+});
+export type Match = z.output<typeof match>;
+
+const commaSeparated = z.string().transform((items) => items.split(','));
+
 const listRow = z.object({
   /** Its number in the file, counting titles, headers and empty rows. */
   row: z.number(),
@@ -43,13 +56,17 @@ const listRow = z.object({
   phone: z.string().nullable(),
   group: z.string().nullable(),
   problem: z.string().nullable(),
+  /** Who had its e-mail or phone before this import. */
+  match: match.nullable(),
 });
 export type ListRow = z.output<typeof listRow>;
 
 const importedList = z.object({
   columns: z.array(z.object({ header: z.string(), example: z.string(), use: z.enum(columnUses) })),
   rows: z.array(listRow),
-  /** The members for the rows without a problem, new or not. Empty in a dry run. */
+  /** The code page in which the file was read. Null for Unicode text and workbooks. */
+  codePage: z.string().nullable(),
+  /** The members for the rows that were not left out, new or not. Empty in a dry run. */
   memberIds: z.array(id),
   added: z.number(),
 });
@@ -95,13 +112,12 @@ export const imports = {
     input: z.strictObject({
       dryRun: flag.default(false),
       /** What each column holds, in order, as in `name,skip,email`. */
-      columns: z
-        .string()
-        .transform((uses) => uses.split(','))
-        .pipe(z.array(z.enum(columnUses)))
-        .optional(),
-      /** For text without a byte-order mark. */
-      encoding: z.enum(listEncodings).default('UTF-8'),
+      columns: commaSeparated.pipe(z.array(z.enum(columnUses))).optional(),
+      /** For text without a byte-order mark. Detected when left out. */
+      encoding: z.enum(listEncodings).optional(),
+      unproved: z.enum(unprovedChoices).default('leaveOut'),
+      /** The numbers of rows to leave out, as in `3,7`. */
+      exceptRows: commaSeparated.pipe(z.array(z.coerce.number<string>().int().min(1))).optional(),
     }),
     output: importedList,
   },

@@ -10,6 +10,7 @@ export const noticeKinds = [
   'gradeReleased',
   'workReturned',
   'enrollmentConfirmed',
+  'paymentRefunded',
   'certificateIssued',
 ] as const;
 export type NoticeKind = (typeof noticeKinds)[number];

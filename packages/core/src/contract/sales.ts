@@ -4,8 +4,18 @@ import { id, instant, page, paging, text } from './fields.ts';
 import { reportFilter } from './report-parts.ts';
 import type { Routes } from './route.ts';
 
-/** `awaiting` and `lapsed` are unpaid transfers; `needsSeat` was paid after the seat was gone. */
-export const saleStatuses = ['awaiting', 'needsSeat', 'paid', 'refunded', 'lapsed'] as const;
+/**
+ * `awaiting` and `lapsed` are unpaid transfers. `needsSeat` was paid after the seat was gone, and
+ * `cancelled` was paid and then cancelled without a refund.
+ */
+export const saleStatuses = [
+  'awaiting',
+  'needsSeat',
+  'paid',
+  'cancelled',
+  'refunded',
+  'lapsed',
+] as const;
 export type SaleStatus = (typeof saleStatuses)[number];
 
 const purchase = z.object({
@@ -30,6 +40,7 @@ const sale = purchase.extend({
   recordedByName: z.string().nullable(),
   refundedByName: z.string().nullable(),
   refundReason: z.string().nullable(),
+  hasCertificate: z.boolean(),
 });
 export type Sale = z.output<typeof sale>;
 
@@ -87,9 +98,9 @@ export const sales = {
   refund: {
     method: 'POST',
     path: '/sales/:id/refund',
-    summary: 'Record a full refund, which ends access and frees the seat',
+    summary: 'Record a full refund, which ends access, frees the seat and tells the buyer',
     access: 'admin',
-    input: z.object({ reason: text(1, 300) }),
+    input: z.object({ reason: text(1, 300), revokeCertificate: z.boolean().default(true) }),
     output: sale,
   },
   receipt: {

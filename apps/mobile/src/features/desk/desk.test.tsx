@@ -29,8 +29,23 @@ test('enrolling a selection says when there is no course to choose', async () =>
   await screen.findByText('Ada');
 
   await press('Select');
-  await press('Select all shown');
+  await press('Select all');
   await press('Enrol 1');
 
   expect(await screen.findByText(/Publish a course first/)).toBeOnTheScreen();
+});
+
+test('Select all takes those on later pages too', async () => {
+  await openPeople();
+  await screen.findByText('Ada');
+  await press('Select');
+  serve(contract.members.list, ({ input }) =>
+    input.cursor
+      ? { items: [{ id: 'cem' }], nextCursor: null }
+      : { items: [{ id: 'ada' }, { id: 'ben' }], nextCursor: 'next' },
+  );
+
+  await press('Select all');
+
+  expect(await screen.findByText('Enrol 3')).toBeOnTheScreen();
 });

@@ -1,20 +1,24 @@
 import type { CourseSummary } from '@lectern/core/contract/courses';
-import type { ReactNode } from 'react';
+import type { DeskEnrollment } from '@lectern/core/contract/desk';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/platform/api';
 import { useNow } from '@/platform/clock';
-import { FormSheet } from '@/platform/form-sheet';
 import { useFormat } from '@/platform/format';
 import { FormError, useApiForm } from '@/platform/forms';
+import { useLeaveGuard } from '@/platform/navigation/use-leave-guard';
 import { useApiQuery } from '@/platform/queries';
+import { Button } from '@/ui/button';
 import { ChoiceField } from '@/ui/choice-field';
 import { Notice } from '@/ui/notice';
 import { useToast } from '@/ui/overlay-provider';
 import { SelectField } from '@/ui/select-field';
+import { Sheet } from '@/ui/sheet';
 import { SwitchField } from '@/ui/switch-field';
 import { TextField } from '@/ui/text-field';
 import { enrolForm, METHODS, priceOf, TERMS } from './enrol-form';
+import { EnrolOutcome } from './enrol-outcome';
 
 interface Props {
   memberIds: string[];
@@ -29,15 +33,19 @@ export function EnrolSheet({ memberIds, onClose }: Props): ReactNode {
   const now = useNow(60_000);
   const query = useApiQuery(api.courses.list, { status: 'published', limit: 1000 });
   const courses = query.data?.items ?? [];
+  const [outcome, setOutcome] = useState<DeskEnrollment>();
   const form = useApiForm({
     schema: enrolForm(courses),
     defaultValues: { courseId: '', terms: 'paid', price: '', method: 'cash', excuseEarlier: true },
     submit: (values) => api.desk.enrol({ ...values, memberIds }),
-    onSuccess(counts) {
-      toast(t(counts.skipped ? 'desk.enrol.doneWithSkipped' : 'desk.enrol.done', counts));
+    onSuccess(result) {
+      const { enrolled, skipped, alreadyPaid } = result;
+      if (skipped + alreadyPaid > 0) return setOutcome(result);
+      toast(t('desk.enrol.done', { enrolled }));
       onClose();
     },
   });
+  const leave = useLeaveGuard(form.unsaved);
   const { control } = form;
   const values = useWatch({ control });
   const course = courses.find(({ id }) => id === values.courseId);
@@ -49,12 +57,23 @@ export function EnrolSheet({ memberIds, onClose }: Props): ReactNode {
     return [startsAt && format.date(startsAt), cost, seats].filter(Boolean).join(' · ');
   }
 
+  // Both steps are the same `Sheet`, since iOS cannot present one modal while another closes.
+  if (outcome) {
+    return (
+      <Sheet
+        title={t('desk.enrol.outcome', { enrolled: outcome.enrolled, count: memberIds.length })}
+        onClose={onClose}
+        footer={<Button label={t('common.done')} onPress={onClose} />}
+      >
+        <EnrolOutcome outcome={outcome} />
+      </Sheet>
+    );
+  }
   return (
-    <FormSheet
+    <Sheet
       title={t('desk.enrol.title', { count: memberIds.length })}
-      form={form}
-      submitLabel={t('desk.enrol.submit')}
-      onClose={onClose}
+      onClose={() => leave(onClose)}
+      footer={<Button label={t('desk.enrol.submit')} busy={form.busy} onPress={form.submit} />}
     >
       <FormError error={query.error} />
       {query.isSuccess && courses.length === 0 && <Notice message={t('desk.enrol.noCourses')} />}
@@ -103,6 +122,7 @@ export function EnrolSheet({ memberIds, onClose }: Props): ReactNode {
       {course?.startsAt && new Date(course.startsAt) <= now && (
         <SwitchField control={control} name="excuseEarlier" label={t('desk.enrol.excuse')} />
       )}
-    </FormSheet>
+      <FormError error={form.error} />
+    </Sheet>
   );
 }

@@ -69,7 +69,8 @@ function Participant({ enrollment }: { enrollment: EnrollmentDetail }): ReactNod
       detail={detail}
       badge={<EnrollmentBadge status={status} />}
       trailing={
-        isAdmin && status === 'active' && <CancelEnrollment id={enrollment.id} name={memberName} />
+        isAdmin &&
+        status !== 'completed' && <CancelEnrollment id={enrollment.id} name={memberName} />
       }
       // Someone who only holds a seat has no profile that a trainer may open.
       onPress={

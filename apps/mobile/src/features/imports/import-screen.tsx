@@ -67,8 +67,8 @@ export function ImportScreen(): ReactNode {
 function Outcome({ result: { rows, memberIds, added } }: { result: ImportedList }): ReactNode {
   const { t } = useTranslation();
   const [isEnrolling, setEnrolling] = useState(false);
-  const leftOut = rows.filter(({ problem }) => problem).length;
-  const known = rows.length - leftOut - added;
+  const leftOut = rows.length - memberIds.length;
+  const known = memberIds.length - added;
   return (
     <Screen {...FRAME} title={t('imports.title')}>
       <Notice

@@ -1,46 +1,57 @@
 import {
-  columnUses,
-  type ColumnUse,
+  unprovedChoices,
   type ImportedList,
-  type ListRow as Row,
+  type ListRow,
+  type UnprovedChoice,
 } from '@lectern/core/contract/imports';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { SelectionBox } from '@/features/members/selection';
 import { useIsOnline } from '@/platform/network';
 import { Button } from '@/ui/button';
-import { Inline, Stack } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
+import { ChoiceInput } from '@/ui/choice-field';
+import { joinDetails } from '@/ui/join-details';
+import { Stack } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
-import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
-import { SelectInput } from '@/ui/select-field';
 import { Text } from '@/ui/text';
+import { ColumnChoices } from './column-choices';
+import { PersonRow } from './person-row';
 import { ReadingNotice } from './reading-notice';
 import type { Import } from './use-import';
 
 export const FRAME = { back: '/people', width: 'narrow' } as const;
 
+const isUnproved = ({ match }: ListRow): boolean => match?.kind === 'unproved';
+
 export function Preview({ list, state }: { list: ImportedList; state: Import }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const faulty = list.rows.filter(({ problem }) => problem);
-  const ready = list.rows.filter(({ problem }) => !problem);
-  const options = columnUses.map((value) => ({ value, label: t(`imports.uses.${value}`) }));
+  const [choice, setChoice] = useState<UnprovedChoice>('leaveOut');
+  const [unticked, setUnticked] = useState<number[]>([]);
 
-  function remap(changed: number, chosen: ColumnUse): void {
-    const uses = list.columns.map(({ use }, index) => {
-      if (index === changed) return chosen;
-      return use === chosen ? 'skip' : use;
-    });
-    if (state.source) state.read({ ...state.source, columns: uses.join() });
+  const faulty = list.rows.filter(({ problem }) => problem);
+  const unproved = list.rows.filter(isUnproved);
+  const fresh = list.rows.filter(({ problem, match }) => !problem && !match);
+  const known = list.rows.filter((person) => person.match && !isUnproved(person));
+  const excepted = unproved.map(({ row }) => row).filter((row) => unticked.includes(row));
+  const ticked = choice === 'leaveOut' ? 0 : unproved.length - excepted.length;
+  const newCount = fresh.length + (choice === 'listApart' ? ticked : 0);
+  const knownCount = known.length + (choice === 'samePerson' ? ticked : 0);
+  const leftOutCount = list.rows.length - newCount - knownCount;
+
+  function controlOf(person: ListRow): ReactNode {
+    if (choice === 'leaveOut' || !isUnproved(person)) return null;
+    const { row, name } = person;
+    const checked = !unticked.includes(row);
+    const next = checked ? [...unticked, row] : unticked.filter((each) => each !== row);
+    return <SelectionBox name={name} checked={checked} onPress={() => setUnticked(next)} />;
   }
 
   return (
     <ListScreen
       {...FRAME}
       title={t('imports.title')}
-      subtitle={t('imports.ready', { count: ready.length })}
       actions={
         <Button
           compact
@@ -53,60 +64,54 @@ export function Preview({ list, state }: { list: ImportedList; state: Import }):
       listHeader={
         <Stack gap="lg">
           <ReadingNotice {...state} />
-          <Section title={t('imports.columns')}>
-            <Inline wrap style={styles.columns}>
-              {list.columns.map(({ header, example, use }, index) => (
-                <View key={index} style={styles.column}>
-                  <SelectInput
-                    label={header || t('imports.column', { number: index + 1 })}
-                    hint={example}
-                    options={options}
-                    value={use}
-                    onChange={(chosen) => remap(index, chosen)}
-                  />
-                </View>
-              ))}
-            </Inline>
+          <ColumnChoices
+            columns={list.columns}
+            onChange={(uses) =>
+              state.source && state.read({ ...state.source, columns: uses.join() })
+            }
+          />
+          <Section title={t('imports.rows', { count: list.rows.length })}>
+            {unproved.length > 0 && (
+              <ChoiceInput
+                variant="chips"
+                label={t('imports.unproved', { count: unproved.length })}
+                hint={t(`imports.choiceHints.${choice}`)}
+                options={unprovedChoices.map((value) => ({
+                  value,
+                  label: t(`imports.choices.${value}`),
+                }))}
+                value={choice}
+                onChange={setChoice}
+              />
+            )}
+            {faulty.length > 0 && (
+              <Text variant="detail">{t('imports.problems', { count: faulty.length })}</Text>
+            )}
           </Section>
-          {faulty.length > 0 && (
-            <Text variant="detail">{t('imports.problems', { count: faulty.length })}</Text>
-          )}
         </Stack>
       }
-      items={[...faulty, ...ready]}
+      items={[...faulty, ...unproved, ...fresh, ...known]}
       keyOf={({ row }) => String(row)}
-      renderItem={(person) => <PersonRow person={person} />}
+      renderItem={(person) => <PersonRow person={person} control={controlOf(person)} />}
       footer={
-        <Button
-          label={t('imports.run', { count: ready.length })}
-          busy={state.busy}
-          disabled={!isOnline || ready.length === 0}
-          onPress={state.confirm}
-        />
+        <Stack gap="sm">
+          <Text variant="detail" align="center">
+            {joinDetails(
+              t('imports.counts.new', { count: newCount }),
+              knownCount > 0 && t('imports.counts.known', { count: knownCount }),
+              leftOutCount > 0 && t('imports.counts.leftOut', { count: leftOutCount }),
+            )}
+          </Text>
+          <Button
+            label={newCount > 0 ? t('imports.run', { count: newCount }) : t('imports.continue')}
+            busy={state.busy}
+            disabled={!isOnline || newCount + knownCount === 0}
+            onPress={() =>
+              state.confirm({ unproved: choice, exceptRows: excepted.join() || undefined })
+            }
+          />
+        </Stack>
       }
     />
   );
 }
-
-function PersonRow({ person }: { person: Row }): ReactNode {
-  const { t } = useTranslation();
-  const { name, email, phone, group, problem } = person;
-  const row = t('imports.row', { row: person.row });
-  if (problem) {
-    return (
-      <Notice tone="warning" message={[row, name].filter(Boolean).join(' · ')} detail={problem} />
-    );
-  }
-  return (
-    <ListRow
-      title={name}
-      detail={[email, phone, group].filter(Boolean).join(' · ')}
-      badge={<Text variant="detail">{row}</Text>}
-    />
-  );
-}
-
-const styles = StyleSheet.create({
-  columns: { alignItems: 'flex-start' },
-  column: { flexBasis: 150, flexGrow: 1 },
-});

@@ -3,6 +3,7 @@ import {
   MAX_IMPORT_BYTES,
   type ImportedList,
   type ListEncoding,
+  type UnprovedChoice,
 } from '@lectern/core/contract/imports';
 import { useState } from 'react';
 import { useAction } from '@/platform/actions';
@@ -17,6 +18,12 @@ export interface Source {
   encoding?: ListEncoding;
 }
 
+/** What the admin has decided about rows that match a member's unproved e-mail. */
+interface Decision {
+  unproved: UnprovedChoice;
+  exceptRows?: string;
+}
+
 export interface Import {
   source?: Source;
   preview?: ImportedList;
@@ -24,13 +31,16 @@ export interface Import {
   error: unknown;
   busy: boolean;
   read: (source: Source) => void;
-  confirm: () => void;
+  confirm: (decision: Decision) => void;
   startOver: () => void;
 }
 
 const REQUEST = { headers: { 'Content-Type': 'application/octet-stream' }, timeout: 60_000 };
 
-async function send({ list, ...options }: Source, dryRun: boolean): Promise<ImportedList> {
+async function send(
+  { list, ...options }: Source & Partial<Decision>,
+  dryRun: boolean,
+): Promise<ImportedList> {
   const isPasted = typeof list === 'string';
   if (!isPasted && (list.sizeBytes ?? 0) > MAX_IMPORT_BYTES) {
     throw new DeviceError(problems.list_too_long[1]);
@@ -53,7 +63,9 @@ export function useImport(): Import {
       onError: setError,
     },
   );
-  const importing = useAction((chosen: Source) => send(chosen, false), { onSuccess: setResult });
+  const importing = useAction((chosen: Source & Decision) => send(chosen, false), {
+    onSuccess: setResult,
+  });
 
   return {
     source,
@@ -66,8 +78,8 @@ export function useImport(): Import {
       setSource(next);
       void reading.run(next);
     },
-    confirm() {
-      if (shown) void importing.run(shown.source);
+    confirm(decision) {
+      if (shown) void importing.run({ ...shown.source, ...decision });
     },
     startOver() {
       setError(undefined);

@@ -40,7 +40,8 @@ export function MemberList({ frame, group, invite }: Props): ReactNode {
   const [search] = useDebounce(typed.trim().slice(0, LONGEST_SEARCH), TYPING_PAUSE_MS);
   const [filter, setFilter] = useState<PeopleFilter>({});
   const [selected, setSelected] = useState<string[]>();
-  const query = usePagedQuery(api.members.list, { group, search, ...filter });
+  const request = { group, search, ...filter };
+  const query = usePagedQuery(api.members.list, request);
   const [refusal, setRefusal] = useState<{ name: string; error: unknown }>();
   const dismiss = (): void => setRefusal(undefined);
 
@@ -97,10 +98,7 @@ export function MemberList({ frame, group, invite }: Props): ReactNode {
         }
         footer={
           selected && (
-            <SelectionActions
-              memberIds={selected}
-              onSelectAll={() => setSelected(query.data?.map(({ id }) => id) ?? [])}
-            />
+            <SelectionActions memberIds={selected} search={request} onSelect={setSelected} />
           )
         }
         renderItem={(member) => (

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EnrolSheet } from '@/features/desk/enrol-sheet';
 import { useInvitation } from '@/features/desk/use-invitation';
+import { useAction } from '@/platform/actions';
 import { useIsOnline } from '@/platform/network';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Inline, Stack } from '@/ui/layout';
 import { Touchable } from '@/ui/touchable';
+import { listMatchingIds, type MemberSearch } from './matching-ids';
 
 interface BoxProps {
   name: string;
@@ -32,19 +34,26 @@ export function SelectionBox({ name, checked, onPress }: BoxProps): ReactNode {
 
 interface ActionsProps {
   memberIds: string[];
-  onSelectAll: () => void;
+  search: MemberSearch;
+  onSelect: (memberIds: string[]) => void;
 }
 
-export function SelectionActions({ memberIds, onSelectAll }: ActionsProps): ReactNode {
+export function SelectionActions({ memberIds, search, onSelect }: ActionsProps): ReactNode {
   const { t } = useTranslation();
   const invite = useInvitation();
   const [isEnrolling, setEnrolling] = useState(false);
+  const selectAll = useAction(listMatchingIds, { refresh: false, onSuccess: onSelect });
   const count = memberIds.length;
   const disabled = !useIsOnline() || count === 0;
 
   return (
     <Stack gap="xs">
-      <Button variant="link" label={t('desk.select.all')} onPress={onSelectAll} />
+      <Button
+        variant="link"
+        label={t('desk.select.all')}
+        busy={selectAll.busy}
+        onPress={() => void selectAll.run(search)}
+      />
       <Inline>
         <Button
           grow

@@ -21,6 +21,7 @@ const TONES: Record<SaleStatus, Tone> = {
   awaiting: 'warning',
   needsSeat: 'bad',
   paid: 'good',
+  cancelled: 'warning',
   refunded: 'neutral',
   lapsed: 'neutral',
 };

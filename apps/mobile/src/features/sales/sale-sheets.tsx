@@ -10,6 +10,7 @@ import { ChoiceField } from '@/ui/choice-field';
 import { joinDetails } from '@/ui/join-details';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
+import { SwitchField } from '@/ui/switch-field';
 import { TextField } from '@/ui/text-field';
 
 interface Props {
@@ -57,8 +58,8 @@ export function RefundSheet({ sale, onClose }: Props): ReactNode {
   const amount = useFormat().money(sale.amountMinor, sale.currency);
   const form = useApiForm({
     schema: sales.refund.input,
-    defaultValues: { reason: '' },
-    submit: ({ reason }) => api.sales.refund({ id: sale.id, reason }),
+    defaultValues: { reason: '', revokeCertificate: true },
+    submit: (values) => api.sales.refund({ id: sale.id, ...values }),
     confirmation: t('sales.refund.done'),
     onSuccess: onClose,
   });
@@ -72,10 +73,23 @@ export function RefundSheet({ sale, onClose }: Props): ReactNode {
     >
       <Notice
         tone="warning"
-        message={t('sales.refund.message')}
+        message={t(sale.status === 'paid' ? 'sales.refund.message' : 'sales.refund.withoutSeat')}
         detail={t('sales.refund.detail')}
       />
-      <TextField control={form.control} name="reason" label={t('sales.refund.reason')} />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('sales.refund.reason')}
+        hint={t('sales.refund.reasonHint')}
+      />
+      {sale.hasCertificate && (
+        <SwitchField
+          control={form.control}
+          name="revokeCertificate"
+          label={t('sales.refund.revoke')}
+          detail={t('sales.refund.revokeDetail')}
+        />
+      )}
     </FormSheet>
   );
 }

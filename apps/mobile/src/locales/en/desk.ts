@@ -13,12 +13,16 @@ export const desk = {
     submit: 'Add',
     group: 'Group (optional)',
     note: 'Enter an e-mail, a phone or both. Nothing is sent until you invite them.',
+    phoneHint: 'A number without a country code is read by the country in Settings.',
+    listApart: 'This is someone else',
+    listApartDetail:
+      'They get a place of their own, which only the owner of the address can claim.',
     done: 'Person added',
   },
   select: {
     start: 'Select',
     stop: 'Stop selecting',
-    all: 'Select all shown',
+    all: 'Select all',
     person: 'Select {{name}}',
     enrol: 'Enrol {{count}}',
     invite: 'Invite {{count}}',
@@ -58,7 +62,17 @@ export const desk = {
     records: 'A payment of {{amount}} is recorded for each person enrolled.',
     excuse: 'Excuse the earlier sessions',
     done: '{{enrolled}} enrolled',
-    doneWithSkipped: '{{enrolled}} enrolled, {{skipped}} passed over',
+    outcome: '{{enrolled}} of {{count}} enrolled',
+    alreadyPaid_one: '{{count}} person had paid already, and was seated with no new payment.',
+    alreadyPaid_other: '{{count}} people had paid already, and were seated with no new payment.',
+    more: '{{count}} more',
+    passedOver: {
+      holding:
+        'Holding a seat that is not paid for. Confirm the transfer in Sales, or cancel the hold among the course’s participants and enrol them again.',
+      deactivated: 'Deactivated. Reactivate them first.',
+      staff: 'On the team, and only participants can be enrolled.',
+      enrolled: 'Already enrolled. No payment was recorded.',
+    },
   },
   cancel: {
     label: 'Cancel enrollment',

@@ -8,6 +8,9 @@ export const imports = {
   pasteHint: 'Copy them from a spreadsheet, with their headers. Up to 20,000 rows.',
   preview: 'Preview',
   encoding: 'Encoding of the file',
+  checkNames: 'Are these spelt right? {{names}}',
+  checkNamesDetail:
+    'This file does not name its encoding. If a letter is wrong, choose another encoding below, or save the file as CSV UTF-8 or XLSX.',
   encodings: {
     'UTF-8': 'Unicode',
     'windows-1252': 'Western European',
@@ -35,7 +38,23 @@ export const imports = {
     group: 'Group',
     skip: 'Leave out',
   },
-  ready: '{{count}} ready',
+  rows_one: '{{count}} row',
+  rows_other: '{{count}} rows',
+  counts: { new: '{{count}} new', known: '{{count}} already here', leftOut: '{{count}} left out' },
+  matches: { listed: 'Listed', proved: 'Member', unproved: 'Not proved' },
+  hereAs: 'Here as {{name}}',
+  unproved_one: '{{count}} e-mail is that of a member who has not proved it',
+  unproved_other: '{{count}} e-mails are those of members who have not proved them',
+  choices: { leaveOut: 'Leave out', samePerson: 'Same person', listApart: 'Someone else' },
+  choiceHints: {
+    leaveOut:
+      'Anyone can type an address when signing up, so these rows are neither added nor enrolled with the list.',
+    samePerson:
+      'Nobody is added, and these members can be enrolled with the list. Untick any whom you do not know.',
+    listApart:
+      'Each ticked row gets a place of its own, which only the owner of the address can claim.',
+  },
+  continue: 'Continue',
   problems_one: '{{count}} row has a problem, and will be left out',
   problems_other: '{{count}} rows have problems, and will be left out',
   row: 'Row {{row}}',

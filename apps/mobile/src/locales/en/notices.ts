@@ -12,6 +12,7 @@ export const notices = {
     gradeReleased: 'A grade is released',
     workReturned: 'Work is returned',
     enrollmentConfirmed: 'Enrollment is confirmed',
+    paymentRefunded: 'A payment is refunded',
     certificateIssued: 'A certificate is issued',
   },
   details: {
@@ -23,6 +24,7 @@ export const notices = {
     gradeReleased: 'Not for a score that is shown at once',
     workReturned: 'With the date to redo it by',
     enrollmentConfirmed: 'After enrolling or paying',
+    paymentRefunded: 'With the amount, and without your reason',
     certificateIssued: 'Participation documents too',
   },
 } as const;

@@ -1,23 +1,29 @@
 import type { Contract } from '@lectern/core/contract';
 import type { Caller, Context } from '../../platform/context.ts';
-import { only } from '../../platform/database/queries.ts';
 import type { InputOf } from '../../platform/http/router.ts';
-import { Problem } from '../../platform/problem.ts';
-import { readPhone } from '../accounts/addresses.ts';
+import { invalidField, Problem } from '../../platform/problem.ts';
 import { readInstitution } from '../institutions/settings.ts';
 import { assertOwnMembers, markInvited } from '../members/invitations.ts';
-import { ensureListedMembers } from '../members/listed.ts';
+import { readListedPhone } from '../members/listed-phone.ts';
+import { ensureListedMembers, loadMatcher } from '../members/listed.ts';
 import { queueMessage } from '../messages/queue.ts';
 
 export async function addPerson(
   context: Context,
   caller: Caller,
-  person: InputOf<Contract['desk']['addPerson']>,
+  { listApart, ...typed }: InputOf<Contract['desk']['addPerson']>,
 ): Promise<string> {
-  const phone = person.phone && readPhone(person.phone);
-  const { id, isNew } = only(await ensureListedMembers(context, caller, [{ ...person, phone }]));
-  if (!isNew) throw new Problem('already_listed');
-  return id;
+  const { country } = await readInstitution(context, caller.institutionId);
+  const phone = readListedPhone(typed.phone ?? '', country);
+  if (phone.problem) throw invalidField('phone', phone.problem);
+
+  const person = { ...typed, phone: phone.value };
+  const unproved = listApart ? 'listApart' : 'leaveOut';
+  const [place] = await ensureListedMembers(context, caller, [person], unproved);
+  if (place?.isNew) return place.id;
+  if (place) throw new Problem('already_listed');
+  const findMatch = await loadMatcher(context, caller);
+  throw new Problem('unproved_member', { values: { name: findMatch(person)?.name ?? '' } });
 }
 
 /** Gives how many of these people have a place to claim. The message itself opens nothing. */

@@ -40,6 +40,7 @@ export const enrollments = pgTable(
   },
   (table) => [
     unique('enrollments_tenant').on(table.institutionId, table.id),
+    unique('enrollments_transfer_reference').on(table.institutionId, table.transferReference),
     sameInstitution(table, table.courseId, courses),
     sameInstitution(table, table.memberId, members),
     uniqueIndex('enrollments_one_seat')

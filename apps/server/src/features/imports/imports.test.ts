@@ -53,6 +53,7 @@ test.each([
     'NOM;PRÉNOM;Courriel;Téléphone\nMüller;Zoë; ZOE@example.com;0044 7700 900123',
     2,
   ],
+  ['Windows-1252', Buffer.from(CLEAN, 'latin1'), 2],
   ['no header', 'Zoë Müller\tzoe@example.com\t07700 900123', 1],
   [
     'XLSX',
@@ -60,7 +61,7 @@ test.each([
     3,
   ],
 ])('a list with %s gives the same person', async (_form, data, row) => {
-  expect((await preview(data)).rows).toEqual([{ ...ZOE, group: null, row }]);
+  expect((await preview(data)).rows).toEqual([{ ...ZOE, group: null, match: null, row }]);
 });
 
 const SHEET = [
@@ -98,10 +99,33 @@ test('empty cells in pasted rows keep their columns', async () => {
   expect(rows).toMatchObject([{ group: null, name: 'Al', email: null, phone: ZOE.phone }]);
 });
 
-test('a code page is asked for, never guessed', async () => {
-  const data = Buffer.from(CLEAN, 'latin1');
-  expect(await refusal(preview(data))).toMatchObject({ code: 'list_encoding', values: { row: 2 } });
-  expect((await preview(data, { encoding: 'windows-1252' })).rows).toMatchObject([ZOE]);
+const savedAs = (name) => Buffer.from(`Name;Email\r\n${name};a@example.com\r\n`, 'latin1');
+
+test.each([
+  [null, 'Jos\xE9 M\xFCller', 'José Müller', 'windows-1252'],
+  ['IE', 'Se\xE1n O\x92Brien', 'Seán O’Brien', 'windows-1252'],
+  ['TR', 'Ay\xFEe Y\xFDlmaz', 'Ayşe Yılmaz', 'windows-1254'],
+  ['CZ', 'Ji\xF8\xED Ku\xE8era', 'Jiří Kučera', 'windows-1250'],
+  [null, '\xCE\xEB\xFC\xE3\xE0 \xCF\xEE\xEF\xEE\xE2\xE0', 'Ольга Попова', 'windows-1251'],
+])(
+  'a code page is detected, and named (country %s, %#)',
+  async (country, bytes, name, codePage) => {
+    const school = await foundSchool(server.url);
+    await school.admin.api.institutions.update({ country });
+    const list = await preview(savedAs(bytes), {}, school.admin);
+    expect(list).toMatchObject({ codePage, rows: [{ name }] });
+  },
+);
+
+test('the admin can choose the encoding, and Unicode needs no checking', async () => {
+  const data = savedAs('Jos\x8E');
+  expect((await preview(data, { encoding: 'macintosh' })).rows).toMatchObject([{ name: 'José' }]);
+  expect(await refusal(preview(data, { encoding: 'UTF-8' }))).toMatchObject({
+    code: 'list_encoding',
+    values: { row: 2 },
+  });
+  expect((await preview(CLEAN)).codePage).toBeNull();
+  expect((await preview(Buffer.from(`\uFEFF${CLEAN}`, 'utf16le'))).codePage).toBeNull();
 });
 
 test('people above a second, fuller header are not dropped', async () => {

@@ -1,12 +1,9 @@
 import { email as emailField, text } from '@lectern/core/contract/fields';
 import type { ColumnUse, ListRow } from '@lectern/core/contract/imports';
-import parsePhoneNumber, { isSupportedCountry } from 'libphonenumber-js';
+import { readListedPhone, type Reading } from '../members/listed-phone.ts';
 import type { Line, Table } from './table.ts';
 
-interface Reading {
-  value: string | null;
-  problem?: string;
-}
+type Row = Omit<ListRow, 'match'>;
 
 const shortText = text(0, 80);
 
@@ -14,23 +11,6 @@ function readEmail(typed: string): Reading {
   if (!typed) return { value: null };
   const { data } = emailField.safeParse(typed);
   return data ? { value: data } : { value: typed, problem: `“${typed}” is not an e-mail address.` };
-}
-
-function readPhone(typed: string, country: string | null): Reading {
-  if (!typed) return { value: null };
-  const refuse = (why: string): Reading => ({ value: typed, problem: `“${typed}” ${why}` });
-  if (/^[\d.,]+e\+?\d+$/i.test(typed)) {
-    return refuse(
-      'is a phone number that a spreadsheet shortened. Format the column as text, and enter it again.',
-    );
-  }
-  const dialled = typed.replace(/^'/, '').replace(/^00/, '+').replace(/^\(\+/, '+(');
-  const defaultCountry = country && isSupportedCountry(country) ? country : undefined;
-  const phone = parsePhoneNumber(dialled, { defaultCountry, extract: false });
-  if (phone?.isPossible()) return { value: phone.number };
-  return !defaultCountry && /^[\d(]/.test(dialled)
-    ? refuse('has no country code. Add one, or choose your country in Settings.')
-    : refuse('is not a phone number.');
 }
 
 /** Beside a first or a last name, a column headed "Name" may hold the other, or both. */
@@ -44,13 +24,13 @@ function joinName(first: string, name: string, last: string): string {
   return parts.filter(Boolean).join(' ');
 }
 
-function readRow({ row, cells }: Line, table: Table, country: string | null): ListRow {
+function readRow({ row, cells }: Line, table: Table, country: string | null): Row {
   const cell = (wanted: ColumnUse): string =>
     cells.find((value, index) => value && table.columns[index]?.use === wanted) ?? '';
   const name = joinName(cell('firstName'), cell('name'), cell('lastName'));
   const group = cell('group');
   const email = readEmail(cell('email'));
-  const phone = readPhone(cell('phone'), country);
+  const phone = readListedPhone(cell('phone'), country);
   const problems = [
     cells.slice(table.headerWidth ?? cells.length).some(Boolean) &&
       'It has more cells than the header. Put quotation marks around text that holds the separator.',
@@ -67,7 +47,7 @@ function readRow({ row, cells }: Line, table: Table, country: string | null): Li
 }
 
 /** Each row as it would be stored, or with what is wrong with it. */
-export function readPeople(table: Table, country: string | null): ListRow[] {
+export function readPeople(table: Table, country: string | null): Row[] {
   const rowByAddress = new Map<string, number>();
   return table.lines.map((line) => {
     const person = readRow(line, table, country);

@@ -1,6 +1,6 @@
-import { MAX_IMPORT_ROWS, type ListEncoding } from '@lectern/core/contract/imports';
+import { MAX_IMPORT_ROWS } from '@lectern/core/contract/imports';
 import { CsvError, parse } from 'csv-parse/sync';
-import { decode } from 'whatwg-encoding';
+import { decode, isSupported } from 'whatwg-encoding';
 import { Problem } from '../../platform/problem.ts';
 import { likeness, tidy, TOP_LINES, type Line } from './table.ts';
 
@@ -47,7 +47,8 @@ function likeliestDelimiter(text: string): string {
 }
 
 /** CSV, or rows pasted from a spreadsheet. */
-export function readText(bytes: Buffer, encoding: ListEncoding): Line[] {
+export function readText(bytes: Buffer, encoding: string): Line[] {
+  if (!isSupported(encoding)) throw new Problem('list_unreadable');
   const whole = decode(bytes, encoding);
   if (whole.includes('\0')) throw new Problem('list_unreadable');
   const text = whole.replace(SEP_LINE, '');

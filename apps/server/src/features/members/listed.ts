@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { Match, UnprovedChoice } from '@lectern/core/contract/imports';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { lockInstitution } from '../../platform/institution-lock.ts';
 import { users } from '../accounts/tables.ts';
@@ -18,46 +19,67 @@ interface ListedPerson {
 /** Keeps one statement under PostgreSQL's limit on parameters. */
 const ROWS_PER_INSERT = 2000;
 
-function addressesOf(contacts: Record<string, string | null>): string[] {
-  return Object.values(contacts).filter((address) => address !== null);
-}
+type Matcher = (person: ListedPerson) => (Match & { id: string }) | null;
 
-/** Gives each person's member, in order. Whoever is there already is left as they are. */
-export async function ensureListedMembers(
-  context: Context,
-  { institutionId }: Caller,
-  people: ListedPerson[],
-): Promise<{ id: string; isNew: boolean }[]> {
-  const { db, clock } = context;
-  await lockInstitution(context, institutionId);
+/** Gives a function that finds the member who has a person's e-mail or phone. */
+export async function loadMatcher({ db }: Context, { institutionId }: Caller): Promise<Matcher> {
   const present = await db
     .select({
       id: members.id,
-      // Whoever only typed an address at sign-up must not be given its owner's place.
-      email: sql<
-        string | null
-      >`case when ${users.emailProved} is not false then ${members.email} end`,
+      name: members.name,
+      email: members.email,
       phone: members.phone,
       listedEmail: members.listedEmail,
       listedPhone: members.listedPhone,
+      userId: members.userId,
+      emailProved: users.emailProved,
     })
     .from(members)
     .leftJoin(users, eq(users.id, members.userId))
     .where(and(eq(members.institutionId, institutionId), isNull(members.deletedAt)));
-  const idByAddress = new Map(
-    present.flatMap(({ id, ...contacts }) => addressesOf(contacts).map((address) => [address, id])),
-  );
+
+  const sure = new Map<string | null, ReturnType<Matcher>>();
+  const unproved = new Map<string | null, ReturnType<Matcher>>();
+  for (const { id, name, userId, emailProved, ...contacts } of present) {
+    const note = (address: string | null, kind: Match['kind']): void => {
+      if (address) (kind === 'unproved' ? unproved : sure).set(address, { id, name, kind });
+    };
+    // A user's phone is stored only once it is proved.
+    const own = userId ? 'proved' : 'listed';
+    note(contacts.listedEmail, 'listed');
+    note(contacts.listedPhone, 'listed');
+    note(contacts.email, userId && !emailProved ? 'unproved' : own);
+    note(contacts.phone, own);
+  }
+  return ({ email, phone }) => sure.get(email) ?? sure.get(phone) ?? unproved.get(email) ?? null;
+}
+
+/**
+ * Gives the members of these people, no two of whom share an address. Whoever is there already is
+ * left as they are. Typing an address at sign-up wins nobody its owner's place: the admin decides.
+ */
+export async function ensureListedMembers(
+  context: Context,
+  caller: Caller,
+  people: ListedPerson[],
+  unproved: UnprovedChoice,
+): Promise<{ id: string; isNew: boolean }[]> {
+  const { db, clock } = context;
+  const { institutionId } = caller;
+  await lockInstitution(context, institutionId);
+  const findMatch = await loadMatcher(context, caller);
 
   const shared = { institutionId, role: 'participant', createdAt: clock.now() } as const;
   const added: (typeof members.$inferInsert)[] = [];
-  const results = people.map(({ name, email, phone, group }) => {
-    const addresses = addressesOf({ email, phone });
-    const knownId = addresses.map((address) => idByAddress.get(address)).find(Boolean);
-    if (knownId) return { id: knownId, isNew: false };
+  const results = people.flatMap((person) => {
+    const match = findMatch(person);
+    const choice = match?.kind === 'unproved' ? unproved : 'samePerson';
+    if (choice === 'leaveOut') return [];
+    if (match && choice === 'samePerson') return [{ id: match.id, isNew: false }];
+    const { name, email, phone, group } = person;
     const id = randomUUID();
-    for (const address of addresses) idByAddress.set(address, id);
     added.push({ ...shared, id, name, email, phone, group });
-    return { id, isNew: true };
+    return [{ id, isNew: true }];
   });
 
   for (let start = 0; start < added.length; start += ROWS_PER_INSERT) {

@@ -1,3 +1,4 @@
+import { formatMoney } from '@lectern/core/rules/money';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { only, prepared } from '../../platform/database/queries.ts';
@@ -24,5 +25,23 @@ export async function notifyOfEnrollment(
     title: `You are enrolled: ${title}`,
     body: `Your seat in ${title} is confirmed.`,
     link: `/courses/${courseId}`,
+  });
+}
+
+/** The reason is the institution's own note, and is not passed on. */
+export async function notifyOfRefund(
+  context: Context,
+  { id, institutionId, courseId, memberId, priceMinor, currency }: EnrollmentRow,
+): Promise<void> {
+  const { title } = only(await findCourse(context.db, { courseId }));
+  const amount = formatMoney(priceMinor, currency, 'en-GB');
+  await notify(context, {
+    institutionId,
+    recipients: [memberId],
+    kind: 'paymentRefunded',
+    key: `refunded:${id}`,
+    title: `Refunded: ${title}`,
+    body: `Your payment of ${amount} for ${title} is being paid back to you, and the seat that it paid for is cancelled.`,
+    link: '/purchases',
   });
 }

@@ -13,6 +13,7 @@ const STATUSES = {
   awaiting: 'Awaiting transfer',
   needsSeat: 'Paid, no seat',
   paid: 'Paid',
+  cancelled: 'Cancelled, not refunded',
   refunded: 'Refunded',
   lapsed: 'Not paid',
 };

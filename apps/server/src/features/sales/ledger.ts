@@ -9,8 +9,15 @@ import { keyset, toPage } from '../../platform/database/paging.ts';
 import { contains } from '../../platform/database/queries.ts';
 import type { ResultOf } from '../../platform/http/router.ts';
 import { found } from '../../platform/problem.ts';
+import { certificates, isValid } from '../certificates/tables.ts';
 import { courses } from '../courses/tables.ts';
-import { enrollments, holdsSeat, isOpenPayment, payments } from '../enrollments/tables.ts';
+import {
+  enrollments,
+  holdsSeat,
+  isEnrolled,
+  isOpenPayment,
+  payments,
+} from '../enrollments/tables.ts';
 import { readInstitution } from '../institutions/settings.ts';
 import { members } from '../members/tables.ts';
 import { isInPeriod } from '../reports/scope.ts';
@@ -22,13 +29,16 @@ const refunder = alias(members, 'refunder');
 
 const at = sql`coalesce(${payments.paidAt}, ${enrollments.createdAt})`;
 const method = sql<Sale['method']>`coalesce(${payments.method}, 'transfer')`;
+const hasCertificate = sql<boolean>`exists (select from ${certificates}
+  where ${eq(certificates.enrollmentId, enrollments.id)} and ${isValid})`;
 const newestFirst = keyset(at, enrollments.id, 'desc');
 
 function statusAt(now: Date): SQL<SaleStatus> {
   return sql`case
     when ${payments.status} = 'refunded' then 'refunded'
     when ${enrollments.paidWithoutSeat} then 'needsSeat'
-    when ${payments.status} = 'succeeded' then 'paid'
+    when ${payments.status} = 'succeeded'
+      then case when ${isEnrolled} then 'paid' else 'cancelled' end
     when ${holdsSeat(now)} then 'awaiting'
     else 'lapsed' end`;
 }
@@ -52,6 +62,7 @@ function selectEntries({ db, clock }: Context, caller: Caller, which: SQL | unde
       refundedAt: payments.refundedAt,
       refundedByName: sql<string | null>`${refunder.name}`.as('refunded_by_name'),
       refundReason: payments.refundReason,
+      hasCertificate: hasCertificate.as('has_certificate'),
       cursor: newestFirst.cursor.as('cursor'),
     })
     .from(enrollments)
@@ -128,7 +139,7 @@ export async function totalEntries(
     .select({
       currency: entries.currency,
       isTest: entries.isTest,
-      keptMinor: sumOf('paid', 'needsSeat'),
+      keptMinor: sumOf('paid', 'needsSeat', 'cancelled'),
       refundedMinor: sumOf('refunded'),
       awaitedMinor: sumOf('awaiting'),
     })

@@ -1,12 +1,12 @@
 import type { Contract } from '@lectern/core/contract';
 import type { Handlers } from '../../platform/http/router.ts';
-import { refund } from '../enrollments/refund.ts';
 import { confirmTransfer } from '../enrollments/transfers.ts';
 import { readInstitution } from '../institutions/settings.ts';
 import { sendCsv } from '../reports/csv.ts';
 import { sendPrintout } from '../reports/print/send.ts';
 import { receiptOf, salesSheet } from './documents.ts';
 import { listAllEntries, listEntries, readEntry, totalEntries } from './ledger.ts';
+import { refundSale } from './refund.ts';
 
 export const saleHandlers: Handlers<Contract['sales']> = {
   list: (context, { caller, input }) => listEntries(context, caller, input),
@@ -28,7 +28,7 @@ export const saleHandlers: Handlers<Contract['sales']> = {
   },
 
   async refund(context, { caller, params, input, once }) {
-    await once((inside) => refund(inside, caller, params.id, input.reason));
+    await once((inside) => refundSale(inside, caller, params.id, input));
     return readEntry(context, caller, params.id);
   },
 

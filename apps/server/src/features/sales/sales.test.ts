@@ -91,6 +91,59 @@ test('money that comes after the seat was gone waits for a decision', async () =
   await expectRefused(admin.api.enrollments.giveSeat({ id: order.id }), 'not_paid');
 });
 
+test.each([false, true])(
+  'the desk seats such a buyer on the money already paid (holding again: %s)',
+  async (isHolding) => {
+    const { admin, buyer, rival, id } = await shop();
+    const order = await orderByTransfer(buyer, id);
+    clock.advance({ hours: 72 });
+    const rivalSeat = await rival.api.enrollments.enrol({ id });
+    await confirm(admin, order);
+    const seat = () => admin.api.desk.enrol({ id, memberIds: [buyer.member.id], priceMinor: 4900 });
+    await expectRefused(seat(), 'too_few_seats');
+    await admin.api.desk.cancel({ id: rivalSeat.id });
+    if (isHolding) await buyer.api.enrollments.enrol({ id });
+
+    expect(await seat()).toMatchObject({ enrolled: 1, alreadyPaid: 1 });
+    expect(await listed(admin)).toMatchObject([{ id: order.id, status: 'paid' }]);
+    expect(await statusOf(buyer, order)).toBe('active');
+    expect(await revenue(admin)).toEqual([4900]);
+  },
+);
+
+test('a paid enrollment that is cancelled says so, and counts until it is refunded', async () => {
+  const { admin, buyer, id } = await shop();
+  const order = await orderByTransfer(buyer, id);
+  await confirm(admin, order);
+  await admin.api.desk.cancel({ id: order.id });
+  expect(await listed(admin, { status: 'cancelled' })).toMatchObject([{ id: order.id }]);
+  expect((await admin.api.sales.totals({})).totals).toMatchObject([{ keptMinor: 4900 }]);
+  expect(await revenue(admin)).toEqual([4900]);
+  await admin.api.sales.refund({ id: order.id, reason: 'Ill' });
+  expect(await revenue(admin)).toEqual([]);
+});
+
+test.each([undefined, false])(
+  'a refund tells the buyer once, and revokes their certificate unless told not to (%s)',
+  async (revokeCertificate) => {
+    const completionRule = { minAttendancePct: 0, minScorePct: 0 };
+    const { admin, buyer, id } = await shop({ completionRule });
+    const order = await orderByTransfer(buyer, id);
+    await confirm(admin, order);
+    await admin.api.certificates.issue({ id });
+    expect(await listed(admin)).toMatchObject([{ status: 'paid', hasCertificate: true }]);
+
+    await admin.api.sales.refund({ id: order.id, reason: 'Private', revokeCertificate });
+    const sale = await admin.api.sales.refund({ id: order.id, reason: 'Twice' });
+    expect(sale.hasCertificate).toBe(revokeCertificate === false);
+    expect(await statusOf(buyer, order)).toBe('refunded');
+    const { items } = await buyer.api.messages.inbox({});
+    expect(items.filter(({ kind }) => kind === 'paymentRefunded')).toMatchObject([
+      { body: expect.stringContaining('€49'), link: '/purchases' },
+    ]);
+  },
+);
+
 test('a refund frees the seat, leaves the revenue, and stays on record', async () => {
   const { admin, buyer, rival, id } = await shop();
   const order = await orderByTransfer(buyer, id);
