@@ -13,6 +13,7 @@ import { foundSchool } from './scenario/school.ts';
 vi.setConfig({ testTimeout: 180_000 });
 
 const TSX = new URL('./platform/workers-typescript.js', import.meta.url).href;
+const MAIN = path.join(import.meta.dirname, 'main.ts');
 
 async function emptyFolder() {
   const folder = await mkdtemp(path.join(tmpdir(), 'lectern-process-'));
@@ -21,8 +22,8 @@ async function emptyFolder() {
 }
 
 /** Runs in `folder` with no settings but those given, so that no .env file is read. */
-function launch(folder, settings = {}, entry = 'main.ts') {
-  const child = spawn(process.execPath, ['--import', TSX, path.join(import.meta.dirname, entry)], {
+function launch(folder, settings = {}, args = []) {
+  const child = spawn(process.execPath, ['--import', TSX, MAIN, ...args], {
     cwd: folder,
     env: { PORT: '0', LOG_LEVEL: 'warn', ...settings },
   });
@@ -75,9 +76,33 @@ test('a second server on the same folder is refused, and the first carries on', 
   await foundSchool(url);
 });
 
-test('SIGTERM lets a request in flight finish, and exits with 0', async () => {
-  const server = launch(await emptyFolder());
+const monitorOf = (server) => `http://${/metrics: (127\.0\.0\.1:\d+)/.exec(server.output())[1]}`;
+
+test('metrics count requests by pattern, and only their own port shows them', async () => {
+  const server = launch(await emptyFolder(), { MONITOR_PORT: '0', WEB_DIR: 'none' });
   const url = await server.address();
+  const { admin } = await foundSchool(url);
+  const { id } = await admin.api.courses.create({ title: 'Pottery' });
+  await admin.api.courses.get({ id });
+  await admin.api.courses.get({ id });
+  await fetch(`${url}/c/${id}`);
+  expect((await fetch(`${url}/api/${id}`)).status).toBe(404);
+
+  const metrics = await (await fetch(`${monitorOf(server)}/metrics`)).text();
+
+  expect(metrics).toContain('_count{method="GET",route="/api/courses/:id",status="200"} 2');
+  expect(metrics).toContain('_count{method="GET",route="/c/:page",status="404"} 1');
+  expect(metrics).toContain('_count{method="GET",route="other",status="404"} 1');
+  expect(metrics).toMatch(/^lectern_job_failures_total{.+} 0$/m);
+  expect(metrics).not.toContain(id);
+  expect(await (await fetch(`${url}/metrics`)).text()).not.toContain('lectern_');
+});
+
+test('SIGTERM ends readiness, lets a request in flight finish, and exits with 0', async () => {
+  const server = launch(await emptyFolder(), { MONITOR_PORT: '0' });
+  const url = await server.address();
+  const ready = () => fetch(`${monitorOf(server)}/ready`);
+  expect((await ready()).status).toBe(200);
   const { admin } = await foundSchool(url);
   const headers = { Authorization: `Bearer ${admin.token}`, Expect: '100-continue' };
   const inFlight = request(`${url}/api/courses`, { method: 'POST', headers });
@@ -85,6 +110,7 @@ test('SIGTERM lets a request in flight finish, and exits with 0', async () => {
 
   server.child.kill('SIGTERM');
   await vi.waitFor(() => expect(fetch(`${url}/api/health`)).rejects.toThrow(), 5000);
+  expect(await (await ready()).json()).toEqual({ status: 'draining' });
   const [reply] = await once(inFlight.end('{"title":"Pottery"}'), 'response');
   expect(reply.resume().statusCode).toBe(201);
   expect(await server.exitCode).toBe(0);
@@ -96,11 +122,25 @@ test('a wrong setting stops the start with its name, and no stack trace', async 
   expect(server.output()).toMatch(/^Some settings are wrong:.*PORT\n$/s);
 });
 
+test.each([
+  [['--version'], 0, /^\d+\.\d+\.\d+\n$/],
+  [['--help'], 0, /start.+demo.+backup.+restore.+reset-password/s],
+  [['bakup'], 1, /unknown command 'bakup'.+Did you mean backup/s],
+  [['restore'], 1, /missing required argument 'file'/],
+  [['start', 'now'], 1, /too many arguments/],
+])('lectern %j exits with %i, and touches no data', async (args, status, text) => {
+  const folder = await emptyFolder();
+  const command = launch(folder, {}, args);
+  expect(await command.exitCode).toBe(status);
+  expect(command.output()).toMatch(text);
+  expect(await readdir(folder)).toEqual([]);
+});
+
 test('the demo ignores the settings for real data, and each printed sign-in works', async () => {
   const folder = await emptyFolder();
   // Values that would stop the start, were they read.
   const settings = { DATABASE_URL: 'real', SMTP_URL: 'real', DATA_DIR: 'real' };
-  const demo = launch(folder, settings, 'demo/main.ts');
+  const demo = launch(folder, settings, ['demo']);
   const url = await demo.address();
   expect(await readdir(folder)).toEqual(['data-demo']);
 

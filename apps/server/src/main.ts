@@ -3,6 +3,20 @@
 import { Command } from 'commander';
 import dotenv from 'dotenv';
 import manifest from '../../../package.json' with { type: 'json' };
+import type { Config } from './platform/config.ts';
+import { exitAfter } from './platform/exit.ts';
+
+type Operation = (config: Config, argument: string) => Promise<string>;
+
+/** An action that loads an operation, runs it with the settings, and prints what it says. */
+function operate(load: () => Promise<Operation>): (argument: string) => Promise<void> {
+  return (argument) =>
+    exitAfter(async () => {
+      const { readConfig } = await import('./platform/config.ts');
+      const operation = await load();
+      console.log(await operation(readConfig(process.env), argument));
+    });
+}
 
 const lectern = new Command('lectern')
   .description(
@@ -27,6 +41,21 @@ lectern
   .action(async () => {
     await import('./demo/main.ts');
   });
+
+lectern
+  .command('backup <file>')
+  .description('save the database and the files, also while the server runs')
+  .action(operate(async () => (await import('./operator/backup.ts')).backUp));
+
+lectern
+  .command('restore <file>')
+  .description('load a backup into an empty installation, on either database engine')
+  .action(operate(async () => (await import('./operator/restore.ts')).restore));
+
+lectern
+  .command('reset-password <email>')
+  .description('give an admin a new password, and print it')
+  .action(operate(async () => (await import('./operator/reset-password.ts')).resetAdminPassword));
 
 dotenv.config({ quiet: true });
 // As commander's default command, `start` would take a mistyped command for its own argument.
