@@ -1,9 +1,14 @@
 import type { Logger } from 'pino';
 import { StartupError } from '../startup-error.ts';
 import { createPool, type Engine } from './pool.ts';
+import { createSilenceGuard } from './silence.ts';
 
-export async function openPostgres(url: string, log: Logger): Promise<Engine> {
-  const pool = createPool({ connectionString: url, keepAlive: true }, log);
+export async function openPostgres(url: string, log: Logger, poolSize?: number): Promise<Engine> {
+  const guard = createSilenceGuard(url, log);
+  const pool = createPool(
+    { connectionString: url, keepAlive: true, max: poolSize, stream: guard.openSocket },
+    log,
+  );
   try {
     await pool.query('select 1');
   } catch (cause) {
@@ -14,5 +19,6 @@ export async function openPostgres(url: string, log: Logger): Promise<Engine> {
       `Cannot connect to PostgreSQL (${message || code}). Check DATABASE_URL.`,
     );
   }
+  guard.watch(pool);
   return { pool, close: () => pool.end() };
 }
