@@ -5,6 +5,8 @@ export interface Channel<M> {
 }
 
 export interface MailMessage {
+  /** The same each time that it is sent, so that a mail program can tell a repeat. */
+  id?: string;
   to: string;
   fromName: string;
   subject: string;

@@ -59,6 +59,14 @@ it('keeps a line break in a name or a subject from becoming a header', async () 
   expect(raw).toMatch(/^From: .*North/m);
 });
 
+it('gives a message the same Message-ID each time', async () => {
+  const { channel, received } = await startMailServer();
+
+  await channel.send({ ...mail, id: 'd41' });
+
+  expect(received[0].headers).toContain('Message-ID: <d41@example.org>');
+});
+
 it('throws when the recipient is refused', async () => {
   const { channel } = await startMailServer();
   await expect(channel.send({ ...mail, to: 'nobody@example.com' })).rejects.toThrow(

@@ -11,11 +11,12 @@ export function createSmtpChannel(smtpUrl: string, fromAddress: string): Channel
   });
 
   return {
-    async send({ to, fromName, subject, text, html, unsubscribeUrl }) {
+    async send({ id, to, fromName, subject, text, html, unsubscribeUrl }) {
       // Addresses go as objects: a string would be parsed, and could name more recipients.
       await transport.sendMail({
         from: { name: fromName, address: fromAddress },
         to: { name: '', address: to },
+        messageId: id && `<${id}@${fromAddress.split('@').at(-1)}>`,
         subject,
         text,
         html,

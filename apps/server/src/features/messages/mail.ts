@@ -40,6 +40,7 @@ export async function writeMail(
     </html>`;
 
   return {
+    id: delivery.id,
     to,
     fromName: institution.name,
     subject: message.title,

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { ANNOUNCEMENT, type OutsideChannel } from '@lectern/core/contract/messages';
 import { groupBy } from '@lectern/core/rules/lists';
 import { fitSms } from '@lectern/core/rules/sms';
@@ -12,6 +13,8 @@ import { writeMail } from './mail.ts';
 import { deliveries, type Purpose } from './tables.ts';
 
 const AT_A_TIME = 5;
+/** A sender rests after a run, so that messages queued close together share the next one. */
+const REST_MS = 250;
 /** The waits double from one minute, so the last try comes about 34 hours after the first. */
 const MOST_ATTEMPTS = 12;
 
@@ -20,7 +23,10 @@ type Outcome = Pick<typeof deliveries.$inferSelect, 'state' | 'failure' | 'dueAt
 /** Starts sending once the caller's transaction is committed. Nobody waits for it. */
 export function sendSoon(context: Context, channel: OutsideChannel): void {
   afterCommit(context, (outer) => {
-    outer.background.start(`send ${channel}`, () => sendDue(outer, channel));
+    outer.background.start(`send ${channel}`, async () => {
+      await sendDue(outer, channel);
+      await sleep(REST_MS);
+    });
   });
 }
 
@@ -33,6 +39,7 @@ export async function sendDue(context: Context, channel: OutsideChannel): Promis
   }
 }
 
+/** Gives the outcomes that are still to be recorded. */
 async function sendBatch(
   context: Context,
   channel: OutsideChannel,
@@ -47,7 +54,9 @@ async function sendBatch(
       const outcome: Outcome = overCap.has(delivery)
         ? { state: 'failed', failure: 'daily_cap', dueAt: null }
         : await attempt(context, channel, delivery);
-      outcomes.set(delivery.id, outcome);
+      // What has really gone out is recorded at once, so that a crash repeats only those in hand.
+      if (outcome.state === 'sent') await record(context, new Map([[delivery.id, outcome]]));
+      else outcomes.set(delivery.id, outcome);
     }
   }
 

@@ -231,3 +231,20 @@ test('what a crashed process had taken up is sent ten minutes later', async () =
   expect(await tallyOf(sent)).toEqual(['30 sms logged']);
   expect(server.outbox.sms).toHaveLength(30);
 });
+
+test('a sender that is cut off has recorded all but the five messages in its hands', async () => {
+  const handed = [];
+  const mail = { send: ({ id }) => (handed.push(id) <= 12 ? 'sent' : new Promise(() => {})) };
+  const server = await openServer({ adapters: { mail } });
+  const { create, tallyOf } = await foundSchoolOf(server, 25);
+  const sent = await create({ ...note, channels: ['email'] });
+
+  void sendDue(server.context, 'email');
+  await expect.poll(() => handed, { timeout: 10_000 }).toHaveLength(17);
+  expect(await tallyOf(sent)).toEqual(['13 email queued', '12 email sent']);
+
+  mail.send = async ({ id }) => (handed.push(id), 'sent');
+  server.clock.advance({ minutes: 10 });
+  await server.runJobs();
+  expect([handed.length, new Set(handed).size]).toEqual([30, 25]);
+});
