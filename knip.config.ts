@@ -3,7 +3,12 @@ import type { KnipConfig } from 'knip';
 export default {
   workspaces: {
     '.': {
-      entry: ['scripts/check-*', 'scripts/test-install.ts', 'bench/main.ts'],
+      entry: [
+        'scripts/check-*',
+        'scripts/test-install.ts',
+        'bench/main.ts',
+        'system-tests/faults/{main.ts,traps.js}',
+      ],
       // Run by scripts/check.js, where knip does not look for commands.
       ignoreDependencies: ['prettier'],
     },
@@ -19,7 +24,9 @@ export default {
       // expo-font loads the first without declaring it; expo-router's `Tabs` is the second.
       ignoreDependencies: ['expo-asset', '@react-navigation/bottom-tabs'],
     },
-    'apps/server': { entry: ['src/testing/database-writer.ts'] },
+    'apps/server': {
+      entry: ['src/testing/database-writer.ts', 'src/testing/upgrade/add-sample.ts'],
+    },
     'packages/core': { includeEntryExports: true },
   },
 } satisfies KnipConfig;

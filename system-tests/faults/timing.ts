@@ -1,0 +1,31 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { chance } from '../../apps/server/src/demo/chance.ts';
+import type { Stage } from './stage.ts';
+import { until } from './waiting.ts';
+
+/** Returns at a moment that the seed chooses, while requests are under way. */
+export async function atSeededMoment(
+  { seed, traffic }: Stage,
+  ...occasion: (string | number)[]
+): Promise<void> {
+  await sleep(500 + 1500 * chance(seed, ...occasion));
+  await until('requests are under way', () => traffic.inFlight() > 0);
+}
+
+/** The seconds until the servers have acknowledged so many more writes. */
+export function untilWrites({ traffic }: Stage, count = 1): Promise<number> {
+  const from = traffic.tries.length;
+  return until('writes are acknowledged', () => {
+    const written = traffic.tries
+      .slice(from)
+      .filter(({ isWrite, outcome }) => isWrite && Number(outcome) < 300);
+    return written.length >= count;
+  });
+}
+
+/** Such as `1.2 s`, or `1.2 s (slowest 3.4 s)` for the median of several. */
+export function describeSeconds(all: number[]): string {
+  const sorted = all.toSorted((a, b) => a - b).map((seconds) => `${seconds.toFixed(1)} s`);
+  const median = sorted[Math.floor(sorted.length / 2)];
+  return sorted.length > 1 ? `${median} (slowest ${sorted.at(-1)})` : String(median);
+}
