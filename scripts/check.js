@@ -10,7 +10,7 @@ const CHECKS = {
   'types:core': 'tsc --project packages/core',
   'types:scripts': 'tsc --project .',
   unused: 'knip --no-progress',
-  'imports:files': 'depcruise apps packages',
+  'imports:files': 'depcruise apps packages system-tests',
   'imports:features': 'node scripts/check-feature-cycles.js',
   format: 'prettier --check --log-level warn .',
   schema: 'tsx scripts/check-schema.ts',

@@ -5,7 +5,7 @@ import { ensureWebBuilt } from './build-web.js';
 import { check } from './check.js';
 import { develop } from './dev.js';
 import { run } from './run.js';
-import { testApi, testApp, testEverything, testInBrowser } from './test.js';
+import { testApi, testApp, testCluster, testEverything, testInBrowser } from './test.js';
 import { MOBILE, SERVER } from './workspace.js';
 
 /** @typedef {(args: string[]) => Promise<void>} Command */
@@ -33,6 +33,12 @@ async function bench(args) {
 }
 
 /** @type {Command} */
+async function testFaults(args) {
+  await ensureServerBuilt();
+  await run('tsx', ['system-tests/faults/main.ts', ...args]);
+}
+
+/** @type {Command} */
 function exportPhones(args) {
   const platforms = ['--platform', 'ios', '--platform', 'android'];
   // The Hermes compiler has no build for Linux on Arm.
@@ -55,7 +61,9 @@ export const commands = {
   'test:api': testApi,
   'test:app': testApp,
   'test:e2e': testInBrowser,
+  'test:cluster': testCluster,
   'test:install': (args) => run('tsx', ['scripts/test-install.ts', ...args]),
+  'test:faults': testFaults,
   'export:phones': exportPhones,
   'db:generate': (args) => run('drizzle-kit', ['generate', ...args], { cwd: SERVER }),
 };

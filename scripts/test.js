@@ -1,4 +1,6 @@
+import which from 'which';
 import { findBrowser } from './browser.js';
+import { ensureServerBuilt } from './build-server.js';
 import { ensureWebBuilt } from './build-web.js';
 import { run } from './run.js';
 import { CommandError, MOBILE } from './workspace.js';
@@ -14,6 +16,18 @@ export const testInBrowser = async (args) => {
   if (!findBrowser()) await run('playwright', ['install', 'chromium']);
   await ensureWebBuilt();
   await run('playwright', ['test', ...args]);
+};
+
+/** @type {import('./commands.js').Command} */
+export const testCluster = async (args) => {
+  if (!process.env.TEST_DATABASE_URL) {
+    throw new CommandError('Set TEST_DATABASE_URL to a PostgreSQL server for the tests to use.');
+  }
+  if (!which.sync('weed', { nothrow: true })) {
+    throw new CommandError("Put SeaweedFS's `weed` on PATH. See docs/scaling.md.");
+  }
+  await ensureServerBuilt();
+  await run('vitest', ['run', '--config', 'system-tests/cluster/vitest.config.ts', ...args]);
 };
 
 /**

@@ -57,6 +57,8 @@ interface ServerOptions {
   settings?: Environment;
   /** Under apps/server: `dist/main.js`, which must be built, or a source such as `src/main.ts`. */
   entry?: string;
+  /** Of the `lectern` command, which serves when it is given none. */
+  args?: string[];
   /** Such as `--max-old-space-size=256`. */
   nodeOptions?: string[];
 }
@@ -68,11 +70,11 @@ export interface ServerProcess extends Program {
 
 /** Runs with no settings but those given, so that it cannot reach real data. */
 export function launchServer(options: ServerOptions): ServerProcess {
-  const { folder, settings, entry = 'dist/main.js', nodeOptions = [] } = options;
+  const { folder, settings, entry = 'dist/main.js', args = [], nodeOptions = [] } = options;
   const loader = entry.endsWith('.ts') ? ['--import', TSX] : [];
   const program = launchProgram(
     process.execPath,
-    [...nodeOptions, ...loader, path.resolve(serverRoot, entry)],
+    [...nodeOptions, ...loader, path.resolve(serverRoot, entry), ...args],
     { cwd: folder, env: { PORT: '0', LOG_LEVEL: 'warn', ...settings } },
   );
   // With a PUBLIC_URL, the address that it listens on follows in brackets.

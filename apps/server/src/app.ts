@@ -18,7 +18,12 @@ type Parts = Pick<Context, 'db' | 'clock' | 'adapters' | 'config' | 'log' | 'bac
 export async function buildApp(parts: Parts): Promise<{ app: Express; context: Context }> {
   const { db, clock, config, log } = parts;
   const secret = await ensureSecret(db);
-  const context: Context = { ...parts, secret, assetUses, limits: createRateLimits(config) };
+  const context: Context = {
+    ...parts,
+    secret,
+    assetUses,
+    limits: createRateLimits({ db, config, secret }),
+  };
 
   const apiHeaders: RequestHandler = (_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');

@@ -1,19 +1,15 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { launchServer } from '../../../system-tests/support/server-process.ts';
 import { personAt, visitorAt } from './scenario/people.ts';
 import { foundSchool } from './scenario/school.ts';
 
 // Each test starts real servers, and each of those a database.
 vi.setConfig({ testTimeout: 180_000 });
-
-const TSX = new URL('./platform/workers-typescript.js', import.meta.url).href;
-const MAIN = path.join(import.meta.dirname, 'main.ts');
 
 async function emptyFolder() {
   const folder = await mkdtemp(path.join(tmpdir(), 'lectern-process-'));
@@ -21,28 +17,10 @@ async function emptyFolder() {
   return folder;
 }
 
-/** Runs in `folder` with no settings but those given, so that no .env file is read. */
 function launch(folder, settings = {}, args = []) {
-  const child = spawn(process.execPath, ['--import', TSX, MAIN, ...args], {
-    cwd: folder,
-    env: { PORT: '0', LOG_LEVEL: 'warn', ...settings },
-  });
-  let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
-  const exitCode = once(child, 'close').then(([code]) => code);
-  onTestFinished(async () => {
-    child.kill('SIGKILL');
-    await exitCode;
-  });
-
-  async function address() {
-    while (!output.includes('Data: ')) {
-      if (child.exitCode !== null) throw new Error(`The server did not start:\n${output}`);
-      await sleep(50);
-    }
-    return /running at (\S+)/.exec(output)[1];
-  }
-  return { child, exitCode, address, output: () => output };
+  const server = launchServer({ folder, settings, args, entry: 'src/main.ts' });
+  onTestFinished(() => server.stop('SIGKILL'));
+  return server;
 }
 
 test('what was acknowledged survives kill -9 under a stream of writes', async () => {
@@ -54,7 +32,7 @@ test('what was acknowledged survives kill -9 under a stream of writes', async ()
   const writeUntilKilled = async () => {
     for (;;) {
       const { id } = await admin.api.courses.create({ title: 'Pottery' });
-      if (acknowledged.push(id) === 60) first.child.kill('SIGKILL');
+      if (acknowledged.push(id) === 60) first.stop('SIGKILL');
     }
   };
   await Promise.allSettled(Array.from({ length: 4 }, writeUntilKilled));
@@ -108,7 +86,7 @@ test('SIGTERM ends readiness, lets a request in flight finish, and exits with 0'
   const inFlight = request(`${url}/api/courses`, { method: 'POST', headers });
   await once(inFlight, 'continue');
 
-  server.child.kill('SIGTERM');
+  server.stop('SIGTERM');
   await vi.waitFor(() => expect(fetch(`${url}/api/health`)).rejects.toThrow(), 5000);
   expect(await (await ready()).json()).toEqual({ status: 'draining' });
   const [reply] = await once(inFlight.end('{"title":"Pottery"}'), 'response');
@@ -139,7 +117,7 @@ test.each([
 test('the demo ignores the settings for real data, and each printed sign-in works', async () => {
   const folder = await emptyFolder();
   // Values that would stop the start, were they read.
-  const settings = { DATABASE_URL: 'real', SMTP_URL: 'real', DATA_DIR: 'real' };
+  const settings = { DATABASE_URL: 'real', SMTP_URL: 'real', S3_BUCKET: 'real', DATA_DIR: 'real' };
   const demo = launch(folder, settings, ['demo']);
   const url = await demo.address();
   expect(await readdir(folder)).toEqual(['data-demo']);

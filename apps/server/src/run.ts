@@ -46,7 +46,9 @@ async function serve(environment: Environment, variation: Variation): Promise<vo
 
     const notes = (await variation.notes?.(context, listener.url)) ?? [];
     if (monitor) notes.push(`Readiness and metrics: ${config.MONITOR_HOST}:${monitor.port}`);
-    const data = url ? `PostgreSQL, with files in ${DATA_DIR}` : DATA_DIR;
+    const files = config.S3_BUCKET ? `the bucket ${config.S3_BUCKET}` : DATA_DIR;
+    const rows = url ? 'PostgreSQL' : DATA_DIR;
+    const data = rows === files ? rows : `${rows}, with files in ${files}`;
     const address = config.PUBLIC_URL ? `${config.PUBLIC_URL} (${listener.url})` : listener.url;
     console.log([`Lectern is running at ${address}`, `Data: ${data}`, ...notes].join('\n'));
 

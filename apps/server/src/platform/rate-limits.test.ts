@@ -1,7 +1,11 @@
+import { eq, gt } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { PASSWORD, uniqueEmail } from '../scenario/people.ts';
 import { foundSchool } from '../scenario/school.ts';
 import { outcomesOf, refusal, serverForTests } from '../testing/api-tests.ts';
+import { dumpRows } from '../testing/rows.ts';
+import { createRateLimits, forgetEndedLimits } from './rate-limits.ts';
+import { rateLimits } from './tables.ts';
 
 const { url, visitor, context } = await serverForTests({ settings: { TRUST_PROXY: '1' } });
 const { accounts } = visitor.api;
@@ -72,4 +76,47 @@ describe('one network address', () => {
 
     expect((await refusal(asked)).code).toBe('too_many_requests');
   });
+});
+
+describe('several processes', () => {
+  const config = { ...context.config, REQUESTS_PER_MINUTE: 1000 };
+  const twoProcesses = () => [1, 2].map(() => createRateLimits({ ...context, config }));
+
+  test('share a volume limit, and pass it by a hundredth each at most', async () => {
+    const processes = twoProcesses();
+    let admitted = 0;
+    for (let request = 0; request < 1200; request++) {
+      await processes[request % 2].requestsByMember.spend('busy').then(
+        () => admitted++,
+        (problem) => expect(problem.document.code).toBe('too_many_requests'),
+      );
+    }
+    expect(admitted).toBeGreaterThanOrEqual(1000);
+    expect(admitted).toBeLessThanOrEqual(1020);
+  });
+
+  test('store nothing about a member who makes an ordinary number of requests', async () => {
+    const before = await context.db.$count(rateLimits);
+    await useUp('requestsByMember', 'calm', 199);
+    expect(await context.db.$count(rateLimits)).toBe(before);
+  });
+
+  test('count guesses exactly, under keys that name nobody', async () => {
+    const processes = twoProcesses();
+    const guesses = Array.from({ length: 30 }, (_, index) =>
+      processes[index % 2].passwordGuessesByAccount.spend('mina@example.com'),
+    );
+    const settled = await Promise.allSettled(guesses);
+    expect(settled.filter(({ status }) => status === 'fulfilled')).toHaveLength(10);
+    expect(await dumpRows(context.db, 'mina@example.com')).not.toContain('mina');
+  });
+});
+
+test('counts are cleared once their time is over, and not before', async () => {
+  await context.limits.codesSentByContactDaily.spend('+4915123456703');
+  await context.db.insert(rateLimits).values({ key: 'over', points: 3, expire: Date.now() - 1 });
+
+  await forgetEndedLimits(context);
+  expect(await context.db.$count(rateLimits, eq(rateLimits.key, 'over'))).toBe(0);
+  expect(await context.db.$count(rateLimits, gt(rateLimits.expire, Date.now()))).toBeGreaterThan(0);
 });

@@ -1,4 +1,4 @@
-import { index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from './database/columns.ts';
 
 export const secrets = pgTable('secrets', {
@@ -16,3 +16,11 @@ export const idempotencyKeys = pgTable(
   },
   (table) => [index('idempotency_keys_created').on(table.createdAt)],
 );
+
+/** rate-limiter-flexible knows these columns by their names and their order. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  points: integer().notNull(),
+  /** In milliseconds since 1970. */
+  expire: bigint({ mode: 'number' }),
+});

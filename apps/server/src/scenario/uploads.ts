@@ -36,6 +36,11 @@ export function sendChunk(
   return http.patch(`/assets/${assetId}`, chunk, { headers, maxBodyLength: Infinity });
 }
 
+export async function askOffset({ http }: Visitor, assetId: string): Promise<number> {
+  const { headers } = await http.head(`/assets/${assetId}`, { headers: TUS_VERSION });
+  return Number(headers['upload-offset']);
+}
+
 export async function upload(uploader: Visitor, file: SampleFile): Promise<string> {
   const assetId = await startUpload(uploader, file, file.bytes.length);
   await sendChunk(uploader, assetId, 0, file.bytes);

@@ -1,13 +1,18 @@
 import pg from 'pg';
 import { vi } from 'vitest';
 
+/** A new connection's set-up and a batch of rate-limit counts fall to whichever request is next. */
+function isIncidental(statement: string | pg.QueryConfig): boolean {
+  if (typeof statement === 'string') return statement.startsWith('set ');
+  return statement.text.includes('"rate_limits"');
+}
+
 /** How many statements the server sends to its database while it answers `request`. */
 export async function countQueries(request: () => Promise<unknown>): Promise<number> {
   const query = vi.spyOn(pg.Client.prototype, 'query');
   try {
     await request();
-    // A new connection sets itself up, whichever request happens to open it.
-    return query.mock.calls.filter(([statement]) => !String(statement).startsWith('set ')).length;
+    return query.mock.calls.filter(([statement]) => !isIncidental(statement)).length;
   } finally {
     query.mockRestore();
   }

@@ -24,8 +24,10 @@ async function overAllRows(
 }
 
 /** A number per table that changes when a row does. Given an id, only rows that hold it count. */
-export function fingerprintRows(db: Db, containing = ''): Promise<Record<string, string>> {
-  return overAllRows(db, 'sum(hashtext(entry))', containing);
+export async function fingerprintRows(db: Db, containing = ''): Promise<Record<string, string>> {
+  // Reads and refusals are meant to count toward rate limits.
+  const { rate_limits, ...tables } = await overAllRows(db, 'sum(hashtext(entry))', containing);
+  return tables;
 }
 
 /** Everything that is stored, as one text. Given an id, only the rows that hold it. */

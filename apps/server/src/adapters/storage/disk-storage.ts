@@ -3,7 +3,6 @@ import { open, readFile, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { FileStore } from '@tus/file-store';
-import { MemoryLocker } from '@tus/server';
 import { fileTypeFromFile } from 'file-type';
 import type { Storage } from './storage.ts';
 
@@ -15,6 +14,7 @@ async function sync(name: string, flags: 'r' | 'r+'): Promise<void> {
 export function createDiskStorage(folder: string): Storage {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   const pathOf = (name: string) => path.join(folder, name);
+  const datastore = new FileStore({ directory: folder });
 
   async function makeDurable(assetId: string): Promise<void> {
     await sync(pathOf(assetId), 'r+');
@@ -23,7 +23,7 @@ export function createDiskStorage(folder: string): Storage {
   }
 
   return {
-    uploads: { datastore: new FileStore({ directory: folder }), locker: new MemoryLocker() },
+    uploads: () => datastore,
 
     async seal(assetId) {
       await makeDurable(assetId);

@@ -127,7 +127,7 @@ export async function resetPassword(
     await updateUser(context, user.id, { passwordHash, emailProved: true });
     await endSignInsOf(context, user.id);
     await forgetCodesOf(context, user);
-    await context.limits.passwordGuessesByAccount.clear(email);
+    await context.limits.passwordGuessesByAccount.clear(context, email);
     // The new password stands even for someone who has nowhere left to sign in to.
     return startSignIn(context, user, {}).catch((error: unknown) => {
       if (error instanceof Problem) return error;

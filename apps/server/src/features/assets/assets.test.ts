@@ -116,6 +116,17 @@ describe('uploads', () => {
     });
   });
 
+  test("a chunk goes to the upload in the path, not to another's that the query names", async () => {
+    const [sender, other] = [await newAdmin(), await newAdmin()];
+    const own = await startUpload(sender, pdf, pdf.bytes.length);
+    const theirs = await startUpload(other, pdf, pdf.bytes.length);
+    await sendChunk(sender, `${own}?via=/${theirs}`, 0, pdf.bytes);
+
+    const { headers } = await other.http.head(`/assets/${theirs}`, { headers: TUS_VERSION });
+    expect(headers['upload-offset']).toBe('0');
+    expect((await download(sender, own)).data).toEqual(pdf.bytes);
+  });
+
   test('more bytes than were announced are refused', async () => {
     const admin = await newAdmin();
     const id = await startUpload(admin, pdf, 5);

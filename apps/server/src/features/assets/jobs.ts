@@ -3,13 +3,16 @@ import { and, eq, inArray, lt, notExists, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { inTransaction } from '../../platform/database/transaction.ts';
 import type { Job } from '../../platform/jobs.ts';
+import { discardAssets, removeDiscardedBytes } from './discard.ts';
 import { assets } from './tables.ts';
+import { forgetLapsedLocks } from './upload-lock.ts';
 
 /** Long enough to resume an upload, or to attach it, after a night without a network. */
 const GRACE_DAYS = 2;
 const BATCH = 500;
 
-async function deleteUnusedRows({ db, clock, assetUses }: Context): Promise<string[]> {
+async function discardUnused(context: Context): Promise<string[]> {
+  const { db, clock, assetUses } = context;
   const lastTouched = sql`coalesce(${assets.finishedAt}, ${assets.createdAt})`;
   const isUnused = and(
     lt(lastTouched, subDays(clock.now(), GRACE_DAYS)),
@@ -26,17 +29,19 @@ async function deleteUnusedRows({ db, clock, assetUses }: Context): Promise<stri
     .for('update', { skipLocked: true });
   const lockedIds = locked.map(({ id }) => id);
   // Asked again, for one whose attaching ended while the first question ran.
-  const stillUnused = and(inArray(assets.id, lockedIds), isUnused);
-  const deleted = await db.delete(assets).where(stillUnused).returning({ id: assets.id });
-  return deleted.map(({ id }) => id);
+  return discardAssets(context, and(inArray(assets.id, lockedIds), isUnused));
 }
 
 async function clearUnusedFiles(context: Context): Promise<void> {
-  const ids = await inTransaction(context, deleteUnusedRows);
-  for (const id of ids) await context.adapters.storage.remove(id);
-  if (ids.length > 0) await clearUnusedFiles(context);
+  const ids = await inTransaction(context, discardUnused);
+  if (ids.length > 0) return clearUnusedFiles(context);
+  await forgetLapsedLocks(context);
+  await removeDiscardedBytes(context);
 }
 
+/** A backup holds this job back, and counts on nothing else removing a finished file. */
+export const CLEAR_UNUSED_FILES = 'clear-unused-files';
+
 export const assetJobs: Job<Context>[] = [
-  { name: 'clear-unused-files', cron: '17 * * * *', run: clearUnusedFiles },
+  { name: CLEAR_UNUSED_FILES, cron: '17 * * * *', run: clearUnusedFiles },
 ];

@@ -1,4 +1,4 @@
-import { bigint, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../platform/database/columns.ts';
 import { sameInstitution } from '../../platform/database/tenancy.ts';
 import { members } from '../members/tables.ts';
@@ -30,3 +30,14 @@ export const logos = pgTable(
   { institutionId: uuid().primaryKey(), assetId: uuid().notNull() },
   (table) => [sameInstitution(table, table.assetId, assets)],
 );
+
+export const uploadLocks = pgTable('upload_locks', {
+  assetId: uuid().primaryKey(),
+  holder: uuid().notNull(),
+  expiresAt: instant().notNull(),
+  /** Another request is waiting, so the holder should let go. */
+  isWanted: boolean().notNull(),
+});
+
+/** Files whose rows are gone, until their bytes are known to be gone too. */
+export const discardedAssets = pgTable('discarded_assets', { id: uuid().primaryKey() });

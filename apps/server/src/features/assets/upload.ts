@@ -9,6 +9,7 @@ import { only } from '../../platform/database/queries.ts';
 import { inTransaction } from '../../platform/database/transaction.ts';
 import { found, invalidField, Problem } from '../../platform/problem.ts';
 import { lockInstitution } from '../../platform/institution-lock.ts';
+import { discardAssets, removeBytesNow } from './discard.ts';
 import { assets, type AssetRow } from './tables.ts';
 
 const GB = 1024 ** 3;
@@ -89,14 +90,14 @@ export async function findOwnUpload(
 export async function ensureFinished(context: Context, asset: AssetRow): Promise<void> {
   const { storage } = context.adapters;
   if (asset.finishedAt) return;
-  const { offset } = await storage.uploads.datastore.getUpload(asset.id);
+  const { offset } = await storage.uploads().getUpload(asset.id);
   if (offset < asset.sizeBytes) return;
 
   const mediaType = (await storage.seal(asset.id)) ?? UNKNOWN_TYPE;
   if (asset.sizeBytes > sizeLimit(mediaType).bytes) {
     // It was announced as a video and is none, so it must not go on taking up storage.
-    await context.db.delete(assets).where(eq(assets.id, asset.id));
-    await storage.remove(asset.id);
+    await discardAssets(context, eq(assets.id, asset.id));
+    await removeBytesNow(context, asset.id);
     throw tooLarge(mediaType);
   }
   await context.db
@@ -113,6 +114,6 @@ export async function cancelUpload(
 ): Promise<string | null> {
   const { id } = await findOwnUpload(context, caller, assetId);
   const unfinished = and(eq(assets.id, id), isNull(assets.finishedAt));
-  const removed = await context.db.delete(assets).where(unfinished);
-  return removed.rowCount ? id : null;
+  const [removedId = null] = await discardAssets(context, unfinished);
+  return removedId;
 }

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Database } from './open.ts';
+import { setUpSession } from './pool.ts';
 
 interface Lock {
   name: string;
@@ -17,6 +18,19 @@ export function exclusively(
 ): Promise<void> {
   const hold = database.engine === 'embedded' ? holdInProcess : holdOnServer;
   return hold(database, lock, work);
+}
+
+/** Waits for its turn at `name`, and gives what `work` gives. */
+export async function inTurn<Result>(
+  database: Database,
+  name: string,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  let result: Result | undefined;
+  await exclusively(database, { name, whenBusy: 'wait' }, async () => {
+    result = await work();
+  });
+  return result as Result;
 }
 
 const underWay = new WeakMap<Database, Map<string, Promise<void>>>();
@@ -48,6 +62,7 @@ async function holdOnServer(
   client.on('error', () => {}); // The work meets the same outage, and reports it.
   await client.connect();
   try {
+    await setUpSession(client);
     const take = lock.whenBusy === 'wait' ? 'pg_advisory_lock' : 'pg_try_advisory_lock';
     const { rows } = await client.query(`select ${take}(hashtext($1)) as taken`, [lock.name]);
     if (rows[0].taken !== false) await work();

@@ -21,9 +21,9 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export function locateDatabase(config: Config): { url: string } | { folder: string } {
-  const { DATABASE_URL: url, DATA_DIR } = config;
-  return url ? { url } : { folder: join(DATA_DIR, 'database') };
+export function locateDatabase(config: Config): Exclude<DatabaseLocation, { memory: true }> {
+  const { DATABASE_URL: url, DATABASE_POOL_SIZE: poolSize, DATA_DIR } = config;
+  return url ? { url, poolSize } : { folder: join(DATA_DIR, 'database') };
 }
 
 /** Opens the database and brings its schema up to date. */

@@ -13,10 +13,17 @@ const connectionWaitMs = 30_000;
 // PostgreSQL's defaults suit long queries on spinning disks. Ours are short and read through indexes.
 const SESSION_SETTINGS = `set time zone 'UTC'; set jit = off; set random_page_cost = 1.1`;
 
+// So that the locks of a machine that vanishes are freed in a minute, and not in two hours.
+const KEEPALIVE_SETTINGS = `set tcp_keepalives_idle = 30; set tcp_keepalives_interval = 10; set tcp_keepalives_count = 3`;
+
+export function setUpSession(client: pg.ClientBase): Promise<unknown> {
+  return client.query(`${SESSION_SETTINGS}; ${KEEPALIVE_SETTINGS}`);
+}
+
 export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionTimeoutMillis: connectionWaitMs,
-    onConnect: (client) => client.query(SESSION_SETTINGS),
+    onConnect: setUpSession,
     ...config,
   });
 
