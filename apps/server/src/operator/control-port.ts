@@ -44,7 +44,7 @@ export async function openControlPort(
       outcome = { result: await task(decodeURIComponent(argument), reply) };
       log.info({ task: name }, "Carried out an operator's command");
     } catch (err) {
-      if (!(err instanceof StartupError)) log.error({ err, task: name }, 'A command failed');
+      log.warn({ err, task: name }, "An operator's command failed");
       outcome = { failure: (err as Error).message };
     }
     reply.addTrailers({ Outcome: encodeURIComponent(JSON.stringify(outcome)) });

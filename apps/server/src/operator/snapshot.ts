@@ -7,7 +7,8 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import pg from 'pg';
 import product from '../../../../package.json' with { type: 'json' };
-import { appliedMigrations } from '../platform/database/migrations.ts';
+import { inTurn } from '../platform/database/exclusive.ts';
+import { appliedMigrations, MIGRATIONS_LOCK } from '../platform/database/migrations.ts';
 import { inOwnSession, type Database } from '../platform/database/open.ts';
 import { StartupError } from '../platform/startup-error.ts';
 import { listSequences, listTables, type Table } from './catalog.ts';
@@ -86,13 +87,17 @@ async function takeSnapshot(client: pg.ClientBase, dumps: Snapshot['dumps']): Pr
 }
 
 /** Reads every table as of one moment, and has let go of the database before `use` begins. */
-export async function withSnapshot(
+export async function withSnapshot<Result>(
   database: Database,
-  use: (snapshot: Snapshot) => Promise<void>,
-): Promise<void> {
+  use: (snapshot: Snapshot) => Promise<Result>,
+): Promise<Result> {
   const dumps: Snapshot['dumps'] = new Map();
   try {
-    await use(await inOwnSession(database, (client) => takeSnapshot(client, dumps)));
+    // A table that a migration rewrites would look empty to an earlier snapshot.
+    const snapshot = await inTurn(database, MIGRATIONS_LOCK, () =>
+      inOwnSession(database, (client) => takeSnapshot(client, dumps)),
+    );
+    return await use(snapshot);
   } finally {
     await Promise.all([...dumps.values()].map((file) => file.close()));
   }

@@ -57,18 +57,18 @@ async function* entriesOf(
  * A finished file never changes, and only one job removes any. While that job is held back, the
  * files that the snapshot refers to can be copied at leisure.
  */
-export async function writeBackup(
+export function writeBackup(
   database: Database,
   storage: Storage,
   output: Writable,
 ): Promise<BackupOutcome> {
-  const unreadable: string[] = [];
-  let contents = '';
-  await withoutJob(database, CLEAR_UNUSED_FILES, () =>
+  return withoutJob(database, CLEAR_UNUSED_FILES, () =>
     withSnapshot(database, async (snapshot) => {
+      const unreadable: string[] = [];
       await writeArchive(entriesOf(snapshot, storage, unreadable), output);
-      contents = describeContents(snapshot.manifest, snapshot.files.length - unreadable.length);
+      const saved = snapshot.files.length - unreadable.length;
+      const contents = describeContents(snapshot.manifest, saved);
+      return { contents, lost: describeLosses(unreadable) };
     }),
   );
-  return { contents, lost: describeLosses(unreadable) };
 }

@@ -1,6 +1,6 @@
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
-import { exclusively } from './database/exclusive.ts';
+import { exclusively, inTurn } from './database/exclusive.ts';
 import type { Database } from './database/open.ts';
 
 /** A sweep over our own tables. The queue says only when to look, so a lost run loses nothing. */
@@ -16,12 +16,12 @@ const pollingIntervalSeconds = 10;
 const lockName = (jobName: string) => `lectern job ${jobName}`;
 
 /** Waits for a run under way to end, and lets none begin on any server until `work` is done. */
-export function withoutJob(
+export function withoutJob<Result>(
   database: Database,
   jobName: string,
-  work: () => Promise<void>,
-): Promise<void> {
-  return exclusively(database, { name: lockName(jobName), whenBusy: 'wait' }, work);
+  work: () => Promise<Result>,
+): Promise<Result> {
+  return inTurn(database, lockName(jobName), work);
 }
 
 /** Runs each job once now and then on its schedule, never twice at a time across all servers. */

@@ -43,7 +43,9 @@ export async function loadMarks(
       ),
     })
     .from(submissions)
-    .where(isAnyOf(submissions.id, attempts));
+    .where(isAnyOf(submissions.id, attempts))
+    // Sums of fractions depend on their order, and a restore moves rows about.
+    .orderBy(submissions.id);
 
   return new Map(
     rows.map(({ id, assessmentId, edition, packed }) => {

@@ -129,3 +129,22 @@ it('takes checkpoints, vacuums and analyses by itself', async () => {
     attname: 'n',
   });
 });
+
+// Existing folders open only with these. Before PGlite may change either, a release must carry
+// the old one too, and move each folder across by backup and restore.
+it('keeps the format in which released versions wrote their folders', async () => {
+  const { pool } = await open(folder);
+  const { rows } = await pool.query(`
+    select current_setting('server_version_num')::int / 10000 as major,
+      catalog_version_no as catalog, pg_control_version as control
+    from pg_control_system()`);
+  expect(rows).toEqual([{ major: 19, catalog: 202610061, control: 1905 }]);
+});
+
+it('refuses the folder of a later PostgreSQL, untouched', async () => {
+  const later = join(root, 'later');
+  fs.mkdirSync(join(later, 'cluster'), { recursive: true });
+  fs.writeFileSync(join(later, 'cluster/PG_VERSION'), '20\n');
+  await expect(open(later)).rejects.toThrow('newer version of Lectern');
+  expect(fs.readdirSync(later, { recursive: true })).toHaveLength(2);
+});

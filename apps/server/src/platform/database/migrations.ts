@@ -30,23 +30,27 @@ async function hasLedger(client: pg.ClientBase): Promise<boolean> {
   return rows[0].found;
 }
 
+export function newerDatabase(): StartupError {
+  return new StartupError(
+    'This database belongs to a newer version of Lectern, and has been left as it is. ' +
+      'Install that version, or restore a backup from before the upgrade into an empty database.',
+  );
+}
+
 /** Refuses a database that a newer version has migrated. */
 export async function appliedMigrations(client: pg.ClientBase): Promise<number[]> {
   if (!(await hasLedger(client))) return [];
   const { rows } = await client.query(`select created_at from ${LEDGER} order by created_at`);
   const applied = rows.map((row) => Number(row.created_at));
-  if (!areKnown(applied)) {
-    throw new StartupError(
-      'This database belongs to a newer version of Lectern, and has been left as it is. ' +
-        'Install that version, or restore a backup from before the upgrade into an empty database.',
-    );
-  }
+  if (!areKnown(applied)) throw newerDatabase();
   return applied;
 }
 
+export const MIGRATIONS_LOCK = 'lectern migrations';
+
 /** Servers that start together take turns. The turn ends with the transaction. */
 export async function lockMigrations(client: pg.ClientBase): Promise<void> {
-  await client.query(`select pg_advisory_xact_lock(hashtext('lectern migrations'))`);
+  await client.query('select pg_advisory_xact_lock(hashtext($1))', [MIGRATIONS_LOCK]);
 }
 
 /** Applies what is missing of the first `count` migrations, or of all, in the open transaction. */
