@@ -1,5 +1,8 @@
+import { listPerson } from '../apps/server/src/scenario/school.ts';
+import { orderByTransfer, takeTransfers } from '../apps/server/src/scenario/transfers.ts';
 import { button, fill } from './support/controls.ts';
 import { shown } from './support/course-steps.ts';
+import { download } from './support/csv.ts';
 import { expect, PASSWORD, publishCourse, test, uniqueEmail } from './support/fixtures.ts';
 import { importList } from './support/import-steps.ts';
 import {
@@ -70,4 +73,55 @@ test('the desk enrols a list, takes a transfer and refunds it, and revenue agree
     await expectRevenue(24_000);
   });
   await guest.close();
+});
+
+test('a late joiner pays an agreed price and is cancelled, and Sales shows it', async ({
+  page,
+  school,
+  openAs,
+}) => {
+  const { admin } = school;
+  await takeTransfers(admin);
+  const course = await publishCourse(admin, { priceMinor: 12_000 }, '2027-02-20T18:00:00.000Z');
+  await orderByTransfer(await school.invite('participant', { name: 'Mina Okafor' }), course.id);
+  await listPerson(admin, 'Ada Obi');
+
+  await test.step('enrol, passing over an unpaid hold', async () => {
+    await openAs(admin, '/people');
+    await button(page, 'Select').click();
+    await button(page, 'Select all').click();
+    await button(page, 'Enrol 2').click();
+    await button(page.getByRole('dialog'), 'Course').click();
+    await page.getByRole('radio', { name: course.title }).click();
+    await page.getByRole('radio', { name: 'Agreed price' }).click();
+    await fill(page, { 'Price for each person (EUR)': '75,50' });
+    await expect(page.getByRole('switch', { name: 'Excuse the earlier sessions' })).toBeChecked();
+    await button(page, 'Enrol').click();
+    await expect(page.getByRole('dialog')).toContainText(/1 of 2 enrolled.*Mina Okafor.*Holding/);
+    const { marks } = await admin.api.attendance.get({ id: course.sessions[0].id });
+    expect(marks).toMatchObject([{ status: 'excused' }]);
+  });
+
+  await test.step('cancel', async () => {
+    await page.goto(`/courses/${course.id}/participants`);
+    await button(page, 'Cancel the enrollment of Ada Obi').click();
+    await button(page, 'Cancel enrollment').click();
+    await expect(button(page, 'Cancel the enrollment of Ada Obi')).toBeHidden();
+  });
+
+  await test.step('search, filter and export Sales', async () => {
+    await page.goto('/sales');
+    const search = page.getByLabel('Name, course, reference or receipt');
+    await search.fill('mina');
+    await expect(button(page, 'Confirm the payment of Mina Okafor')).toBeVisible();
+    await expect(button(page, 'Refund Ada Obi')).toBeHidden();
+    await search.clear();
+    await button(page, 'Status: Any status').click();
+    await page.getByRole('radio', { name: 'Cancelled, not refunded' }).click();
+    await expect(button(page, 'Refund Ada Obi')).toBeVisible();
+    await expect(button(page, 'Confirm the payment of Mina Okafor')).toBeHidden();
+    expect((await download(page, 'Export CSV')).rows).toMatchObject([
+      { Name: 'Ada Obi', Amount: '75.50', Method: 'Cash', Status: 'Cancelled, not refunded' },
+    ]);
+  });
 });

@@ -21,6 +21,7 @@ export type SaleStatus = (typeof saleStatuses)[number];
 const purchase = z.object({
   /** The enrollment's id. */
   id,
+  courseId: id,
   courseTitle: z.string(),
   status: z.enum(saleStatuses),
   amountMinor: z.int(),

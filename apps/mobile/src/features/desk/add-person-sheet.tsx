@@ -30,7 +30,7 @@ export function AddPersonSheet({ onClose }: { onClose: () => void }): ReactNode 
       onClose={onClose}
     >
       <Text variant="detail">{t('desk.add.note')}</Text>
-      <TextField {...field} name="name" autoCapitalize="words" label={t('accounts.fields.name')} />
+      <TextField {...field} name="name" autoCapitalize="words" label={t('desk.add.name')} />
       <TextField {...field} name="email" kind="email" nullable label={t('accounts.fields.email')} />
       {isTaken && (
         <SwitchField

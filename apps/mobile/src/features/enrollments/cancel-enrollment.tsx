@@ -15,6 +15,7 @@ export function CancelEnrollment({ id, name }: { id: string; name: string }): Re
       title: t('desk.cancel.title', { name }),
       message: t('desk.cancel.message'),
       confirmLabel: t('desk.cancel.label'),
+      cancelLabel: t('desk.cancel.keep'),
       destructive: true,
     };
     if (await confirm(question)) await cancel.run({ id });

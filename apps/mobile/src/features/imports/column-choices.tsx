@@ -6,6 +6,8 @@ import { Inline } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { SelectInput } from '@/ui/select-field';
 
+const EXAMPLE_LENGTH = 20;
+
 interface Props {
   columns: ImportedList['columns'];
   onChange: (uses: ColumnUse[]) => void;
@@ -30,7 +32,9 @@ export function ColumnChoices({ columns, onChange }: Props): ReactNode {
           <View key={index} style={styles.column}>
             <SelectInput
               label={header || t('imports.column', { number: index + 1 })}
-              hint={example}
+              hint={
+                example.length > EXAMPLE_LENGTH ? `${example.slice(0, EXAMPLE_LENGTH)}…` : example
+              }
               options={options}
               value={use}
               onChange={(chosen) => remap(index, chosen)}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EnrolSheet } from '@/features/desk/enrol-sheet';
+import { useInvitation } from '@/features/desk/use-invitation';
 import { useAction } from '@/platform/actions';
 import { useLeaveGuard } from '@/platform/navigation/use-leave-guard';
 import { useIsOnline } from '@/platform/network';
@@ -67,6 +68,7 @@ export function ImportScreen(): ReactNode {
 function Outcome({ result: { rows, memberIds, added } }: { result: ImportedList }): ReactNode {
   const { t } = useTranslation();
   const [isEnrolling, setEnrolling] = useState(false);
+  const invite = useInvitation();
   const leftOut = rows.length - memberIds.length;
   const known = memberIds.length - added;
   return (
@@ -79,6 +81,11 @@ function Outcome({ result: { rows, memberIds, added } }: { result: ImportedList 
       <Button label={t('imports.enrol')} onPress={() => setEnrolling(true)} />
       <Button
         variant="secondary"
+        label={t('desk.invitation.send')}
+        onPress={() => void invite(memberIds)}
+      />
+      <Button
+        variant="link"
         label={t('imports.toPeople')}
         onPress={() => router.dismissTo('/people')}
       />

@@ -16,8 +16,8 @@ export function PersonRow({ person, control }: { person: Row; control?: ReactNod
 
   const isNamed = match && (match.kind === 'unproved' || match.name !== name);
   const lines = [
-    joinDetails(email, phone, group),
-    joinDetails(row, isNamed && t('imports.hereAs', { name: match.name })),
+    joinDetails(email, phone),
+    joinDetails(row, group, isNamed && t('imports.hereAs', { name: match.name })),
   ];
   return (
     <ListRow

@@ -73,7 +73,6 @@ export function Preview({ list, state }: { list: ImportedList; state: Import }):
           <Section title={t('imports.rows', { count: list.rows.length })}>
             {unproved.length > 0 && (
               <ChoiceInput
-                variant="chips"
                 label={t('imports.unproved', { count: unproved.length })}
                 hint={t(`imports.choiceHints.${choice}`)}
                 options={unprovedChoices.map((value) => ({

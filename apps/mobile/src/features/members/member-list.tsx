@@ -13,11 +13,13 @@ import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { joinDetails } from '@/ui/join-details';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import type { ScreenFrameProps } from '@/ui/screen-frame';
 import { SearchInput } from '@/ui/search-input';
 import { Sheet } from '@/ui/sheet';
+import { useIsWide } from '@/ui/use-is-wide';
 import { MemberMenu } from './member-menu';
 import { PeopleTools, type PeopleFilter } from './people-tools';
 import { SelectionActions, SelectionBox } from './selection';
@@ -36,6 +38,7 @@ export function MemberList({ frame, group, invite }: Props): ReactNode {
   const { t } = useTranslation();
   const me = useMe().member;
   const isAdmin = me.role === 'admin';
+  const isWide = useIsWide();
   const [typed, setTyped] = useState('');
   const [search] = useDebounce(typed.trim().slice(0, LONGEST_SEARCH), TYPING_PAUSE_MS);
   const [filter, setFilter] = useState<PeopleFilter>({});
@@ -45,14 +48,16 @@ export function MemberList({ frame, group, invite }: Props): ReactNode {
   const [refusal, setRefusal] = useState<{ name: string; error: unknown }>();
   const dismiss = (): void => setRefusal(undefined);
 
-  function describe({ role, email, phone }: Member): string {
+  function describe({ role, email, phone, userId }: Member): string {
     const title = isStaff(role) && t(`navigation.roles.${role}`);
-    return [title, email, phone].filter(Boolean).join(' · ');
+    // On a phone, a badge would leave too little room for the address.
+    const unclaimed = !userId && !isWide && t('desk.unclaimed');
+    return [joinDetails(title, email, phone), unclaimed].filter(Boolean).join('\n');
   }
 
   function badgeOf({ active, userId }: Member): ReactNode {
     if (!active) return <Badge tone="bad" label={t('people.deactivated')} />;
-    return !userId && <Badge tone="warning" label={t('desk.unclaimed')} />;
+    return !userId && isWide && <Badge tone="warning" label={t('desk.unclaimed')} />;
   }
 
   function toggle(id: string): void {

@@ -5,9 +5,11 @@ import { api } from '@/platform/api';
 import { useApiQuery } from '@/platform/queries';
 import { useMe } from '@/platform/sign-in';
 import { Chip } from '@/ui/chip';
+import { IconButton } from '@/ui/icon-button';
 import { Inline } from '@/ui/layout';
 import type { Option } from '@/ui/option';
 import { PickerSheet } from '@/ui/picker-sheet';
+import { useIsWide } from '@/ui/use-is-wide';
 
 export interface PeopleFilter {
   courseId?: string;
@@ -64,11 +66,13 @@ export function PeopleTools({
   const { t } = useTranslation();
   const isAdmin = useMe().member.role === 'admin';
   const [isAdding, setAdding] = useState(false);
+  const isWide = useIsWide();
+  const add = { icon: 'add', label: t('desk.add.open'), onPress: () => setAdding(true) } as const;
   const courses = useApiQuery(api.courses.list, { limit: 1000 }).data?.items ?? [];
   const groups = useApiQuery(api.members.groups).data?.items ?? [];
 
   return (
-    <Inline wrap>
+    <Inline wrap gap="sm">
       <FilterChip
         title={t('desk.filters.course')}
         all={t('desk.filters.allCourses')}
@@ -90,9 +94,7 @@ export function PeopleTools({
             selected={isSelecting}
             onPress={onToggleSelecting}
           />
-          {!isSelecting && (
-            <Chip icon="add" label={t('desk.add.open')} onPress={() => setAdding(true)} />
-          )}
+          {!isSelecting && (isWide ? <Chip {...add} /> : <IconButton {...add} />)}
         </>
       )}
       {isAdding && <AddPersonSheet onClose={() => setAdding(false)} />}

@@ -40,25 +40,34 @@ interface Props {
   title: string;
   /** Lines before and after the payment's own. */
   subtitle?: string;
-  note?: string;
+  notes?: (string | null)[];
   /** Buttons beside the receipt's. */
   children?: ReactNode;
 }
 
-export function PurchaseCard({ purchase, title, subtitle, note, children }: Props): ReactNode {
+export function PurchaseCard({
+  purchase,
+  title,
+  subtitle,
+  notes = [],
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const isWide = useIsWide();
   const print = useAction(printReceipt, { refresh: false });
   const { id, status, reference, receiptNumber: number } = purchase;
-  const facts = joinDetails(
-    format.date(purchase.at),
-    t(`sales.methods.${purchase.method}`),
-    number !== null && t('sales.receiptNumber', { number }),
-    reference && t('sales.reference', { reference }),
-  );
+  const facts = [
+    joinDetails(format.date(purchase.at), t(`sales.methods.${purchase.method}`)),
+    joinDetails(
+      number !== null && t('sales.receiptNumber', { number }),
+      reference && t('sales.reference', { reference }),
+    ),
+  ];
+  const lines = [...(isWide ? [joinDetails(...facts)] : facts), ...notes].filter(Boolean);
+  const details = <Text variant="detail">{lines.join('\n')}</Text>;
   const buttons = (
-    <Inline gap="sm" wrap justify="flex-end" style={isWide && styles.buttons}>
+    <Inline gap="sm" wrap justify="flex-end" style={isWide ? styles.buttons : styles.besideDetails}>
       {!isUnpaid(purchase) && (
         <Button
           compact
@@ -76,14 +85,17 @@ export function PurchaseCard({ purchase, title, subtitle, note, children }: Prop
 
   return (
     <Card>
-      <Stack gap="sm">
+      <Stack gap="xs">
         <Inline align={isWide ? 'center' : 'flex-start'}>
           <Stack grow gap="xs">
             <Text variant="strong">{title}</Text>
-            <Text variant="detail">{[subtitle, facts, note].filter(Boolean).join('\n')}</Text>
+            {subtitle && <Text variant="detail">{subtitle}</Text>}
+            {isWide && details}
           </Stack>
+
           <Stack gap="xs" align="flex-end">
             <Text variant="strong">{format.money(purchase.amountMinor, purchase.currency)}</Text>
+
             <Inline gap="xs">
               {purchase.isTest && <Badge tone="note" label={t('sales.test')} />}
               <Badge tone={TONES[status]} label={t(`sales.statuses.${status}`)} />
@@ -91,7 +103,12 @@ export function PurchaseCard({ purchase, title, subtitle, note, children }: Prop
           </Stack>
           {isWide && buttons}
         </Inline>
-        {!isWide && buttons}
+        {!isWide && (
+          <Inline wrap gap="sm" align="flex-end">
+            {details}
+            {buttons}
+          </Inline>
+        )}
       </Stack>
     </Card>
   );
@@ -99,4 +116,5 @@ export function PurchaseCard({ purchase, title, subtitle, note, children }: Prop
 
 const styles = StyleSheet.create({
   buttons: { width: 220 },
+  besideDetails: { flexGrow: 1, flexShrink: 1 },
 });

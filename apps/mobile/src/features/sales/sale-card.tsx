@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { GiveSeatButton } from '@/features/enrollments/give-seat-button';
 import { useFormat } from '@/platform/format';
 import { Button } from '@/ui/button';
-import { joinDetails } from '@/ui/join-details';
 import { isUnpaid, PurchaseCard } from './purchase-card';
 import { ConfirmSheet, RefundSheet } from './sale-sheets';
 
@@ -16,7 +15,7 @@ export function SaleCard({ sale }: { sale: Sale }): ReactNode {
   const { status, memberName: name, recordedByName, refundedAt } = sale;
   const step = isUnpaid(sale) ? 'confirm' : 'refund';
   const close = (): void => setSheet(undefined);
-  const note = joinDetails(
+  const notes = [
     recordedByName && t('sales.recordedBy', { name: recordedByName }),
     refundedAt &&
       t('sales.refundedBy', {
@@ -24,11 +23,11 @@ export function SaleCard({ sale }: { sale: Sale }): ReactNode {
         name: sale.refundedByName ?? '',
         reason: sale.refundReason ?? '',
       }),
-  );
+  ];
 
   return (
     <>
-      <PurchaseCard purchase={sale} title={name} subtitle={sale.courseTitle} note={note}>
+      <PurchaseCard purchase={sale} title={name} subtitle={sale.courseTitle} notes={notes}>
         {status !== 'refunded' && (
           <Button
             compact

@@ -11,6 +11,7 @@ export const desk = {
   add: {
     open: 'Add person',
     submit: 'Add',
+    name: 'Name',
     group: 'Group (optional)',
     note: 'Enter an e-mail, a phone or both. Nothing is sent until you invite them.',
     phoneHint: 'A number without a country code is read by the country in Settings.',
@@ -80,6 +81,7 @@ export const desk = {
     title: 'Cancel the enrollment of {{name}}?',
     message:
       'Their access ends and the seat is freed. Their work is kept. A payment stays on the books until you refund it in Sales.',
+    keep: 'Keep it',
     done: 'Enrollment cancelled',
   },
   claim: {

@@ -43,8 +43,8 @@ export const imports = {
   counts: { new: '{{count}} new', known: '{{count}} already here', leftOut: '{{count}} left out' },
   matches: { listed: 'Listed', proved: 'Member', unproved: 'Not proved' },
   hereAs: 'Here as {{name}}',
-  unproved_one: '{{count}} e-mail is that of a member who has not proved it',
-  unproved_other: '{{count}} e-mails are those of members who have not proved them',
+  unproved_one: '{{count}} row matches a member’s unproved e-mail',
+  unproved_other: '{{count}} rows match members’ unproved e-mails',
   choices: { leaveOut: 'Leave out', samePerson: 'Same person', listApart: 'Someone else' },
   choiceHints: {
     leaveOut:

@@ -51,6 +51,7 @@ export const sales = {
   },
   purchases: {
     title: 'Purchases',
+    howToPay: 'How to pay',
     emptyTitle: 'No purchases yet',
     emptyMessage: 'Courses that you pay for appear here, each with its receipt.',
   },

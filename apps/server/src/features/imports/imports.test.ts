@@ -146,7 +146,7 @@ test('columns can be remapped', async () => {
 
 test('each problem is named by its row', async () => {
   const { rows } = await preview(
-    `${CLEAN}Al,,4.47E+11\nBo,bo@,\n,c@example.com,\nZo,ZOE@example.com,\nDi,,\nLee, Jo,j@example.com,1`,
+    `${CLEAN}Al,,4.47E+11\nBo,bo@example,\n,c@example.com,\nZo,ZOE@example.com,\nDi,,\nLee, Jo,j@example.com,1`,
   );
   expect(rows.slice(1).map(({ row, problem }) => `${row} ${problem}`)).toEqual(
     [

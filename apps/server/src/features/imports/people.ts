@@ -10,7 +10,10 @@ const shortText = text(0, 80);
 function readEmail(typed: string): Reading {
   if (!typed) return { value: null };
   const { data } = emailField.safeParse(typed);
-  return data ? { value: data } : { value: typed, problem: `“${typed}” is not an e-mail address.` };
+  // Nobody is there to see a missing ".com" as they would in a form.
+  return data && /@.+\.[^.]/.test(data)
+    ? { value: data }
+    : { value: typed, problem: `“${typed}” is not an e-mail address.` };
 }
 
 /** Beside a first or a last name, a column headed "Name" may hold the other, or both. */

@@ -49,6 +49,7 @@ function selectEntries({ db, clock }: Context, caller: Caller, which: SQL | unde
     .select({
       id: enrollments.id,
       memberName: sql<string>`${members.name}`.as('member_name'),
+      courseId: enrollments.courseId,
       courseTitle: courses.title,
       status: statusAt(clock.now()).as('sale_status'),
       amountMinor: enrollments.priceMinor,
