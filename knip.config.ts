@@ -7,6 +7,8 @@ export default {
         'scripts/check-*',
         'scripts/test-install.ts',
         'bench/main.ts',
+        'bench/s3-upload.ts',
+        'system-tests/cluster/{*.test,vitest.config,global-setup}.ts',
         'system-tests/faults/{main.ts,traps.js}',
       ],
       // Run by scripts/check.js, where knip does not look for commands.
