@@ -27,7 +27,11 @@ export default {
       ignoreDependencies: ['expo-asset', '@react-navigation/bottom-tabs'],
     },
     'apps/server': {
-      entry: ['src/testing/database-writer.ts', 'src/testing/upgrade/add-sample.ts'],
+      entry: [
+        'src/testing/database-writer.ts',
+        'src/testing/bad-input/server-worker.ts',
+        'src/testing/upgrade/add-sample.ts',
+      ],
     },
     'packages/core': { includeEntryExports: true },
   },

@@ -127,6 +127,12 @@ describe('uploads', () => {
     expect((await download(sender, own)).data).toEqual(pdf.bytes);
   });
 
+  test('a tus extension that is not offered is refused', async () => {
+    const headers = { ...TUS_VERSION, 'Upload-Length': 10, 'Upload-Concat': 'partial' };
+    const { http } = await newAdmin();
+    expect((await refusal(http.post('/assets', undefined, { headers }))).status).toBe(400);
+  });
+
   test('more bytes than were announced are refused', async () => {
     const admin = await newAdmin();
     const id = await startUpload(admin, pdf, 5);

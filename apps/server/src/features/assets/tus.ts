@@ -23,7 +23,8 @@ function asProblem(context: Context, error: Error | { status_code: number }): Pr
   if (status === 404 || status === 410) return new Problem('not_found');
   if (status === 409) return new Problem('upload_out_of_step');
   if (status === 413) return new Problem('too_large');
-  if (status < 500) return new Problem('unreadable_request');
+  // With 501, tus refuses an extension that the client asked for.
+  if (status < 500 || status === 501) return new Problem('unreadable_request');
   if (isUnwritable(error)) {
     context.log.error('An upload could not be written. The disk may be full');
     return new Problem('file_not_stored');
