@@ -29,7 +29,10 @@ export function isHandIn({ status, source }: Pick<PastAttempt, 'status' | 'sourc
   return status !== 'in_progress' && source !== 'missing';
 }
 
-export function datesOf({ assessment, allowance }: Pick<Work, 'assessment' | 'allowance'>): Dates {
+export function datesOf({
+  assessment,
+  allowance,
+}: { assessment: Dates } & Pick<Work, 'allowance'>): Dates {
   return extendDates(assessment, allowance?.extendedTo, allowance?.redoBy);
 }
 

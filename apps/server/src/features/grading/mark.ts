@@ -6,17 +6,16 @@ import type { Caller, Context } from '../../platform/context.ts';
 import { only } from '../../platform/database/queries.ts';
 import type { InputOf } from '../../platform/http/router.ts';
 import { found, invalidField, Problem } from '../../platform/problem.ts';
-import { listQuestions } from '../assessments/questions.ts';
 import { findAttachableAsset } from '../assets/access.ts';
-import { lockAttempt, type Attempt } from '../submissions/attempt.ts';
+import { lockAttempt, type Attempt, type Paper } from '../submissions/attempt.ts';
 import { promoteLateAnswers, storeMark, type Mark } from '../submissions/corrections.ts';
-import { listAnswers, settleScores } from '../submissions/score.ts';
+import { settlePaper, settleScores } from '../submissions/score.ts';
 import type { AnswerRow } from '../submissions/tables.ts';
 import { changeOf, recordChanges } from './history.ts';
 
 type MarkInput = InputOf<Contract['grading']['mark']>;
 
-export async function lockHandedIn(context: Context, caller: Caller, id: string): Promise<Attempt> {
+export async function lockHandedIn(context: Context, caller: Caller, id: string): Promise<Paper> {
   const attempt = await lockAttempt(context, caller, id);
   if (attempt.submission.status === 'in_progress') throw new Problem('not_handed_in');
   return attempt;
@@ -48,10 +47,9 @@ export async function markAnswer(
   { id, questionId }: { id: string; questionId: string },
   input: MarkInput,
 ): Promise<void> {
-  const { submission, assessment } = await lockHandedIn(context, caller, id);
-  const questions = await listQuestions(context, assessment.id, submission.edition);
+  const paper = await lockHandedIn(context, caller, id);
+  const { submission, questions, answers } = paper;
   const question = found(questions.filter((asked) => asked.id === questionId));
-  const answers = await listAnswers(context, [id]);
   const answer = found(answers.filter((row) => row.questionId === questionId));
 
   const {
@@ -67,8 +65,8 @@ export async function markAnswer(
   const given = pointsGiven(question, input);
   const marked = { ...answer, ...given, feedback, feedbackAssetId };
   await storeMark(context, marked);
-  await settleScores(context, assessment, [submission], {
-    questionsByEdition: new Map([[submission.edition, questions]]),
+  await settlePaper(context, {
+    ...paper,
     answers: answers.map((row) => (row === answer ? marked : row)),
   });
   const after = given.manualPoints ?? answer.points;

@@ -4,29 +4,36 @@ import { fileIdsIn, fitAnswer } from '@lectern/core/rules/answers';
 import { judgeAnswer } from '@lectern/core/rules/deadlines';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
-import { only, prepared, rawQuery, toDate } from '../../platform/database/queries.ts';
+import { jsonRow, only, prepared, rawQuery, toDate } from '../../platform/database/queries.ts';
 import type { InputOf, ResultOf } from '../../platform/http/router.ts';
+import { viewerNow, type ViewerNow } from '../../platform/item-access.ts';
 import { found, invalidField, Problem } from '../../platform/problem.ts';
 import { questions } from '../assessments/tables.ts';
 import { assets } from '../assets/tables.ts';
-import { assertCourseRuns, deadlineOf, findAttempt } from './attempt.ts';
-import { answerFiles, isRunning } from './tables.ts';
+import {
+  askedQuestions,
+  assertCourseRuns,
+  attemptsInCourses,
+  deadlineOf,
+  readableBy,
+  timingColumns,
+} from './attempt.ts';
+import { answerFiles, isRunning, submissions } from './tables.ts';
 
 type SaveAnswer = Contract['submissions']['saveAnswer'];
 type Write = { id: string; questionId: string; value: string; seq: number };
 
-const findQuestion = prepared<{ assessmentId: string; edition: number; questionId: string }>()(
-  (db, { assessmentId, edition, questionId }) =>
-    db
-      .select({ type: questions.type, options: questions.options })
-      .from(questions)
-      .where(
-        and(
-          eq(questions.assessmentId, assessmentId),
-          eq(questions.edition, edition),
-          eq(questions.id, questionId),
-        ),
+const findAsked = prepared<ViewerNow & { id: string; questionId: string }>()((db, values) =>
+  db
+    .select({
+      ...timingColumns,
+      question: jsonRow(
+        { type: questions.type, options: questions.options },
+        sql`${askedQuestions} and ${questions.id} = ${values.questionId}`,
       ),
+    })
+    .from(attemptsInCourses)
+    .where(and(eq(submissions.id, values.id), readableBy(values))),
 );
 
 /**
@@ -89,10 +96,10 @@ export async function saveAnswer(
 ): Promise<ResultOf<SaveAnswer>> {
   const { db, clock } = context;
   const arrivedAt = clock.now();
-  const attempt = await findAttempt(context, caller, id);
+  const attempt = found(await findAsked(db, { id, questionId, ...viewerNow(context, caller) }));
   assertCourseRuns(attempt);
-  const question = found(await findQuestion(db, { ...attempt.submission, questionId }));
-  const value = fitAnswer(question, given);
+  if (!attempt.question) throw new Problem('not_found');
+  const value = fitAnswer(attempt.question, given);
   if (value === undefined) throw invalidField('value', 'This answer does not fit the question.');
 
   const verdict = judgeAnswer(deadlineOf(attempt), toDate(answeredAt), arrivedAt);

@@ -7,18 +7,19 @@ import { Problem } from '../../platform/problem.ts';
 import { assessments } from '../assessments/tables.ts';
 import {
   deadlineOf,
+  lockAnyAttempt,
   lockAttempt,
-  lockSubmission,
   selectAttempts,
   type Attempt,
+  type Paper,
 } from './attempt.ts';
-import { settleScores } from './score.ts';
+import { settlePaper } from './score.ts';
 import { isRunning, submissions, type SubmissionRow } from './tables.ts';
 
 /** Ends a locked, running attempt. One that is past its deadline ends as of the deadline. */
 export async function finishAttempt(
   context: Context,
-  attempt: Attempt,
+  attempt: Paper,
   how: Partial<Pick<SubmissionRow, 'abandoned' | 'source' | 'submittedAt'>> = {},
 ): Promise<void> {
   const { submission, assessment } = attempt;
@@ -27,9 +28,8 @@ export async function finishAttempt(
   const submittedAt = how.submittedAt ?? (deadlineAt && deadlineAt < now ? deadlineAt : now);
   const lateSeconds = secondsLate(datesOf(attempt).dueAt, submittedAt);
   const { latePolicy } = assessment;
-  await settleScores(context, assessment, [
-    { ...submission, ...how, deadlineAt, submittedAt, lateSeconds, latePolicy },
-  ]);
+  const ended = { ...submission, ...how, deadlineAt, submittedAt, lateSeconds, latePolicy };
+  await settlePaper(context, { ...attempt, submission: ended });
 }
 
 export async function handIn(context: Context, caller: Caller, id: string): Promise<void> {
@@ -61,8 +61,7 @@ export async function finishAbandoned(outer: Context, which?: SQL): Promise<void
 
   for (const { submission } of abandoned) {
     await inTransaction(outer, async (context) => {
-      await lockSubmission(context, submission);
-      const [attempt] = await selectAttempts(context.db, eq(submissions.id, submission.id));
+      const attempt = await lockAnyAttempt(context, submission);
       if (attempt && isAbandoned(attempt, context.clock.now())) {
         await finishAttempt(context, attempt, { abandoned: true });
       }

@@ -6,21 +6,19 @@ import { eq, inArray, max } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { only } from '../../platform/database/queries.ts';
 import type { ResultOf } from '../../platform/http/router.ts';
-import { listQuestions } from '../assessments/questions.ts';
 import { withoutHeldGrade, withVerdict } from '../assessments/work.ts';
 import { assets } from '../assets/tables.ts';
 import { allowances } from '../grading/tables.ts';
-import { deadlineOf, findAttempt, type Attempt } from './attempt.ts';
+import { deadlineOf, findPaper, type Attempt, type Paper } from './attempt.ts';
 import { finishAbandoned, isAbandoned } from './hand-in.ts';
-import { listAnswers } from './score.ts';
 import { submissions, type AnswerRow, type SubmissionRow } from './tables.ts';
 
 /** Nobody waits for the job to see the score of an exam whose time has run out. */
-async function findSettled(context: Context, caller: Caller, id: string): Promise<Attempt> {
-  const attempt = await findAttempt(context, caller, id);
+async function findSettled(context: Context, caller: Caller, id: string): Promise<Paper> {
+  const attempt = await findPaper(context, caller, id);
   if (!isAbandoned(attempt, context.clock.now())) return attempt;
   await finishAbandoned(context, eq(submissions.id, id));
-  return findAttempt(context, caller, id);
+  return findPaper(context, caller, id);
 }
 
 /** After an extension, a newer answer can count in the place of one that was kept unscored. */
@@ -29,10 +27,8 @@ function withoutOvertaken(answer: AnswerRow): AnswerRow {
   return isNewest ? answer : { ...answer, lateValue: null };
 }
 
-async function readPaper(context: Context, { submission }: Attempt) {
-  const questions = await listQuestions(context, submission.assessmentId, submission.edition);
-  const stored = await listAnswers(context, [submission.id]);
-  const given = new Map(stored.map((answer) => [answer.questionId, withoutOvertaken(answer)]));
+function inOrderAsked({ questions, answers }: Paper): Pick<Paper, 'questions' | 'answers'> {
+  const given = new Map(answers.map((answer) => [answer.questionId, withoutOvertaken(answer)]));
   return { questions, answers: questions.flatMap(({ id }) => given.get(id) ?? []) };
 }
 
@@ -85,9 +81,7 @@ export async function readForOwner(
   const { submission, feedbackIsOut } = attempt;
   // Someone given zero has not seen the questions, and may yet get an extension.
   const paper =
-    submission.source === 'missing'
-      ? { questions: [], answers: [] }
-      : await readPaper(context, attempt);
+    submission.source === 'missing' ? { questions: [], answers: [] } : inOrderAsked(attempt);
   const keyIsOut = await isKeyOut(context, attempt);
 
   // The points for a choice would give its key away.
@@ -118,7 +112,7 @@ export async function readForGrader(
   id: string,
 ): Promise<ResultOf<Contract['grading']['mark']>> {
   const attempt = await findSettled(context, caller, id);
-  const paper = await readPaper(context, attempt);
+  const paper = inOrderAsked(attempt);
   return {
     ...headOf(attempt, attempt.submission),
     ...paper,

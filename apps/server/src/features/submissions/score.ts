@@ -3,10 +3,11 @@ import { scoreAttempt } from '@lectern/core/rules/attempt-score';
 import { groupBy } from '@lectern/core/rules/lists';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
-import { prepared, rawQuery } from '../../platform/database/queries.ts';
+import { listOf, only, prepared, rawQuery } from '../../platform/database/queries.ts';
 import { listQuestions } from '../assessments/questions.ts';
 import type { Terms } from '../assessments/work.ts';
 import { notifyOfGrades } from '../notices/grades.ts';
+import type { Paper } from './attempt.ts';
 import { answers, type AnswerRow, type SubmissionRow } from './tables.ts';
 
 type Scoring = Pick<Terms, 'id' | 'kind' | 'holdGrades'>;
@@ -78,7 +79,7 @@ export async function computeScores(
 }
 
 // One statement however many attempts, so that regrading a class costs no more trips than one hand-in.
-const writeScores = prepared<{ ids: string[]; attempts: string; earned: string }>()((db, values) =>
+const writeScores = prepared<{ attempts: string[]; earned: string }>()((db, values) =>
   rawQuery(
     db,
     sql`with earned as (
@@ -96,13 +97,13 @@ const writeScores = prepared<{ ids: string[]; attempts: string; earned: string }
       total_points = next."totalPoints", auto_score = next."autoScore",
       manual_score = next."manualScore", penalty = next.penalty, score_pct = next."scorePct",
       graded_at = next."gradedAt", released_at = next."releasedAt"
-    from json_to_recordset(${values.attempts}) as next (
+    from unnest(${listOf(values.attempts, 'json')}) as given, json_to_record(given) as next (
       id uuid, status text, source text, edition int, abandoned bool, "deadlineAt" timestamptz,
       "submittedAt" timestamptz, "lateSeconds" int, "latePolicy" jsonb, "penaltyWaived" bool,
       "totalPoints" int, "autoScore" float8, "manualScore" float8, penalty float8,
       "scorePct" float8, "gradedAt" timestamptz, "releasedAt" timestamptz
     )
-    where submissions.id = next.id and submissions.id = any(${values.ids})`,
+    where submissions.id = next.id`,
   ),
 );
 
@@ -122,12 +123,19 @@ export async function settleScores(
   const scored = await computeScores(context, assessment, attempts, known);
   const settled = scored.map(({ submission }) => submission);
   await writeScores(context.db, {
-    ids: settled.map(({ id }) => id),
-    attempts: JSON.stringify(settled),
+    attempts: settled.map((attempt) => JSON.stringify(attempt)),
     earned: JSON.stringify(scored.flatMap(({ earned }) => earned)),
   });
   const awaited = new Set(attempts.filter(awaitsGrade).map(({ id }) => id));
   const released = settled.filter(({ id, releasedAt }) => releasedAt && awaited.has(id));
   await notifyOfGrades(context, assessment.id, released);
   return settled;
+}
+
+/** Scores one locked attempt by the questions and answers at hand, and stores it. */
+export async function settlePaper(context: Context, paper: Paper): Promise<SubmissionRow> {
+  const { submission, assessment, questions } = paper;
+  const questionsByEdition = new Map([[submission.edition, questions]]);
+  const known = { questionsByEdition, answers: paper.answers };
+  return only(await settleScores(context, assessment, [submission], known));
 }

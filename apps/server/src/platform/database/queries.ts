@@ -1,4 +1,4 @@
-import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { Column, is, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { PgDialect, type PgColumn } from 'drizzle-orm/pg-core';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Db } from './open.ts';
@@ -68,6 +68,43 @@ export function jsonRows<Fields extends JsonFields>(
   return scalar(
     sql`select coalesce(json_agg(${jsonObject(fields)} order by ${orderBy}), '[]') ${source}`,
   );
+}
+
+function withDates<Fields extends JsonFields>(fields: Fields, computed: (keyof Fields)[]) {
+  const stored = Object.keys(fields).filter((name) => {
+    const field = fields[name];
+    return is(field, Column) && field.dataType === 'date';
+  });
+  const instants = [...stored, ...computed];
+  return (row: Record<keyof Fields, unknown>) => {
+    for (const name of instants) row[name] &&= new Date(row[name] as string);
+    return row as SelectResultFields<Fields>;
+  };
+}
+
+/**
+ * Many fields as one value, for hot reads of a wide row: the driver and Drizzle charge by the
+ * column. `computedInstants` names the fields that are instants without being columns.
+ */
+export function packed<Fields extends JsonFields>(
+  fields: Fields,
+  computedInstants: (keyof Fields)[] = [],
+): SQL<SelectResultFields<Fields>> {
+  return scalar(jsonObject(fields)).mapWith(withDates(fields, computedInstants));
+}
+
+/** As `jsonRow`, with its instants as dates. */
+export function packedRow<Fields extends JsonFields>(
+  fields: Fields,
+  source: SQL,
+): SQL<SelectResultFields<Fields> | null> {
+  return jsonRow(fields, source).mapWith(withDates(fields, []));
+}
+
+/** A list for a prepared query. If PostgreSQL could see its length, it would plan anew each time. */
+export function listOf(values: Placeholder, type: 'uuid' | 'json'): SQL {
+  const array = sql.raw(`${type}[]`);
+  return sql`(select ${values}::${array})::${array}`;
 }
 
 /** Case-blind search in which `%` and `_` stay text. */
