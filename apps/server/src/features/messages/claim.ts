@@ -2,7 +2,7 @@ import type { OutsideChannel } from '@lectern/core/contract/messages';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
-import { prepared } from '../../platform/database/queries.ts';
+import { listOf, prepared } from '../../platform/database/queries.ts';
 import { institutions } from '../institutions/tables.ts';
 import { members } from '../members/tables.ts';
 import { addressOn } from './reach.ts';
@@ -65,7 +65,7 @@ function readerFor(channel: OutsideChannel) {
       .innerJoin(members, eq(members.id, deliveries.memberId))
       .innerJoin(messages, eq(messages.id, deliveries.messageId))
       .innerJoin(institutions, eq(institutions.id, deliveries.institutionId))
-      .where(sql`${deliveries.id} = any(${ids})`),
+      .where(sql`${deliveries.id} = any(${listOf(ids, 'uuid')})`),
   );
 }
 

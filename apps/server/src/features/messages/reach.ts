@@ -1,7 +1,7 @@
 import type { ChannelName, OutsideChannel, Reach } from '@lectern/core/contract/messages';
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
-import { only } from '../../platform/database/queries.ts';
+import { only, type Bindable } from '../../platform/database/queries.ts';
 import { members } from '../members/tables.ts';
 
 // Whom a channel reaches. Each condition is for a query that has `members` in it.
@@ -21,7 +21,10 @@ const isPresent = sql`${members.active} and ${members.deletedAt} is null`;
 /** Someone whom staff have only listed hears nothing until they are invited. */
 const isInvited = sql`(${members.userId} is not null or ${members.invitedAt} is not null)`;
 
-export function isAddressed({ institutionId, recipients }: Omit<Addressing, 'channels'>): SQL {
+export function isAddressed({
+  institutionId,
+  recipients,
+}: Bindable<Omit<Addressing, 'channels'>>): SQL {
   const ids =
     'getSQL' in recipients ? recipients : sql`select unnest(${sql.param(recipients)}::uuid[])`;
   return sql`${eq(members.institutionId, institutionId)} and ${isPresent} and ${members.id} in (${ids.getSQL()})`;

@@ -1,3 +1,4 @@
+import type { NoticeKind } from '@lectern/core/contract/notices';
 import type { Dates } from '@lectern/core/rules/deadlines';
 import { workDeadline } from '@lectern/core/rules/reminders';
 import { and, eq } from 'drizzle-orm';
@@ -7,20 +8,29 @@ import { isReleased } from '../../platform/item-access.ts';
 import { assessments } from '../assessments/tables.ts';
 import { courses } from '../courses/tables.ts';
 import { institutions } from '../institutions/tables.ts';
+import { queueMessage, type NewMessage } from '../messages/queue.ts';
 import type { SubmissionRow } from '../submissions/tables.ts';
 import { syllabusItems } from '../syllabus/tables.ts';
-import { enrolledIn } from './audience.ts';
-import { notify } from './notify.ts';
+import { enrolledAmong } from './audience.ts';
+import { channelsFor } from './settings.ts';
 import { itemName, momentIn } from './words.ts';
 
-const findShown = prepared<{ id: string; now: Date }>()((db, { id, now }) =>
+interface Occasion {
+  id: string;
+  kind: NoticeKind;
+  memberIds: string[];
+}
+
+// Every grade has a notice, so one query finds what it is about, whom it is for and how it goes.
+const findShown = prepared<Occasion & { now: Date }>()((db, { id, kind, memberIds, now }) =>
   db
     .select({
       institutionId: assessments.institutionId,
-      courseId: assessments.courseId,
       title: assessments.title,
       courseTitle: courses.title,
       timeZone: institutions.timeZone,
+      recipients: enrolledAmong(assessments.courseId, memberIds),
+      channels: channelsFor(kind),
     })
     .from(assessments)
     .innerJoin(syllabusItems, eq(syllabusItems.id, assessments.id))
@@ -28,6 +38,26 @@ const findShown = prepared<{ id: string; now: Date }>()((db, { id, now }) =>
     .innerJoin(institutions, eq(institutions.id, assessments.institutionId))
     .where(and(eq(assessments.id, id), isReleased(now))),
 );
+type Shown = Awaited<ReturnType<typeof findShown>>[number];
+
+async function notifyOfWork(
+  context: Context,
+  { id, kind, memberIds }: Occasion,
+  wordsFor: (assessment: Shown) => Pick<NewMessage, 'title' | 'body'>,
+): Promise<void> {
+  const [shown] = await findShown(context.db, { id, kind, memberIds, now: context.clock.now() });
+  if (!shown) return;
+  const { institutionId, recipients, channels } = shown;
+  const link = `/assessments/${id}`;
+  await queueMessage(context, {
+    institutionId,
+    recipients,
+    channels,
+    kind,
+    link,
+    ...wordsFor(shown),
+  });
+}
 
 /** For attempts whose grades have just been released. The grade itself stays behind the sign-in. */
 export async function notifyOfGrades(
@@ -36,17 +66,11 @@ export async function notifyOfGrades(
   released: SubmissionRow[],
 ): Promise<void> {
   if (released.length === 0) return;
-  const [assessment] = await findShown(context.db, { id, now: context.clock.now() });
-  if (!assessment) return;
   const memberIds = released.map(({ memberId }) => memberId);
-  await notify(context, {
-    institutionId: assessment.institutionId,
-    recipients: enrolledIn(assessment.courseId, memberIds),
-    kind: 'gradeReleased',
+  await notifyOfWork(context, { id, kind: 'gradeReleased', memberIds }, (assessment) => ({
     title: `Graded: ${assessment.title}`,
     body: `Your grade for ${itemName(assessment)} is ready.`,
-    link: `/assessments/${id}`,
-  });
+  }));
 }
 
 /** `dates` are the person's own, with the time given for the redo. */
@@ -55,16 +79,12 @@ export async function notifyOfReturn(
   { assessmentId: id, memberId }: SubmissionRow,
   dates: Dates,
 ): Promise<void> {
-  const [assessment] = await findShown(context.db, { id, now: context.clock.now() });
-  if (!assessment) return;
   const deadline = workDeadline(dates);
-  const by = deadline ? ` by ${momentIn(assessment.timeZone, deadline)}` : '';
-  await notify(context, {
-    institutionId: assessment.institutionId,
-    recipients: enrolledIn(assessment.courseId, [memberId]),
-    kind: 'workReturned',
-    title: `Returned: ${assessment.title}`,
-    body: `${itemName(assessment)} was returned to you. Hand it in again${by}.`,
-    link: `/assessments/${id}`,
+  await notifyOfWork(context, { id, kind: 'workReturned', memberIds: [memberId] }, (assessment) => {
+    const by = deadline ? ` by ${momentIn(assessment.timeZone, deadline)}` : '';
+    return {
+      title: `Returned: ${assessment.title}`,
+      body: `${itemName(assessment)} was returned to you. Hand it in again${by}.`,
+    };
   });
 }

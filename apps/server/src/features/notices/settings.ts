@@ -1,7 +1,8 @@
+import type { ChannelName } from '@lectern/core/contract/messages';
 import { noticeKinds, type NoticeKind, type NoticeSetting } from '@lectern/core/contract/notices';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
-import { hasChanges, prepared } from '../../platform/database/queries.ts';
+import { hasChanges, prepared, scalar } from '../../platform/database/queries.ts';
 import { institutions } from '../institutions/tables.ts';
 import { noticeSettings } from './tables.ts';
 
@@ -22,11 +23,22 @@ export async function listSettings(
   );
 }
 
+function chosen(setting: keyof typeof DEFAULTS, kind: NoticeKind | Placeholder): SQL<boolean> {
+  const stored = sql`select ${noticeSettings[setting]} from ${noticeSettings}
+    where ${noticeSettings.institutionId} = ${institutions.id} and ${noticeSettings.kind} = ${kind}`;
+  return sql`coalesce((${stored}), ${DEFAULTS[setting]})`;
+}
+
 /** For a query that has `institutions` in it. */
 export function isSwitchedOn(kind: NoticeKind): SQL<boolean> {
-  const stored = sql`select ${noticeSettings.isOn} from ${noticeSettings}
-    where ${noticeSettings.institutionId} = ${institutions.id} and ${noticeSettings.kind} = ${kind}`;
-  return sql`coalesce((${stored}), ${DEFAULTS.isOn})`;
+  return chosen('isOn', kind);
+}
+
+/** The channels that a kind of notice takes, for a query that has `institutions` in it. */
+export function channelsFor(kind: Placeholder): SQL<ChannelName[]> {
+  return scalar(sql`case when not ${chosen('isOn', kind)} then json_build_array()
+    when ${chosen('bySms', kind)} then '["inApp", "email", "sms"]'
+    else '["inApp", "email"]' end`);
 }
 
 export async function updateSetting(
