@@ -13,7 +13,11 @@ export function ensureServerBuilt() {
     output: SERVER_BUILD,
     build: () => {
       console.log('Building the server…');
-      return run('tsdown', ['--log-level', 'warn'], { cwd: SERVER });
+      return run('rolldown', ['--config', '--logLevel', 'warn'], {
+        cwd: SERVER,
+        // Warnings and errors are shown; the list of built files is not.
+        stdio: ['ignore', 'ignore', 'inherit'],
+      });
     },
   });
 }
