@@ -24,7 +24,7 @@ function selectListed(db: Db, reader: Bindable<Reader>, which: SQL | undefined) 
   return db
     .select({
       ...termsColumns,
-      ...itemColumns(reader),
+      ...itemColumns(reader, 'assessment'),
       courseTitle: courses.title,
       allowance: allowances,
     })

@@ -1,5 +1,5 @@
 import { assetUrl } from '@lectern/core/contract/assets';
-import { and, eq, getTableColumns, sql, type Placeholder } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type Placeholder } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { jsonRow, jsonRows, scalar, type Bindable } from '../../platform/database/queries.ts';
 import { seatsLeft, seatsTaken } from '../enrollments/seats.ts';
@@ -12,9 +12,10 @@ import { courses, courseTrainers } from './tables.ts';
 
 type Looking = Bindable<Omit<Reader, 'hasAccess'>>;
 
-const heldSessions = sql`from ${sessions} join ${syllabusItems} on ${eq(syllabusItems.id, sessions.id)}
-  where ${and(eq(sessions.courseId, courses.id), eq(syllabusItems.courseId, courses.id), isKept)}
-    and ${sessions.status} <> 'cancelled'`;
+// Not a join, which would be set up anew for each course and could not stop at the first session.
+const heldSessions = sql`from ${sessions}
+  where ${eq(sessions.courseId, courses.id)} and ${sessions.status} <> 'cancelled'
+    and (select ${isKept} from ${syllabusItems} where ${eq(syllabusItems.id, sessions.id)})`;
 
 const trainers = jsonRows(
   { id: members.id, name: members.name },

@@ -14,7 +14,7 @@ import { materials } from './tables.ts';
 function selectMaterials(db: Db, reader: Bindable<Reader>, which: SQL) {
   return db
     .select({
-      ...itemColumns(reader),
+      ...itemColumns(reader, 'material'),
       id: materials.id,
       sessionId: syllabusItems.sessionId,
       kind: materials.kind,

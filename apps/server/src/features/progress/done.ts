@@ -1,3 +1,4 @@
+import type { ItemKind } from '@lectern/core/contract/syllabus';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { scalar } from '../../platform/database/queries.ts';
 import { assessments } from '../assessments/tables.ts';
@@ -11,8 +12,9 @@ import { itemProgress } from './tables.ts';
 /**
  * Whether a member has done an item, for a query on `syllabusItems`. Null if it does not count:
  * a cancelled session, excused work, or a survey, which progress must not tie to a person.
+ * A query of one kind of item names it, which spares the database the tests for the others.
  */
-export function isDoneBy(memberId: SQLWrapper): SQL<boolean | null> {
+export function isDoneBy(memberId: SQLWrapper, kind?: ItemKind): SQL<boolean | null> {
   const itemId = syllabusItems.id;
   const finished = sql`exists (select from ${itemProgress} where ${itemProgress.itemId} = ${itemId}
     and ${itemProgress.memberId} = ${memberId} and ${itemProgress.doneAt} is not null)`;
@@ -30,7 +32,7 @@ export function isDoneBy(memberId: SQLWrapper): SQL<boolean | null> {
     and ${submissions.memberId} = ${memberId} and ${isHandedIn}
     and ${submissions.source} <> 'missing' and ${submissions.returnedAt} is null)`;
 
-  return scalar(sql`case ${syllabusItems.kind}
+  return scalar(sql`case ${kind ? sql.raw(`'${kind}'`) : syllabusItems.kind}
     when 'session' then case when not ${isCancelled} then ${wasThere} or ${finished} end
     when 'assessment' then case when not (${isSurvey} or ${isExcused}) then ${handedIn} end
     else ${finished} end`);

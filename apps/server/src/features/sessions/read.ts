@@ -16,7 +16,11 @@ export type SessionView = ResultOf<Contract['sessions']['update']>;
 
 function selectSessions(db: Db, reader: Bindable<Reader>, which: SQL) {
   return db
-    .select({ ...getTableColumns(sessions), status: currentStatus, ...itemColumns(reader) })
+    .select({
+      ...getTableColumns(sessions),
+      status: currentStatus,
+      ...itemColumns(reader, 'session'),
+    })
     .from(sessions)
     .innerJoin(syllabusItems, eq(syllabusItems.id, sessions.id))
     .where(and(which, shownTo(reader)))

@@ -1,3 +1,4 @@
+import type { ItemKind } from '@lectern/core/contract/syllabus';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import type { Viewer } from '../../platform/course-access.ts';
@@ -19,16 +20,19 @@ export function readerFor({ clock }: Context, caller: Viewer, hasAccess = true):
   return { role, memberId: role === 'participant' ? memberId : null, hasAccess, now: clock.now() };
 }
 
-const columnsFor = ({ memberId, hasAccess }: Bindable<Reader>) => ({
+const columnsFor = ({ memberId, hasAccess }: Bindable<Reader>, kind: ItemKind) => ({
   courseId: syllabusItems.courseId,
   order: syllabusItems.position,
   sectionId: syllabusItems.sectionId,
   freePreview: syllabusItems.freePreview,
   locked: scalar<boolean>(sql`not (${hasAccess} or ${syllabusItems.freePreview})`),
-  done: isDoneBy(sql`${memberId}::uuid`),
+  done: isDoneBy(sql`${memberId}::uuid`, kind),
 });
 
 /** The fields that every kind of item has. Select them together with the condition `shownTo`. */
-export function itemColumns(reader: Bindable<Reader>): ReturnType<typeof columnsFor> {
-  return columnsFor(reader);
+export function itemColumns(
+  reader: Bindable<Reader>,
+  kind: ItemKind,
+): ReturnType<typeof columnsFor> {
+  return columnsFor(reader, kind);
 }
