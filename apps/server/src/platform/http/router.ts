@@ -16,6 +16,8 @@ import type { Caller, Context } from '../context.ts';
 import { onceFor, type Once } from '../once.ts';
 import { Problem } from '../problem.ts';
 import { admitCaller } from './caller.ts';
+import { readJson } from './json-body.ts';
+import { shapeReply } from './replies.ts';
 import { assertOwnOrigin } from './tokens.ts';
 
 export type InputOf<R extends Route> = R extends { input: infer Input } ? z.output<Input> : never;
@@ -45,17 +47,6 @@ export type AllHandlers = { [Name in keyof Contract]: Handlers<Contract[Name]> }
 
 type AnyHandler = (context: Context, call: object) => Promise<unknown>;
 
-// Whatever type the client names, the body of a JSON route is read as JSON or refused.
-const parseJson = express.json({ limit: '1mb', type: () => true });
-
-function readJson(request: Request, response: Response): Promise<unknown> {
-  return new Promise((resolve, reject) => {
-    parseJson(request, response, (error?: Error) =>
-      error ? reject(error) : resolve(request.body ?? {}),
-    );
-  });
-}
-
 async function readInput(route: Route, request: Request, response: Response): Promise<unknown> {
   if (!route.input) return undefined;
   const parsed = route.input.safeParse(
@@ -81,7 +72,7 @@ function sendReply(route: Route, caller: Caller | undefined, result: unknown, re
   if (!route.output) return response.status(204).end();
   const audience = caller && isStaff(caller.role) ? 'staff' : 'participant';
   const schema = isByAudience(route.output) ? route.output[audience] : route.output;
-  return response.status(route.status ?? 200).json(schema.parse(result));
+  return response.status(route.status ?? 200).json(shapeReply(schema, result));
 }
 
 function serve(context: Context, route: Route, handler: AnyHandler): express.RequestHandler {
@@ -111,19 +102,25 @@ function serve(context: Context, route: Route, handler: AnyHandler): express.Req
   };
 }
 
-/** Mounts the whole contract. */
-export function createRouter(context: Context, handlers: AllHandlers): Router {
-  const router = express.Router();
+const firstWordOf = (path: string) => path.split('/', 2)[1]?.toLowerCase();
+
+/** Mounts the whole contract. Express tries routes one by one, so each first word has its own router. */
+export function createRouter(context: Context, handlers: AllHandlers): express.RequestHandler {
+  const routers = new Map<string | undefined, Router>();
   const handlersByName = handlers as unknown as Record<string, Record<string, AnyHandler>>;
   for (const [feature, routes] of Object.entries<Routes>(contract)) {
     for (const [name, route] of Object.entries(routes)) {
       const handler = handlersByName[feature]?.[name];
       if (!handler) throw new Error(`The route ${feature}.${name} has no handler.`);
       const method = route.method.toLowerCase() as Lowercase<Route['method']>;
+      const router = routers.get(firstWordOf(route.path)) ?? express.Router();
+      routers.set(firstWordOf(route.path), router);
       router[method](route.path, serve(context, route, handler));
     }
   }
-  return router.use(() => {
-    throw new Problem('not_found');
-  });
+  return (request, response, next) => {
+    const router = routers.get(firstWordOf(request.path));
+    const refuse = (error?: unknown) => next(error ?? new Problem('not_found'));
+    return router ? router(request, response, refuse) : refuse();
+  };
 }
