@@ -1,4 +1,4 @@
-export const TESTS = ['\\.test\\.tsx?$', '/testing/'];
+export const TESTS = ['\\.test\\.tsx?$', '/testing/', '^system-tests/'];
 export const TABLES = '/tables\\.ts$';
 
 /** @type {import('dependency-cruiser').IConfiguration} */
