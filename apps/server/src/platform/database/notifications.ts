@@ -41,7 +41,8 @@ export async function subscribe(
     await listenUntilLost(connectionString, channel, subscriber, signal).catch(
       async (error: Error) => {
         if (signal.aborted) return;
-        log.warn({ channel, reason: error.message }, 'Not listening to PostgreSQL; trying again');
+        const reason = String(error.cause ?? error);
+        log.warn({ channel, reason }, 'Not listening to PostgreSQL; trying again');
         await sleep(RETRY_MS);
       },
     );
@@ -62,7 +63,7 @@ async function listenUntilLost(
   const over = new AbortController();
   const stop = (): void => over.abort();
   signal.addEventListener('abort', stop);
-  client.on('error', stop);
+  client.on('error', (error) => over.abort(error));
   client.on('notification', ({ payload = '' }) => hear(payload));
   const listen = `listen ${client.escapeIdentifier(channel)}`;
 
