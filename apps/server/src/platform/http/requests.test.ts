@@ -39,6 +39,15 @@ describe('bad requests', () => {
     expect((await refusal(http.post('/courses', Buffer.from(body)))).code).toBe(code);
   });
 
+  test('are refused past 32 levels of nesting, also where any value may stand', async () => {
+    const { api } = await newAdmin();
+    const { id } = await api.courses.create({ title: 'Pottery' });
+    const nested = (levels) => JSON.parse('['.repeat(levels) + ']'.repeat(levels));
+    const edit = (levels) => api.courses.update({ id, base: { title: nested(levels - 2) } });
+    await edit(32);
+    expect((await refusal(edit(33))).fields).toEqual({ body: 'Nest at most 32 levels deep.' });
+  });
+
   test.each([
     ['/nowhere', 404],
     ['/courses/1', 404],

@@ -2,7 +2,7 @@ import { Piscina } from 'piscina';
 import { workerEntry } from '../../platform/workers.ts';
 import type { Tasks } from './server-worker.ts';
 
-const HEAP_MB = 256;
+export const HEAP_MB = 256;
 
 export interface CappedServer {
   url: string;

@@ -34,8 +34,9 @@ export interface Arranged {
   ids: string[];
 }
 
-export interface Mischief {
-  label: string;
+interface Mischief {
+  place: string;
+  put: unknown;
   request: RawRequest;
 }
 
@@ -62,7 +63,8 @@ const encodeSegment = (text: unknown): string => toQuery({ '': text }).slice(1);
 /** All the mischief for one route, in groups that each get an equal share of a short run. */
 export function mischiefFor(route: Target, { valid, ids }: Arranged): Mischief[][] {
   const change = (place: string, put: unknown, changes: Partial<RawRequest>): Mischief => ({
-    label: labelOf(place, put),
+    place,
+    put,
     request: { ...valid, ...changes },
   });
 

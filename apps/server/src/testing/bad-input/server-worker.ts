@@ -1,6 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { getHeapStatistics } from 'node:v8';
 import { contract } from '@lectern/core/contract';
 import { paramNames, type Route, type Routes } from '@lectern/core/contract/route';
 import { CHECK_PATH } from '../../features/certificates/read.ts';
@@ -45,6 +46,8 @@ type AnyCase = (world: World) => Attempt | Promise<Attempt>;
 
 const tasks = {
   url: (): string => server.url,
+
+  heapLimitMb: (): number => getHeapStatistics().heap_size_limit / 1024 ** 2,
 
   /** Input that was accepted may have spoilt what the cases share. */
   async rebuildWorld(): Promise<void> {
