@@ -15,7 +15,7 @@ const untilDead = (server: Server) => until('the server dies', () => !server.url
 
 /** The work is stored and no reply is sent, so whoever retries must get the first result. */
 async function dieAfterCommit(server: Server, table: string): Promise<void> {
-  server.setTraps({ dieAfterCommitOf: `^insert into "${table}"` });
+  server.setTraps({ dieAfterCommitOf: `insert into "?${table}"? ` });
   await untilDead(server);
 }
 

@@ -5,10 +5,13 @@ import { until } from './waiting.ts';
 
 /** Returns at a moment that the seed chooses, while requests are under way. */
 export async function atSeededMoment(
-  { seed, traffic }: Stage,
+  stage: Stage,
   ...occasion: (string | number)[]
 ): Promise<void> {
-  await sleep(500 + 1500 * chance(seed, ...occasion));
+  const { seed, traffic } = stage;
+  // Counted in writes, so that a slow machine gets as much done between faults as a fast one.
+  await untilWrites(stage, 20 + 60 * chance(seed, ...occasion));
+  await sleep(50 * chance(seed, ...occasion, 'delay'));
   await until('requests are under way', () => traffic.inFlight() > 0);
 }
 
