@@ -6,7 +6,7 @@ import {
 } from '@lectern/core/contract/imports';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SelectionBox } from '@/features/members/selection';
+import { SelectionBox } from '@/features/desk/selection-box';
 import { useIsOnline } from '@/platform/network';
 import { Button } from '@/ui/button';
 import { ChoiceInput } from '@/ui/choice-field';

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
+import { SelectionBox } from '@/features/desk/selection-box';
 import { api, errorText } from '@/platform/api';
 import { usePagedQuery } from '@/platform/queries';
 import { QueryListScreen } from '@/platform/query-list-screen';
@@ -22,7 +23,7 @@ import { Sheet } from '@/ui/sheet';
 import { useIsWide } from '@/ui/use-is-wide';
 import { MemberMenu } from './member-menu';
 import { PeopleTools, type PeopleFilter } from './people-tools';
-import { SelectionActions, SelectionBox } from './selection';
+import { SelectionActions } from './selection';
 
 const TYPING_PAUSE_MS = 250;
 const LONGEST_SEARCH = 100;

@@ -1,36 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { EnrolSheet } from '@/features/desk/enrol-sheet';
 import { useInvitation } from '@/features/desk/use-invitation';
 import { useAction } from '@/platform/actions';
 import { useIsOnline } from '@/platform/network';
 import { Button } from '@/ui/button';
-import { Icon } from '@/ui/icon';
 import { Inline, Stack } from '@/ui/layout';
-import { Touchable } from '@/ui/touchable';
 import { listMatchingIds, type MemberSearch } from './matching-ids';
-
-interface BoxProps {
-  name: string;
-  checked: boolean;
-  onPress: () => void;
-}
-
-export function SelectionBox({ name, checked, onPress }: BoxProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Touchable
-      role="checkbox"
-      aria-checked={checked}
-      aria-label={t('desk.select.person', { name })}
-      onPress={onPress}
-      style={styles.box}
-    >
-      <Icon name={checked ? 'checkbox' : 'square-outline'} size={24} />
-    </Touchable>
-  );
-}
 
 interface ActionsProps {
   memberIds: string[];
@@ -73,7 +49,3 @@ export function SelectionActions({ memberIds, search, onSelect }: ActionsProps):
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  box: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
-});
