@@ -41,19 +41,19 @@ export function statusOf(
   return hasPassed(closesAt, now) ? 'closed' : 'open';
 }
 
+type Releasable = Pick<SubmissionRow, 'status'> & { releasedAt: Date | number | null };
+
 /** Until a grade is released, its owner sees work that has merely been handed in. */
-export function withoutHeldGrade<Attempt extends Pick<SubmissionRow, 'status' | 'releasedAt'>>(
-  attempt: Attempt,
-): Attempt {
+export function withoutHeldGrade<Attempt extends Releasable>(attempt: Attempt): Attempt {
   if (attempt.releasedAt || attempt.status === 'in_progress') return attempt;
   const hidden = { autoScore: null, manualScore: null, penalty: null, scorePct: null };
   return { ...attempt, ...hidden, status: 'submitted' };
 }
 
 /** A person's attempts as they may see them. To list a held zero at all would give it away. */
-export function asShownToOwner<
-  Attempt extends Pick<SubmissionRow, 'status' | 'source' | 'releasedAt'>,
->(attempts: Attempt[]): Attempt[] {
+export function asShownToOwner<Attempt extends Releasable & Pick<SubmissionRow, 'source'>>(
+  attempts: Attempt[],
+): Attempt[] {
   return attempts
     .filter(({ source, releasedAt }) => source !== 'missing' || releasedAt)
     .map(withoutHeldGrade);

@@ -1,4 +1,4 @@
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { assessments } from '../assessments/tables.ts';
 import { attendance, attended } from '../attendance/tables.ts';
@@ -7,6 +7,13 @@ import { sessions } from '../sessions/tables.ts';
 import { submissions } from '../submissions/tables.ts';
 import { syllabusItems } from '../syllabus/tables.ts';
 import { isAnyOf, isScopedMember, type Scope, type Seat } from './scope.ts';
+
+const { firstOpenedAt, lastOpenedAt } = itemProgress;
+
+function openings(at: SQLWrapper): SQL {
+  return sql`select ${syllabusItems.courseId}, ${itemProgress.memberId}, ${at}
+    from ${itemProgress} join ${syllabusItems} on ${syllabusItems.id} = ${itemProgress.itemId}`;
+}
 
 /**
  * Each time that someone attended, worked on homework or an exam, or opened a material, as rows of
@@ -25,9 +32,9 @@ export function activityIn(scope: Scope): SQL {
       from ${submissions} join ${assessments} on ${assessments.id} = ${submissions.assessmentId}
       where ${assessments.kind} <> 'survey' and ${submissions.source} <> 'missing'
       union all
-      select ${syllabusItems.courseId}, ${itemProgress.memberId}, opened.at
-      from ${itemProgress} join ${syllabusItems} on ${syllabusItems.id} = ${itemProgress.itemId},
-        lateral (values (${itemProgress.firstOpenedAt}), (${itemProgress.lastOpenedAt})) opened (at)
+      ${openings(firstOpenedAt)}
+      union all
+      ${openings(lastOpenedAt)} where ${lastOpenedAt} <> ${firstOpenedAt}
     ) events
     where ${ofScope(sql`course_id`, sql`member_id`)} and at <= ${scope.asOf}
   )`;

@@ -1,13 +1,13 @@
-import { groupBy } from '@lectern/core/rules/lists';
 import { and, lte, or, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { asShownToOwner, attemptOrder } from '../assessments/work.ts';
 import { isRunning, submissions, type SubmissionRow } from '../submissions/tables.ts';
-import { isAnyOf, isScopedMember, type Scope } from './scope.ts';
+import { isScopedMember, type Scope, type Seat } from './scope.ts';
 
 export type PastWork = Pick<
   SubmissionRow,
   | 'id'
+  | 'assessmentId'
   | 'status'
   | 'source'
   | 'lateSeconds'
@@ -15,64 +15,80 @@ export type PastWork = Pick<
   | 'focusedSeconds'
   | 'submittedAt'
   | 'returnedAt'
-  | 'releasedAt'
-> & { secondsTaken: number | null };
+> & { secondsTaken: number | null; releasedAt: number | null };
 
-type Instants = 'submittedAt' | 'returnedAt' | 'releasedAt';
+// A large course has ten thousand attempts, and reading them as rows would cost more than all the
+// rest of a report. So each travels as a line of words and numbers, none of them typed by anyone.
 
-type Row = Omit<PastWork, Instants | 'secondsTaken'> &
-  Record<Instants, number | null> & { assessmentId: string; memberId: string; startedAt: number };
+const inMs = (instant: SQLWrapper) => sql`(date_part('epoch', ${instant}) * 1000)::int8`;
+const orBlank = (value: SQLWrapper) => sql`coalesce(${value}::text, '')`;
 
-const inMs = (instant: SQLWrapper) => sql`round(date_part('epoch', ${instant}) * 1000)`;
-const asDate = (ms: number | null) => (ms === null ? null : new Date(ms));
+const asLine = sql`concat_ws(',',
+  ${submissions.id}, listed.place, ${submissions.status}, ${submissions.source},
+  ${submissions.lateSeconds}, ${orBlank(submissions.scorePct)}, ${orBlank(submissions.focusedSeconds)},
+  ${inMs(submissions.startedAt)}, ${orBlank(inMs(submissions.submittedAt))},
+  ${orBlank(inMs(submissions.returnedAt))}, ${orBlank(inMs(submissions.releasedAt))})`;
 
-function fromRow(row: Row): PastWork {
-  const { id, status, source, lateSeconds, scorePct, focusedSeconds, startedAt, submittedAt } = row;
-  return {
-    id,
+const asNumber = (text?: string) => (text ? Number(text) : null);
+const asDate = (ms?: string) => (ms ? new Date(Number(ms)) : null);
+
+function fromLine(line: string, set: { id: string }[]): PastWork {
+  const [
+    id = '',
+    place,
     status,
     source,
-    lateSeconds,
-    scorePct,
-    focusedSeconds,
-    submittedAt: asDate(submittedAt),
-    returnedAt: asDate(row.returnedAt),
-    releasedAt: asDate(row.releasedAt),
-    secondsTaken: submittedAt === null ? null : (submittedAt - startedAt) / 1000,
+    late,
+    score,
+    focused,
+    started,
+    submitted,
+    returned,
+    released,
+  ] = line.split(',');
+  const submittedAt = asDate(submitted);
+  return {
+    id,
+    assessmentId: set[Number(place) - 1]?.id ?? '',
+    status: status as PastWork['status'],
+    source: source as PastWork['source'],
+    lateSeconds: Number(late),
+    scorePct: asNumber(score),
+    focusedSeconds: asNumber(focused),
+    submittedAt,
+    returnedAt: asDate(returned),
+    releasedAt: asNumber(released),
+    secondsTaken: submittedAt && (submittedAt.getTime() - Number(started)) / 1000,
   };
 }
 
-/** Gives one person's attempts at one of the assessments, as they stood at the period's end. */
+/** Gives one person's attempts in one course, as they stood at the period's end. */
 export async function loadAttempts(
   { db }: Context,
   scope: Scope,
-  assessments: { id: string }[],
-): Promise<(assessmentId: string, memberId: string) => PastWork[]> {
+  set: { id: string; courseId: string }[],
+): Promise<(seat: Seat) => PastWork[]> {
+  const ids = sql.param(set.map(({ id }) => id));
+  const courseIds = sql.param(set.map(({ courseId }) => courseId));
   const which = and(
-    isAnyOf(submissions.assessmentId, assessments),
     isScopedMember(scope, submissions.memberId),
     or(
       lte(submissions.submittedAt, scope.asOf),
       and(isRunning, lte(submissions.startedAt, scope.asOf)),
     ),
   );
-  // A large course has ten thousand attempts. Drizzle's mapping of their columns, and the parsing
-  // of their dates, would cost more than the query.
-  const { rows } = await db.execute<Row>(sql`
-    select id, assessment_id as "assessmentId", member_id as "memberId", status, source,
-      late_seconds as "lateSeconds", score_pct as "scorePct", focused_seconds as "focusedSeconds",
-      ${inMs(submissions.startedAt)} as "startedAt", ${inMs(submissions.submittedAt)} as "submittedAt",
-      ${inMs(submissions.returnedAt)} as "returnedAt", ${inMs(submissions.releasedAt)} as "releasedAt"
-    from ${submissions} where ${which} order by ${sql.join(attemptOrder, sql`, `)}`);
+  const { rows } = await db.execute<{ seat: string; lines: string }>(sql`
+    select concat(listed.course_id, ${submissions.memberId}) as seat,
+      string_agg(${asLine}, ';' order by ${sql.join(attemptOrder, sql`, `)}) as lines
+    from unnest(${ids}::uuid[], ${courseIds}::uuid[]) with ordinality as listed (id, course_id, place)
+    join ${submissions} on ${submissions.assessmentId} = listed.id
+    where ${which}
+    group by ${submissions.memberId}, listed.course_id`);
 
-  const byAssessment = new Map(
-    [...groupBy(rows, (row) => row.assessmentId)].map(([id, some]) => [
-      id,
-      groupBy(some, (row) => row.memberId),
-    ]),
-  );
-  return (assessmentId, memberId) => {
-    const attempts = byAssessment.get(assessmentId)?.get(memberId)?.map(fromRow) ?? [];
+  const linesOf = new Map(rows.map(({ seat, lines }) => [seat, lines]));
+  return ({ courseId, memberId }) => {
+    const lines = linesOf.get(courseId + memberId)?.split(';') ?? [];
+    const attempts = lines.map((line) => fromLine(line, set));
     return scope.caller.role === 'participant' ? asShownToOwner(attempts) : attempts;
   };
 }

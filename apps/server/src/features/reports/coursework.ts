@@ -8,6 +8,7 @@ import {
   isHandIn,
   obstacleToStarting,
   standingOf,
+  type Allowance,
 } from '@lectern/core/rules/standing';
 import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
@@ -24,11 +25,10 @@ export type SetWork = Terms & { isReleased: boolean };
 /** One person's work on one homework or exam, as it stood at the end of the period. */
 export interface Piece {
   assessment: SetWork;
+  allowance: Allowance | undefined;
   attempts: PastWork[];
   counting: PastWork | undefined;
   standing: Standing;
-  /** Whether they can still take it, or it waits for a grade. */
-  isPending: boolean;
   /** By its hand-in, or else its deadline. */
   inPeriod: boolean;
 }
@@ -70,31 +70,34 @@ export async function loadCoursework(
   const byCourse = groupBy(set, (assessment) => assessment.courseId);
   const assessmentsOf = (courseId: string) => byCourse.get(courseId) ?? [];
 
-  function piecesOf({ courseId, memberId }: Seat): Piece[] {
-    return assessmentsOf(courseId).map((assessment) => {
-      const attempts = attemptsOf(assessment.id, memberId);
-      const allowance = allowancesOf
-        .get(memberId)
-        ?.find((row) => row.assessmentId === assessment.id);
+  function piecesOf(seat: Seat): Piece[] {
+    const attemptsAt = groupBy(attemptsOf(seat), (attempt) => attempt.assessmentId);
+    const ownAllowances = allowancesOf.get(seat.memberId);
+    return assessmentsOf(seat.courseId).map((assessment) => {
+      const attempts = attemptsAt.get(assessment.id) ?? [];
+      const allowance = ownAllowances?.find((row) => row.assessmentId === assessment.id);
       const work = { assessment, allowance, attempts };
       const counting = countingAttempt(work);
       const standing =
         assessment.isReleased || attempts.length > 0 ? standingOf(work, scope.asOf) : 'upcoming';
 
-      const { dueAt, closesAt } = datesOf(work);
       const handedInAt = (counting ?? attempts.findLast(isHandIn))?.submittedAt;
-      const datedAt = handedInAt ?? dueAt ?? closesAt;
+      const datedAt = handedInAt ?? datesOf(work).dueAt ?? datesOf(work).closesAt;
       const inPeriod = datedAt ? isWithin(scope.period, datedAt) : true;
-      const obstacle = obstacleToStarting(work, scope.asOf);
-      const isUngraded = attempts.some(
-        ({ status, returnedAt }) => status !== 'graded' && !returnedAt,
-      );
-      const isPending =
-        standing !== 'excused' && (isUngraded || obstacle === null || obstacle === 'not_open_yet');
-      return { assessment, attempts, counting, standing, isPending, inPeriod };
+      return { assessment, allowance, attempts, counting, standing, inPeriod };
     });
   }
   return { assessmentsOf, piecesOf };
+}
+
+/** Whether they can still take it, or it waits for a grade. */
+export function isPending(piece: Piece, { asOf }: Scope): boolean {
+  if (piece.standing === 'excused') return false;
+  const obstacle = obstacleToStarting(piece, asOf);
+  const isUngraded = piece.attempts.some(
+    ({ status, returnedAt }) => status !== 'graded' && !returnedAt,
+  );
+  return isUngraded || obstacle === null || obstacle === 'not_open_yet';
 }
 
 /** The scores that count within the period. */

@@ -4,6 +4,7 @@ import { contract, type Contract } from '@lectern/core/contract';
 import { stringify } from 'csv-stringify/sync';
 import type { Response } from 'express';
 import type { Context } from '../../platform/context.ts';
+import { shapeReply } from '../../platform/http/replies.ts';
 import type { Call } from '../../platform/http/router.ts';
 import { readInstitution } from '../institutions/settings.ts';
 import type { Report } from './reply.ts';
@@ -34,7 +35,7 @@ export function sheetFor<Name extends SheetName>(
   report: Report<Name>,
   options: SheetOptions,
 ): Sheet {
-  const reply = contract.reports[name].output.parse(report);
+  const reply = shapeReply(contract.reports[name].output, report);
   return sheets[name](reply as Parameters<(typeof sheets)[Name]>[0], options);
 }
 

@@ -11,7 +11,7 @@ import { differenceInDays } from 'date-fns/differenceInDays';
 import { max } from 'date-fns/max';
 import type { Context } from '../../platform/context.ts';
 import { loadLastActivity } from './activity.ts';
-import { loadCoursework, scoresIn, type Coursework, type Piece } from './coursework.ts';
+import { isPending, loadCoursework, scoresIn, type Coursework, type Piece } from './coursework.ts';
 import { loadRegister, type Register, type SeatSitting } from './register.ts';
 import { listSeats, type ReportedCourse, type Scope, type Seat } from './scope.ts';
 
@@ -36,12 +36,12 @@ interface Records {
   lastActiveAt: Date | null;
 }
 
-function examsOf({ examIds }: ReportedCourse, pieces: Piece[]) {
+function examsOf(scope: Scope, { examIds }: ReportedCourse, pieces: Piece[]) {
   const exams = pieces.filter(
     ({ assessment }) => assessment.kind === 'exam' && (examIds?.includes(assessment.id) ?? true),
   );
   const scores = exams.flatMap(({ counting }) => counting?.scorePct ?? []);
-  const toTake = exams.filter((exam) => exam.isPending).map((exam) => exam.assessment);
+  const toTake = exams.filter((exam) => isPending(exam, scope)).map((exam) => exam.assessment);
   return {
     bestPct: scores.length > 0 ? Math.max(...scores) : null,
     toTake,
@@ -78,7 +78,7 @@ function describeLearner(
   const { period } = scope;
   const { lastActiveAt } = records;
   const overall = tallyAttendance(records.sittings);
-  const exams = examsOf(course, records.pieces);
+  const exams = examsOf(scope, course, records.pieces);
   const completion = judgeCompletion(course, overall, exams);
 
   const sittings = records.sittings.filter(({ session }) => isWithin(period, session.startsAt));

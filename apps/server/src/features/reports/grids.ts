@@ -15,29 +15,29 @@ export async function reportGradebook(
   scope: Scope,
 ): Promise<Report<'gradebook'>> {
   const coursework = await loadCoursework(context, scope);
-  const rows = (await listSeats(context, scope)).map((seat) => ({
-    seat,
-    pieces: coursework.piecesOf(seat),
-  }));
+  const rows = (await listSeats(context, scope)).map((seat) => {
+    const pieces = coursework.piecesOf(seat);
+    return { seat, pieces, scores: scoresIn(pieces) };
+  });
   const columns = scope.courses
     .flatMap(({ id }) => coursework.assessmentsOf(id))
     .map((assessment, index) => ({
       assessment,
       index,
-      pieces: rows.flatMap((row) => row.pieces[index] ?? []),
+      pieces: rows.map((row) => row.pieces[index]).filter((piece) => piece !== undefined),
     }))
     .filter(({ pieces }) => pieces.length === 0 || pieces.some((piece) => piece.inPeriod));
 
   return {
-    averageScorePct: mean(scoresIn(rows.flatMap(({ pieces }) => pieces))),
+    averageScorePct: mean(rows.flatMap(({ scores }) => scores)),
     assessments: columns.map(({ assessment, pieces }) => ({
       ...assessment,
       averageScorePct: mean(scoresIn(pieces)),
     })),
-    rows: rows.map(({ seat, pieces }) => ({
-      ...seat,
-      averageScorePct: mean(scoresIn(pieces)),
+    rows: rows.map(({ seat, pieces, scores }) => ({
+      averageScorePct: mean(scores),
       cells: columns.map(({ index }) => (pieces[index]?.inPeriod ? cellOf(pieces[index]) : null)),
+      ...seat,
     })),
   };
 }
@@ -64,7 +64,7 @@ export async function reportAttendance(
     ...rateOf(rows.flatMap(({ sittings }) => sittings)),
     sessions: sessions.map((session, index) => ({
       ...session,
-      ...rateOf(rows.flatMap((row) => row.sittings[index] ?? [])),
+      ...rateOf(rows.map((row) => row.sittings[index]).filter((sitting) => sitting !== undefined)),
     })),
     rows: rows.map(({ seat, sittings }) => ({
       ...seat,

@@ -4,7 +4,7 @@ import type { Context } from '../../platform/context.ts';
 import type { QuestionRow } from '../assessments/tables.ts';
 import { loadCoursework, type Piece } from './coursework.ts';
 import { loadEditions } from './editions.ts';
-import { loadMarks } from './marks.ts';
+import { loadMarks, type Marked } from './marks.ts';
 import type { Report } from './reply.ts';
 import { listSeats, type Scope } from './scope.ts';
 
@@ -30,9 +30,8 @@ export async function loadOutcomeResults(
   context: Context,
   pieces: Piece[],
 ): Promise<(pieces: Piece[]) => Result[]> {
-  const editions = await loadEditions(context, [
-    ...new Set(pieces.map((piece) => piece.assessment)),
-  ]);
+  const assessments = [...new Set(pieces.map((piece) => piece.assessment))];
+  const editions = await loadEditions(context, assessments);
   const tagged = new Set(
     editions.all.filter((question) => question.outcomeTag).map((question) => question.assessmentId),
   );
@@ -43,16 +42,27 @@ export async function loadOutcomeResults(
       : [],
   );
   const marks = await loadMarks(context, editions, counted);
+  const marksOf = new Map<Piece['counting'], Marked[] | undefined>(
+    counted.map((attempt) => [attempt, marks.get(attempt.id)]),
+  );
+
+  const editionOf = new Map(assessments.map(({ id, edition }) => [id, edition]));
+  const asOfToday = new Map(
+    editions.all.map((asked) => {
+      const edition = editionOf.get(asked.assessmentId) ?? asked.edition;
+      return [asked, editions.asked(asked.assessmentId, edition, asked.id)];
+    }),
+  );
 
   return (some) =>
-    some.flatMap(({ assessment, counting }) =>
-      (marks.get(counting?.id ?? '') ?? []).flatMap(({ asked, points }) => {
-        const question = editions.asked(assessment.id, assessment.edition, asked.id) ?? asked;
-        return question.outcomeTag && asked.points > 0
-          ? [{ question, percent: (points * 100) / asked.points }]
-          : [];
-      }),
-    );
+    some
+      .flatMap(({ counting }) => marksOf.get(counting) ?? [])
+      .filter(({ asked }) => asked.points > 0)
+      .map(({ asked, points }) => ({
+        question: asOfToday.get(asked) ?? asked,
+        percent: (points * 100) / asked.points,
+      }))
+      .filter(({ question }) => question.outcomeTag);
 }
 
 /** Each outcome once, under its first spelling, in alphabetical order. */
@@ -70,14 +80,19 @@ export async function reportOutcomes(context: Context, scope: Scope): Promise<Re
   }));
   const everyPiece = people.flatMap(({ pieces }) => pieces);
   const resultsOf = await loadOutcomeResults(context, everyPiece);
-  const everyResult = resultsOf(everyPiece);
+  const marked = people.map(({ seat, pieces }) => ({ seat, results: resultsOf(pieces) }));
+  const everyResult = marked.flatMap(({ results }) => results);
   const tags = masteryOf(everyResult).map(({ tag }) => tag);
 
-  const rows = people.map(({ seat, pieces }) => {
-    const own = byOutcome(resultsOf(pieces));
-    return { ...seat, mastery: tags.map((tag) => averageOf(own.get(keyOf(tag)))) };
+  const rows = marked.map(({ seat, results }) => {
+    const own = byOutcome(results);
+    return { mastery: tags.map((tag) => averageOf(own.get(keyOf(tag)))), ...seat };
   });
-  const titles = new Map(everyPiece.map(({ assessment }) => [assessment.id, assessment.title]));
+  const titles = new Map(
+    scope.courses
+      .flatMap(({ id }) => coursework.assessmentsOf(id))
+      .map(({ id, title }) => [id, title]),
+  );
   const resultsOn = byOutcome(everyResult);
   const outcomes = tags.map((tag, index) => {
     const byQuestion = groupBy(resultsOn.get(keyOf(tag)) ?? [], ({ question }) => question);

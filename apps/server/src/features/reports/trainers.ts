@@ -43,10 +43,13 @@ export async function reportTrainers(
     .groupBy(courseTrainers.memberId, assessments.id, courses.id)
     .orderBy(min(submissions.submittedAt));
 
-  const marked = await db
+  const marked = db
     .select({
       trainerId: gradeHistory.actorId,
-      hours: sql<number>`extract(epoch from ${submissions.gradedAt} - ${submissions.submittedAt})::float8 / 3600`,
+      hours:
+        sql`date_part('epoch', ${submissions.gradedAt} - ${submissions.submittedAt}) / 3600`.as(
+          'hours',
+        ),
     })
     .from(gradeHistory)
     .innerJoin(submissions, eq(submissions.id, gradeHistory.submissionId))
@@ -60,14 +63,17 @@ export async function reportTrainers(
         isInPeriod(scope.period, submissions.gradedAt),
       ),
     )
-    .groupBy(gradeHistory.actorId, submissions.id);
+    .groupBy(gradeHistory.actorId, submissions.id)
+    .as('marked');
+  const graders = await db
+    .select({ id: marked.trainerId, hours: sql<number[]>`json_agg(${marked.hours})` })
+    .from(marked)
+    .groupBy(marked.trainerId);
 
   const named = db
     .select({ id: courseTrainers.memberId })
     .from(courseTrainers)
     .where(isAnyOf(courseTrainers.courseId, scope.courses));
-  const markedBy = groupBy(marked, (row) => row.trainerId);
-  const graders = [...markedBy.keys()].map((id) => ({ id }));
   const staff = await db
     .select({ memberId: members.id, name: members.name })
     .from(members)
@@ -76,9 +82,10 @@ export async function reportTrainers(
     )
     .orderBy(sql`lower(${members.name})`);
 
+  const hoursOf = new Map(graders.map(({ id, hours }) => [id, hours]));
   const backlogOf = groupBy(backlog, (row) => row.trainerId);
   return staff.map((trainer) => {
-    const hours = (markedBy.get(trainer.memberId) ?? []).map((row) => row.hours);
+    const hours = hoursOf.get(trainer.memberId) ?? [];
     const own = backlogOf.get(trainer.memberId) ?? [];
     return {
       ...trainer,
