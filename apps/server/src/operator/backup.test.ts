@@ -76,8 +76,9 @@ test('the demo, backed up under writes and restored elsewhere, gives identical r
   expect(await fileHashes(server.context)).toMatchObject(files);
   expect((await to.execute(oddValues)).rows).toEqual((await from.execute(oddValues)).rows);
 
-  const foreignKeys = sql`select conname from pg_constraint where contype = 'f' order by 1`;
-  expect((await to.execute(foreignKeys)).rows).toEqual((await from.execute(foreignKeys)).rows);
+  const keys = sql`select conname from pg_constraint where contype = 'f'
+    union select indexname from pg_indexes where schemaname = 'public' order by 1`;
+  expect((await to.execute(keys)).rows).toEqual((await from.execute(keys)).rows);
   const isAhead = sql`select nextval('comments_position_seq') > max(position) as ahead from comments`;
   expect((await to.execute(isAhead)).rows).toEqual([{ ahead: true }]);
 

@@ -2,6 +2,12 @@ import type pg from 'pg';
 
 // Tables are found in the database and not in the code, which may be of a later version.
 
+/** Not those of extensions. */
+const OUR_TABLES = `(
+  select oid, relname from pg_class
+  where relnamespace = 'public'::regnamespace and relkind = 'r'
+    and not exists (select from pg_depend where objid = pg_class.oid and deptype = 'e')) as ours`;
+
 export interface Table {
   name: string;
   /** Without generated columns, which the database works out again. */
@@ -15,10 +21,8 @@ export async function listTables(client: pg.ClientBase): Promise<Table[]> {
         json_build_object('name', attname, 'type', format_type(atttypid, atttypmod))
         order by attnum
       ) as columns
-    from pg_class join pg_attribute on attrelid = pg_class.oid
-    where relnamespace = 'public'::regnamespace and relkind = 'r'
-      and attnum > 0 and not attisdropped and attgenerated = ''
-      and not exists (select from pg_depend where objid = pg_class.oid and deptype = 'e')
+    from ${OUR_TABLES} join pg_attribute on attrelid = ours.oid
+    where attnum > 0 and not attisdropped and attgenerated = ''
     group by relname order by relname`);
   return rows;
 }
@@ -33,14 +37,23 @@ export async function listSequences(
   return rows;
 }
 
-export async function listForeignKeys(
+/** How to drop and to add each index and key. Foreign keys come last, as they need the others. */
+export async function listKeysAndIndexes(
   client: pg.ClientBase,
 ): Promise<{ drop: string; add: string }[]> {
   const { rows } = await client.query(`
-    select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
+    select contype = 'f' as is_foreign, oid,
+      format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
       format('alter table %s add constraint %I %s',
         conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
     from pg_constraint
-    where contype = 'f' and connamespace = 'public'::regnamespace order by oid`);
+    where contype in ('p', 'u', 'f') and conrelid in (select oid from ${OUR_TABLES})
+    union all
+    select false, indexrelid,
+      format('drop index %s', indexrelid::regclass), pg_get_indexdef(indexrelid)
+    from pg_index
+    where indrelid in (select oid from ${OUR_TABLES}) and not exists (
+      select from pg_constraint where conindid = indexrelid and contype <> 'f')
+    order by is_foreign, oid`);
   return rows;
 }

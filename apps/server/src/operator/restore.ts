@@ -8,7 +8,7 @@ import { lockMigrations, migrate } from '../platform/database/migrations.ts';
 import { inOwnSession, type Database } from '../platform/database/open.ts';
 import { StartupError } from '../platform/startup-error.ts';
 import { readArchive, skip, unexpectedEntry } from './archive.ts';
-import { listForeignKeys, listTables } from './catalog.ts';
+import { listKeysAndIndexes, listTables } from './catalog.ts';
 import { loadTable } from './load-table.ts';
 import {
   assetIdOf,
@@ -53,9 +53,9 @@ async function load(client: pg.ClientBase, storage: Storage, backup: Backup): Pr
   const tables = await listTables(client);
   const strangers: string[] = [];
 
-  // Added afterwards, they are checked in bulk, and neither order nor cycles matter.
-  const foreignKeys = await listForeignKeys(client);
-  for (const { drop } of foreignKeys) await client.query(drop);
+  // Added afterwards, they are built in bulk, and neither the tables' order nor cycles matter.
+  const keys = await listKeysAndIndexes(client);
+  for (const { drop } of keys.toReversed()) await client.query(drop);
 
   await readArchive(backup.file, (name, bytes) => {
     const assetId = assetIdOf(name);
@@ -68,7 +68,7 @@ async function load(client: pg.ClientBase, storage: Storage, backup: Backup): Pr
   });
 
   await client.query('analyze');
-  for (const { add } of foreignKeys) await client.query(add);
+  for (const { add } of keys) await client.query(add);
   for (const { name, lastValue } of sequences) {
     await client.query('select setval(to_regclass(quote_ident($1)), $2)', [name, lastValue]);
   }
