@@ -9,7 +9,7 @@ import { launchServer, type ServerProcess } from './server-process.ts';
 
 type Running = ServerProcess & { url: string };
 
-export interface Cluster {
+interface Cluster {
   /** Of the front, which takes turns between the two. */
   url: string;
   servers: Running[];

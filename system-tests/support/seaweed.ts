@@ -23,7 +23,7 @@ async function freePorts(count: number): Promise<number[]> {
   return ports;
 }
 
-export interface TestBucket {
+interface TestBucket {
   name: string;
   client: S3;
   /** What a server needs to keep its files here. */

@@ -7,7 +7,7 @@ import { serverRoot } from '../../apps/server/src/platform/paths.ts';
 
 const TSX = new URL('../../apps/server/src/platform/workers-typescript.js', import.meta.url).href;
 
-export interface Program {
+interface Program {
   pid: number;
   /** Null if a signal ended it. */
   exitCode: Promise<number | null>;
