@@ -4,6 +4,7 @@ import { isBundled, serverRoot } from './paths.ts';
 /** Every worker thread's source file, by its name in dist/. The build takes its entries from here. */
 export const workerSources = {
   'database-worker': 'src/platform/database/embedded-worker.ts',
+  'encoding-worker': 'src/features/imports/encoding-worker.ts',
   'passwords-worker': 'src/platform/passwords-worker.ts',
 } as const;
 

@@ -12,7 +12,7 @@ import type { Handlers } from '../../platform/http/router.ts';
 import { Problem } from '../../platform/problem.ts';
 import { readInstitution } from '../institutions/settings.ts';
 import { ensureListedMembers, loadMatcher } from '../members/listed.ts';
-import { detectEncoding } from './chardetng.ts';
+import { detectEncoding } from './encoding.ts';
 import { readPeople } from './people.ts';
 import { readText } from './read-text.ts';
 import { isWorkbook, readWorkbook } from './read-workbook.ts';
@@ -26,7 +26,7 @@ async function readLines(
   country: string | null,
 ): Promise<{ lines: Line[]; codePage: string | null }> {
   if (isWorkbook(bytes)) return { lines: await readWorkbook(bytes), codePage: null };
-  const encoding = getBOMEncoding(bytes) ?? chosen ?? detectEncoding(bytes, country);
+  const encoding = getBOMEncoding(bytes) ?? chosen ?? (await detectEncoding(bytes, country));
   const codePage = encoding.startsWith('UTF-') ? null : encoding;
   return { lines: readText(bytes, encoding), codePage };
 }
