@@ -7,13 +7,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ROOM_CHECK_MS } from '@/features/sessions/join-button';
-import { SectionCard } from '@/features/syllabus/section-card';
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/format';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
+import { Fold } from '@/ui/fold';
 import { Icon } from '@/ui/icon';
 import { joinDetails } from '@/ui/join-details';
 import { Inline, Stack } from '@/ui/layout';
@@ -51,7 +51,12 @@ export function SyllabusOutline({ course, part, next }: Props): ReactNode {
         const list = { rows, part, now };
         if (section) {
           return (
-            <Fold key={section.id} {...list} section={section} leads={section.id === leadId} />
+            <SectionFold
+              key={section.id}
+              {...list}
+              section={section}
+              leads={section.id === leadId}
+            />
           );
         }
         return (
@@ -76,7 +81,7 @@ function hasOpenRoom({ kind, item }: Entry, { mayJoin }: PartInCourse, now: Date
   return mayJoin && kind === 'session' && roomState(item, now) === 'open';
 }
 
-function Fold({
+function SectionFold({
   section,
   leads,
   ...list
@@ -107,11 +112,12 @@ function Fold({
   }
 
   return (
-    <SectionCard
+    <Fold
+      variant="section"
       title={title}
-      caption={joinDetails(opensOn, count)}
+      summary={joinDetails(opensOn, count)}
       badge={badge()}
-      open={isOpen}
+      isOpen={isOpen}
       onToggle={() => setChosen(!isOpen)}
     >
       {rows.length > 0 ? (
@@ -119,7 +125,7 @@ function Fold({
       ) : (
         <Text variant="detail">{t('progress.emptySection')}</Text>
       )}
-    </SectionCard>
+    </Fold>
   );
 }
 

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeQuestion } from '@/features/library/labels';
 import { Badge } from '@/ui/badge';
+import { Fold } from '@/ui/fold';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
-import { Fold } from '../fold';
 import { Anchor } from '../spotlight';
 import { asAsked, type EditorControl } from '../values';
 

@@ -10,13 +10,13 @@ import type { LocalFile } from '@/platform/uploads';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { Fold } from '@/ui/fold';
 import { joinDetails } from '@/ui/join-details';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import type { Listed } from '../describe-entry';
 import { DragHandle, DropTarget } from '../drag/drag-surface';
 import { NO_SECTION } from '../drag/drop-slots';
-import { SectionCard } from '../section-card';
 import { EditorRow } from './editor-row';
 import type { ShowSheet } from './open-sheet';
 import type { Folds } from './use-folds';
@@ -87,9 +87,10 @@ export function EditorGroup(props: Props): ReactNode {
     <DropTarget id={section?.id ?? NO_SECTION}>
       <DropZone disabled={readOnly} onFiles={onFiles}>
         {section ? (
-          <SectionCard
+          <Fold
+            variant="section"
             title={section.title}
-            caption={joinDetails(
+            summary={joinDetails(
               section.releaseAt && t('syllabus.from', { date: format.date(section.releaseAt) }),
               t('syllabus.itemCount', { count: rows.length }),
             )}
@@ -97,7 +98,7 @@ export function EditorGroup(props: Props): ReactNode {
               section.releaseAt &&
               new Date(section.releaseAt) > now && <Badge label={t('syllabus.badges.hidden')} />
             }
-            open={folds.isOpen(section.id)}
+            isOpen={folds.isOpen(section.id)}
             onToggle={() => folds.setOpen([section.id], !folds.isOpen(section.id))}
             trailing={
               !readOnly && (
@@ -112,7 +113,7 @@ export function EditorGroup(props: Props): ReactNode {
             }
           >
             {body}
-          </SectionCard>
+          </Fold>
         ) : (
           <Card role="group" aria-label={t('syllabus.noSection')} style={styles.loose}>
             {body}
