@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ProblemCode } from '@lectern/core/contract';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import {
   get,
   useForm,
@@ -12,6 +12,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type * as z from 'zod';
+import { focusFirstError } from '@/ui/focus';
 import { Notice } from '@/ui/notice';
 import { useAction, type ActionOptions } from './actions';
 import { ApiError, errorText } from './api';
@@ -54,6 +55,11 @@ export function useApiForm<Values extends FieldValues, Output extends FieldValue
   // `form` never changes identity, so the React Compiler would keep its first `formState`.
   const { isDirty } = useFormState({ control: form.control });
   const [error, setError] = useState<unknown>();
+  // react-hook-form reaches only text boxes, and takes them in the order that they were mounted.
+  const [refusals, setRefusals] = useState(0);
+  useEffect(() => {
+    if (refusals > 0) focusFirstError();
+  }, [refusals]);
 
   // react-hook-form has no public way to ask this, and an error on an absent field would be lost.
   const isOnScreen = (path: string): boolean => get(form.control._fields, `${path}._f.mount`);
@@ -64,7 +70,13 @@ export function useApiForm<Values extends FieldValues, Output extends FieldValue
     placed.forEach(([path, message], index) => {
       form.setError(path as FieldPath<Values>, { message }, { shouldFocus: index === 0 });
     });
+    if (placed.length > 0) setRefusals((count) => count + 1);
     if (placed.length === 0 || placed.length < messages.length) setError(failure);
+  }
+
+  function refuse(errors: FieldErrors<Values>): void {
+    setRefusals((count) => count + 1);
+    onInvalid?.(errors);
   }
 
   const action = useAction(submit, {
@@ -84,7 +96,7 @@ export function useApiForm<Values extends FieldValues, Output extends FieldValue
     submit() {
       if (action.busy) return;
       setError(undefined);
-      void form.handleSubmit((values) => action.run(values), onInvalid)();
+      void form.handleSubmit((values) => action.run(values), refuse)();
     },
     busy: action.busy,
     error,

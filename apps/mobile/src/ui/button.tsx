@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { recoverFocus } from './focus';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { colors, radius, sizes, space, tones } from './theme';
@@ -55,6 +56,8 @@ export function Button({
 }: Props): ReactNode {
   const { fill, edge, ink } = usePaint(variant);
   const small = compact || variant === 'link';
+  // A browser takes the focus from a button while it is disabled.
+  useEffect(() => (busy ? recoverFocus : undefined), [busy]);
   return (
     <Touchable
       {...rest}

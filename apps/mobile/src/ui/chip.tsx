@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './icon';
-import type { Option, OptionValue } from './option';
+import { tabStopOf, type Option, type OptionValue } from './option';
 import { Text } from './text';
 import { colors, radius, sizes, space } from './theme';
 import { useTheme } from './theme-provider';
@@ -16,6 +16,7 @@ type ChipProps = {
   role?: 'button' | 'radio' | 'checkbox' | 'tab';
   accessibilityLabel?: string;
   disabled?: boolean;
+  skipsTab?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -27,6 +28,7 @@ export function Chip({
   role = 'button',
   accessibilityLabel,
   disabled,
+  skipsTab,
   style,
 }: ChipProps): ReactNode {
   const { primary, primaryEdge } = useTheme();
@@ -38,6 +40,7 @@ export function Chip({
       aria-checked={role === 'radio' || role === 'checkbox' ? selected : undefined}
       aria-selected={role === 'tab' ? selected : undefined}
       disabled={disabled}
+      skipsTab={skipsTab}
       onPress={onPress}
       style={[
         styles.chip,
@@ -85,6 +88,7 @@ export function ChipGroup<Value extends OptionValue>(props: ChipGroupProps<Value
   const singleRole = !props.multiple && props.tabs ? 'tab' : 'radio';
   const role = props.multiple ? 'checkbox' : singleRole;
   const chosen = props.multiple ? props.value : [props.value];
+  const tabStop = tabStopOf(options, chosen[0]);
 
   function choose(value: Value): void {
     if (!props.multiple) props.onChange(value);
@@ -103,6 +107,7 @@ export function ChipGroup<Value extends OptionValue>(props: ChipGroupProps<Value
           accessibilityLabel={option.accessibilityLabel}
           selected={chosen.includes(option.value)}
           disabled={disabled || option.disabled}
+          skipsTab={!props.multiple && option.value !== tabStop}
           onPress={() => choose(option.value)}
           style={chipStyle}
         />

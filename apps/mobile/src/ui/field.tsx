@@ -19,8 +19,10 @@ type Props = Omit<FieldProps, 'label'> & { label?: string; noteId?: string; chil
 
 /** The label above a control, and its hint or error below. */
 export function Field({ label, hint, error, grow, noteId, children }: Props): ReactNode {
+  // `focusFirstError` looks for this. React Native's types do not describe it.
+  const mark: object = { dataSet: { invalid: Boolean(error) } };
   return (
-    <View style={[styles.field, grow && styles.grow]}>
+    <View {...mark} style={[styles.field, grow && styles.grow]}>
       {label ? <Text variant="strong">{label}</Text> : null}
       {children}
       {error ? (

@@ -13,3 +13,12 @@ export type Option<Value extends OptionValue = string> = {
   accessibilityLabel?: string;
   disabled?: boolean;
 };
+
+/** Of a group's options, the one that Tab stops at. Arrow keys lead to the others. */
+export function tabStopOf<Value extends OptionValue>(
+  options: readonly Option<Value>[],
+  chosen: Value | null | undefined,
+): Value | undefined {
+  const enabled = options.filter(({ disabled }) => !disabled);
+  return (enabled.find(({ value }) => value === chosen) ?? enabled[0])?.value;
+}

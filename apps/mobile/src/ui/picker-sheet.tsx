@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './icon';
-import type { Option, OptionValue } from './option';
+import { tabStopOf, type Option, type OptionValue } from './option';
 import { SearchInput } from './search-input';
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -46,6 +46,8 @@ export function PickerSheet<Value extends OptionValue>({
   const matches = searchOptions(options, query);
   // In a long list the current choice comes first, where it can be seen.
   if (searchable) matches.sort((a, b) => Number(b.value === value) - Number(a.value === value));
+  const rows = matches.slice(0, MOST_ROWS);
+  const tabStop = tabStopOf(rows, value);
 
   function choose(option: Option<Value>): void {
     onChange(option.value);
@@ -60,13 +62,15 @@ export function PickerSheet<Value extends OptionValue>({
         searchable && <SearchInput label={t('common.search')} value={query} onChange={setQuery} />
       }
     >
-      <View role="radiogroup">
-        {matches.slice(0, MOST_ROWS).map((option) => (
+      <View role="radiogroup" aria-label={title}>
+        {rows.map((option) => (
           <Touchable
             key={option.value}
             role="radio"
             aria-checked={option.value === value}
             disabled={option.disabled}
+            waitsForPress
+            skipsTab={option.value !== tabStop}
             onPress={() => choose(option)}
             style={[styles.row, option.value === value && styles.chosen]}
           >

@@ -1,7 +1,6 @@
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  KeyboardAvoidingView,
   Platform,
   RefreshControl,
   StyleSheet,
@@ -11,8 +10,11 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScreenFocus } from './focus';
+import { KeyboardAvoider } from './keyboard-avoider';
 import { OfflineBanner, OfflineContext } from './offline-banner';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { keyboardScrolls } from './scroller';
 import { colors, sizes, space } from './theme';
 import { useDocumentTitle } from './use-document-title';
 import { useIsWide } from './use-is-wide';
@@ -40,6 +42,7 @@ export function Gutters({
 type Scrolling = {
   refreshControl?: ReactElement<RefreshControlProps>;
   keyboardShouldPersistTaps: 'handled';
+  tabIndex?: 0;
   contentContainerStyle: { paddingTop: number; paddingBottom: number };
 };
 
@@ -59,6 +62,7 @@ export function useScrolling(onRefresh: (() => unknown) | undefined): Scrolling 
         <RefreshControl refreshing={refreshing} onRefresh={refresh} />
       ) : undefined,
     keyboardShouldPersistTaps: 'handled',
+    ...keyboardScrolls,
     contentContainerStyle: { paddingTop: space.xs, paddingBottom: insets.bottom + space.xxl },
   };
 }
@@ -76,10 +80,11 @@ export function ScreenFrame({
   const isWide = useIsWide();
   const isOffline = use(OfflineContext);
   useDocumentTitle(t('common.documentTitle', { title: header.title }));
+  const body = useRef<View>(null);
+  useScreenFocus(body);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardAvoider
       style={[
         styles.page,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
@@ -90,7 +95,7 @@ export function ScreenFrame({
         <ScreenHeader {...header} />
         {toolbar}
       </Gutters>
-      <View role="main" style={styles.body}>
+      <View ref={body} role="main" style={styles.body}>
         {children}
       </View>
       {footer ? (
@@ -100,7 +105,7 @@ export function ScreenFrame({
           </Gutters>
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 

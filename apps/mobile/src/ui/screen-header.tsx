@@ -8,6 +8,7 @@ import { Inline } from './layout';
 import { MenuContext } from './menu-context';
 import { Text } from './text';
 import { sizes } from './theme';
+import { useHardwareBack } from './use-hardware-back';
 
 type TitleProps = { title: string; subtitle?: string };
 
@@ -49,6 +50,13 @@ export function goBack(back: Href | (() => void)): void {
   else router.replace(back);
 }
 
+function BackButton({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  // Left alone, Android's would close the app on a screen that a link had opened.
+  useHardwareBack(onPress);
+  return <IconButton icon="arrow-back" label={t('common.back')} onPress={onPress} />;
+}
+
 export function ScreenHeader({
   title,
   subtitle,
@@ -61,7 +69,7 @@ export function ScreenHeader({
   return (
     <Inline style={styles.header}>
       {back ? (
-        <IconButton icon="arrow-back" label={t('common.back')} onPress={() => goBack(back)} />
+        <BackButton onPress={() => goBack(back)} />
       ) : (
         openMenu && <IconButton icon="menu" label={t('common.openMenu')} onPress={openMenu} />
       )}

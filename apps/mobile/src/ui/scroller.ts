@@ -1,5 +1,13 @@
 import { createContext, useRef, useState, type RefObject } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
+import {
+  Platform,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollView,
+} from 'react-native';
+
+/** For a scroll view that may hold no control: Tab stops at it, so that arrow keys can scroll it. */
+export const keyboardScrolls: { tabIndex?: 0 } = Platform.OS === 'web' ? { tabIndex: 0 } : {};
 
 /** Lets what is inside a `Screen` scroll it, as a drag does at the edge. */
 export interface Scroller {

@@ -1,9 +1,8 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
   Easing,
-  KeyboardAvoidingView,
   Modal,
   Platform,
   Pressable,
@@ -13,7 +12,9 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSheetFocus } from './focus';
 import { IconButton } from './icon-button';
+import { KeyboardAvoider } from './keyboard-avoider';
 import { Text } from './text';
 import { colors, radius, sizes, space } from './theme';
 import { useIsWide } from './use-is-wide';
@@ -53,6 +54,13 @@ function useEntrance(): Animated.Value {
   return shown;
 }
 
+function Backdrop({ onPress }: { onPress: () => void }): ReactNode {
+  // The web's `Pressable` can always take the focus, and the focus trap would stop at it.
+  const click: object = { onClick: onPress };
+  if (Platform.OS === 'web') return <View {...click} style={styles.backdrop} />;
+  return <Pressable aria-hidden onPress={onPress} style={styles.backdrop} />;
+}
+
 /** The modal under `Sheet` and the confirmation dialog. Screens use those. */
 export function SheetFrame({
   title,
@@ -68,6 +76,8 @@ export function SheetFrame({
   const isWide = useIsWide();
   const shown = useEntrance();
   const rise = shown.interpolate({ inputRange: [0, 1], outputRange: [isWide ? 8 : 48, 0] });
+  const panel = useRef<View>(null);
+  useSheetFocus(panel);
 
   return (
     <Modal
@@ -78,7 +88,7 @@ export function SheetFrame({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoider style={styles.fill}>
         <Animated.View
           style={[
             styles.stage,
@@ -87,6 +97,7 @@ export function SheetFrame({
           ]}
         >
           <Animated.View
+            ref={panel}
             onAccessibilityEscape={onClose}
             style={[
               styles.panel,
@@ -110,10 +121,9 @@ export function SheetFrame({
             </ScrollView>
             {footer ? <View style={styles.bar}>{footer}</View> : null}
           </Animated.View>
-          {/* After the panel, so that the web's focus trap starts inside the panel. */}
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+          <Backdrop onPress={onClose} />
         </Animated.View>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
       {overlays}
     </Modal>
   );

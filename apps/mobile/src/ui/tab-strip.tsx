@@ -48,6 +48,7 @@ export function TabStrip<Value extends string>({
               role="tab"
               label={option.label}
               selected={option.value === value}
+              skipsTab={option.value !== value}
               onPress={() => onChange(option.value)}
             />
           </View>

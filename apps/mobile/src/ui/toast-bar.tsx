@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Action } from './action';
+import { recoverFocus } from './focus';
 import { Text } from './text';
 import { colors, radius, sizes, space, tones } from './theme';
 import { Touchable } from './touchable';
+import { useIsTyping } from './use-is-typing';
 
 export type Toast = { message: string; action?: Action; tone?: 'bad' };
 
@@ -18,22 +20,38 @@ type Props = {
 
 /** Clears a tab bar or a screen's pinned footer. */
 const BOTTOM_CLEARANCE = 92;
+const LISTENING_AFTER_MS = 100;
+
+/** Browsers announce only changes inside a live region, and this one moves as sheets come and go. */
+function useIsListenedTo(): boolean {
+  const [isListenedTo, setListenedTo] = useState(Platform.OS !== 'web');
+  useEffect(() => {
+    if (isListenedTo) return;
+    const timer = setTimeout(() => setListenedTo(true), LISTENING_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [isListenedTo]);
+  return isListenedTo;
+}
 
 export function ToastBar({ toast, atTop, onDismiss }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const place = atTop
-    ? { top: insets.top + space.lg }
-    : { bottom: insets.bottom + BOTTOM_CLEARANCE };
+  const isListenedTo = useIsListenedTo();
+  // The keyboard would cover it.
+  const isTyping = useIsTyping();
+  const place =
+    atTop || isTyping
+      ? { top: insets.top + space.lg }
+      : { bottom: insets.bottom + BOTTOM_CLEARANCE };
 
   function act(): void {
     onDismiss();
     toast?.action?.onPress();
+    recoverFocus();
   }
 
-  // The live region stays mounted: browsers announce only changes inside one.
   return (
     <View role="status" aria-live="polite" style={[styles.region, place]}>
-      {toast && (
+      {toast && isListenedTo && (
         <View
           style={[styles.toast, toast.tone === 'bad' && styles.bad, !toast.action && styles.inert]}
         >

@@ -1,6 +1,5 @@
-import { useState, type FocusEvent, type KeyboardEvent, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import {
-  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -9,43 +8,36 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { colors } from './theme';
+import { controlKeys, type KeyedControl } from './control-keys';
 
-type Props = Omit<PressableProps, 'style' | 'onPress'> & {
-  onPress?: () => void;
-  style?: StyleProp<ViewStyle>;
-  ref?: Ref<View>;
-};
+type Props = Omit<PressableProps, 'style' | 'onPress'> &
+  Pick<KeyedControl, 'waitsForPress' | 'skipsTab'> & {
+    onPress?: () => void;
+    style?: StyleProp<ViewStyle>;
+    ref?: Ref<View>;
+  };
 
 /** What every control is pressed through: a button by default, with press and hover feedback. */
-export function Touchable({ role = 'button', onPress, style, ...rest }: Props): ReactNode {
+export function Touchable({
+  role = 'button',
+  onPress,
+  waitsForPress,
+  skipsTab,
+  style,
+  ...rest
+}: Props): ReactNode {
   const [hovered, setHovered] = useState(false);
-  const [keyboardFocus, setKeyboardFocus] = useState(false);
-
-  // react-native-web gives the space bar to buttons only, not to radios, checkboxes or switches.
-  function pressOnSpace(event: KeyboardEvent): void {
-    if (event.key !== ' ' || rest.disabled) return;
-    event.preventDefault();
-    onPress?.();
-  }
-  const webKeyboard = {
-    onKeyDown: role === 'button' ? undefined : pressOnSpace,
-    onFocus: (event: FocusEvent) => setKeyboardFocus(event.target.matches(':focus-visible')),
-    onBlur: () => setKeyboardFocus(false),
-  };
-  // React Native's types do not describe the browser's events.
-  const keyboard: object = Platform.OS === 'web' ? webKeyboard : {};
+  const press = (): void => onPress?.();
 
   return (
     <Pressable
       role={role}
-      onPress={() => onPress?.()}
+      onPress={press}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
-      {...keyboard}
+      {...(!rest.disabled && controlKeys({ role, press, waitsForPress, skipsTab }))}
       {...rest}
       style={({ pressed }) => [
-        keyboardFocus && !rest.disabled && styles.focusRing,
         hovered && !rest.disabled && styles.hovered,
         pressed && styles.pressed,
         style,
@@ -55,13 +47,6 @@ export function Touchable({ role = 'button', onPress, style, ...rest }: Props): 
 }
 
 const styles = StyleSheet.create({
-  // The browser's own ring hugs the edge, and is lost against a dark fill.
-  focusRing: {
-    outlineColor: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 2,
-    outlineOffset: 2,
-  },
   hovered: { opacity: 0.88 },
   pressed: { opacity: 0.6 },
 });

@@ -39,6 +39,7 @@ export function DayStrip({ days, chosen, today, onChoose }: Props): ReactNode {
             key={day}
             role="tab"
             aria-selected={isChosen}
+            skipsTab={!isChosen}
             aria-label={
               entries.length > 0 ? t('schedule.busyDay', { date, count: entries.length }) : date
             }

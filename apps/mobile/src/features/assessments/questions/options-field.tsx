@@ -62,42 +62,48 @@ export function OptionsField({ control, path, isMulti, hasKey }: Props): ReactNo
           hint={hasKey ? t(`assessments.question.markHint.${isMulti ? 'multi' : 'single'}`) : ''}
           error={errors[''] ?? key.error}
         >
-          {options.map((option, index) => {
-            const letter = letterOf(index);
-            return (
-              <Inline key={index} gap="xs" align={errors[index] ? 'flex-start' : 'center'}>
-                {hasKey && (
-                  <KeyMark
-                    label={t('assessments.question.isRight', { letter })}
-                    isMulti={isMulti}
-                    isRight={correct.includes(index)}
-                    onPress={() => mark(index)}
+          <Stack
+            gap="sm"
+            role={hasKey && !isMulti ? 'radiogroup' : 'group'}
+            aria-label={t('assessments.question.options')}
+          >
+            {options.map((option, index) => {
+              const letter = letterOf(index);
+              return (
+                <Inline key={index} gap="xs" align={errors[index] ? 'flex-start' : 'center'}>
+                  {hasKey && (
+                    <KeyMark
+                      label={t('assessments.question.isRight', { letter })}
+                      isMulti={isMulti}
+                      isRight={correct.includes(index)}
+                      onPress={() => mark(index)}
+                    />
+                  )}
+                  <TextInput
+                    grow
+                    label=""
+                    aria-label={t('assessments.question.option', { letter })}
+                    placeholder={t('assessments.question.option', { letter })}
+                    autoFocus={index === addedIndex}
+                    value={option}
+                    error={errors[index]}
+                    onChange={(text) =>
+                      texts.onChange(options.map((old, other) => (other === index ? text : old)))
+                    }
                   />
-                )}
-                <TextInput
-                  grow
-                  label=""
-                  aria-label={t('assessments.question.option', { letter })}
-                  placeholder={t('assessments.question.option', { letter })}
-                  autoFocus={index === addedIndex}
-                  value={option}
-                  error={errors[index]}
-                  onChange={(text) =>
-                    texts.onChange(options.map((old, other) => (other === index ? text : old)))
-                  }
-                />
-                {options.length > 2 && (
-                  <IconButton
-                    plain
-                    icon="close"
-                    tone="muted"
-                    label={t('assessments.question.removeOption', { letter })}
-                    onPress={() => remove(index)}
-                  />
-                )}
-              </Inline>
-            );
-          })}
+                  {options.length > 2 && (
+                    <IconButton
+                      plain
+                      icon="close"
+                      tone="muted"
+                      label={t('assessments.question.removeOption', { letter })}
+                      onPress={() => remove(index)}
+                    />
+                  )}
+                </Inline>
+              );
+            })}
+          </Stack>
         </Field>
         {options.length < MAX_OPTIONS && (
           <Stack align="flex-start">

@@ -1,0 +1,2 @@
+/** Only Android has a back button of its own. */
+export function useHardwareBack(_onPress: () => void): void {}
