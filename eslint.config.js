@@ -41,7 +41,7 @@ export default defineConfig(
   },
   {
     name: 'app configuration',
-    files: ['apps/mobile/*.js'],
+    files: ['apps/mobile/{,metro/}*.js'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   {
@@ -86,7 +86,12 @@ export default defineConfig(
         'error',
         {
           name: '@expo/vector-icons',
-          message: 'This bundles every icon font. Import @expo/vector-icons/Ionicons.',
+          message: 'This bundles every icon font. Use @/ui/icon.',
+        },
+        {
+          name: 'react-i18next',
+          allowImportNames: ['initReactI18next', 'useTranslation'],
+          message: 'The web bundle may lack this. See apps/mobile/metro/unused-code.js.',
         },
       ],
     },

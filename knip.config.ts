@@ -17,6 +17,7 @@ export default {
     'apps/mobile': {
       entry: [
         'metro.config.js',
+        'metro/minifier.js',
         // Metro picks the twins by platform, so nothing imports them by name.
         'src/**/*.{web,ios,android,native}.{ts,tsx}',
         // It stands in for the whole of expo-video.

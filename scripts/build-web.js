@@ -15,7 +15,7 @@ const SOURCES = [
   'package-lock.json',
   'scripts/{build-web,service-worker}.js',
   'packages/core',
-  'apps/mobile/{app,src,assets,public}/**',
+  'apps/mobile/{app,src,assets,metro,public}/**',
   'apps/mobile/{app.config.ts,babel.config.js,index.js,metro.config.js,package.json,tsconfig.json}',
 ];
 

@@ -21,6 +21,7 @@ export type MarkdownBlock =
 const DEEPEST_EMPHASIS = 6;
 
 // Whatever is not switched on, HTML included, stays the text that was typed.
+// The web app lacks the other rules: see apps/mobile/metro/unused-code.js.
 const parser = new MarkdownIt('zero', { linkify: true })
   .enable(['heading', 'list', 'blockquote', 'fence'])
   .enable(['emphasis', 'backticks', 'newline', 'escape', 'link', 'autolink', 'linkify']);
