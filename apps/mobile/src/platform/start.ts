@@ -1,6 +1,6 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { loadIconFont } from '@/ui/icon';
 import { restoreCache } from './cache';
 import { restoreClock } from './clock';
 import { reportCrash, startCrashReports } from './crash-reports';
@@ -11,7 +11,7 @@ import { restoreSignIn } from './sign-in';
 export async function startPlatform(): Promise<void> {
   startCrashReports().catch(reportCrash);
   // Otherwise the first icon to ask for its font may be the Offline banner's.
-  Ionicons.loadFont().catch(reportCrash);
+  loadIconFont().catch(reportCrash);
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   await Promise.all([watchNetwork(), restoreClock(), restoreCache()]).catch(reportCrash);
   await restoreSignIn().catch(reportCrash);

@@ -1,10 +1,22 @@
-// The package's index would ship every icon font.
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactNode } from 'react';
+// The package's index would ship every icon font, and its Ionicons the names of 1,300 icons.
+import createIconSet from '@expo/vector-icons/createIconSet';
+import type { ReactNode } from 'react';
 
+import glyphs from './icon-glyphs.json';
 import { useInk, type Ink } from './text';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+/** For another icon, copy its line from the package's `glyphmaps/Ionicons.json` to ours. */
+export type IconName = keyof typeof glyphs;
+
+const Ionicons = createIconSet(
+  glyphs,
+  'ionicons',
+  require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
+);
+
+export function loadIconFont(): Promise<void> {
+  return Ionicons.loadFont();
+}
 
 type Props = { name: IconName; size?: number; tone?: Ink; color?: string };
 

@@ -8,7 +8,8 @@ import type { IconName } from '@/ui/icon';
 export interface MenuEntry {
   href: Href & string;
   label: Exclude<keyof typeof en.navigation, 'roles'>;
-  icon: IconName;
+  /** One with a filled twin, which marks the open tab. */
+  icon: Extract<IconName, `${IconName}-outline`>;
   /** Where else this entry is highlighted, besides its own address and those below it. */
   covers?: string[];
   /** Five tabs are all that fit. On a phone, Home leads to this one. */
