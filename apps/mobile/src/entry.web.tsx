@@ -7,11 +7,11 @@ import { withLazyRoutes } from '@/platform/navigation/web-routes';
 import { keepShellOffline } from '@/platform/offline-shell';
 import { started } from './start';
 
-// The first download: the layouts, Home and the ways in. Each other screen is fetched on its own.
+// The first download: the layouts, sign-in, Home and a course. Each other screen comes on its own.
 const firstRoutes = require.context(
   '../app',
   true,
-  /(_layout|\(menu\)\/index|\(auth\)\/(sign-in|register))\.tsx$/,
+  /(_layout|\(menu\)\/index|\(auth\)\/sign-in|\(app\)\/courses\/\[id\]\/index)\.tsx$/,
 );
 const routes = withLazyRoutes(firstRoutes);
 

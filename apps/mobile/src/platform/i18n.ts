@@ -3,7 +3,8 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { en } from '@/locales/en';
+import type { en } from '@/locales/en';
+import { wordsAtStart } from '@/locales/en/at-start';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -17,7 +18,7 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
-  resources: { en: { translation: en } },
+  resources: { en: { translation: wordsAtStart } },
   initAsync: false,
   // React renders strings as text, so escaping would only show entities.
   interpolation: { escapeValue: false },

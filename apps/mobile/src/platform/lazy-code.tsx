@@ -14,7 +14,13 @@ export interface LazyCode<Code> {
 
 /** Code that the web fetches apart. Unlike React's `lazy`, it can be asked for again. */
 export function lazyCode<Code>(load: () => Promise<Code>): LazyCode<Code> {
-  const code: LazyCode<Code> = { fetch: async () => (code.arrived ??= await load()) };
+  async function loadWithWords(): Promise<Code> {
+    // First, since it also brings the code that lazy parts share. A module that Metro has put there
+    // has no file of its own, and `load` would take it to be present.
+    await import('./all-words');
+    return load();
+  }
+  const code: LazyCode<Code> = { fetch: async () => (code.arrived ??= await loadWithWords()) };
   return code;
 }
 

@@ -6,13 +6,16 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { hasCode } from '@/platform/api';
 import { FormError, useApiForm } from '@/platform/forms';
+import { lazyCode, LazyView } from '@/platform/lazy-code';
 import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
 import { AuthScreen } from './auth-screen';
 import { CredentialFields, knownPerson, signInWith, type Credentials } from './credentials';
 import { AccountField, blankCredentials } from './fields';
 import { LockedOutDeletion } from './locked-out-deletion';
-import { RegisterScreen, type TextedCode } from './register-screen';
+import type { TextedCode } from './register-screen';
+
+const registerCode = lazyCode(() => import('./register-screen'));
 
 const schema = knownPerson.and(
   z.object({ inviteCode: inviteCode.nullable().transform((code) => code ?? undefined) }),
@@ -53,7 +56,11 @@ export function SignInScreen({ invite }: { invite?: string }): ReactNode {
   // Shown in place, because a one-time code does not belong in an address.
   if (newNumber) {
     const onBack = (): void => setNewNumber(undefined);
-    return <RegisterScreen invite={invite} newNumber={newNumber} onBack={onBack} />;
+    return (
+      <LazyView code={registerCode}>
+        {(code) => <code.RegisterScreen invite={invite} newNumber={newNumber} onBack={onBack} />}
+      </LazyView>
+    );
   }
 
   return (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { InboxButton } from '@/features/messages/home-parts';
 import { api, assetSource } from '@/platform/api';
 import { useNow } from '@/platform/clock';
+import { lazyCode, LazyView } from '@/platform/lazy-code';
 import { isOnline } from '@/platform/network';
 import { useApiQuery } from '@/platform/queries';
 import { QueryView } from '@/platform/query-view';
@@ -15,7 +16,8 @@ import { Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/use-is-wide';
 import { Greeting } from './greeting';
 import { ParticipantBlocks } from './participant-blocks';
-import { StaffBlocks } from './staff-blocks';
+
+const staffCode = lazyCode(() => import('./staff-blocks'));
 
 /** People wait here for a lesson: rooms open by the clock, and ended sessions leave by a reread. */
 const TICK_MS = 5000;
@@ -54,7 +56,9 @@ export function HomeScreen(): ReactNode {
       <QueryView query={query}>
         {(home) =>
           home.view === 'staff' ? (
-            <StaffBlocks home={home} now={now} />
+            <LazyView code={staffCode}>
+              {(code) => <code.StaffBlocks home={home} now={now} />}
+            </LazyView>
           ) : (
             <ParticipantBlocks home={home} now={now} />
           )

@@ -2,12 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
+import { lazyCode, LazyView } from '@/platform/lazy-code';
 import { useApiQuery } from '@/platform/queries';
 import { QueryView } from '@/platform/query-view';
 import { useMe } from '@/platform/sign-in';
 import { EmptyState } from '@/ui/empty-state';
 import { Sheet } from '@/ui/sheet';
-import { LinkCard } from './link-card';
+
+/** Only staff share a course, and drawing its QR code takes two libraries. */
+const cardCode = lazyCode(() => import('./link-card'));
 
 interface Props {
   course: { id: string; title: string };
@@ -20,7 +23,13 @@ export function ShareSheet({ course, onClose }: Props): ReactNode {
   return (
     <Sheet title={t('storefront.shareCourse')} subtitle={course.title} onClose={onClose}>
       <QueryView query={query}>
-        {({ url, isPublic }) => (isPublic ? <LinkCard url={url} /> : <PagesAreOff />)}
+        {({ url, isPublic }) =>
+          isPublic ? (
+            <LazyView code={cardCode}>{(code) => <code.LinkCard url={url} />}</LazyView>
+          ) : (
+            <PagesAreOff />
+          )
+        }
       </QueryView>
     </Sheet>
   );
