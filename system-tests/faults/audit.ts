@@ -11,7 +11,7 @@ const MOST_REPEATS_PER_INTERRUPTION = 10;
 
 function assertNone(complaints: string[]): void {
   const some = complaints.slice(0, 20).join('\n');
-  assert.ok(complaints.length === 0, `${complaints.length} things are wrong:\n${some}`);
+  assert.ok(complaints.length === 0, `Complaints (${complaints.length}):\n${some}`);
 }
 
 /** Long enough for a sender at work to show itself, so that its claims are left alone. */
