@@ -88,7 +88,7 @@ export function SignInScreen({ invite }: { invite?: string }): ReactNode {
         )}
         <Button
           variant="link"
-          label={t('desk.claim.title')}
+          label={t('accounts.signIn.claim')}
           onPress={() => router.push('/claim')}
         />
       </Stack>

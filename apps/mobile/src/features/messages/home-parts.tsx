@@ -41,8 +41,8 @@ export function LatestReceived(): ReactNode {
   if (!data?.items.length) return null;
   return (
     <Section
-      title={t('announcements.title')}
-      action={{ label: t('announcements.seeAll'), onPress: openInbox }}
+      title={t('navigation.announcements')}
+      action={{ label: t('messages.seeAll'), onPress: openInbox }}
     >
       {data.items.map((entry) => (
         <Row key={entry.id} entry={entry} />

@@ -23,6 +23,7 @@ export const accounts = {
     title: 'Sign in',
     subtitle: 'Your courses, lessons and people in one place.',
     forgot: 'Forgot your password?',
+    claim: 'Claim your place',
     newHere: 'New here?',
   },
   register: {

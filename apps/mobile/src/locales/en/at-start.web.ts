@@ -1,10 +1,8 @@
 import { accounts } from './accounts';
-import { announcements } from './announcements';
 import { assets } from './assets';
 import { certificates } from './certificates';
 import { common } from './common';
 import { courses } from './courses';
-import { desk } from './desk';
 import { enrollments } from './enrollments';
 import { home } from './home';
 import { materials } from './materials';
@@ -21,12 +19,10 @@ import { syllabus } from './syllabus';
 /** The areas that the first download draws on. The rest come with the first code fetched later. */
 export const wordsAtStart = {
   accounts,
-  announcements,
   assets,
   certificates,
   common,
   courses,
-  desk,
   enrollments,
   home,
   materials,
