@@ -5,7 +5,7 @@ export interface KeyedControl {
   press: () => void;
   /** Arrow keys then only move through its group, as a press would close the picker. */
   waitsForPress?: boolean;
-  /** Tab stops at another of its group. */
+  /** Tab passes it by, as it does all but one of a group. */
   skipsTab?: boolean;
 }
 

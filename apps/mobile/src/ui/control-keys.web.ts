@@ -19,16 +19,17 @@ function peerFor({ key, currentTarget }: KeyboardEvent<HTMLElement>): HTMLElemen
   const group = currentTarget.closest(GROUP);
   if (!move || !group) return undefined;
   const selector = `[role=${currentTarget.getAttribute('role')}]:not([aria-disabled=true])`;
-  const peers = [...group.querySelectorAll<HTMLElement>(selector)];
+  const peers = Array.from(group.querySelectorAll<HTMLElement>(selector));
   return peers.at(move(peers.indexOf(currentTarget)) % peers.length);
 }
 
-/** react-native-web gives the space bar to buttons only, and the arrow keys to nothing. */
+/** react-native-web gives Space only to buttons, Enter to no link, and arrow keys to nothing. */
 export function controlKeys({ role, press, waitsForPress, skipsTab }: KeyedControl): object {
   function onKeyDown(event: KeyboardEvent<HTMLElement>): void {
     if (event.altKey || event.ctrlKey || event.metaKey) return;
     const peer = role === 'radio' || role === 'tab' ? peerFor(event) : undefined;
-    if (!peer && event.key !== ' ') return;
+    const isPress = event.key === ' ' || (role === 'link' && event.key === 'Enter');
+    if (!peer && !isPress) return;
     event.preventDefault();
     if (!peer) return press();
     peer.focus();

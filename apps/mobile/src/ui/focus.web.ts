@@ -43,7 +43,7 @@ function canTakeFocus(element: Element | null | undefined): element is HTMLEleme
 }
 
 function sheets(): HTMLElement[] {
-  return [...document.querySelectorAll<HTMLElement>(SHEET)];
+  return Array.from(document.querySelectorAll<HTMLElement>(SHEET));
 }
 
 /** By then React, the navigator and the browser have all had their own say about the focus. */
@@ -108,7 +108,7 @@ export function useTrappedFocus(view: RefObject<View | null>, isOpen: boolean): 
   useEffect(() => {
     const panel = elementOf(view);
     if (!isOpen || !panel) return;
-    const stops = [...panel.querySelectorAll<HTMLElement>(TAB_STOP)];
+    const stops = Array.from(panel.querySelectorAll<HTMLElement>(TAB_STOP));
 
     function goRound(event: KeyboardEvent): void {
       if (event.key !== 'Tab') return;
