@@ -34,7 +34,7 @@ function Picture({ asset, maxHeight, onError, zoom, degrees }: FileViewProps & L
         <View style={[styles.stage, { width: Math.max(width, frameWidth), height }]}>
           <Image
             source={kept ? { uri: kept } : assetSource(assetUrl(asset.id))}
-            alt={asset.filename}
+            accessibilityLabel={asset.filename}
             contentFit="contain"
             allowDownscaling={false}
             style={[styles.picture, unturned, { transform: [{ rotate: `${degrees}deg` }] }]}

@@ -17,7 +17,9 @@ export function Thumbnail({
   return (
     <View aria-hidden style={styles.frame}>
       <Icon name={fileIcon(mediaType)} size={22} />
-      {isImage(mediaType) && <Image source={source} alt="" style={StyleSheet.absoluteFill} />}
+      {isImage(mediaType) && (
+        <Image source={source} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

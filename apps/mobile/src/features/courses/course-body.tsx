@@ -47,7 +47,12 @@ export function CourseBody({ course, actions }: Props): ReactNode {
 
   const room = mayJoin && <OpenRoomNotice sessions={course.sessions} />;
   const cover = course.coverUrl && (
-    <Image accessible={false} alt="" source={assetSource(course.coverUrl)} style={styles.cover} />
+    <Image
+      accessible={false}
+      accessibilityLabel=""
+      source={assetSource(course.coverUrl)}
+      style={styles.cover}
+    />
   );
   const facts = <CourseFacts course={course} />;
   const syllabus = (

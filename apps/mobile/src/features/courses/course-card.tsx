@@ -54,7 +54,7 @@ export function CourseCard({ course, progress }: Props): ReactNode {
         {course.coverUrl ? (
           <Image
             accessible={false}
-            alt=""
+            accessibilityLabel=""
             recyclingKey={id}
             source={assetSource(course.coverUrl)}
             style={styles.picture}

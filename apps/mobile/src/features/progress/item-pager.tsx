@@ -51,7 +51,7 @@ export function ItemPager({ entries, current, variant }: Props): ReactNode {
             title: describeEntry(next, format).title,
           })}
           onPress={() => router.replace(entryHref(next))}
-          style={styles.forward}
+          style={!grow && styles.forward}
         />
       ) : (
         <Button

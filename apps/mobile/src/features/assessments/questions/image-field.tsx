@@ -51,7 +51,6 @@ export function ImageField({ control, name, images, tag }: Props): ReactNode {
     <Inline gap="xs">
       <Image
         source={assetSource(assetUrl(value))}
-        alt={t('assessments.question.image')}
         accessibilityLabel={t('assessments.question.image')}
         contentFit="contain"
         style={styles.image}

@@ -31,7 +31,6 @@ export function CoverPicture({ assetId }: { assetId: string | null | undefined }
   }
   return (
     <Image
-      alt={t('courses.fields.cover')}
       accessibilityLabel={t('courses.fields.cover')}
       source={assetSource(assetUrl(assetId))}
       style={styles.picture}

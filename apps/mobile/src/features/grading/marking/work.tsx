@@ -75,7 +75,7 @@ function Pages({ photos }: { photos: Asset[] }): ReactNode {
           >
             <Image
               source={assetSource(assetUrl(id))}
-              alt=""
+              accessibilityLabel=""
               contentPosition="top"
               style={styles.picture}
             />

@@ -42,7 +42,11 @@ export function AttachedFiles({ files, onRemove }: Props): ReactNode {
             return (
               <View key={page.id} style={styles.page}>
                 <Touchable aria-label={title} onPress={() => setOpened({ page, title })}>
-                  <Image source={assetSource(assetUrl(page.id))} alt="" style={styles.picture} />
+                  <Image
+                    source={assetSource(assetUrl(page.id))}
+                    accessibilityLabel=""
+                    style={styles.picture}
+                  />
                 </Touchable>
                 <View style={[styles.foot, onRemove && styles.footWithButton]}>
                   <Text aria-hidden variant="detail" style={styles.caption}>

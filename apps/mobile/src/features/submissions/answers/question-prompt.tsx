@@ -41,7 +41,7 @@ export function QuestionPrompt({ question, number, mark }: Props): ReactNode {
       {imageAssetId && (
         <Image
           source={assetSource(assetUrl(imageAssetId))}
-          alt={t('submissions.question.image')}
+          accessibilityLabel={t('submissions.question.image')}
           contentFit="contain"
           style={[styles.image, { aspectRatio }]}
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
