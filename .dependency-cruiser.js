@@ -1,5 +1,8 @@
 export const TESTS = ['\\.test\\.tsx?$', '/testing/', '^system-tests/'];
 export const TABLES = '/tables\\.ts$';
+const BROWSER_FILES = ['\\.web\\.tsx?$', '/browser/'];
+const BROWSER_PACKAGES =
+  'node_modules/(html2canvas|idb-keyval|pdfjs-dist|react-dom|react-native-web)/';
 
 /** @type {import('dependency-cruiser').IConfiguration} */
 export default {
@@ -44,6 +47,15 @@ export default {
       comment: 'Later versions of expo-router drop these packages, so their imports stay few.',
       from: { pathNot: ['/_layout\\.tsx$', '^apps/mobile/src/platform/navigation[/.]'] },
       to: { path: '(^|node_modules/)@react-navigation/' },
+    },
+    {
+      name: 'phones-import-no-browser-code',
+      comment: 'A DOM component is the one way in: a phone runs it in a web view.',
+      from: { path: '^apps/mobile/(app|src)/', pathNot: [...BROWSER_FILES, ...TESTS] },
+      to: {
+        path: [...BROWSER_FILES.map((file) => `^apps/.*${file}`), BROWSER_PACKAGES],
+        pathNot: '/pdf-document\\.tsx$',
+      },
     },
     {
       name: 'source-imports-no-test-code',

@@ -11,6 +11,31 @@ const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**'];
 const TEXT_PROPS =
   '/^(label|title|subtitle|placeholder|message|hint|accessibility(Label|Hint)|aria-label)$/';
 
+// Only a browser or a web view runs these. `.dependency-cruiser.js` keeps phones from importing them.
+const BROWSER_FILES = ['**/*.web.*', '**/browser/**'];
+
+// The web's globals that React Native and Expo provide too.
+const ON_PHONES = `AbortController AbortSignal TextDecoder TextEncoder URL URLSearchParams WebSocket
+  cancelAnimationFrame clearInterval clearTimeout console fetch performance queueMicrotask
+  requestAnimationFrame setInterval setTimeout structuredClone`.split(/\s+/);
+
+const NOT_ON_PHONES = [
+  'AbortSignal.any',
+  'AbortSignal.timeout',
+  'Array.fromAsync',
+  'Intl.DisplayNames',
+  'Intl.DurationFormat',
+  'Intl.ListFormat',
+  'Intl.Locale',
+  'Intl.RelativeTimeFormat',
+  'Intl.Segmenter',
+  'Intl.supportedValuesOf',
+  'Map.groupBy',
+  'Object.groupBy',
+  'throwIfAborted',
+  'toSorted',
+];
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -93,6 +118,26 @@ export default defineConfig(
           allowImportNames: ['initReactI18next', 'useTranslation'],
           message: 'The web bundle may lack this. See apps/mobile/metro/unused-code.js.',
         },
+      ],
+    },
+  },
+  {
+    name: 'code that phones run',
+    files: ['apps/mobile/{app,src}/**/*.{ts,tsx}', 'packages/core/src/**/*.ts'],
+    ignores: [...TESTS, ...BROWSER_FILES],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['globalThis', ...Object.keys(globals.browser)]
+          .filter((name) => !ON_PHONES.includes(name))
+          .map((name) => ({ name, message: 'Phones lack it. Use it in a .web twin.' })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...NOT_ON_PHONES.map((name) => {
+          const [property, object] = name.split('.').reverse();
+          return { object, property, message: 'Hermes or React Native lacks it.' };
+        }),
       ],
     },
   },

@@ -3,8 +3,8 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { withLazyRoutes } from '@/platform/navigation/web-routes';
-import { keepShellOffline } from '@/platform/offline-shell';
+import { withLazyRoutes } from '@/platform/browser/web-routes';
+import { keepShellOffline } from '@/platform/browser/offline-shell';
 import { started } from './start';
 
 // The first download: the layouts, sign-in, Home and a course. Each other screen comes on its own.

@@ -1,12 +1,12 @@
 import { Platform } from 'react-native';
+import { pageSetting } from './page';
 import { release } from './release';
 
 let capture: ((error: unknown) => void) | undefined;
 
 /** One web build serves every installation, so there the server writes the DSN into the page. */
 function findDsn(): string | undefined {
-  if (Platform.OS !== 'web') return process.env.EXPO_PUBLIC_SENTRY_DSN;
-  return document.querySelector<HTMLMetaElement>('meta[name="sentry-dsn"]')?.content;
+  return Platform.OS === 'web' ? pageSetting('sentry-dsn') : process.env.EXPO_PUBLIC_SENTRY_DSN;
 }
 
 /** Without a DSN, Sentry's code is not even loaded. */

@@ -6,6 +6,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Stack } from '@/ui/layout';
 import { LoadingState } from '@/ui/loading-state';
 import { useIsOnline } from './network';
+import { loadPage } from './page';
 
 export interface LazyCode<Code> {
   fetch: () => Promise<Code>;
@@ -62,7 +63,7 @@ function NotArrived({ onRetry }: { onRetry: () => void }): ReactNode {
       />
       {/* After an upgrade, the server no longer has the files that this page knows of. */}
       {isOnline && Platform.OS === 'web' && (
-        <Button variant="link" label={t('platform.reload')} onPress={() => location.reload()} />
+        <Button variant="link" label={t('platform.reload')} onPress={() => loadPage()} />
       )}
     </Stack>
   );

@@ -6,7 +6,7 @@ import { renderInKit } from '@/ui/testing/render-in-kit';
 import { FileView } from './file-view';
 
 // On a phone it runs in a web view, which the browser tests stand for.
-jest.mock('./pdf/pdf-document', () => ({ __esModule: true, default: 'PdfDocument' }));
+jest.mock('./pdf/browser/pdf-document', () => ({ __esModule: true, default: 'PdfDocument' }));
 
 const pdf = { id: 'a1', filename: 'Essay.pdf', mediaType: 'application/pdf', sizeBytes: 2048 };
 

@@ -14,7 +14,7 @@ import { findKept, keepFile } from './kept-files';
 
 const mockDisk = new Map();
 
-jest.mock('./pdf/pdf-document', () => ({ __esModule: true, default: 'PdfDocument' }));
+jest.mock('./pdf/browser/pdf-document', () => ({ __esModule: true, default: 'PdfDocument' }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
   class Entry {
@@ -123,8 +123,10 @@ test('a download is its member’s alone, and signing out wipes it, even one und
     mockDisk.set(to.uri, '%PDF-1.7');
   });
   const underWay = keepFile(slides);
+  const clearPictures = jest.spyOn(Image, 'clearDiskCache');
   await act(signOut);
   finish();
   await underWay;
   expect([...mockDisk.keys()]).toEqual([]);
+  expect(clearPictures).toHaveBeenCalled();
 });

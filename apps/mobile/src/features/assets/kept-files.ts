@@ -1,5 +1,6 @@
 import { assetUrl, type Asset } from '@lectern/core/contract/assets';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { useSyncExternalStore } from 'react';
 import { reportCrash } from '@/platform/crash-reports';
 import { signInState, watchSignIn } from '@/platform/sign-in/state';
@@ -67,6 +68,8 @@ export function readKept(uri: string, begin: number, end: number): Uint8Array {
 function wipeDownloads(): void {
   const folders = [new Directory(Paths.document, 'kept'), new Directory(Paths.cache, 'downloads')];
   for (const folder of folders) if (folder.exists) folder.delete();
+  // Pictures are cached by their address alone, whoever's token fetched them.
+  Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]).catch(reportCrash);
 }
 
 /** From now on, nothing that was downloaded outlasts a sign-in. */

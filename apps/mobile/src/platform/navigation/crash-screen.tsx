@@ -8,6 +8,7 @@ import { colors, space } from '@/ui/theme';
 import { wipeCache } from '../cache';
 import { reportCrash } from '../crash-reports';
 import { useIsOnline } from '../network';
+import { loadPage } from '../page';
 import { refreshMe } from '../sign-in';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
@@ -19,7 +20,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
     // What was cached may be what broke the screen.
     if (isOnline) await Promise.allSettled([wipeCache(), refreshMe()]);
     // Retrying would draw the broken screen again before the address could change.
-    if (Platform.OS === 'web') return location.assign('/');
+    if (Platform.OS === 'web') return loadPage('/');
     await retry();
     router.replace('/');
   }

@@ -1,4 +1,4 @@
-import { routeCode } from './route-code';
+import { routeCode } from '../browser/route-code';
 
 /** The address that the page was opened at. A guard hides the layouts that would report it. */
 export function openingAddress(): string | undefined {

@@ -2,10 +2,10 @@ import { usePreventRemove } from '@react-navigation/native';
 import { router, useNavigation, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { useConfirm } from '@/ui/overlay-provider';
+import { askBeforeClosing } from '../page';
 
-function useAskToDiscard(): () => Promise<boolean> {
+export function useAskToDiscard(): () => Promise<boolean> {
   const { t } = useTranslation();
   const confirm = useConfirm();
   return () =>
@@ -37,12 +37,7 @@ export function useLeaveGuard(
 
   usePreventRemove(unsaved, ({ data }) => void askThen(() => navigation.dispatch(data.action)));
 
-  useEffect(() => {
-    if (!unsaved || Platform.OS !== 'web') return;
-    const warn = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', warn);
-    return () => window.removeEventListener('beforeunload', warn);
-  }, [unsaved]);
+  useEffect(() => (unsaved ? askBeforeClosing() : undefined), [unsaved]);
 
   return (leave) => (unsaved ? void askThen(leave) : leave());
 }

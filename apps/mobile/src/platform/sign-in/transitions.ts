@@ -110,6 +110,7 @@ async function handleRefusal(error: ApiError): Promise<void> {
 /** The cookie may no longer be the remembered member's, whose role would then turn links away. */
 async function checkCookie(): Promise<void> {
   const caller = currentCaller();
+  // eslint-disable-next-line no-restricted-properties -- Only a browser has a cookie to check.
   const signal = AbortSignal.timeout(COOKIE_CHECK_MS);
   const me = await api.accounts.me({}, { caller: {}, signal }).catch(() => undefined);
   if (me && caller === currentCaller()) await enter(me, undefined);

@@ -1,6 +1,6 @@
 import type { Asset } from '@lectern/core/contract/assets';
 import { useEffect, useSyncExternalStore } from 'react';
-import { Platform } from 'react-native';
+import { askBeforeClosing } from '../page';
 import { signInState, watchSignIn } from '../sign-in/state';
 import type { LocalFile } from './local-file';
 import {
@@ -45,11 +45,7 @@ watchSignIn(() => {
   receivers.clear();
 });
 
-if (Platform.OS === 'web') {
-  window.addEventListener('beforeunload', (event) => {
-    if (queuedUploads().some(isUnderWay)) event.preventDefault();
-  });
-}
+askBeforeClosing(() => queuedUploads().some(isUnderWay));
 
 /** Chunked uploads that go on while the user moves around the app. Draw them with `UploadList`. */
 export function useUploads<Tag = void>({ key, onUploaded }: Settings<Tag>): Uploads<Tag> {

@@ -6,7 +6,7 @@ import { http } from '@/platform/api/http';
 import { LoadingState } from '@/ui/loading-state';
 import { findKept, readKept } from '../kept-files';
 import { ViewerFrame, type FileViewProps } from '../viewer-frame';
-import type PdfDocument from './pdf-document';
+import type PdfDocument from './browser/pdf-document';
 
 /** One scanned page can take megabytes. */
 const RANGE_TIMEOUT_MS = 120_000;
@@ -51,7 +51,7 @@ export function PdfView({ asset, maxHeight, onError }: FileViewProps): ReactNode
   );
 }
 
-const loadReader = (): Promise<{ default: typeof PdfDocument }> => import('./pdf-document');
+const loadReader = (): Promise<{ default: typeof PdfDocument }> => import('./browser/pdf-document');
 
 /** pdf.js is large, so it is fetched when the first PDF is opened. `lazy` could not try again. */
 function useReader(onError: () => void): { default: typeof PdfDocument } | undefined {

@@ -4,7 +4,6 @@ test.each([
   [true, 'recording.mp4', 'video/mp4'],
   [false, 'recording.webm', 'video/webm'],
 ])('where H.264 and AAC can be encoded is %s, the file is %s', (canEncode, name, mediaType) => {
-  Object.assign(window, { addEventListener: jest.fn(), removeEventListener: jest.fn() });
   URL.createObjectURL = () => 'blob:recording';
   globalThis.MediaRecorder = class {
     static isTypeSupported = () => canEncode;

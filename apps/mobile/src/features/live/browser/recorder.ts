@@ -1,3 +1,4 @@
+import { askBeforeClosing } from '@/platform/page';
 import type { LocalFile } from '@/platform/uploads';
 
 /** About 400 MB an hour, so five hours fit the limit for a video. */
@@ -11,11 +12,10 @@ export function recordStream(
 ): () => void {
   const mimeType = MediaRecorder.isTypeSupported(PLAYS_EVERYWHERE) ? PLAYS_EVERYWHERE : undefined;
   const recorder = new MediaRecorder(stream, { ...QUALITY, mimeType });
-  const warn = (event: Event): void => event.preventDefault();
-  window.addEventListener('beforeunload', warn);
+  const stopAsking = askBeforeClosing();
 
   recorder.ondataavailable = ({ data: blob }) => {
-    window.removeEventListener('beforeunload', warn);
+    stopAsking();
     if (blob.size === 0) return;
     const format = blob.type.includes('mp4') ? 'mp4' : 'webm';
     onRecorded({

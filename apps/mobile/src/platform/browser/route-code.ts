@@ -3,7 +3,7 @@ import { lazyCode } from '../lazy-code';
 
 const routeFiles = require.context('../../../app', true, /\.tsx$/, 'lazy');
 
-/** The code of each route, by its file's name. For the web only. */
+/** The code of each route, by its file's name. */
 export const routeCode = new Map(
   routeFiles
     .keys()

@@ -1,4 +1,5 @@
-// For the web only. `scripts/service-worker.js` makes the worker that this registers.
+// `scripts/service-worker.js` makes the worker that this registers.
+import { pageSetting } from '../page';
 
 const LOCK_PREFIX = 'lectern.build ';
 /** The first screen, and then the screens fetched ahead, get the network first. */
@@ -28,7 +29,7 @@ async function register(script: string): Promise<void> {
 
 /** Stores this build for loading offline. No tab is ever reloaded for a newer one. */
 export function keepShellOffline(): void {
-  const script = document.querySelector<HTMLMetaElement>('meta[name="service-worker"]')?.content;
+  const script = pageSetting('service-worker');
   // Development has no worker, and browsers allow none over plain http, localhost aside.
   if (!script || !('serviceWorker' in navigator)) return;
   // Held until the tab closes, to tell other tabs which build this one runs.

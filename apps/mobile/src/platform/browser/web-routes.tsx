@@ -3,6 +3,7 @@ import type { ComponentProps, ComponentType, ReactNode } from 'react';
 import { Screen } from '@/ui/screen';
 import { i18n } from '../i18n';
 import { LazyView, type LazyCode } from '../lazy-code';
+import { pageSetting } from '../page';
 import { routeCode } from './route-code';
 
 type Routes = ComponentProps<typeof ExpoRoot>['context'];
@@ -14,7 +15,7 @@ declare global {
 
 /** What lazy screens share comes with the first of them. `scripts/build-web.js` names the file. */
 function fetchSharedCodeOnDemand(): void {
-  const shared = document.querySelector<HTMLMetaElement>('meta[name="shared-code"]')?.content;
+  const shared = pageSetting('shared-code');
   if (!shared) return;
   const load = globalThis.__loadBundleAsync;
   globalThis.__loadBundleAsync = (path) => Promise.all([load(shared), load(path)]);

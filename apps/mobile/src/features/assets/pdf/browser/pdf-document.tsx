@@ -10,7 +10,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import type { Look } from '../viewer-frame';
+import type { Look } from '../../viewer-frame';
 import { openPdf, type PdfSource } from './open-pdf';
 import { PdfPage } from './pdf-page';
 import { GUTTER, pdfStyles } from './pdf-styles';
