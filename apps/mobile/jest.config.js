@@ -1,9 +1,13 @@
+const [untransformed, ...others] = require('jest-expo/jest-preset').transformIgnorePatterns;
+
 /** Every test runs twice: once as iOS and once as Android. */
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  // Format.JS comes only as ES modules.
+  transformIgnorePatterns: [untransformed.replace('expo|', 'expo|@formatjs|'), ...others],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
 });
 

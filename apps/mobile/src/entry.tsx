@@ -1,1 +1,2 @@
+import './platform/hermes/time-zones';
 import 'expo-router/entry';

@@ -42,8 +42,11 @@ function formatPoints(points: number | null): string {
   return points?.toLocaleString(i18n.language, { maximumFractionDigits: 2 }) ?? NOTHING_TO_SHOW;
 }
 
+let deviceZone: string | undefined;
+
+/** Asked once: on a phone, the question takes milliseconds. */
 export function deviceTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  return (deviceZone ??= new Intl.DateTimeFormat().resolvedOptions().timeZone);
 }
 
 /** Instants are shown in the viewer's zone. */
