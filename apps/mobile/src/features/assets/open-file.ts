@@ -1,5 +1,5 @@
 import { assetUrl, type Asset } from '@lectern/core/contract/assets';
-import { shareAsync } from 'expo-sharing';
+import { shareFile } from '@/platform/share-file';
 import { findKept } from './kept-files';
 import { saveDownload } from './save-download';
 
@@ -7,5 +7,5 @@ import { saveDownload } from './save-download';
 export function openFile(asset: Pick<Asset, 'id' | 'filename'>): Promise<void> {
   const { id, filename } = asset;
   const kept = findKept(asset);
-  return kept ? shareAsync(kept, { dialogTitle: filename }) : saveDownload(assetUrl(id), filename);
+  return kept ? shareFile(kept, { dialogTitle: filename }) : saveDownload(assetUrl(id), filename);
 }

@@ -1,4 +1,4 @@
-import { shareAsync } from 'expo-sharing';
+import { shareFile } from '@/platform/share-file';
 import { downloadToCache } from './download-to-cache';
 
 /**
@@ -7,5 +7,5 @@ import { downloadToCache } from './download-to-cache';
  */
 export async function saveDownload(apiPath: string, filename: string): Promise<void> {
   const { uri } = await downloadToCache(apiPath, filename);
-  await shareAsync(uri, { dialogTitle: filename });
+  await shareFile(uri, { dialogTitle: filename });
 }

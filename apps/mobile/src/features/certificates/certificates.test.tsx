@@ -3,7 +3,7 @@ import { standardWording } from '@lectern/core/rules/certificates';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { problem, serve } from '@/testing/fake-server';
-import { press, type } from '@/testing/gestures';
+import { press, type, waitSeconds } from '@/testing/gestures';
 import { makeMe } from '@/testing/members';
 import { renderApp } from '@/testing/render-app';
 
@@ -45,6 +45,16 @@ test("a participant's certificate goes to the share sheet as a picture", async (
   await press('Share as image');
   const asPng = expect.objectContaining({ mimeType: 'image/png' });
   await waitFor(() => expect(shareAsync).toHaveBeenCalledWith('file:///shot.png', asPng));
+});
+
+test('a share sheet that never answers does not hold the button', async () => {
+  shareAsync.mockReturnValueOnce(new Promise(() => {}));
+  await openOwn();
+
+  await press('Share as image');
+  await waitSeconds(2);
+
+  expect(screen.getByRole('button', { name: 'Share as image' })).not.toBeBusy();
 });
 
 test("sharing waits for the institution's logo", async () => {
