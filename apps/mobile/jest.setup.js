@@ -12,6 +12,10 @@ jest.mock(
 // expo-router's test library swaps in Reanimated's mock, which lacks much of the real module.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
+// The drawer reads React Native's deprecated InteractionManager as it loads, in every suite.
+const { warn } = console;
+console.warn = (...parts) => /^InteractionManager has been/.test(parts[0]) || warn(...parts);
+
 // Icons otherwise load their font after the first render, outside act().
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 

@@ -21,7 +21,7 @@ export const network = {
   },
 };
 
-export function setConnected(connected: boolean) {
+export function setConnected(connected: boolean, { unannounced = false } = {}) {
   isConnected = connected;
-  listeners.forEach((listener) => listener({ isConnected }));
+  if (!unannounced) listeners.forEach((listener) => listener({ isConnected }));
 }

@@ -14,7 +14,7 @@ jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
   Camera: {
     requestCameraPermissionsAsync: jest.fn(),
-    requestMicrophonePermissionsAsync: async () => ({ granted: true }),
+    requestMicrophonePermissionsAsync: jest.fn(),
   },
 }));
 
@@ -39,9 +39,10 @@ function hear(message) {
   act(() => sockets.at(-1).onmessage({ data: JSON.stringify(message) }));
 }
 
-async function enter(role, { granted = true, classSize = null } = {}) {
+async function enter(role, { refused = '', classSize = null } = {}) {
   sockets = [];
-  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted });
+  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: refused !== 'camera' });
+  Camera.requestMicrophonePermissionsAsync.mockResolvedValue({ granted: refused !== 'microphone' });
   serve(contract.sessions.join, { ...makeSession(), courseTitle: 'Data Analysis' });
   await renderApp('/sessions/rows/room', makeMe(role));
   await screen.findByText('The app carries no sound or picture');
@@ -78,10 +79,15 @@ test('opening another screen over the room leaves it', async () => {
   expect([sockets.length, leavings.length]).toEqual([1, 1]);
 });
 
-test('a refusal means listening only, and a drop reconnects ever more slowly', async () => {
-  await enter('participant', { granted: false });
+test.each(['camera', 'microphone'])('a refused %s means listening only', async (refused) => {
+  await enter('participant', { refused });
   expect(screen.getByText('You are listening only')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Unmute' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Turn camera on' })).toBeDisabled();
+});
+
+test('a drop reconnects ever more slowly', async () => {
+  await enter('participant');
 
   for (const seconds of [1, 2, 4]) {
     const earlier = sockets.length;
