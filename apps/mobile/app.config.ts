@@ -15,9 +15,21 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   updates: { enabled: false },
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      // The share sheet's Save Image needs this.
+      NSPhotoLibraryAddUsageDescription:
+        'Lectern saves the pictures you choose, such as a certificate, to your photos.',
+      NSLocalNetworkUsageDescription:
+        'Lectern connects to your institution’s server on this network.',
+    },
+  },
   android: {
     package: APP_ID,
+    // Expo's template asks to draw over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       backgroundColor: ICON_BACKGROUND,
       foregroundImage: './assets/adaptive-icon.png',
