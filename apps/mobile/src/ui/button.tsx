@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
   link: { paddingHorizontal: 0, borderWidth: 0, gap: space.xs },
   grow: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: 0.4 },
-  label: { flexShrink: 1, fontWeight: '700', textAlign: 'center' },
+  label: { flexShrink: 1, minWidth: 0, fontWeight: '700', textAlign: 'center' },
 });

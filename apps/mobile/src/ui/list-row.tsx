@@ -42,17 +42,19 @@ export function ListRow({
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} size={inner ? 20 : 22} />)}
-      <View style={styles.words}>
-        <Text variant={inner ? 'strong' : 'cardTitle'} align="left">
-          {title}
-        </Text>
-        {detail ? (
-          <Text variant="detail" align="left">
-            {detail}
+      <View style={styles.middle}>
+        <View style={styles.words}>
+          <Text variant={inner ? 'strong' : 'cardTitle'} align="left">
+            {title}
           </Text>
-        ) : null}
+          {detail ? (
+            <Text variant="detail" align="left">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {badge ? <View style={styles.badge}>{badge}</View> : null}
       </View>
-      {badge ? <View style={styles.badge}>{badge}</View> : null}
       {chevron && <Icon name="chevron-forward" size={18} tone="muted" />}
     </>
   );
@@ -84,8 +86,17 @@ const styles = StyleSheet.create({
   },
   innerMain: { paddingHorizontal: 12, paddingVertical: space.md, borderRadius: radius.inner },
   beforeTrailing: { paddingRight: space.xs },
-  words: { flex: 1, gap: 1 },
-  badge: { maxWidth: '45%' },
+  // A badge that would squeeze the words goes under them.
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: space.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 1 },
+  badge: { maxWidth: '100%' },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
   disabled: { opacity: 0.5 },
 });
