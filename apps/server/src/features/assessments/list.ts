@@ -5,11 +5,11 @@ import {
   obstacleToStarting,
   standingOf,
 } from '@lectern/core/rules/standing';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { openTo, type Viewer } from '../../platform/course-access.ts';
 import type { Db } from '../../platform/database/open.ts';
-import { prepared, type Bindable } from '../../platform/database/queries.ts';
+import { packedRow, prepared, type Bindable } from '../../platform/database/queries.ts';
 import { shownTo } from '../../platform/item-access.ts';
 import { found } from '../../platform/problem.ts';
 import { courses } from '../courses/tables.ts';
@@ -26,18 +26,15 @@ function selectListed(db: Db, reader: Bindable<Reader>, which: SQL | undefined) 
       ...termsColumns,
       ...itemColumns(reader, 'assessment'),
       courseTitle: courses.title,
-      allowance: allowances,
+      allowance: packedRow(
+        getTableColumns(allowances),
+        sql`from ${allowances} where ${allowances.assessmentId} = ${assessments.id}
+          and ${allowances.memberId} = ${reader.memberId}::uuid`,
+      ),
     })
     .from(assessments)
     .innerJoin(syllabusItems, eq(syllabusItems.id, assessments.id))
     .innerJoin(courses, eq(courses.id, assessments.courseId))
-    .leftJoin(
-      allowances,
-      and(
-        eq(allowances.assessmentId, assessments.id),
-        sql`${allowances.memberId} = ${reader.memberId}::uuid`,
-      ),
-    )
     .where(and(which, shownTo(reader)))
     .orderBy(syllabusItems.position);
 }
@@ -66,9 +63,25 @@ const findInRunningCourses = prepared<AskerValues>()((db, values) =>
   selectListed(db, values, and(isOpenToAsker(values), sql`${courses.status} <> 'archived'`)),
 );
 
+const attemptColumns = {
+  id: submissions.id,
+  assessmentId: submissions.assessmentId,
+  attempt: submissions.attempt,
+  edition: submissions.edition,
+  status: submissions.status,
+  source: submissions.source,
+  startedAt: submissions.startedAt,
+  submittedAt: submissions.submittedAt,
+  lateSeconds: submissions.lateSeconds,
+  returnedAt: submissions.returnedAt,
+  releasedAt: submissions.releasedAt,
+  scorePct: submissions.scorePct,
+};
+type OwnAttempt = Pick<SubmissionRow, keyof typeof attemptColumns>;
+
 const findAttempts = prepared<{ memberId: string; assessmentIds: string[] }>()((db, values) =>
   db
-    .select()
+    .select(attemptColumns)
     .from(submissions)
     .where(
       and(
@@ -79,19 +92,18 @@ const findAttempts = prepared<{ memberId: string; assessmentIds: string[] }>()((
     .orderBy(...attemptOrder),
 );
 
-const describe = (row: Listed, own: SubmissionRow[], { memberId, hasAccess, now }: Reader) => {
+const describe = (row: Listed, own: OwnAttempt[], { memberId, hasAccess, now }: Reader) => {
   const attempts = asShownToOwner(own).map((attempt) => withVerdict(attempt, row.passPct));
   const work = { assessment: row, allowance: row.allowance, attempts };
   const dates = datesOf(work);
-  return {
-    ...row,
-    ...dates,
+  // Added to the row, since copying one this wide would cost more than reading it.
+  return Object.assign(row, dates, {
     attempts,
-    status: statusOf({ ...row, ...dates }, now),
+    status: statusOf({ isDraft: row.isDraft, closesAt: dates.closesAt }, now),
     standing: memberId && hasAccess ? standingOf(work, now) : null,
     obstacle: obstacleToStarting(work, now),
     scorePct: countingScore(work),
-  };
+  });
 };
 
 /** An assessment with the reader's own dates, attempts and standing. */

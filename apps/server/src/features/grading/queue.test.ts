@@ -129,5 +129,8 @@ test('no request takes more queries as the class, the paper and the syllabus gro
     }
     return counts;
   }
-  expect(await countsWith(5)).toEqual(await countsWith(1));
+  const counts = await countsWith(5);
+  expect(counts).toEqual(await countsWith(1));
+  // What these cost is mostly their round trips.
+  expect(counts).toMatchObject({ autosave: 3, submit: 7, read: 2 });
 });

@@ -48,12 +48,12 @@ const ownAllowance = packedRow(
     and ${allowances.memberId} = ${submissions.memberId}`,
 );
 const { status, abandoned, startedAt, deadlineAt } = getTableColumns(submissions);
-const { kind, timeLimitMin, opensAt, dueAt, closesAt } = termsColumns;
+const { kind, timeLimitMin, opensAt, dueAt, closesAt } = getTableColumns(assessments);
 
 /** The part of an attempt that says whether it still takes answers. */
 export const timingColumns = {
   submission: packed({ status, abandoned, startedAt, deadlineAt }),
-  assessment: packed({ kind, timeLimitMin, opensAt, dueAt, closesAt }, ['opensAt']),
+  assessment: packed({ kind, timeLimitMin, opensAt, dueAt, closesAt }),
   allowance: ownAllowance,
   courseStatus: scalar<CourseRow['status']>(sql`${courses.status}`),
 };

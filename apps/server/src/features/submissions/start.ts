@@ -49,7 +49,11 @@ export async function insertAttempts(
 }
 
 /** Another try at homework starts from what was handed in, wherever the question is unchanged. */
-async function carryOver({ db }: Context, from: SubmissionRow, to: SubmissionRow): Promise<void> {
+async function carryOver(
+  { db }: Context,
+  from: Pick<SubmissionRow, 'id' | 'assessmentId' | 'edition'>,
+  to: SubmissionRow,
+): Promise<void> {
   await db.execute(sql`
     insert into answers (institution_id, submission_id, question_id, value)
     select answers.institution_id, ${to.id}, answers.question_id, answers.value
