@@ -1,9 +1,9 @@
 import pg from 'pg';
 import { vi } from 'vitest';
 
-/** A new connection's set-up and a batch of rate-limit counts fall to whichever request is next. */
+/** A connection's set-up, the listener's probe and a batch of rate-limit counts fall to any request. */
 function isIncidental(statement: string | pg.QueryConfig): boolean {
-  if (typeof statement === 'string') return statement.startsWith('set ');
+  if (typeof statement === 'string') return /^(set|listen) /i.test(statement);
   return statement.text.includes('"rate_limits"');
 }
 
