@@ -7,10 +7,15 @@ import { IconButton } from './icon-button';
 import { Inline } from './layout';
 import { MenuContext } from './menu-context';
 import { Text } from './text';
-import { sizes } from './theme';
+import { sizes, space } from './theme';
 import { useHardwareBack } from './use-hardware-back';
 
-type TitleProps = { title: string; subtitle?: string };
+type TitleProps = {
+  title: string;
+  subtitle?: string;
+  /** Stands before the subtitle, for a header whose end is taken by a button. */
+  badge?: ReactNode;
+};
 
 export type ScreenHeaderProps = TitleProps & {
   /**
@@ -28,6 +33,7 @@ export type ScreenHeaderProps = TitleProps & {
 export function ScreenTitle({
   title,
   subtitle,
+  badge,
   compact,
 }: TitleProps & { compact?: boolean }): ReactNode {
   return (
@@ -36,9 +42,12 @@ export function ScreenTitle({
         {title}
       </Text>
       {subtitle ? (
-        <Text variant="subtitle" numberOfLines={2}>
-          {subtitle}
-        </Text>
+        <View style={styles.under}>
+          {badge}
+          <Text variant="subtitle" numberOfLines={2} style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        </View>
       ) : null}
     </View>
   );
@@ -60,6 +69,7 @@ function BackButton({ onPress }: { onPress: () => void }): ReactNode {
 export function ScreenHeader({
   title,
   subtitle,
+  badge,
   back,
   actions,
   header,
@@ -75,7 +85,12 @@ export function ScreenHeader({
       )}
       <View style={styles.middle}>
         {header ?? (
-          <ScreenTitle title={title} subtitle={subtitle} compact={Boolean(back ?? openMenu)} />
+          <ScreenTitle
+            title={title}
+            subtitle={subtitle}
+            badge={badge}
+            compact={Boolean(back ?? openMenu)}
+          />
         )}
       </View>
       {actions ? <Inline gap="sm">{actions}</Inline> : null}
@@ -86,4 +101,6 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: { minHeight: sizes.tap, gap: 12 },
   middle: { flex: 1 },
+  under: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  subtitle: { flexShrink: 1 },
 });

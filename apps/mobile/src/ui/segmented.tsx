@@ -1,24 +1,35 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ChipGroup, type ChipGroupProps } from './chip';
 import type { OptionValue } from './option';
 import { radius, space } from './theme';
 
-/** A few short options that share the full width equally. */
+/** The narrowest window in which seven weekdays, each 44 wide, fit one line. */
+const WEEK_FITS_FROM = 360;
+
+/** A few short options that share the full width. */
 export function Segmented<Value extends OptionValue>(props: ChipGroupProps<Value>): ReactNode {
-  const crowded = props.options.length > 5;
+  const { length } = props.options;
+  const crowded = length > 5;
+  const isNarrow = useWindowDimensions().width < WEEK_FITS_FROM;
   return (
     <ChipGroup
       {...props}
       style={[crowded && styles.crowded, props.style]}
-      chipStyle={styles.segment}
+      chipStyle={[
+        styles.segment,
+        length > 3 && styles.natural,
+        crowded && isNarrow && styles.quarter,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  // Seven weekdays, each still 44 wide, then fit one line of a 360-wide phone.
   crowded: { columnGap: 2 },
-  segment: { flex: 1, paddingHorizontal: space.xs, borderRadius: radius.control },
+  segment: { flexGrow: 1, flexBasis: 0, paddingHorizontal: space.xs, borderRadius: radius.control },
+  // Large text then takes a second line rather than run into its neighbour.
+  natural: { flexBasis: 'auto' },
+  quarter: { flexGrow: 0, flexBasis: '24%' },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { colors, tones, typography, type Tone } from './theme';
 import { useTheme } from './theme-provider';
@@ -44,7 +44,12 @@ export function Text({ variant = 'body', tone, align, level, style, ...rest }: P
     <NativeText
       {...heading}
       {...rest}
-      style={[typography[variant], { color, textAlign: align }, style]}
+      style={[typography[variant], styles.text, { color, textAlign: align }, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // In a row, a browser would otherwise keep the text as wide as its longest word.
+  text: { minWidth: 0 },
+});
