@@ -7,7 +7,6 @@ export default {
         'scripts/check-*',
         'scripts/test-install.ts',
         'bench/main.ts',
-        'bench/s3-upload.ts',
         'system-tests/cluster/{*.test,vitest.config,global-setup}.ts',
         'system-tests/faults/{main.ts,traps.js}',
       ],

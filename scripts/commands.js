@@ -28,7 +28,7 @@ async function lectern(args) {
 
 /** @type {Command} */
 async function bench(args) {
-  await ensureServerBuilt();
+  await build();
   await run('tsx', ['bench/main.ts', ...args]);
 }
 
