@@ -19,6 +19,7 @@ function kindName({ kind, mediaType }: Material): string {
 /** "PDF · 2.4 MB", "Video · vimeo.com" or "Page". */
 export function materialDetail(material: Material): string {
   const { sizeBytes, url } = material;
-  const site = url && new URL(url).hostname.replace(/^www\./, '');
+  // Some links that pass as https, such as one with broken punycode, are no URL to a parser.
+  const site = url && URL.canParse(url) && new URL(url).hostname.replace(/^www\./, '');
   return joinDetails(kindName(material), sizeBytes ? fileSize(sizeBytes) : site);
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/platform/api';
 import { FormError, type ApiForm } from '@/platform/forms';
@@ -9,7 +10,7 @@ import { ChoiceField } from '@/ui/choice-field';
 import { MarkdownField } from '@/ui/markdown-field';
 import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
-import type { Shape, Values } from './material-form';
+import { isPlayable, type Shape, type Values } from './material-form';
 
 const LINK_KINDS = ['link', 'video'] as const;
 
@@ -35,6 +36,7 @@ export function MaterialFormScreen({
   const { t } = useTranslation();
   const course = useApiQuery(api.courses.get, { id: courseId });
   const { control } = form;
+  const playsHere = isPlayable(useWatch({ control, name: 'url' }));
   useLeaveGuard(form.unsaved);
 
   return (
@@ -58,17 +60,19 @@ export function MaterialFormScreen({
             control={control}
             name="url"
             label={t('materials.url')}
-            hint={t('materials.urlHint')}
+            hint={t(playsHere ? 'materials.playsHere' : 'materials.urlHint')}
           />
-          <ChoiceField
-            control={control}
-            name="kind"
-            label={t('materials.linkKind')}
-            options={LINK_KINDS.map((value) => ({
-              value,
-              label: t(`materials.linkKinds.${value}`),
-            }))}
-          />
+          {!playsHere && (
+            <ChoiceField
+              control={control}
+              name="kind"
+              label={t('materials.linkKind')}
+              options={LINK_KINDS.map((value) => ({
+                value,
+                label: t(`materials.linkKinds.${value}`),
+              }))}
+            />
+          )}
         </>
       )}
       {shape === 'page' && (

@@ -73,12 +73,12 @@ test('refused access to files offers the settings', async () => {
   expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });
 
-test('a linked video needs https, and goes into its section', async () => {
+test('a linked video is known by its site, needs https, and goes into its section', async () => {
   const created = serve(contract.materials.create, {});
   await renderApp('/courses/c1/materials/new?kind=link&sectionId=s1', makeMe('trainer'));
   fireEvent.changeText(await screen.findByLabelText('Title'), 'A talk');
   fireEvent.changeText(screen.getByLabelText('Link'), 'http://vimeo.com/1');
-  fireEvent.press(screen.getByText('A video'));
+  expect(screen.queryByText('It leads to')).toBeNull();
   fireEvent.press(screen.getByRole('button', { name: 'Add link' }));
   await screen.findByText('Enter a link that starts with https://.');
 

@@ -9,6 +9,7 @@ export const materials = {
   title: 'Title',
   url: 'Link',
   urlHint: 'Starts with https://',
+  playsHere: 'This video plays in the app.',
   linkKind: 'It leads to',
   linkKinds: { link: 'A web page', video: 'A video' },
   body: 'Text',
