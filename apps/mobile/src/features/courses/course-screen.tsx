@@ -10,12 +10,10 @@ import { useApiQuery } from '@/platform/queries';
 import { QueryScreen } from '@/platform/query-view';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { useFitsHeader } from '@/ui/use-fits-header';
 import { useIsWide } from '@/ui/use-is-wide';
 import { HeaderActions, StaffActions } from './course-actions';
 import { CourseBody } from './course-body';
-
-/** About what a phone's header holds on its two lines. */
-const LONGEST_HEADER_TITLE = 36;
 
 export function CourseScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +29,7 @@ function CourseDetail(props: { course: Course; onRefresh: () => unknown }): Reac
   const { course, onRefresh } = props;
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const fitsHeader = isWide || course.title.length <= LONGEST_HEADER_TITLE;
+  const fitsHeader = useFitsHeader(course.title);
   const manages = course.view === 'staff';
   const offer = offerOf(course, serverNow());
   const shelf = offer === 'enrolled' ? '/my-courses' : '/catalogue';

@@ -132,3 +132,19 @@ test('the course page tells what is done, cancelled and still shut, also offline
   await press('Continue');
   expect(app.pathname()).toBe('/items/Page2');
 });
+
+test('a link that the URL parser refuses does not break the syllabus', async () => {
+  const materials = [material('Odd', 1, { kind: 'link', url: 'https://[broken/' })];
+  serve(contract.courses.get, makeCourse({ enrollment, sessions: [], materials }));
+  await renderApp('/courses/data', mina);
+  await screen.findByText('Syllabus');
+  expect(screen.getAllByText('Link')).toHaveLength(2);
+});
+
+test('staff go from an item straight to its editor', async () => {
+  const materials = [material('Reading', 1, { kind: 'link', url: 'https://example.com/' })];
+  serve(contract.courses.get, makeStaffCourse({ materials }));
+  const app = await renderApp('/items/Reading?course=data', makeMe('trainer'));
+  await press('Edit Reading');
+  expect(app.pathname()).toBe('/materials/Reading/edit');
+});

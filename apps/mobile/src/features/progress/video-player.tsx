@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   video: { width: '100%', height: '100%' },
   // Beside the speeds where there is room, and centred above them where there is not.
   buttons: { flexGrow: 1 },
-  rates: { flexGrow: 100, flexBasis: 300 },
+  rates: { flexGrow: 100, flexShrink: 1, flexBasis: 300 },
 });

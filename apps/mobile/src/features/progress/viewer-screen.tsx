@@ -6,6 +6,7 @@ import { Redirect, router } from 'expo-router';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeEntry } from '@/features/syllabus/describe-entry';
+import { editorOf } from '@/features/syllabus/editor-of';
 import { api } from '@/platform/api';
 import { useFormat } from '@/platform/format';
 import { useApiQuery } from '@/platform/queries';
@@ -13,12 +14,14 @@ import { QueryScreen } from '@/platform/query-view';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
+import { IconButton } from '@/ui/icon-button';
 import { joinDetails } from '@/ui/join-details';
 import { Columns, Stack } from '@/ui/layout';
 import { LoadingState } from '@/ui/loading-state';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { useFitsHeader } from '@/ui/use-fits-header';
 import { useIsWide } from '@/ui/use-is-wide';
 import { EntryRow } from './entry-row';
 import { ItemPager } from './item-pager';
@@ -114,7 +117,9 @@ function Viewer({ course, entries, entry }: ViewerProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { title } = describeEntry(entry, useFormat());
+  const fitsHeader = useFitsHeader(title);
   const { id, sectionId, done } = entry.item;
+  const mayEdit = course.view === 'staff' && course.status !== 'archived';
   const { isTracked, isVisitor, mayJoin } = usePartInCourse(course);
   const viewing = { id, title, isTracked, onOpen: useRecordOpening(id, isTracked) };
   const section = course.sections.find((each) => each.id === sectionId);
@@ -122,12 +127,27 @@ function Viewer({ course, entries, entry }: ViewerProps): ReactNode {
 
   return (
     <Screen
-      title={title}
+      title={fitsHeader ? title : t('progress.viewer.title')}
       subtitle={joinDetails(course.title, section?.title)}
       back={coursePage}
-      actions={done && <Badge tone="good" label={t('progress.done')} />}
+      actions={
+        mayEdit ? (
+          <IconButton
+            icon="pencil-outline"
+            label={t('progress.viewer.edit', { title })}
+            onPress={() => router.push(editorOf(entry))}
+          />
+        ) : (
+          done && <Badge tone="good" label={t('progress.done')} />
+        )
+      }
       footer={<ItemPager entries={entries} current={entry.item} />}
     >
+      {!fitsHeader && (
+        <Text variant="heading" level={2}>
+          {title}
+        </Text>
+      )}
       <Columns weights={[5, 3]}>
         <Stack gap="xl">
           {entry.kind === 'session' && (

@@ -17,6 +17,7 @@ export const progress = {
   viewer: {
     title: 'Lesson',
     current: 'Now',
+    edit: 'Edit {{title}}',
     gone: 'This is not open to you',
     goneDetail: 'It may have been removed, or it may need an enrollment.',
     previous: 'Previous',

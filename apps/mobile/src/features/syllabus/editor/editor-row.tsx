@@ -8,6 +8,7 @@ import { ListRow } from '@/ui/list-row';
 import { space } from '@/ui/theme';
 import { describeEntry, type Listed } from '../describe-entry';
 import { DragHandle, DropTarget } from '../drag/drag-surface';
+import { editorOf } from '../editor-of';
 import type { ShowSheet } from './open-sheet';
 
 type Props = Listed & {
@@ -15,10 +16,6 @@ type Props = Listed & {
   show: ShowSheet;
   focusKey?: object;
 };
-
-export function editorOf({ kind, item }: Listed): Href {
-  return `/${kind}s/${item.id}/edit`;
-}
 
 function viewerOf({ kind, item }: Listed): Href {
   return kind === 'assessment' ? `/assessments/${item.id}/roster` : `/items/${item.id}`;

@@ -8,7 +8,7 @@ import { useFormat } from '@/platform/format';
 import { ActionMenu, type MenuAction } from '@/ui/action-menu';
 import { describeEntry, type Listed } from '../describe-entry';
 import type { Subject } from '../drag/drop-slots';
-import { editorOf } from './editor-row';
+import { editorOf } from '../editor-of';
 import type { ShowSheet } from './open-sheet';
 import type { Edits } from './use-edits';
 
