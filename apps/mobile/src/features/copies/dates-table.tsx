@@ -6,6 +6,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/theme';
+import { useIsWide } from '@/ui/use-is-wide';
 import type { DateChange } from './date-changes';
 
 /** A longer table waits to be asked for, so that choosing a date stays quick. */
@@ -16,16 +17,18 @@ interface Props {
   format: Formats;
 }
 
-/** The old and the new dates, side by side. */
+/** The old and the new dates, side by side. On a phone, what they belong to stands above them. */
 export function DatesTable({ changes, format }: Props): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? changes : changes.slice(0, FIRST_ROWS);
+  const columns = isWide ? (['what', 'before', 'after'] as const) : (['before', 'after'] as const);
 
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.row}>
-        {(['what', 'before', 'after'] as const).map((column) => (
+        {columns.map((column) => (
           <Text key={column} variant="label" style={styles.cell}>
             {t(`copies.${column}`)}
           </Text>
@@ -45,20 +48,18 @@ export function DatesTable({ changes, format }: Props): ReactNode {
             })}
             style={[styles.row, styles.ruled]}
           >
-            <View style={styles.cell}>
-              <Text variant="strong" numberOfLines={2}>
-                {title}
-              </Text>
-              <Text variant="detail">{t(`copies.events.${event}`)}</Text>
-            </View>
-            <View style={styles.cell}>
-              <Text variant="subtitle">{format.date(before)}</Text>
-              <Text variant="detail">{format.time(before)}</Text>
-            </View>
-            <View style={styles.cell}>
-              <Text variant="strong">{format.date(after)}</Text>
-              <Text variant="detail">{format.time(after)}</Text>
-            </View>
+            <Text variant="strong" style={isWide ? styles.cell : styles.line}>
+              {title}
+              {event !== 'starts' && (
+                <Text variant="detail">{` · ${t(`copies.events.${event}`)}`}</Text>
+              )}
+            </Text>
+            <Text variant="subtitle" style={styles.cell}>
+              {format.dateTime(before)}
+            </Text>
+            <Text variant="subtitle" tone="default" style={styles.cell}>
+              {format.dateTime(after)}
+            </Text>
           </View>
         ))}
       </View>
@@ -75,7 +76,8 @@ export function DatesTable({ changes, format }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: space.xs },
-  row: { flexDirection: 'row', gap: space.sm, paddingVertical: space.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, paddingVertical: space.md },
   ruled: { borderTopWidth: 1, borderTopColor: colors.border },
   cell: { flex: 1 },
+  line: { width: '100%' },
 });

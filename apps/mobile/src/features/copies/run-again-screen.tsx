@@ -18,7 +18,6 @@ import { useApiQuery } from '@/platform/queries';
 import { QueryScreen } from '@/platform/query-view';
 import { useMe } from '@/platform/sign-in';
 import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
 import { DateField } from '@/ui/date-field';
 import { Columns, Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -96,6 +95,7 @@ function RunAgain({ course }: { course: StaffCourse }): ReactNode {
               onChange={weekdays.field.onChange}
             />
           )}
+          <Notice tone="neutral" icon="copy-outline" message={t('copies.leftOut')} />
           {isWide && finish}
         </Stack>
         <Section title={t('copies.dates')} detail={zoneHint}>
@@ -115,15 +115,10 @@ function Summary({ lessons, format }: { lessons: DateChange[]; format: Formats }
   const { t } = useTranslation();
   const [first, last] = [lessons[0], lessons.at(-1)].map((one) => one && format.date(one.after));
   return (
-    <Card aria-live="polite">
-      <Stack gap="xs">
-        <Text variant="cardTitle">
-          {first && last
-            ? t('copies.summary', { count: lessons.length, first, last })
-            : t('copies.summaryNoSessions')}
-        </Text>
-        <Text variant="detail">{t('copies.leftOut')}</Text>
-      </Stack>
-    </Card>
+    <Text aria-live="polite" variant="strong" align="center">
+      {first && last
+        ? t('copies.summary', { count: lessons.length, first, last })
+        : t('copies.summaryNoSessions')}
+    </Text>
   );
 }
