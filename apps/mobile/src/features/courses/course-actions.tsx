@@ -20,11 +20,13 @@ export function StaffActions({ id }: { id: string }): ReactNode {
   return (
     <Inline wrap gap="sm">
       <Button
+        grow
         variant="secondary"
         label={t('courses.detail.participants')}
         onPress={() => router.push(`/courses/${id}/participants`)}
       />
       <Button
+        grow
         variant="secondary"
         label={t('navigation.reports')}
         onPress={() => router.push(`/reports/course?course=${id}`)}

@@ -12,6 +12,7 @@ import { CourseCard } from './course-card';
 
 type Props = ScreenFrameProps & {
   filter: RequestOf<Contract['courses']['list']>;
+  listHeader?: ReactNode;
   empty: ReactNode;
   /** By course id. */
   progress?: Map<string, CourseProgress>;

@@ -3,9 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/platform/api';
 import { useApiQuery } from '@/platform/queries';
+import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
-import { IconButton } from '@/ui/icon-button';
+import { Inline } from '@/ui/layout';
 import { CourseListScreen } from './course-list-screen';
+
+const RECORDS = [
+  { icon: 'stats-chart-outline', label: 'participant.mine.title', href: '/my-progress' },
+  { icon: 'ribbon-outline', label: 'certificates.mine', href: '/my-certificates' },
+  { icon: 'receipt-outline', label: 'sales.purchases.title', href: '/purchases' },
+] as const;
 
 export function MyCoursesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -13,24 +20,12 @@ export function MyCoursesScreen(): ReactNode {
   return (
     <CourseListScreen
       title={t('navigation.myCourses')}
-      actions={
-        <>
-          <IconButton
-            icon="ribbon-outline"
-            label={t('certificates.mine')}
-            onPress={() => router.push('/my-certificates')}
-          />
-          <IconButton
-            icon="stats-chart-outline"
-            label={t('participant.mine.title')}
-            onPress={() => router.push('/my-progress')}
-          />
-          <IconButton
-            icon="receipt-outline"
-            label={t('sales.purchases.title')}
-            onPress={() => router.push('/purchases')}
-          />
-        </>
+      listHeader={
+        <Inline wrap gap="sm">
+          {RECORDS.map(({ icon, label, href }) => (
+            <Chip key={href} icon={icon} label={t(label)} onPress={() => router.push(href)} />
+          ))}
+        </Inline>
       }
       filter={{ enrolled: true }}
       progress={new Map(data?.courses.map((progress) => [progress.courseId, progress]))}

@@ -75,21 +75,23 @@ export function CoverField({ control, disabled }: FieldProps): ReactNode {
     <Field label={t('courses.fields.cover')} hint={t('courses.fields.coverHint')} error={error}>
       <Inline wrap>
         <CoverPicture assetId={value} />
-        <Button
-          compact
-          variant="secondary"
-          label={t(value ? 'courses.fields.changeCover' : 'courses.fields.chooseCover')}
-          busy={pick.busy || upload.busy}
-          disabled={disabled}
-          onPress={pick.run}
-        />
-        {value && !disabled && (
-          <IconButton
-            icon="trash-outline"
-            label={t('courses.fields.removeCover')}
-            onPress={remove}
+        <Inline>
+          <Button
+            compact
+            variant="secondary"
+            label={t(value ? 'courses.fields.changeCover' : 'courses.fields.chooseCover')}
+            busy={pick.busy || upload.busy}
+            disabled={disabled}
+            onPress={pick.run}
           />
-        )}
+          {value && !disabled && (
+            <IconButton
+              icon="trash-outline"
+              label={t('courses.fields.removeCover')}
+              onPress={remove}
+            />
+          )}
+        </Inline>
       </Inline>
       {picked && !upload.busy && (
         <Notice tone="bad" message={t('courses.fields.coverFailed')}>

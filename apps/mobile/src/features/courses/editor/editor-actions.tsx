@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ShareButton } from '@/features/storefront/share-button';
 import { useAction } from '@/platform/actions';
-import { api, DeviceError } from '@/platform/api';
+import { api } from '@/platform/api';
 import { useIsOnline } from '@/platform/network';
 import { Button } from '@/ui/button';
 import { Inline } from '@/ui/layout';
-import type { CourseForm } from './use-course-form';
+import { saveOrRefuse, type CourseForm } from './use-course-form';
 
 /** Preview, and the course's next step: Publish, then Share, or Restore. */
 export function EditorActions({
@@ -23,7 +23,7 @@ export function EditorActions({
   const { id, status, blockers } = course;
 
   const publish = useAction(async () => {
-    if (!(await editor.flush())) throw new DeviceError(t('courses.publishing.saveFirst'));
+    await saveOrRefuse(editor);
     await api.courses.publish({ id });
   });
   const restore = useAction(() => api.courses.restore({ id }), {

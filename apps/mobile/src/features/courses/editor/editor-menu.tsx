@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/platform/actions';
-import { api, DeviceError } from '@/platform/api';
+import { api } from '@/platform/api';
 import { useIsOnline } from '@/platform/network';
 import { ActionMenuButton, type MenuAction } from '@/ui/action-menu';
 import type { IconName } from '@/ui/icon';
 import { useConfirm } from '@/ui/overlay-provider';
-import type { CourseForm } from './use-course-form';
+import { saveOrRefuse, type CourseForm } from './use-course-form';
 
 type Step = 'unpublish' | 'archive' | 'remove';
 
@@ -27,7 +27,7 @@ export function EditorMenu({
   const steps = {
     unpublish: useAction(() => api.courses.unpublish({ id })),
     archive: useAction(async () => {
-      if (!(await editor.flush())) throw new DeviceError(t('courses.publishing.saveFirst'));
+      await saveOrRefuse(editor);
       await api.courses.archive({ id });
     }),
     remove: useAction(() => api.courses.remove({ id }), {
@@ -38,6 +38,11 @@ export function EditorMenu({
       },
     }),
   };
+
+  const runAgain = useAction(() => saveOrRefuse(editor), {
+    refresh: false,
+    onSuccess: () => router.push(`/courses/${id}/run-again`),
+  });
 
   function askFirst(step: Step, icon: IconName): MenuAction {
     const label = t(`courses.publishing.${step}`);
@@ -68,11 +73,11 @@ export function EditorMenu({
           label: t('copies.runAgain'),
           detail: t('copies.runAgainDetail'),
           icon: 'repeat-outline',
-          onPress: () => router.push(`/courses/${id}/run-again`),
+          onPress: () => void runAgain.run(),
         },
         status === 'published' && askFirst('unpublish', 'eye-off-outline'),
         status !== 'archived' && askFirst('archive', 'archive-outline'),
-        status === 'draft' && askFirst('remove', 'trash-outline'),
+        status === 'draft' && !course.seatsTaken && askFirst('remove', 'trash-outline'),
       ]}
     />
   );

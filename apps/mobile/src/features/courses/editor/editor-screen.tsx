@@ -7,10 +7,10 @@ import { useFormat } from '@/platform/format';
 import { useTabParam } from '@/platform/navigation/use-tab-param';
 import { useApiQuery } from '@/platform/queries';
 import { QueryScreen } from '@/platform/query-view';
-import { ChipGroup } from '@/ui/chip';
 import { Columns, Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
+import { TabStrip } from '@/ui/tab-strip';
 import { useIsTyping } from '@/ui/use-is-typing';
 import { useIsWide } from '@/ui/use-is-wide';
 import { CourseFacts } from '../course-facts';
@@ -83,15 +83,10 @@ function Editor({
       subtitle={`${priceLabel(course, format)} · ${t(`autosave.status.${editor.status}`)}`}
       back="/courses"
       scrollRef={scrollRef}
-      actions={
-        <>
-          <StatusBadge status={course.status} />
-          <EditorMenu course={course} editor={editor} />
-        </>
-      }
+      badge={<StatusBadge status={course.status} />}
+      actions={<EditorMenu course={course} editor={editor} />}
       toolbar={
-        <ChipGroup
-          tabs
+        <TabStrip
           label={t('courses.editor.tabsLabel')}
           options={tabNames.map((name) => ({
             value: name,

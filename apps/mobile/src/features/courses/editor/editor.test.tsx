@@ -156,3 +156,16 @@ test('the preview asks for each audience in turn', async () => {
   await waitSeconds(1);
   expect(asked.map(({ input }) => input.as)).toEqual(['visitor', 'participant']);
 });
+
+test('Run again waits for what is not saved, and a draft with people offers no Delete', async () => {
+  await openEditor('details', { seatsTaken: 3 });
+  await type('Title', 'ab');
+  await press('Course actions');
+  expect(screen.queryByText('Delete draft')).toBeNull();
+
+  await press(/^Run again/);
+  await waitSeconds(1);
+
+  expect(screen.getByText(/Some changes are not saved/)).toBeVisible();
+  expect(screen.queryByText('First session on')).toBeNull();
+});

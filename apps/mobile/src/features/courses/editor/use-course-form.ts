@@ -3,9 +3,10 @@ import { dayInput } from '@lectern/core/contract/fields';
 import { priceText } from '@lectern/core/rules/money';
 import { fromWallClock, toWallClock } from '@lectern/core/rules/time';
 import * as z from 'zod';
-import { api } from '@/platform/api';
+import { api, DeviceError } from '@/platform/api';
 import type { Part } from '@/platform/autosave/edits';
 import { useAutosave, type Autosave } from '@/platform/autosave/use-autosave';
+import { i18n } from '@/platform/i18n';
 import { useReplyCache } from '@/platform/queries';
 import { useMe } from '@/platform/sign-in';
 import { pricing, type CourseBasics } from '../course-form';
@@ -115,4 +116,9 @@ export function useCourseForm(course: StaffCourse, reload: () => Promise<unknown
       return reply;
     },
   });
+}
+
+/** For a step that must not go ahead on anything but what is on the screen. */
+export async function saveOrRefuse(editor: CourseForm): Promise<void> {
+  if (!(await editor.flush())) throw new DeviceError(i18n.t('courses.publishing.saveFirst'));
 }

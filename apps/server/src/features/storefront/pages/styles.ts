@@ -31,7 +31,7 @@ small { display: block; font-size: 13px; font-weight: 400; color: var(--muted) }
 .quiet:hover, .rows a:hover span { text-decoration: underline }
 .cover { display: block; width: 100%; aspect-ratio: 16/9; object-fit: cover; background: var(--card) }
 .top, footer { display: flex; align-items: center; justify-content: space-between; gap: 16px }
-.top { min-height: 72px }
+.top.wrap { min-height: 72px; padding-block: 12px }
 .top .quiet, footer .quiet { flex: none }
 footer.wrap { margin-top: 48px; padding-block: 12px; border-top: 1px solid #e8ecef; font-size: 14px;
   color: var(--muted) }
