@@ -3,7 +3,7 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useRef, useState } from 'react';
 import { useToast } from '@/ui/overlay-provider';
 import { ApiError, DeviceError, errorText } from './api';
-import { queryClient } from './cache';
+import { refreshReads } from './cache';
 import { reportCrash } from './crash-reports';
 
 export interface ActionOptions<Result> {
@@ -41,7 +41,7 @@ export function useAction<Input = void, Result = unknown>(
       void notificationAsync(NotificationFeedbackType.Success);
     }
     onSuccess?.(result);
-    if (refresh) await queryClient.invalidateQueries();
+    if (refresh) await refreshReads();
   }
 
   function fail(error: unknown): void {
@@ -51,7 +51,7 @@ export function useAction<Input = void, Result = unknown>(
     if (!(error instanceof ApiError || error instanceof DeviceError)) reportCrash(error);
     // A conflict means that the screen is out of date, as when the last seat has just gone.
     const isConflict = error instanceof ApiError && [404, 409].includes(error.status);
-    if (refresh && isConflict) void queryClient.invalidateQueries();
+    if (refresh && isConflict) void refreshReads();
   }
 
   async function run(input: Input): Promise<void> {

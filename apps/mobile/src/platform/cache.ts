@@ -19,6 +19,16 @@ const persister = createAsyncStoragePersister({
   retry: removeOldestQuery,
 });
 
+/** After a write: the screen in front reads its data again, and the others do when next seen. */
+export async function refreshReads(): Promise<void> {
+  // Invalidating lets a first read run on, though its answer may be older than the write.
+  await queryClient.cancelQueries({
+    type: 'active',
+    predicate: ({ state }) => state.data === undefined,
+  });
+  await queryClient.invalidateQueries();
+}
+
 /** What was read earlier stays on show through a failure, unless the server has withdrawn it. */
 export function isWithdrawn(error: unknown): boolean {
   return hasCode(error, 'not_found', 'not_allowed');

@@ -3,7 +3,7 @@ import type { RegisterMark } from '@lectern/core/rules/completion';
 import { useRef, useState } from 'react';
 import { useAction } from '@/platform/actions';
 import { api, hasCode } from '@/platform/api';
-import { queryClient } from '@/platform/cache';
+import { refreshReads } from '@/platform/cache';
 import { useReplyCache } from '@/platform/queries';
 
 type Marks = ReadonlyMap<string, RegisterMark | null>;
@@ -49,7 +49,7 @@ export function useMarking({ session: { id }, marks }: Register): Marking {
     onError(failure) {
       setError(failure);
       // Someone has left the course. Once the register is read again, their mark is dropped.
-      if (hasCode(failure, 'invalid_input')) void queryClient.invalidateQueries();
+      if (hasCode(failure, 'invalid_input')) void refreshReads();
     },
   });
 

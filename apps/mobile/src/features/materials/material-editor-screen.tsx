@@ -6,7 +6,7 @@ import { FileInput } from '@/features/assets/file-field';
 import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
 import { ConflictSheet } from '@/platform/autosave/conflict-sheet';
-import { queryClient } from '@/platform/cache';
+import { refreshReads } from '@/platform/cache';
 import { useApiQuery } from '@/platform/queries';
 import { QueryScreen } from '@/platform/query-view';
 import { differing, useEditForm } from '@/platform/use-edit-form';
@@ -42,7 +42,7 @@ function Editor({ material }: { material: MaterialDetail }): ReactNode {
 
   async function replaceFile(assetId: string): Promise<void> {
     await api.materials.update({ id, assetId });
-    await queryClient.invalidateQueries();
+    await refreshReads();
   }
 
   return (

@@ -2,7 +2,7 @@ import { headers } from '@lectern/core/contract/system';
 import { router } from 'expo-router';
 import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
-import { queryClient } from '@/platform/cache';
+import { refreshReads } from '@/platform/cache';
 import {
   pickDocuments,
   pickVideos,
@@ -34,7 +34,7 @@ export function useAddMaterial({ courseId }: { courseId: string }): AddMaterial 
       // Keyed by the file, so that Retry after a lost reply adds no second material.
       const once = { headers: { [headers.idempotencyKey]: asset.id } };
       await api.materials.create({ id: courseId, assetId: asset.id, ...place }, once);
-      await queryClient.invalidateQueries();
+      await refreshReads();
     },
   });
   const pick = useAction(

@@ -3,7 +3,7 @@ import type { VideoSource } from 'expo-video';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, errorText, hasCode } from '@/platform/api';
-import { queryClient } from '@/platform/cache';
+import { refreshReads } from '@/platform/cache';
 import { serverNow } from '@/platform/clock';
 import { useIsOnline } from '@/platform/network';
 import { useApiQuery } from '@/platform/queries';
@@ -56,11 +56,11 @@ function Attempt({ viewing, sourceId, ...player }: Props & { onRetry: () => void
     setUnsaved(false);
     setReportedPct(nowPct);
     // The syllabus is read again only when its tick changes.
-    if (isWatched(nowPct) && !isWatched(watchedPct)) void queryClient.invalidateQueries();
+    if (isWatched(nowPct) && !isWatched(watchedPct)) void refreshReads();
   }
 
   function noteFailure(error: unknown): never {
-    if (hasCode(error, 'video_replaced', 'not_found')) void queryClient.invalidateQueries();
+    if (hasCode(error, 'video_replaced', 'not_found')) void refreshReads();
     setUnsaved(true);
     throw error;
   }

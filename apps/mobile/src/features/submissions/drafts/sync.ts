@@ -1,5 +1,5 @@
 import { api, ApiError, DeviceError, errorText } from '@/platform/api';
-import { queryClient } from '@/platform/cache';
+import { refreshReads } from '@/platform/cache';
 import { reportCrash } from '@/platform/crash-reports';
 import { i18n } from '@/platform/i18n';
 import { isOnline } from '@/platform/network';
@@ -44,7 +44,7 @@ async function send(edit: Edit): Promise<void> {
     });
   if (isCurrent(edit)) await putEdit({ ...edit, ...outcome });
   // Anything but a plain save means that the attempt has changed on the server.
-  if (outcome.state !== 'saved') void queryClient.invalidateQueries();
+  if (outcome.state !== 'saved') void refreshReads();
 }
 
 async function sendRound(): Promise<void> {
