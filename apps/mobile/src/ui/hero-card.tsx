@@ -9,14 +9,25 @@ type Props = {
   /** The small line on top. */
   eyebrow?: string;
   title?: string;
+  /** Makes the title a heading of this level, where the screen has no other. */
+  level?: 1;
   /** A headline number, set larger than a title. */
   figure?: string;
+  /** Keeps the eyebrow clear of a button laid over the top corner. */
+  hasCornerButton?: boolean;
   /** Use `tone="onPrimary"` text, `variant="onHero"` buttons and an `onHero` progress bar. */
   children?: ReactNode;
 };
 
 /** The one thing that matters most on a screen, on the institution's colour. */
-export function HeroCard({ eyebrow, title, figure, children }: Props): ReactNode {
+export function HeroCard({
+  eyebrow,
+  title,
+  level,
+  figure,
+  hasCornerButton,
+  children,
+}: Props): ReactNode {
   const { primary, primaryEdge } = useTheme();
   const lines = [
     ['strong', eyebrow],
@@ -28,7 +39,13 @@ export function HeroCard({ eyebrow, title, figure, children }: Props): ReactNode
       <View style={styles.lines}>
         {lines.map(([variant, line]) =>
           line ? (
-            <Text key={variant} variant={variant} tone="onPrimary">
+            <Text
+              key={variant}
+              variant={variant}
+              tone="onPrimary"
+              level={variant === 'heading' ? level : undefined}
+              style={hasCornerButton && variant === 'strong' && styles.besideCorner}
+            >
               {line}
             </Text>
           ) : null,
@@ -42,4 +59,5 @@ export function HeroCard({ eyebrow, title, figure, children }: Props): ReactNode
 const styles = StyleSheet.create({
   hero: { padding: space.xl, gap: 12, borderRadius: radius.hero, borderWidth: 1 },
   lines: { gap: space.xs },
+  besideCorner: { marginRight: space.xl },
 });

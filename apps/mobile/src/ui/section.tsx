@@ -19,7 +19,7 @@ type Props = {
 export function Section({ title, detail, action, gap, children }: Props): ReactNode {
   return (
     <Stack gap={gap}>
-      <Inline>
+      <Inline wrap>
         <View style={styles.words}>
           <Text variant="section" level={2}>
             {title}
@@ -34,7 +34,8 @@ export function Section({ title, detail, action, gap, children }: Props): ReactN
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, gap: 2 },
+  // A link that would squeeze the words goes under them.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2 },
   // The link keeps its full tap height without making the heading taller.
   action: { marginVertical: -space.md },
 });

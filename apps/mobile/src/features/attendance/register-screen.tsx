@@ -15,6 +15,7 @@ import { ActionMenu } from '@/ui/action-menu';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { joinDetails } from '@/ui/join-details';
 import { Inline } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
 import { Notice } from '@/ui/notice';
@@ -101,7 +102,7 @@ function CheckIn({
       <ListScreen
         {...FRAME}
         title={sessionTitle(session)}
-        subtitle={[courseTitle, when].filter(Boolean).join(' · ')}
+        subtitle={joinDetails(courseTitle, when)}
         actions={
           unsavedCount > 0 && !error && <Text variant="detail">{t('attendance.saving')}</Text>
         }

@@ -1,7 +1,7 @@
 import type { ScheduleEntry } from '@lectern/core/contract/schedule';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat } from '@/platform/format';
 import { cardSurface } from '@/ui/card';
 import { Text } from '@/ui/text';
@@ -11,6 +11,7 @@ import { Touchable } from '@/ui/touchable';
 import { isCancelled, startOf, type ScheduleDay } from './week';
 
 const MOST_DOTS = 3;
+const DAY_INSET = 2;
 
 interface Props {
   days: ScheduleDay[];
@@ -28,9 +29,16 @@ export function DayStrip({ days, chosen, today, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { primary, primaryEdge, onPrimary } = useTheme();
+  // On the narrowest phones, seven thumbs' widths reach into the gutters.
+  const spare = useWindowDimensions().width - 2 * space.xl - days.length * sizes.tap;
+  const marginHorizontal = Math.min(-DAY_INSET, spare / 2);
 
   return (
-    <View role="tablist" aria-label={t('schedule.days')} style={styles.strip}>
+    <View
+      role="tablist"
+      aria-label={t('schedule.days')}
+      style={[styles.strip, { marginHorizontal }]}
+    >
       {days.map(({ day, entries }) => {
         const isChosen = day === chosen;
         const date = format.longDate(startOf(day));
@@ -44,34 +52,41 @@ export function DayStrip({ days, chosen, today, onChoose }: Props): ReactNode {
               entries.length > 0 ? t('schedule.busyDay', { date, count: entries.length }) : date
             }
             onPress={() => onChoose(day)}
-            style={[
-              cardSurface(),
-              styles.day,
-              (isChosen || day === today) && { borderColor: primaryEdge },
-              isChosen && { backgroundColor: primary },
-            ]}
+            style={styles.target}
           >
-            <Text
-              variant="detail"
-              tone={isChosen ? 'onPrimary' : 'muted'}
-              maxFontSizeMultiplier={1.3}
+            <View
+              style={[
+                cardSurface(),
+                styles.day,
+                (isChosen || day === today) && { borderColor: primaryEdge },
+                isChosen && { backgroundColor: primary },
+              ]}
             >
-              {format.weekday(startOf(day))}
-            </Text>
-            <Text
-              variant="section"
-              tone={isChosen ? 'onPrimary' : 'default'}
-              maxFontSizeMultiplier={1.3}
-            >
-              {Number(day.slice(-2))}
-            </Text>
-            <View style={styles.dots}>
-              {entries.slice(0, MOST_DOTS).map((entry) => (
-                <View
-                  key={entry.id}
-                  style={[styles.dot, { backgroundColor: isChosen ? onPrimary : dotColor(entry) }]}
-                />
-              ))}
+              <Text
+                variant="detail"
+                tone={isChosen ? 'onPrimary' : 'muted'}
+                maxFontSizeMultiplier={1.3}
+              >
+                {format.weekday(startOf(day))}
+              </Text>
+              <Text
+                variant="section"
+                tone={isChosen ? 'onPrimary' : 'default'}
+                maxFontSizeMultiplier={1.3}
+              >
+                {Number(day.slice(-2))}
+              </Text>
+              <View style={styles.dots}>
+                {entries.slice(0, MOST_DOTS).map((entry) => (
+                  <View
+                    key={entry.id}
+                    style={[
+                      styles.dot,
+                      { backgroundColor: isChosen ? onPrimary : dotColor(entry) },
+                    ]}
+                  />
+                ))}
+              </View>
             </View>
           </Touchable>
         );
@@ -81,8 +96,9 @@ export function DayStrip({ days, chosen, today, onChoose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', justifyContent: 'space-between' },
-  day: { width: '13.2%', minWidth: sizes.tap, alignItems: 'center', paddingVertical: space.sm },
+  strip: { flexDirection: 'row' },
+  target: { flex: 1, paddingHorizontal: DAY_INSET, borderRadius: radius.card },
+  day: { alignItems: 'center', paddingVertical: space.sm },
   dots: { flexDirection: 'row', gap: 3, height: 6, marginTop: 2 },
   dot: { width: 6, height: 6, borderRadius: radius.round },
 });

@@ -81,7 +81,7 @@ function FeedAddress({ token }: { token: string }): ReactNode {
           {address}
         </Text>
       </Card>
-      <Inline>
+      <Inline wrap>
         <Button
           grow
           icon="calendar-outline"

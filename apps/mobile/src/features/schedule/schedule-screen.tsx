@@ -16,6 +16,7 @@ import { Inline, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/use-is-wide';
 import { DayStrip } from './day-strip';
 import { EntryRow } from './entry-row';
 import { FeedSheet } from './feed-sheet';
@@ -29,6 +30,7 @@ export function ScheduleScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow(30_000);
+  const isWide = useIsWide();
   const showsWeek = useWindowDimensions().width >= WEEK_VIEW_FROM;
   const [picked, setPicked] = useState<string>();
   const [isSubscribing, setSubscribing] = useState(false);
@@ -36,20 +38,16 @@ export function ScheduleScreen(): ReactNode {
   const day = picked ?? today;
   const query = useApiQuery(api.schedule.list, periodOfWeek(day));
   const days = daysOfWeek(day, query.data?.items ?? []);
+  const sync = {
+    icon: 'sync-outline',
+    label: t('schedule.feed.title'),
+    onPress: () => setSubscribing(true),
+  } as const;
 
   return (
     <Screen
       title={t('navigation.schedule')}
-      actions={
-        <Button
-          compact
-          variant="secondary"
-          icon="sync-outline"
-          label={t('schedule.feed.open')}
-          accessibilityLabel={t('schedule.feed.openFully')}
-          onPress={() => setSubscribing(true)}
-        />
-      }
+      actions={isWide ? <Button compact variant="secondary" {...sync} /> : <IconButton {...sync} />}
       toolbar={
         <>
           <WeekBar day={day} onChoose={setPicked} />
@@ -87,13 +85,14 @@ function WeekBar({ day, onChoose }: { day: string; onChoose: Choose }): ReactNod
   const { t } = useTranslation();
   const format = useFormat();
   const monday = mondayOf(day);
+  const unbroken = (date: string) => format.dayAndMonth(startOf(date)).replaceAll(' ', '\u00a0');
   return (
     <Inline gap="sm">
       <Stack grow>
         <Text variant="cardTitle" aria-live="polite">
           {t('schedule.week', {
-            from: format.dayAndMonth(startOf(monday)),
-            to: format.dayAndMonth(startOf(addDaysTo(monday, 6))),
+            from: unbroken(monday),
+            to: unbroken(addDaysTo(monday, 6)),
           })}
         </Text>
       </Stack>

@@ -235,11 +235,11 @@ export const reportDetails = {
     },
     lastActive: {
       title: 'Last active',
-      text: 'The last time that someone attended a session, opened a material, or worked on homework or an exam, up to the end of the period. Surveys are left out, to keep them anonymous.',
+      text: 'The last time that someone attended a session, opened a material, or worked on homework or an exam, up to the end of the period. Surveys are left out, so as not to show who answered when.',
     },
     responseRate: {
       title: 'Response rate',
-      text: 'Those who answered, over the course’s participants. Each person’s latest response counts, and none is ever linked to a name.',
+      text: 'Those who answered, over the course’s participants. Each person’s latest response counts, and is shown without their name.',
     },
     rating: {
       title: 'Average and spread',

@@ -184,7 +184,7 @@ export const reports = {
     },
     survey: {
       title: 'Survey average',
-      text: 'The mean of every rating from 1 to 5 in the course’s surveys. Answers are anonymous, so with a group or dates chosen, a survey is left out if that would single out fewer than five responses.',
+      text: 'The mean of every rating from 1 to 5 in the course’s surveys. Answers are shown without names. With a group or dates chosen, a survey is left out if that would single out fewer than five responses.',
     },
     distribution: {
       title: 'Score distribution',

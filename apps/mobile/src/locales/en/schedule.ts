@@ -14,8 +14,6 @@ export const schedule = {
   handedIn: 'Handed in',
   deadlines: { homework: 'Homework', exam: 'Exam' },
   feed: {
-    open: 'Sync',
-    openFully: 'Sync with your calendar',
     title: 'Sync with your calendar',
     about: 'See your sessions and deadlines in your own calendar, with moves and cancellations.',
     start: 'Make my private link',

@@ -66,7 +66,7 @@ function Attendance({ report, filter, onRefresh }: Loaded<'attendance'>): ReactN
       columns={[overall, ...columns]}
       totalLabel={perSession}
       totalsTitle={perSession}
-      totalsChart={<PillBars bars={bars} max={100} />}
+      totalsChart={<PillBars overTime bars={bars} max={100} />}
       totalsExport={
         <ExportButton
           report="attendance"

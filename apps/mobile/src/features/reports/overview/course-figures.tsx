@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Columns, Inline, Stack } from '@/ui/layout';
+import { Columns, Stack } from '@/ui/layout';
 import { space } from '@/ui/theme';
 import { useIsWide } from '@/ui/use-is-wide';
 import { openBehind, type Behind } from '../behind/views';
 import { ChartCard } from '../parts/chart-card';
 import { ExportFigures } from '../parts/export-button';
 import { Figure, formatDecimal, HeroFigure } from '../parts/figure';
+import { FigureRow } from '../parts/figure-row';
 import { explain } from '../parts/how-button';
 import { DistributionBars } from '../parts/pill-bars';
 import { Funnel } from '../parts/row-bars';
@@ -21,7 +22,7 @@ export function CourseFigures({
   children,
 }: SummaryProps & { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  const Pair = useIsWide() ? Stack : FigureRow;
   const { setFilter } = useReportFilter();
   const opens = (view: Behind['view']) => () => openBehind(filter, { view });
   const { participants, started, completed, surveyAverage, distribution } = summary;
@@ -41,7 +42,7 @@ export function CourseFigures({
             how={explain('onCourse', 'attendance', 'score', 'focus')}
             onPress={opens('onCourse')}
           />
-          <Inline align="stretch">
+          <FigureRow>
             <Figure
               label={t('reports.columns.attended')}
               percent={summary.attendancePct}
@@ -57,7 +58,7 @@ export function CourseFigures({
               percent={summary.focusPct}
               onPress={opens('focus')}
             />
-          </Inline>
+          </FigureRow>
         </Stack>
         <ChartCard
           title={t('reports.how.distribution.title')}
@@ -72,7 +73,7 @@ export function CourseFigures({
       </Columns>
       <View style={styles.between}>{children}</View>
       <Columns gap="md" weights={[1, 3]}>
-        <Stack style={isWide ? styles.column : styles.row}>
+        <Pair grow>
           <Figure
             label={t('reports.columns.completed')}
             percent={summary.completionPct}
@@ -86,7 +87,7 @@ export function CourseFigures({
             how={explain('survey')}
             onPress={() => setFilter({ tab: 'surveys' })}
           />
-        </Stack>
+        </Pair>
         <ChartCard title={t('reports.how.funnel.title')} how={explain('funnel')}>
           <Funnel
             steps={[
@@ -112,6 +113,4 @@ export function CourseFigures({
 
 const styles = StyleSheet.create({
   between: { marginVertical: space.md },
-  row: { flexDirection: 'row' },
-  column: { flexGrow: 1 },
 });

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/platform/format';
+import { joinDetails } from '@/ui/join-details';
 import { useIsWide } from '@/ui/use-is-wide';
 import { percentColumn, type Column, type Lead } from '../parts/columns';
 import { ExportButton } from '../parts/export-button';
@@ -51,7 +52,7 @@ function useCourseTable(
     lead: {
       title: t('reports.columns.course'),
       text: (course) => course.title,
-      detail: (course) => detailOf(course).filter(Boolean).join(' · '),
+      detail: (course) => joinDetails(...detailOf(course)),
       weight: 4,
     },
     columns: [

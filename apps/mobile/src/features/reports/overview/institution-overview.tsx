@@ -5,11 +5,12 @@ import { StyleSheet } from 'react-native';
 import { api } from '@/platform/api';
 import { useApiQuery } from '@/platform/queries';
 import { EmptyState } from '@/ui/empty-state';
-import { Columns, Inline, Stack } from '@/ui/layout';
+import { Columns, Stack } from '@/ui/layout';
 import { useIsWide } from '@/ui/use-is-wide';
 import { AttentionPreview } from '../attention/attention-preview';
 import { openBehind } from '../behind/views';
 import { Figure, HeroFigure } from '../parts/figure';
+import { FigureRow } from '../parts/figure-row';
 import { explain } from '../parts/how-button';
 import { ReportBody, ReportScroll } from '../parts/report-body';
 import type { Filter } from '../parts/use-report-filter';
@@ -82,11 +83,11 @@ function Totals({ trends: [first, ...others], filter, perRow }: TotalsProps): Re
     <Stack style={styles.grows}>
       {first && <HeroFigure {...figureOf(first)} />}
       {rows.map((some, row) => (
-        <Inline key={row} align="stretch" style={styles.grows}>
+        <FigureRow key={row} grow>
           {some.map((trend) => (
             <Figure key={trend.label} {...figureOf(trend)} />
           ))}
-        </Inline>
+        </FigureRow>
       ))}
     </Stack>
   );

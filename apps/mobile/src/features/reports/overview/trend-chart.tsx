@@ -46,9 +46,9 @@ export function TrendChart({
     <ChartCard
       title={title}
       detail={currency ? t('reports.institution.inWhole', { step: by, currency }) : by}
-      isEmpty={days.length === 0}
+      isEmpty={trends.every(({ series }) => series.every(({ value }) => value === 0))}
     >
-      <PillBars bars={bars} />
+      <PillBars overTime bars={bars} />
       <Inline justify="space-between">
         <DropButton
           label={t('reports.views.show')}

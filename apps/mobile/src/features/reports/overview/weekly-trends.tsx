@@ -48,7 +48,7 @@ export function WeeklyTrends({ summary: { weeks }, filter }: SummaryProps): Reac
               how={explain('weeks', view)}
               isEmpty={!latest}
             >
-              <PillBars bars={bars} max={100} />
+              <PillBars overTime bars={bars} max={100} />
             </ChartCard>
           );
         })}

@@ -36,7 +36,7 @@ function spokenText(props: Props): string {
   return [`${props.label}: ${amountText(props)}`, props.detail].filter(Boolean).join(', ');
 }
 
-/** One figure on a tile. Set two or three in an `<Inline align="stretch">`. */
+/** One figure on a tile. Set two or three in a `FigureRow`. */
 export function Figure(props: Props): ReactNode {
   const { label, detail, onPress, how } = props;
   return (
@@ -62,7 +62,7 @@ export function Figure(props: Props): ReactNode {
 export function HeroFigure(props: Props): ReactNode {
   const { label, percent, detail, onPress, how } = props;
   const card = (
-    <HeroCard eyebrow={label} figure={amountText(props)}>
+    <HeroCard hasCornerButton={Boolean(how)} eyebrow={label} figure={amountText(props)}>
       {typeof percent === 'number' && <ProgressBar onHero percent={percent} label={label} />}
       {detail ? (
         <Text variant="strong" tone="onPrimary" align={percent === undefined ? undefined : 'right'}>
@@ -86,8 +86,8 @@ export function HeroFigure(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  slot: { flex: 1 },
-  tile: { flexGrow: 1, gap: space.xs, paddingRight: space.sm },
-  besideHow: { marginRight: space.xxl },
+  slot: { flexGrow: 1 },
+  tile: { flexGrow: 1, gap: space.xs, paddingRight: space.xs },
+  besideHow: { marginRight: space.xxl + space.xs },
   hero: { borderRadius: radius.hero },
 });

@@ -7,22 +7,23 @@ import { useTheme } from '@/ui/theme-provider';
 import { BarBox } from './bar-box';
 import { fillOf, type BarsProps } from './chart-card';
 
-/** Upright bars on a track. Too many for the width scroll sideways, starting at the last. */
-export function PillBars(props: BarsProps): ReactNode {
+/** Upright bars on a track. Too many scroll sideways; `overTime` starts them at the latest. */
+export function PillBars({ overTime, ...props }: BarsProps & { overTime?: boolean }): ReactNode {
   const { primaryEdge } = useTheme();
   const scroller = useRef<ScrollView>(null);
   return (
     <ScrollView
       ref={scroller}
       horizontal
+      style={styles.scroller}
       contentContainerStyle={styles.bars}
-      onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      onContentSizeChange={() => overTime && scroller.current?.scrollToEnd({ animated: false })}
     >
       {props.bars.map((bar, index) => {
         const fill = fillOf(bar, props);
         const backgroundColor = bar.stressed ? primaryEdge : colors.bar;
         return (
-          <BarBox key={index} bar={bar} style={styles.bar}>
+          <BarBox key={index} bar={bar} style={[styles.bar, bar.onPress && styles.pressable]}>
             <Text tone="muted" style={styles.words}>
               {bar.text}
             </Text>
@@ -62,10 +63,12 @@ export function DistributionBars({ distribution, onPress }: DistributionProps): 
 }
 
 const styles = StyleSheet.create({
+  // Six bands fit the narrowest phone by reaching into the card's padding.
+  scroller: { marginHorizontal: -space.sm },
   bars: { flexGrow: 1 },
+  pressable: { minWidth: sizes.tap },
   bar: {
     flexGrow: 1,
-    minWidth: sizes.tap,
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: space.xs,

@@ -18,7 +18,7 @@ export function RowBars({ thick, ...props }: BarsProps & { thick?: boolean }): R
         const backgroundColor = bar.stressed ? primaryEdge : colors.bar;
         return (
           <BarBox key={index} bar={bar} style={styles.bar}>
-            <Inline align="flex-end">
+            <Inline wrap align="flex-end" style={styles.words}>
               <Text variant="subtitle" tone="default" style={styles.label}>
                 {bar.label}
               </Text>
@@ -55,7 +55,8 @@ export function Funnel({ steps }: { steps: Step[] }): ReactNode {
 const styles = StyleSheet.create({
   bars: { gap: space.sm },
   bar: { minHeight: sizes.tap, justifyContent: 'center', gap: space.xs },
-  label: { flex: 1 },
+  words: { rowGap: 0 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', minWidth: 0 },
   track: {
     height: 10,
     borderRadius: radius.round,

@@ -2,6 +2,7 @@ import type { CourseSummary } from '@lectern/core/contract/courses';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/platform/api';
 import { useApiQuery } from '@/platform/queries';
+import { joinDetails } from '@/ui/join-details';
 import { describeDays } from './days';
 import type { Filter } from './use-report-filter';
 
@@ -20,6 +21,6 @@ export function useFilterWords(filter: Filter): { course: string; summary: strin
     title ?? t(filter.courseId ? 'reports.filter.course' : 'reports.filter.allCourses');
   return {
     course,
-    summary: [course, describeDays(filter), filter.group].filter(Boolean).join(' · '),
+    summary: joinDetails(course, describeDays(filter), filter.group),
   };
 }

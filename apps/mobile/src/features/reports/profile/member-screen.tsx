@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { percentLabel } from '@/features/progress/progress-summary';
 import { api } from '@/platform/api';
 import { isOnline } from '@/platform/network';
@@ -78,12 +79,10 @@ function CourseBlock({ course }: { course: Profile['courses'][number] }): ReactN
   const label = t('progress.label');
   return (
     <Stack role="group" aria-label={courseTitle}>
-      <Inline>
-        <Stack grow>
-          <Text variant="section" level={2}>
-            {courseTitle}
-          </Text>
-        </Stack>
+      <Inline wrap justify="space-between">
+        <Text variant="section" level={2} style={styles.title}>
+          {courseTitle}
+        </Text>
         <VerdictBadge verdict={verdict} />
       </Inline>
       {concerns.length > 0 && (
@@ -105,3 +104,5 @@ function CourseBlock({ course }: { course: Profile['courses'][number] }): ReactN
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ title: { maxWidth: '100%' } });

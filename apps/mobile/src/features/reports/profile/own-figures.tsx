@@ -2,9 +2,10 @@ import type { CourseProgress } from '@lectern/core/contract/report-parts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPercent } from '@/platform/format';
-import { Inline, Stack } from '@/ui/layout';
+import { Stack } from '@/ui/layout';
 import { ChartCard } from '../parts/chart-card';
 import { Figure } from '../parts/figure';
+import { FigureRow } from '../parts/figure-row';
 import { explain } from '../parts/how-button';
 import { RowBars } from '../parts/row-bars';
 
@@ -18,7 +19,7 @@ export function OwnFigures({ course }: { course: CourseProgress }): ReactNode {
 
   return (
     <Stack>
-      <Inline align="stretch">
+      <FigureRow>
         <Figure
           label={t('participant.figures.attended')}
           percent={course.attendancePct}
@@ -35,8 +36,8 @@ export function OwnFigures({ course }: { course: CourseProgress }): ReactNode {
           value={partOf(homeworkDone, homeworkSet) ?? null}
           detail={t('participant.figures.handedIn')}
         />
-      </Inline>
-      <Inline align="stretch">
+      </FigureRow>
+      <FigureRow>
         <Figure
           label={t('participant.figures.score')}
           percent={course.averageScorePct}
@@ -49,7 +50,7 @@ export function OwnFigures({ course }: { course: CourseProgress }): ReactNode {
           detail={t('participant.figures.focusDetail')}
           how={explain('focus')}
         />
-      </Inline>
+      </FigureRow>
       {mastery.length > 0 && (
         <ChartCard
           title={masteryTitle}

@@ -6,6 +6,7 @@ import { useFormat } from '@/platform/format';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { joinDetails } from '@/ui/join-details';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import type { Profile } from './profile';
@@ -44,12 +45,11 @@ function EntryRow({ entry, namesCourse }: RowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { title, mark, submissionId, late, scorePct, focusPct } = entry;
-  const facts = [
+  const line = joinDetails(
     format.date(entry.at),
     late && t('participant.timeline.handedInLate'),
     focusPct !== null && t('participant.timeline.focus', { percent: format.percent(focusPct) }),
-  ];
-  const line = facts.filter(Boolean).join(' · ');
+  );
   const row = { inner: true, detail: namesCourse ? `${entry.courseTitle}\n${line}` : line };
 
   if (submissionId) {

@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPercent } from '@/platform/format';
 import { i18n } from '@/platform/i18n';
-import { Columns, Inline, Stack } from '@/ui/layout';
+import { Columns, Stack } from '@/ui/layout';
 import { ChartCard } from '../../parts/chart-card';
 import { ExportFigures } from '../../parts/export-button';
 import { Figure, formatDecimal, HeroFigure } from '../../parts/figure';
+import { FigureRow } from '../../parts/figure-row';
 import { DistributionBars } from '../../parts/pill-bars';
 import { useReportFilter } from '../../parts/use-report-filter';
 import { explainDetails } from '../explain-details';
@@ -36,7 +37,7 @@ export function AssessmentFigures({ report, onOpen }: Props): ReactNode {
             how={explainDetails('mean')}
             onPress={openGraded}
           />
-          <Inline align="stretch">
+          <FigureRow>
             <Figure
               label={t('reportDetails.figures.handedIn')}
               percent={report.handInPct}
@@ -51,7 +52,7 @@ export function AssessmentFigures({ report, onOpen }: Props): ReactNode {
               how={explainDetails('passed')}
               onPress={() => onOpen('passed')}
             />
-          </Inline>
+          </FigureRow>
         </Stack>
         <ChartCard
           title={t('reportDetails.figures.distribution')}
@@ -62,7 +63,7 @@ export function AssessmentFigures({ report, onOpen }: Props): ReactNode {
         </ChartCard>
       </Columns>
       <Columns gap="md">
-        <Inline align="stretch">
+        <FigureRow>
           <Figure
             label={t('reportDetails.figures.onTime')}
             percent={report.onTimePct}
@@ -75,8 +76,8 @@ export function AssessmentFigures({ report, onOpen }: Props): ReactNode {
             how={explainDetails('timeTaken')}
             onPress={() => onOpen('handedIn')}
           />
-        </Inline>
-        <Inline align="stretch">
+        </FigureRow>
+        <FigureRow>
           <Figure
             label={t('reportDetails.figures.median')}
             percent={report.medianPct}
@@ -89,7 +90,7 @@ export function AssessmentFigures({ report, onOpen }: Props): ReactNode {
             how={explainDetails('deviation')}
             onPress={openGraded}
           />
-        </Inline>
+        </FigureRow>
       </Columns>
       <ExportFigures report="assessment" filter={filter} id={report.id} />
     </Stack>

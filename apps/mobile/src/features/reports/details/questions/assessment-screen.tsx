@@ -6,6 +6,7 @@ import { Inline } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { Figure, formatDecimal } from '../../parts/figure';
+import { FigureRow } from '../../parts/figure-row';
 import { ReportScroll } from '../../parts/report-body';
 import { filterParams, useReportFilter } from '../../parts/use-report-filter';
 import { DrillScreen } from '../drill-screen';
@@ -87,7 +88,7 @@ function Questions({ report, onOpen }: QuestionsProps): ReactNode {
           detail={t('reportDetails.fewAttemptsHint')}
         />
       )}
-      <Inline align="stretch">
+      <FigureRow>
         <Figure
           label={t('reportDetails.figures.alpha')}
           value={formatDecimal(alpha, 2)}
@@ -102,7 +103,7 @@ function Questions({ report, onOpen }: QuestionsProps): ReactNode {
           how={explainDetails('standardError')}
           onPress={() => onOpen('graded')}
         />
-      </Inline>
+      </FigureRow>
       <ShowMore items={report.questions} first={25}>
         {(shown) =>
           shown.map((question, index) => (

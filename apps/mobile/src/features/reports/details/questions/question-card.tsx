@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatPercent } from '@/platform/format';
 import { Card, cardSurface } from '@/ui/card';
-import { Columns, Inline, Stack } from '@/ui/layout';
+import { Columns, Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { space, type Tone } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { formatDecimal } from '../../parts/figure';
+import { FigureRow } from '../../parts/figure-row';
 import { HowButton } from '../../parts/how-button';
 import { RowBars } from '../../parts/row-bars';
 import { explainDetails } from '../explain-details';
@@ -60,7 +61,7 @@ export function QuestionCard({ report, question, number, onOpen }: Props): React
       </Stack>
       <Columns gap="md" weights={[2, 3]}>
         <Stack>
-          <Inline align="stretch">
+          <FigureRow>
             <Stat
               label={t(`reportDetails.question.${hasKey ? 'correct' : 'averageMark'}`)}
               value={formatPercent(facility === null ? null : facility * 100)}
@@ -71,7 +72,7 @@ export function QuestionCard({ report, question, number, onOpen }: Props): React
               value={formatDecimal(question.discrimination, 2)}
               onPress={openMarked}
             />
-          </Inline>
+          </FigureRow>
           {advice && (
             <Notice
               tone={adviceTones[advice]}
@@ -125,5 +126,5 @@ function Stat({
 
 const styles = StyleSheet.create({
   besideHow: { marginRight: space.xxl },
-  stat: { flex: 1, padding: space.md },
+  stat: { flexGrow: 1, padding: space.md },
 });

@@ -30,7 +30,7 @@ export function SurveyQuestion({ question, responses }: Props): ReactNode {
   if (type === 'rating') {
     return (
       <ChartCard title={prompt} how={explainDetails('rating')} isEmpty={average === null}>
-        <Inline gap="lg">
+        <Inline>
           <Stack gap="xs">
             <Text variant="figure">{formatDecimal(average)}</Text>
             <Text variant="detail">
