@@ -52,7 +52,7 @@ function CertificateDetail({ certificate }: { certificate: Certificate }): React
     { refresh: false },
   );
   const actions = status === 'valid' && (
-    <Inline>
+    <Inline wrap>
       {manages && <RevokeButton id={id} />}
       <Button
         grow
@@ -69,7 +69,6 @@ function CertificateDetail({ certificate }: { certificate: Certificate }): React
       title={t('certificates.one')}
       subtitle={certificate.courseTitle}
       back={manages ? `/courses/${courseId}/certificates` : '/my-certificates'}
-      actions={<CertificateStatusBadge status={status} />}
       footer={!isWide && actions}
     >
       {status !== 'valid' && <Notice tone="bad" message={t(`certificates.${status}Notice`)} />}
@@ -87,6 +86,7 @@ function CertificateDetail({ certificate }: { certificate: Certificate }): React
               icon="ribbon-outline"
               title={t(`certificates.kinds.${certificate.kind}`)}
               detail={serial}
+              badge={<CertificateStatusBadge status={status} />}
             />
             <ListRow
               inner
@@ -127,6 +127,7 @@ function RevokeButton({ id }: { id: string }): ReactNode {
 
   return (
     <Button
+      grow
       variant="secondary"
       label={t('certificates.revoke')}
       busy={revoke.busy}

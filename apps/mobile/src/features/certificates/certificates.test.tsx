@@ -6,9 +6,15 @@ import { problem, serve } from '@/testing/fake-server';
 import { press, type, waitSeconds } from '@/testing/gestures';
 import { makeMe } from '@/testing/members';
 import { renderApp } from '@/testing/render-app';
+import { ruleText } from './standing-text';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'file:///shot.png' }));
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'iVBORw0K' }));
+
+const mockWrite = jest.fn();
+jest.mock('@/features/assets/download-to-cache', () => ({
+  newCachedFile: (name) => ({ uri: `file:///${name}`, write: mockWrite }),
+}));
 
 const certificate = {
   ...standardWording.completion,
@@ -44,7 +50,9 @@ test("a participant's certificate goes to the share sheet as a picture", async (
 
   await press('Share as image');
   const asPng = expect.objectContaining({ mimeType: 'image/png' });
-  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith('file:///shot.png', asPng));
+  const named = 'file:///Certificate 2027-00042.png';
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(named, asPng));
+  expect(mockWrite).toHaveBeenCalledWith('iVBORw0K', { encoding: 'base64' });
 });
 
 test('a share sheet that never answers does not hold the button', async () => {
@@ -102,10 +110,20 @@ test('staff see why people fall short, and are asked before the last session', a
 
   expect(await screen.findByText(/Best exam 49\.9%, under 50%/)).toBeOnTheScreen();
   expect(screen.getByText(/attended 1 of 4, and cannot reach 80%/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Reissue to Ada' })).toBeOnTheScreen();
   await press('Issue 1 certificate');
   expect(issued).toEqual([]);
   await press('Issue now');
   await waitFor(() => expect(issued).toMatchObject([{ input: {} }]));
+});
+
+test.each([
+  [80, 50, /80% attendance and an exam score of 50%\. Attendance alone/],
+  [80, 0, /^Completion takes 80% attendance\.$/],
+  [0, 50, /^Completion takes an exam score of 50%/],
+  [0, 0, /sets no conditions/],
+])('a rule of %d and %d names only what it asks for', (minAttendancePct, minScorePct, words) => {
+  expect(ruleText({ minAttendancePct, minScorePct })).toMatch(words);
 });
 
 test("a template's preview follows the typing", async () => {

@@ -17,7 +17,7 @@ import { ListScreen } from '@/ui/list-screen';
 import { useConfirm } from '@/ui/overlay-provider';
 import { Text } from '@/ui/text';
 import { CertificateStatusBadge } from './certificate-row';
-import { standingText } from './standing-text';
+import { ruleText, standingText } from './standing-text';
 
 /** Who in a course has earned what, and the buttons that issue it. */
 export function EligibilityScreen({ courseId }: { courseId: string }): ReactNode {
@@ -28,6 +28,7 @@ export function EligibilityScreen({ courseId }: { courseId: string }): ReactNode
     confirmation: t('certificates.roster.issuedToast'),
   });
   const { data } = query;
+  const hasPeople = data !== undefined && data.people.length > 0;
   const ready = data?.people.filter(isIssuedWithAll).length ?? 0;
 
   async function askAndIssue(memberId?: string): Promise<void> {
@@ -48,7 +49,7 @@ export function EligibilityScreen({ courseId }: { courseId: string }): ReactNode
       items={data?.people}
       keyOf={(person) => person.memberId}
       onRefresh={() => isOnline() && query.refetch()}
-      listHeader={data && <Summary {...data} />}
+      listHeader={hasPeople && <Summary {...data} />}
       renderItem={(person) =>
         data && (
           <PersonRow
@@ -70,7 +71,7 @@ export function EligibilityScreen({ courseId }: { courseId: string }): ReactNode
         </QueryView>
       }
       footer={
-        data && (
+        hasPeople && (
           <Button
             icon="ribbon-outline"
             label={t('certificates.roster.issueAll', { count: ready })}
@@ -90,7 +91,7 @@ function Summary({ people, completionRule }: Eligibility): ReactNode {
   return (
     <HeroCard eyebrow={t('certificates.roster.holding')} figure={`${holders} / ${people.length}`}>
       <Text variant="subtitle" tone="onPrimary">
-        {t('certificates.roster.rule', completionRule)}
+        {ruleText(completionRule)}
       </Text>
     </HeroCard>
   );
@@ -100,7 +101,7 @@ function PersonRow(props: { person: Candidate; detail: string; onIssue: () => vo
   const { t } = useTranslation();
   const { name, certificate } = props.person;
   const canIssue = kindToIssue(props.person) !== null;
-  const wasRevoked = certificate?.status === 'revoked';
+  const verb = certificate?.status === 'revoked' ? 'issueAgain' : 'issue';
   return (
     <ListRow
       title={name}
@@ -113,8 +114,8 @@ function PersonRow(props: { person: Candidate; detail: string; onIssue: () => vo
           <Button
             compact
             variant="secondary"
-            label={t(wasRevoked ? 'certificates.roster.issueAgain' : 'certificates.roster.issue')}
-            accessibilityLabel={t('certificates.roster.issueTo', { name })}
+            label={t(`certificates.roster.${verb}`)}
+            accessibilityLabel={t(`certificates.roster.${verb}To`, { name })}
             onPress={props.onIssue}
           />
         )

@@ -5,6 +5,14 @@ import { i18n } from '@/platform/i18n';
 
 type Rule = Eligibility['completionRule'];
 
+/** A threshold of 0 asks for nothing, and so is not named. */
+export function ruleText(rule: Rule): string {
+  const withAttendance = rule.minScorePct > 0 ? 'both' : 'attendance';
+  const withoutAttendance = rule.minScorePct > 0 ? 'score' : 'nothing';
+  const asks = rule.minAttendancePct > 0 ? withAttendance : withoutAttendance;
+  return i18n.t(`certificates.roster.rule.${asks}`, rule);
+}
+
 function attendanceShortfall({ attended, held, sessionsNeeded }: Candidate, rule: Rule): string {
   if (sessionsNeeded) return i18n.t('certificates.roster.toAttend', { count: sessionsNeeded });
   if (held === 0) return i18n.t('certificates.roster.noRegister');

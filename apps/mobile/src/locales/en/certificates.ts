@@ -24,13 +24,21 @@ export const certificates = {
   participants_one: '{{count}} participant',
   participants_other: '{{count}} participants',
   roster: {
-    rule: 'Completion takes {{minAttendancePct}}% attendance and an exam score of {{minScorePct}}%. Attendance alone earns a participation document.',
+    rule: {
+      both: 'Completion takes {{minAttendancePct}}% attendance and an exam score of {{minScorePct}}%. Attendance alone earns a participation document.',
+      attendance: 'Completion takes {{minAttendancePct}}% attendance.',
+      score:
+        'Completion takes an exam score of {{minScorePct}}%. Everyone else earns a participation document.',
+      nothing:
+        'The course sets no conditions, so everyone enrolled earns a completion certificate.',
+    },
     holding: 'Holding a certificate',
     empty: 'Nobody is enrolled yet',
     emptyMessage: 'Participants appear here with what they have earned.',
     issue: 'Issue',
     issueAgain: 'Reissue',
     issueTo: 'Issue to {{name}}',
+    issueAgainTo: 'Reissue to {{name}}',
     issueAll_zero: 'Nothing new to issue',
     issueAll_one: 'Issue {{count}} certificate',
     issueAll_other: 'Issue {{count}} certificates',
