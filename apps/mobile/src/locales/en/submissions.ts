@@ -60,7 +60,8 @@ export const submissions = {
     grace_one: 'The first minute is free.',
     grace_other: 'The first {{count}} minutes are free.',
     floor: 'The penalty takes no mark below {{percent}}%.',
-    anonymous: 'Staff see the answers, but not who gave them.',
+    anonymous:
+      'Staff see your answers without your name. In a small class, or if they know when you answered, they may still work out which are yours.',
     measured: 'This course measures screen activity',
     measuredDetail:
       'The app counts the seconds for which this exam is in front. Nothing outside the app is observed, and it never changes your grade.',
