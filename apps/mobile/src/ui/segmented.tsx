@@ -19,7 +19,7 @@ export function Segmented<Value extends OptionValue>(props: ChipGroupProps<Value
       style={[crowded && styles.crowded, props.style]}
       chipStyle={[
         styles.segment,
-        length > 3 && styles.natural,
+        length > 2 && styles.natural,
         crowded && isNarrow && styles.quarter,
       ]}
     />

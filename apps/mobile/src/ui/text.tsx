@@ -40,16 +40,17 @@ const MUTED_VARIANTS = new Set(['subtitle', 'detail', 'label']);
 export function Text({ variant = 'body', tone, align, level, style, ...rest }: Props): ReactNode {
   const color = useInk(tone ?? (MUTED_VARIANTS.has(variant) ? 'muted' : 'default'));
   const heading = level && ({ role: 'heading', 'aria-level': level } as const);
+  const fillsRow = Boolean(StyleSheet.flatten(style)?.flex);
   return (
     <NativeText
       {...heading}
       {...rest}
-      style={[typography[variant], styles.text, { color, textAlign: align }, style]}
+      style={[typography[variant], fillsRow && styles.filling, { color, textAlign: align }, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  // In a row, a browser would otherwise keep the text as wide as its longest word.
-  text: { minWidth: 0 },
+  // A browser would otherwise keep it as wide as its longest word.
+  filling: { minWidth: 0 },
 });
