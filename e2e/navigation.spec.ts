@@ -45,6 +45,20 @@ test('a wide window keeps the menu beside a detail screen', async ({ page, schoo
   await expect(page).toHaveURL(`/courses/${course.id}`);
 });
 
+test("inside a course of one's own, the menu marks My courses", async ({
+  page,
+  school,
+  openAs,
+}) => {
+  const { id } = await publishCourse(school.admin);
+  const mina = await school.invite('participant');
+  await mina.api.enrollments.enrol({ id });
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openAs(mina, '/catalogue');
+  await button(page, /Data Analysis/).click();
+  await expect(menuLink(page, 'My courses')).toHaveAttribute('aria-current', 'page');
+});
+
 test("another role's address goes Home; an unknown one says so", async ({
   page,
   school,

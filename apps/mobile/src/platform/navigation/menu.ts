@@ -1,9 +1,12 @@
 import type { Role } from '@lectern/core/contract/route';
-import { usePathname, type Href } from 'expo-router';
+import { isEnrolled } from '@lectern/core/rules/sales';
+import { useGlobalSearchParams, usePathname, type Href } from 'expo-router';
 import { useState } from 'react';
 import type { AccessibilityProps } from 'react-native';
 import type { en } from '@/locales/en';
 import type { IconName } from '@/ui/icon';
+import { api } from '../api';
+import { useApiQuery } from '../queries';
 
 export interface MenuEntry {
   href: Href & string;
@@ -80,13 +83,25 @@ const menus: Record<Role, MenuEntry[]> = {
   ],
 };
 
+/** Whether the address is inside a course in which the participant has a seat. */
+function useIsInOwnCourse(role: Role, pathname: string): boolean {
+  const { course } = useGlobalSearchParams<{ course?: string }>();
+  const [, area, key] = pathname.split('/');
+  const id = (area === 'courses' ? key : course) ?? '';
+  // The screen asks for the course. This only reads its answer.
+  const { data } = useApiQuery(api.courses.get, { id }, { enabled: false });
+  return role === 'participant' && isEnrolled(data?.enrollment);
+}
+
 /** Where several entries cover an address, or none does, the one the user came by stays active. */
 export function useMenu(role: Role): { entries: MenuEntry[]; active: MenuEntry | undefined } {
   const pathname = usePathname();
   const [last, setLast] = useState<MenuEntry>();
   const entries = menus[role];
 
-  const matches = entries.filter(({ href, covers = [] }) =>
+  const isInOwnCourse = useIsInOwnCourse(role, pathname);
+  const candidates = entries.filter(({ href }) => !(isInOwnCourse && href === '/catalogue'));
+  const matches = candidates.filter(({ href, covers = [] }) =>
     [href, ...covers].some((path) => pathname === path || pathname.startsWith(`${path}/`)),
   );
   const active = matches.find((entry) => entry === last) ?? matches[0] ?? last;

@@ -1,14 +1,16 @@
 import type { Me } from '@lectern/core/contract/accounts';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark } from '@/ui/brand-mark';
+import { useTrappedFocus } from '@/ui/focus';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
 import { useTheme } from '@/ui/theme-provider';
 import { Touchable } from '@/ui/touchable';
+import { useIsWide } from '@/ui/use-is-wide';
 import { assetSource } from '../api';
 import { linkProps, useMenu, type MenuEntry } from './menu';
 
@@ -24,6 +26,8 @@ export function SideMenu({ me: { member, institution }, hidden, onChoose }: Prop
   const { primary } = useTheme();
   const { top, bottom, left } = useSafeAreaInsets();
   const { entries, active } = useMenu(member.role);
+  const rows = useRef<View>(null);
+  useTrappedFocus(rows, !useIsWide() && !hidden);
 
   return (
     <ScrollView
@@ -37,7 +41,7 @@ export function SideMenu({ me: { member, institution }, hidden, onChoose }: Prop
           tag={t(`navigation.roles.${member.role}`)}
         />
       </View>
-      <View role="navigation" aria-label={t('navigation.menu')} style={styles.rows}>
+      <View ref={rows} role="navigation" aria-label={t('navigation.menu')} style={styles.rows}>
         {entries.map((entry) => {
           const isActive = entry === active;
           const tone = isActive ? 'onPrimary' : 'default';
@@ -45,7 +49,7 @@ export function SideMenu({ me: { member, institution }, hidden, onChoose }: Prop
             <Touchable
               key={entry.href}
               {...linkProps(isActive)}
-              tabIndex={hidden ? -1 : 0}
+              skipsTab={hidden}
               onPress={() => onChoose(entry)}
               style={[styles.row, isActive && { backgroundColor: primary }]}
             >
