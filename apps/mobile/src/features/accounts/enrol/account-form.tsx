@@ -56,7 +56,7 @@ export function AccountForm({ coursePage, submitLabel, onSignedIn }: Props): Rea
 
   return (
     <Stack gap="lg">
-      <Text variant="section" role="heading">
+      <Text variant="section" level={2}>
         {t(isNew ? 'storefront.enrol.signUp' : 'storefront.enrol.signIn')}
       </Text>
       {isNewNumber && <Notice message={t('accounts.register.newNumber')} />}

@@ -33,7 +33,7 @@ export function OfferPage({ offer: { institution, course }, children }: Props): 
         header={<BrandMark name={name} logo={logoUrl ? assetSource(logoUrl) : undefined} />}
         width="narrow"
       >
-        <HeroCard eyebrow={start ?? undefined} title={course.title}>
+        <HeroCard eyebrow={start ?? undefined} title={course.title} level={1}>
           <Text variant="section" tone="onPrimary">
             {priceMinor === 0 ? t('courses.free') : format.money(priceMinor, currency)}
           </Text>
