@@ -49,17 +49,19 @@ function tableOf({ header, rows }: Sheet, columns: number[]): Html {
       ${cells}
     </tr>`;
   });
-  return html`<table>
-    <thead>
-      <tr>
-        <th scope="col">${header[0]}</th>
-        ${titles}
-      </tr>
-    </thead>
-    <tbody>
-      ${lines}
-    </tbody>
-  </table>`;
+  return html`<div class="table" tabindex="0">
+    <table>
+      <thead>
+        <tr>
+          <th scope="col">${header[0]}</th>
+          ${titles}
+        </tr>
+      </thead>
+      <tbody>
+        ${lines}
+      </tbody>
+    </table>
+  </div>`;
 }
 
 export function tableSection(title: string, sheet: Sheet): Html {

@@ -26,7 +26,7 @@ dd { font-size: 18pt; font-weight: 700 }
   border-radius: 8pt; background: #e0e7ed; overflow: hidden }
 .track i { flex: 1; border-radius: 8pt; background: var(--edge) }
 table { width: 100%; border-collapse: collapse; font-size: 8.5pt; font-variant-numeric: tabular-nums }
-table + table { margin-top: 10pt }
+.table + .table { margin-top: 10pt }
 tr, .short { break-inside: avoid }
 th, td { padding: 3pt; border-bottom: 1px solid #d0d8dc; text-align: left }
 thead th { background: #f0f4f8; color: #4a555c; vertical-align: bottom }
@@ -35,6 +35,7 @@ tbody th { min-width: 26mm; font-weight: 600; overflow-wrap: anywhere }
 td.word { white-space: nowrap }
 .sentence { min-width: 34mm; overflow-wrap: anywhere }
 .number + :is(.word, .sentence) { padding-left: 10pt }
+@media screen { .table { overflow-x: auto } .figures { flex-wrap: wrap } }
 .good, .warning, .bad, .note { font-weight: 700 }
 .good { color: #154a22 } .warning { color: #a63a00 } .bad { color: #b71c1c } .note { color: #0d5cab }
 `;
