@@ -15,7 +15,8 @@ function patternOfAddress(address: string): string {
 
 test('every route file has a stop on the tour', () => {
   const files = globSync('**/*.tsx', { cwd: 'apps/mobile/app', ignore: '**/_layout.tsx' });
-  const toured = new Set(tour.map(({ address }) => patternOfAddress(address)));
+  const addresses = tour.flatMap(({ address, leadsTo = address }) => [address, leadsTo]);
+  const toured = new Set(addresses.map(patternOfAddress));
   expect(files).not.toEqual([]);
   expect(files.filter((file) => !toured.has(patternOfFile(file)))).toEqual([]);
 });

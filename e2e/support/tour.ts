@@ -7,11 +7,13 @@ export interface Stop {
   as: Guest;
   /** `{course}` and the like stand for the demo's `Landmarks`. */
   address: string;
-  /** For a route that only passes people on. */
+  /** The buttons that lead on from there, for what no address opens. */
+  presses?: (string | RegExp)[];
+  /** Where it ends, if that is not its address. */
   leadsTo?: string;
 }
 
-type Addresses = Record<string, string | Pick<Stop, 'address' | 'leadsTo'>>;
+type Addresses = Record<string, string | Omit<Stop, 'name' | 'as'>>;
 
 function tabs(name: string, address: string, names: string[]): Addresses {
   const joiner = address.includes('?') ? '&' : '?';
@@ -58,7 +60,7 @@ const participant: Addresses = {
   'viewer-in-person': '/items/{workshop}?course={course}',
   'viewer-recording': '/items/{recording}?course={course}',
   room: '/sessions/{live}/room',
-  'homework-open': '/assessments/{openHomework}',
+  'homework-set': '/assessments/{openHomework}',
   'homework-marked': '/assessments/{homework}',
   'exam-open': '/assessments/{openExam}',
   'attempt-homework': '/submissions/{homeworkAttempt}',
@@ -69,13 +71,21 @@ const participant: Addresses = {
   'not-found': '/nowhere',
 };
 
+const BUY = /^(Buy|Continue)/;
+const checkout = {
+  address: '/courses/{courseOnSale}',
+  presses: [BUY],
+  leadsTo: '/courses/{courseOnSale}/checkout',
+};
+
 const graduate: Addresses = {
   'my-certificates': '/my-certificates',
   certificate: {
     address: '/courses/{pastCourse}/certificate',
     leadsTo: '/certificates/{certificate}',
   },
-  checkout: '/courses/{courseOnSale}/checkout',
+  checkout,
+  'checkout-card': { ...checkout, presses: [BUY, 'Pay by card'] },
 };
 
 const trainer: Addresses = {
@@ -99,7 +109,7 @@ const trainer: Addresses = {
   'video-edit': '/materials/{video}/edit',
   'homework-new': '/courses/{course}/assessments/new',
   'homework-edit': '/assessments/{homework}/edit',
-  'exam-edit': '/assessments/{exam}/edit',
+  'exam-edit': { address: '/assessments/{exam}/edit', presses: [/In a tidy table.*point/] },
   'survey-edit': '/assessments/{survey}/edit',
   roster: '/assessments/{homework}/roster',
   ...tabs('grading', '/grading', ['waiting', 'comments', 'held', 'released']),

@@ -1,4 +1,5 @@
 import { expect, type Page, type Request } from '@playwright/test';
+import { button } from './controls.ts';
 import { EMAILS, type Demo, type Guest } from './demo.ts';
 import { PASSWORD } from './fixtures.ts';
 import { fillIn, type Stop } from './tour.ts';
@@ -7,16 +8,22 @@ const underWay = new WeakMap<Page, Set<Request>>();
 const signedInAs = new WeakMap<Page, Guest>();
 
 /** No spinner turns, nothing slides, and the heading, fonts and pictures are there. */
-const IS_STILL = `(async () => {
+async function isStill(): Promise<boolean> {
   await document.fonts.ready;
   await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-  const shown = (selector) => [...document.querySelectorAll(selector)].filter((element) =>
-    element.checkVisibility() && !element.closest('[aria-hidden=true]'));
-  return shown('h1, [aria-modal=true]').length > 0
-    && shown('[role=progressbar]:not([aria-valuenow])').length === 0
-    && shown('img:not([loading=lazy])').every((image) => image.complete)
-    && document.getAnimations().every(({ playState }) => playState !== 'running');
-})()`;
+  const shown = <Kind extends Element>(selector: string) =>
+    [...document.querySelectorAll<Kind>(selector)].filter(
+      (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'),
+    );
+  const sheets = shown('[aria-modal=true] h2');
+  return (
+    shown('h1').length > 0 &&
+    shown('[role=progressbar]:not([aria-valuenow])').length === 0 &&
+    shown<HTMLImageElement>('img:not([loading=lazy])').every((image) => image.complete) &&
+    sheets.every((title) => !title.closest('[style*="opacity: 0"]')) &&
+    document.getAnimations().every(({ playState }) => playState !== 'running')
+  );
+}
 
 function callsOf(page: Page): Set<Request> {
   const known = underWay.get(page);
@@ -34,7 +41,7 @@ function callsOf(page: Page): Set<Request> {
 /** Waits until the screen has its data and has drawn it. Use it after a resize or a tap, too. */
 export async function settle(page: Page): Promise<void> {
   const calls = callsOf(page);
-  const isQuiet = async () => calls.size === 0 && (await page.evaluate<boolean>(IS_STILL));
+  const isQuiet = async () => calls.size === 0 && (await page.evaluate(isStill));
   // Twice, since one reply often leads to the next request.
   const hasLoaded = async () => (await isQuiet()) && (await isQuiet()) && calls.size === 0;
   await expect.poll(hasLoaded, { message: `${page.url()} loads`, intervals: [30] }).toBe(true);
@@ -65,6 +72,8 @@ export async function visit(page: Page, demo: Demo, stop: Omit<Stop, 'name'>): P
   calls.clear();
   await page.waitForLoadState();
   const { pathname } = urlOf(stop.leadsTo ?? stop.address);
-  await expect(page).toHaveURL((url) => url.pathname === pathname);
   await settle(page);
+  for (const name of stop.presses ?? []) await button(page, name).first().click();
+  await expect(page).toHaveURL((url) => url.pathname === pathname);
+  if (stop.presses ?? stop.leadsTo) await settle(page);
 }
