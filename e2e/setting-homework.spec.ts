@@ -214,3 +214,33 @@ test('an error unfolds its field, and a new key offers the regrade', async ({
   await button(page, 'Review the regrade').click();
   await expect(page).toHaveURL(new RegExp(`/assessments/${exam.id}/roster`));
 });
+
+test('a half-written exam outlasts a reload, until it is saved', async ({
+  page,
+  school: { admin },
+  openAs,
+}) => {
+  const course = await publishCourse(admin);
+  const address = newAssessmentAddress(course.id, 'exam');
+  await openAs(admin, address);
+  await fill(page, { Title: 'Final exam' });
+  await button(page, 'Add a question').click();
+  await page.getByRole('dialog').getByText('Single choice', { exact: true }).click();
+  await fill(page, { Question: 'Which resists outliers?', 'Option A': 'The median' });
+
+  page.once('dialog', (question) => void question.accept());
+  await page.reload();
+  await expect(page.getByText('Your unsaved changes are back')).toBeVisible();
+  await button(page, /Which resists outliers/).click();
+  await fill(page, { 'Option B': 'The mean' });
+  await page.getByRole('radio', { name: 'Option A is right' }).click();
+  const id = await saveAssessment(page, 'Open exam');
+  expect(await read(admin, id)).toMatchObject({
+    title: 'Final exam',
+    questions: [{ options: ['The median', 'The mean'], correct: [0] }],
+  });
+
+  await page.goto(address);
+  await expect(page.getByText('No questions yet')).toBeVisible();
+  await expect(page.getByText('Your unsaved changes are back')).toBeHidden();
+});

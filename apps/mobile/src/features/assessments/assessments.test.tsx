@@ -1,6 +1,9 @@
 import { contract } from '@lectern/core/contract';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { router } from 'expo-router';
+import { hasKeptEdits } from '@/platform/autosave/kept-edits';
+import { keptValue } from '@/platform/autosave/kept-value';
 import { problem, serve } from '@/testing/fake-server';
 import { press, type, waitSeconds } from '@/testing/gestures';
 import { makeMe } from '@/testing/members';
@@ -16,6 +19,8 @@ jest.mock('expo-file-system', () => ({
     text = async () => 'Ice floats. {T}\n\nPi? {#3.14}';
   },
 }));
+
+const trainer = makeMe('trainer');
 
 async function openEditor(fields = {}) {
   const questions = ['One?', 'Two?', 'Three?'].map((prompt, order) => ({
@@ -39,7 +44,7 @@ async function openEditor(fields = {}) {
   };
   serve(contract.assessments.get, saved);
   const updates = serve(contract.assessments.update, saved);
-  await renderApp('/assessments/h1/edit', makeMe('trainer'));
+  await renderApp('/assessments/h1/edit', trainer);
   return updates;
 }
 
@@ -54,7 +59,7 @@ test('a file on the phone is imported, and an error shows beside its field', asy
     assets: [{ uri: 'file:///q.txt', name: 'q.txt', size: 30 }],
   });
   const created = serve(contract.assessments.create, { id: 'e1', questions: [], attemptCount: 0 });
-  await renderApp('/courses/c1/assessments/new?kind=exam', makeMe('trainer'));
+  await renderApp('/courses/c1/assessments/new?kind=exam', trainer);
 
   fireEvent.press(await screen.findByText('Import'));
   await press('Choose a file');
@@ -117,6 +122,61 @@ test('a draft whose closing date has passed is not said to have opened', async (
   serve(contract.assessments.update, { status: 'closed', questions: [], attemptCount: 0 });
   await press('Set homework');
   expect(await screen.findByText('Saved and closed')).toBeOnTheScreen();
+});
+
+test('closing an exam that people have started asks first', async () => {
+  const updates = await openEditor({ kind: 'exam', attemptCount: 2 });
+  await choose('More actions', 'Close now');
+  expect(await screen.findByText('Close it now?')).toBeOnTheScreen();
+  expect(updates).toEqual([]);
+  await press('Close now');
+  await waitFor(() => expect(updates).toMatchObject([{ input: { status: 'closed' } }]));
+});
+
+describe('unsaved work', () => {
+  async function typeAndRestart(fields = {}) {
+    await openEditor();
+    await type('Title', 'Joins');
+    await waitSeconds(1);
+    cleanup();
+    const updates = await openEditor(fields);
+    await screen.findByText('Your unsaved changes are back');
+    return updates;
+  }
+
+  test('comes back after a restart, and is saved against what it replaced', async () => {
+    const updates = await typeAndRestart({ title: 'By a colleague' });
+    await press('Save');
+    await waitSeconds(1);
+    expect(updates[0].input).toEqual({ title: 'Joins', base: { title: 'Tables' } });
+    expect(await hasKeptEdits(trainer)).toBe(false);
+  });
+
+  test.each([
+    ['from its notice', () => press('Discard them')],
+    ['on leaving', () => act(() => router.replace('/courses'))],
+  ])('leaves the device when it is discarded %s', async (_where, leave) => {
+    await typeAndRestart();
+    await leave();
+    await press('Discard');
+    await waitSeconds(1);
+    expect(screen.queryByDisplayValue('Joins')).toBeNull();
+    expect(await hasKeptEdits(trainer)).toBe(false);
+  });
+
+  test('lets go of a file that the server has cleared meanwhile', async () => {
+    serve(contract.assets.describe, problem('not_found'));
+    await renderApp('/courses', trainer);
+    const attachments = [{ id: 'a1', name: 'data.csv', mediaType: 'text/csv', sizeBytes: 3 }];
+    keptValue(trainer.member.id, 'assessment.c1.exam').write({
+      typed: { title: 'Final', attachments },
+    });
+
+    act(() => router.push('/courses/c1/assessments/new?kind=exam'));
+    expect(await screen.findByText(/^1 file was no longer there/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Final');
+    expect(screen.queryByText('data.csv')).toBeNull();
+  });
 });
 
 test("a survey's menu leads to its answers", async () => {

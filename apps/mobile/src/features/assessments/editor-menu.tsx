@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenuButton } from '@/ui/action-menu';
+import { useConfirm } from '@/ui/overlay-provider';
 import type { Editor } from './use-editor';
 
 interface Props {
@@ -13,8 +14,21 @@ interface Props {
 
 export function EditorMenu({ saved, save, onDelete }: Props): ReactNode {
   const { t } = useTranslation();
+  const confirm = useConfirm();
   const { id, courseId, title, kind, status, isFeedback, attemptCount } = saved;
   const ifStarted = attemptCount > 0 && { disabled: true, detail: t('assessments.menu.started') };
+
+  async function close(): Promise<void> {
+    const endsAttempts = attemptCount > 0 && (kind === 'exam' || saved.timeLimitMin !== null);
+    const question = {
+      title: t('assessments.menu.closeTitle'),
+      message: t('assessments.menu.closeMessage'),
+      confirmLabel: t('assessments.menu.close'),
+      destructive: true,
+    };
+    if (!endsAttempts || (await confirm(question))) save('closed');
+  }
+
   return (
     <ActionMenuButton
       label={t('assessments.menu.label')}
@@ -36,7 +50,7 @@ export function EditorMenu({ saved, save, onDelete }: Props): ReactNode {
           icon: 'lock-closed-outline',
           label: t('assessments.menu.close'),
           detail: t('assessments.menu.closeDetail'),
-          onPress: () => save('closed'),
+          onPress: () => void close(),
         },
         status === 'closed' && {
           icon: 'lock-open-outline',

@@ -19,7 +19,7 @@ import { sizes } from '@/ui/theme';
 import { useIsWide } from '@/ui/use-is-wide';
 import { Basics } from './basics';
 import { EditorMenu } from './editor-menu';
-import { ConflictNotices, StartedNotice } from './notices';
+import { ConflictNotices, RestoredNotice, StartedNotice } from './notices';
 import { Panes } from './panes';
 import { PreviewSheet } from './preview-sheet';
 import { QuestionList } from './questions/question-list';
@@ -56,9 +56,9 @@ export function EditorScreen(subject: Subject): ReactNode {
     form.setValue('attachments', [...form.getValues('attachments'), file], { shouldDirty: true }),
   );
   const [previewed, setPreviewed] = useState<Values | null>(null);
-  const remove = useRemoval(courseId);
+  const remove = useRemoval(editor);
   const awaitsFiles = attaching.items.length + questions.images.items.length > 0;
-  useLeaveGuard((form.unsaved || awaitsFiles) && !remove.busy);
+  useLeaveGuard((form.unsaved || awaitsFiles) && !remove.busy, editor.kept.forget);
 
   const save: Editor['save'] = (status) =>
     awaitsFiles ? toast(t('assessments.uploading')) : editor.save(status);
@@ -86,7 +86,11 @@ export function EditorScreen(subject: Subject): ReactNode {
         <Panes
           basics={
             <>
-              {conflict && <ConflictNotices editor={editor} conflict={conflict} />}
+              {conflict ? (
+                <ConflictNotices editor={editor} conflict={conflict} />
+              ) : (
+                <RestoredNotice editor={editor} />
+              )}
               <Basics editor={editor} uploads={attaching} />
             </>
           }
@@ -107,12 +111,13 @@ export function EditorScreen(subject: Subject): ReactNode {
 }
 
 /** Deleting asks nothing, because it can be undone. */
-function useRemoval(courseId: string): ReturnType<typeof useAction<StaffAssessment>> {
+function useRemoval({ courseId, kept }: Editor): ReturnType<typeof useAction<StaffAssessment>> {
   const { t } = useTranslation();
   const toast = useToast();
   const restore = useAction(api.syllabus.restoreItem, { confirmation: t('syllabus.restored') });
   return useAction(async ({ id, title }: StaffAssessment) => {
     await api.syllabus.removeItem({ id });
+    kept.forget();
     toast(t('syllabus.deleted', { title }), {
       action: { label: t('common.undo'), onPress: () => void restore.run({ id }) },
     });

@@ -11,6 +11,7 @@ import { goBack } from '@/ui/screen-header';
 import { listErrors } from './field-errors';
 import { changedFields, mergeEdits, pickFields, type SingleField } from './merge';
 import type { Spot } from './spotlight';
+import { useKeptWork, type KeptWork } from './use-kept-work';
 import {
   asAsked,
   fieldNames,
@@ -46,6 +47,7 @@ export interface Editor extends Subject {
   /** Set once a colleague's newer edit has been merged in. */
   conflict: Conflict | null;
   settle: (name: SingleField) => void;
+  kept: KeptWork;
 }
 
 /** The first of these paths in the order of the form. */
@@ -88,6 +90,7 @@ export function useEditor(subject: Subject): Editor {
   }
 
   async function leaveWith(result: StaffAssessment): Promise<void> {
+    kept.forget();
     const status = wantedStatus.current;
     const before = base.current?.questions ?? [];
     const mayRegrade =
@@ -113,6 +116,7 @@ export function useEditor(subject: Subject): Editor {
     onSuccess: (result) => void leaveWith(result),
     onError: (failure) => explain(failure),
   });
+  const kept = useKeptWork(subject, form, base);
 
   async function takeInColleague(started: StaffAssessment): Promise<void> {
     const latest = await api.assessments.get({ id: started.id });
@@ -144,15 +148,16 @@ export function useEditor(subject: Subject): Editor {
   }
 
   // The editor may open on cached data. Until something is typed, it follows the server.
-  const { reset, unsaved, busy } = form;
+  const { reset, getValues, busy } = form;
   const lastSeen = useRef(saved);
   useEffect(() => {
     if (!saved || saved === lastSeen.current) return;
     lastSeen.current = saved;
-    if (unsaved || busy) return;
+    const isEdited = base.current && changedFields(valuesOf(base.current), getValues()).length > 0;
+    if (isEdited || busy) return;
     base.current = saved;
     reset(valuesOf(saved));
-  }, [saved, unsaved, busy, reset]);
+  }, [saved, busy, reset, getValues]);
 
   return {
     ...subject,
@@ -160,6 +165,7 @@ export function useEditor(subject: Subject): Editor {
     spot,
     show,
     conflict,
+    kept,
     save(status) {
       if (conflict?.clashes.length) return show('conflict');
       if (busy) return;

@@ -13,6 +13,8 @@ export const assessments = {
     answers: 'See the answers',
     close: 'Close now',
     closeDetail: 'Saves, and takes no more answers',
+    closeTitle: 'Close it now?',
+    closeMessage: 'Every attempt in progress is handed in as it stands, even if you reopen later.',
     reopen: 'Reopen',
     reopenDetail: 'Saves, and takes answers again',
     toDraft: 'Back to draft',
@@ -29,6 +31,13 @@ export const assessments = {
       'Saved. You changed how questions are scored, and earlier attempts still have their old scores. You will see whose score changes before anything does.',
     review: 'Review the regrade',
     later: 'Not now',
+  },
+  restored: {
+    title: 'Your unsaved changes are back',
+    detail_zero: 'They are only on this device until you save.',
+    detail_one: '{{count}} file was no longer there. Add it again, then save.',
+    detail_other: '{{count}} files were no longer there. Add them again, then save.',
+    discard: 'Discard them',
   },
   conflict: {
     merged: 'A colleague changed this meanwhile',

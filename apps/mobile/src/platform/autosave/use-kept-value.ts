@@ -1,22 +1,16 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
-import { currentCaller } from '../api/caller';
 import { reportCrash } from '../crash-reports';
 import { useMe } from '../sign-in';
-import { editsKey } from './kept-edits';
+import { keptValue } from './kept-value';
 
 type Update<Value> = (kept: Value | undefined) => Value | undefined;
 
-/**
- * State that outlasts its screen and a restart, until it is set to undefined. Signing out warns of
- * it, and then wipes it. Mount it afresh for another name.
- */
+/** A `keptValue` as state, until it is set to undefined. Mount it afresh for another name. */
 export function useKeptValue<Value>(
   name: string,
 ): [Value | undefined, (update: Update<Value>) => void] {
   const memberId = useMe().member.id;
-  const key = editsKey(memberId, name);
   const [value, setValue] = useState<Value>();
   const latest = useRef<Value>(undefined);
 
@@ -24,25 +18,19 @@ export function useKeptValue<Value>(
   useFocusEffect(
     useCallback(() => {
       const before = latest.current;
-      AsyncStorage.getItem(key).then((json) => {
+      const reading = keptValue<Value>(memberId, name).read();
+      reading.then((kept) => {
         if (latest.current !== before) return;
-        latest.current = json ? (JSON.parse(json) as Value) : undefined;
-        setValue(latest.current);
+        latest.current = kept;
+        setValue(kept);
       }, reportCrash);
-    }, [key]),
+    }, [memberId, name]),
   );
 
   function change(update: Update<Value>): void {
-    // A reply that lands after a sign-out must not put back what the sign-out has wiped.
-    if (currentCaller().memberId !== memberId) return;
-    const next = update(latest.current);
-    latest.current = next;
-    setValue(next);
-    const stored =
-      next === undefined
-        ? AsyncStorage.removeItem(key)
-        : AsyncStorage.setItem(key, JSON.stringify(next));
-    stored.catch(reportCrash);
+    latest.current = update(latest.current);
+    setValue(latest.current);
+    keptValue<Value>(memberId, name).write(latest.current);
   }
 
   return [value, change];
