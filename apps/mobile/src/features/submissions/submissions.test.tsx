@@ -170,10 +170,17 @@ test('a result shows a score that agrees with its verdict, the key and the threa
   expect(await screen.findByText(body)).toBeVisible();
 });
 
-test('a started exam says in the list that its clock is running', async () => {
-  serve(assessments.mine, { items: [makeAssignment({ standing: 'draft', timeLimitMin: 30 })] });
+test('a started exam leads the list with its clock running, and what can wait ends it', async () => {
+  const items = [
+    makeAssignment({ id: 'a', title: 'Work: feedback', standing: 'upcoming' }),
+    makeAssignment({ id: 'b', title: 'Work: essay' }),
+    makeAssignment({ id: 'c', title: 'Work: exam', standing: 'draft', timeLimitMin: 30 }),
+  ];
+  serve(assessments.mine, { items });
   await renderApp('/homework', mina);
   expect(await screen.findByText('Clock running')).toBeVisible();
+  const titles = screen.getAllByText(/^Work: /).map(({ props }) => props.children);
+  expect(titles).toEqual(['Work: exam', 'Work: essay', 'Work: feedback']);
 });
 
 test('closed work is missing but no longer to do, and says why it cannot start', async () => {

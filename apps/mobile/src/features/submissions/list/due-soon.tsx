@@ -4,20 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { api } from '@/platform/api';
 import { useApiQuery } from '@/platform/queries';
 import { Section } from '@/ui/section';
-import { matches, type MyWork } from './filters';
+import { byUrgency, canWait, matches, type MyWork } from './filters';
 import { WorkRow } from './work-row';
 
 const SHOWN = 4;
 
-/** The most pressing work, soonest first. What is neither open nor dated can wait. */
+/** The most pressing work. */
 export function useDueSoon(now: Date): MyWork[] {
   const { data } = useApiQuery(api.assessments.mine);
-  const canWait = ({ standing, dueAt, closesAt }: MyWork): boolean =>
-    standing === 'upcoming' && !dueAt && !closesAt;
   const due = data?.items.filter((work) => matches('open', work, now) && !canWait(work)) ?? [];
   // A backlog must not push out what can still be done in time.
   const backlog = due.filter((work) => work.standing === 'missing').slice(0, -1);
-  return due.filter((work) => !backlog.includes(work)).slice(0, SHOWN);
+  return byUrgency(due.filter((work) => !backlog.includes(work))).slice(0, SHOWN);
 }
 
 export function DueSoon({ items }: { items: MyWork[] }): ReactNode {

@@ -20,3 +20,18 @@ export function matches(filter: Filter, { standing, closesAt }: MyWork, now: Dat
   if (!standing || !STANDINGS[filter].includes(standing)) return false;
   return !(filter === 'open' && standing === 'missing' && isPastDeadline(closesAt, now));
 }
+
+/** It is neither open nor dated. */
+export function canWait({ standing, dueAt, closesAt }: MyWork): boolean {
+  return standing === 'upcoming' && !dueAt && !closesAt;
+}
+
+function rankOf(work: MyWork): number {
+  if (work.standing === 'draft' && work.timeLimitMin) return 0;
+  return canWait(work) ? 2 : 1;
+}
+
+/** A running clock comes first, and what can wait last. The rest keep their order. */
+export function byUrgency(items: MyWork[]): MyWork[] {
+  return [...items].sort((one, other) => rankOf(one) - rankOf(other));
+}

@@ -7,12 +7,12 @@ import { isOnline } from '@/platform/network';
 import { useApiQuery } from '@/platform/queries';
 import { QueryView } from '@/platform/query-view';
 import { ActionMenu } from '@/ui/action-menu';
-import { ChipGroup } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
 import { ListScreen } from '@/ui/list-screen';
+import { TabStrip } from '@/ui/tab-strip';
 import { MINUTE_TICK_MS } from '../deadline';
-import { FILTERS, matches, type Filter, type MyWork } from './filters';
+import { byUrgency, FILTERS, matches, type Filter, type MyWork } from './filters';
 import { WorkRow } from './work-row';
 
 export function HomeworkScreen(): ReactNode {
@@ -27,8 +27,8 @@ export function HomeworkScreen(): ReactNode {
   const courseTitle = courses.get(courseId ?? '');
   const inCourse = courseTitle ? all.filter((work) => work.courseId === courseId) : all;
   const under = (which: Filter): MyWork[] => inCourse.filter((work) => matches(which, work, now));
-  // What is still to do comes soonest first, and what is past latest first.
-  const items = filter === 'open' ? under(filter) : under(filter).reverse();
+  // What is still to do comes most pressing first, and what is past latest first.
+  const items = filter === 'open' ? byUrgency(under(filter)) : under(filter).reverse();
 
   return (
     <ListScreen
@@ -36,8 +36,7 @@ export function HomeworkScreen(): ReactNode {
       subtitle={courseTitle ?? t('submissions.list.allCourses')}
       actions={courses.size > 1 && <CourseFilter courses={courses} onChoose={setCourseId} />}
       toolbar={
-        <ChipGroup<Filter>
-          tabs
+        <TabStrip<Filter>
           label={t('submissions.list.show')}
           value={filter}
           onChange={setFilter}
