@@ -2,7 +2,7 @@ import { fromWallClock, toWallClock, type WallClock } from '@lectern/core/rules/
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DateInput, TimeInput } from '@/ui/date-field';
 import { Field, type FieldProps } from '@/ui/field';
 import { Inline } from '@/ui/layout';
@@ -20,6 +20,9 @@ type Props = FieldProps & {
   /** Offers a button that empties it. */
   nullable?: boolean;
 };
+
+/** With less room than this, the time goes under the day. */
+const LEAST_WIDTH = { day: 150, time: 130 };
 
 const BLANK: WallClock = { day: '', time: '' };
 
@@ -50,6 +53,7 @@ function InstantInput({
   const { t } = useTranslation();
   const { timeZone } = useMe().institution;
   const zoneHint = useZoneHint();
+  const { fontScale } = useWindowDimensions();
   const [typed, setTyped] = useState(BLANK);
   const given = value ? toWallClock(value, timeZone) : BLANK;
   // What was typed stays as it is until the value is changed from outside.
@@ -62,8 +66,8 @@ function InstantInput({
 
   return (
     <Field hint={hint ? `${hint} ${zoneHint}` : zoneHint} error={error} grow={grow}>
-      <Inline align="flex-end">
-        <View style={styles.day}>
+      <Inline wrap align="flex-end">
+        <View style={[styles.day, { flexBasis: LEAST_WIDTH.day * fontScale }]}>
           <DateInput
             label={label}
             value={shown.day}
@@ -74,7 +78,7 @@ function InstantInput({
             }
           />
         </View>
-        <View style={styles.time}>
+        <View style={[styles.time, { flexBasis: LEAST_WIDTH.time * fontScale }]}>
           <TimeInput
             label={timeLabel ?? t('platform.timeOf', { label })}
             value={shown.time}
@@ -97,6 +101,6 @@ export function InstantField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  day: { flex: 4 },
-  time: { flex: 3 },
+  day: { flexGrow: 4, flexShrink: 1 },
+  time: { flexGrow: 3, flexShrink: 1 },
 });

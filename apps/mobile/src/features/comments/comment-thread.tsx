@@ -3,6 +3,7 @@ import type { Comment } from '@lectern/core/contract/comments';
 import { isStaff } from '@lectern/core/contract/route';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAction } from '@/platform/actions';
 import { api, errorText } from '@/platform/api';
 import { useKeptValue } from '@/platform/autosave/use-kept-value';
@@ -66,7 +67,9 @@ function CommentCard({ comment }: { comment: Comment }): ReactNode {
         <Avatar name={comment.authorName} size={32} />
         <Stack grow gap="xs">
           <Inline wrap gap="sm">
-            <Text variant="strong">{isMine ? t('comments.you') : comment.authorName}</Text>
+            <Text variant="strong" style={styles.author}>
+              {isMine ? t('comments.you') : comment.authorName}
+            </Text>
             <Text variant="detail">{format.dateTime(comment.createdAt)}</Text>
           </Inline>
           <Text selectable>{comment.body}</Text>
@@ -107,7 +110,7 @@ function Composer(props: { submissionId: string; unansweredId?: string }): React
         value={body}
         onChange={(typed) => setBody(() => typed || undefined)}
       />
-      <Inline justify="flex-end">
+      <Inline wrap justify="flex-end">
         {unansweredId && (
           <Button
             variant="link"
@@ -130,3 +133,5 @@ function Composer(props: { submissionId: string; unansweredId?: string }): React
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ author: { maxWidth: '100%' } });

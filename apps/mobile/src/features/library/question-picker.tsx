@@ -7,6 +7,7 @@ import { api } from '@/platform/api';
 import { usePagedQuery } from '@/platform/queries';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { excerpt } from '@/ui/excerpt';
 import { Icon } from '@/ui/icon';
 import { Inline, Stack } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -121,16 +122,13 @@ function GroupHeading(props: { found: FoundQuestion; onPickAll: () => void }): R
   );
 }
 
-const LONGEST_EXCERPT = 140;
-
 function FoundRow(props: {
   question: Question;
   isPicked: boolean;
   onPress: () => void;
 }): ReactNode {
   const { question, isPicked, onPress } = props;
-  const { prompt } = question;
-  const title = prompt.length > LONGEST_EXCERPT ? `${prompt.slice(0, LONGEST_EXCERPT)}…` : prompt;
+  const title = excerpt(question.prompt);
   return (
     <Touchable role="checkbox" aria-label={title} aria-checked={isPicked} onPress={onPress}>
       <ListRow

@@ -138,7 +138,7 @@ function Outcome({
   return (
     <Stack>
       <Inline justify="space-between">
-        <Inline gap="sm">
+        <Inline grow wrap gap="sm">
           <Badge label={t(`assessments.import.formats.${format}`)} />
           <Badge tone="good" label={t('assessments.import.ready', { count: ready.length })} />
           {badCount > 0 && (

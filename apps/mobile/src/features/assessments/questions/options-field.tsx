@@ -81,6 +81,8 @@ export function OptionsField({ control, path, isMulti, hasKey }: Props): ReactNo
                   )}
                   <TextInput
                     grow
+                    multiline
+                    style={styles.option}
                     label=""
                     aria-label={t('assessments.question.option', { letter })}
                     placeholder={t('assessments.question.option', { letter })}
@@ -144,5 +146,6 @@ function KeyMark({ label, isMulti, isRight, onPress }: MarkProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  option: { minHeight: sizes.control - 2 },
   mark: { width: sizes.tap, height: sizes.control, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommentThread } from '@/features/comments/comment-thread';
@@ -8,6 +7,7 @@ import { QueryScreen, QueryView } from '@/platform/query-view';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
+import { goBack } from '@/ui/screen-header';
 import { Marking } from './marking';
 import { useRound, type Round } from './use-round';
 
@@ -40,7 +40,6 @@ function HandIn({ id, round }: { id: string; round: Round }): ReactNode {
 
 function RoundOver({ round: { queue, counts, revisitSkipped } }: { round: Round }): ReactNode {
   const { t } = useTranslation();
-  const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/grading'));
   const ending =
     counts.skipped > 0 ? (
       <EmptyState
@@ -54,7 +53,7 @@ function RoundOver({ round: { queue, counts, revisitSkipped } }: { round: Round 
         icon="checkmark-done-outline"
         title={t('grading.marking.done')}
         message={t('grading.marking.doneMessage', { count: counts.done })}
-        action={{ label: t('grading.marking.finish'), onPress: goBack }}
+        action={{ label: t('grading.marking.finish'), onPress: () => goBack('/grading') }}
       />
     );
   // The end of a page is not the end of the queue.

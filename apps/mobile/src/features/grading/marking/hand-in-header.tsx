@@ -1,6 +1,7 @@
 import type { StaffSubmission } from '@lectern/core/contract/submissions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { attemptStanding } from '@/features/submissions/labels';
 import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
 import { useFormat } from '@/platform/format';
@@ -34,7 +35,7 @@ export function HandInHeader({ submission }: { submission: StaffSubmission }): R
           handInLabel(submission, format),
           attempt > 1 && t('grading.attempt', { number: attempt }),
         )}
-        badge={<HandInBadge attempt={submission} />}
+        badge={attemptStanding(submission) !== 'handedIn' && <HandInBadge attempt={submission} />}
       />
       {returnedAt && (
         <Notice

@@ -1,6 +1,7 @@
 import type { Rubric } from '@lectern/core/contract/questions';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { levelLabel } from '@/features/submissions/labels';
 import { useFormat } from '@/platform/format';
 import { Field } from '@/ui/field';
@@ -48,7 +49,9 @@ export function RubricPicker({
           return (
             <Stack key={criterion} gap="xs">
               <Inline wrap gap="sm">
-                <Text variant="cardTitle">{title}</Text>
+                <Text variant="cardTitle" style={styles.title}>
+                  {title}
+                </Text>
                 {showsKeys && criterion === keyedCriterion && (
                   <KeyCap name={`1–${Math.min(9, levels.length)}`} />
                 )}
@@ -75,3 +78,5 @@ export function RubricPicker({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ title: { maxWidth: '100%' } });

@@ -11,6 +11,7 @@ import { QueryListScreen } from '@/platform/query-list-screen';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { excerpt } from '@/ui/excerpt';
 import { IconButton } from '@/ui/icon-button';
 import { joinDetails } from '@/ui/join-details';
 import { ListRow } from '@/ui/list-row';
@@ -81,7 +82,7 @@ export function QueueScreen(): ReactNode {
           <ListRow
             leading={<Avatar name={comment.authorName} />}
             title={joinDetails(comment.authorName, comment.title)}
-            detail={comment.body}
+            detail={excerpt(comment.body)}
             onPress={() => router.push(`/grading/${comment.submissionId}?comments=1`)}
           />
         )}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
 import { Button } from '@/ui/button';
+import { excerpt } from '@/ui/excerpt';
 import { Inline } from '@/ui/layout';
 import { useToast } from '@/ui/overlay-provider';
 import { PickerSheet } from '@/ui/picker-sheet';
@@ -28,11 +29,11 @@ export function GradeButtons({ assessment }: { assessment: StaffAssessment }): R
 
   const questions = assessment.questions.flatMap(({ id, type, prompt, points }, index) => {
     const label = t('submissions.question.number', { number: index + 1 });
-    return points > 0 && !isChoice(type) ? { value: id, label, detail: prompt } : [];
+    return points > 0 && !isChoice(type) ? { value: id, label, detail: excerpt(prompt) } : [];
   });
 
   return (
-    <Inline justify="flex-end">
+    <Inline wrap justify="flex-end">
       {questions.length > 1 && (
         <Button
           variant="secondary"

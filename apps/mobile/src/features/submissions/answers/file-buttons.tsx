@@ -27,7 +27,7 @@ export function FileButtons({ onPick }: { onPick?: (source: FileSource) => void 
   return (
     <Stack gap="sm">
       {buttonFor('camera')}
-      <Inline gap="sm">
+      <Inline wrap gap="sm">
         {buttonFor('library')}
         {buttonFor('documents')}
       </Inline>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/ui/icon';
+import { Inline } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { colors, radius, sizes, space } from '@/ui/theme';
 import { useTheme } from '@/ui/theme-provider';
@@ -26,8 +27,10 @@ export function OptionRow({ label, isMulti, isPicked, badge }: Props): ReactNode
       <View aria-hidden>
         <Icon name={mark} size={22} tone={isPicked ? 'primary' : 'muted'} />
       </View>
-      <Text style={styles.label}>{label}</Text>
-      {badge}
+      <Inline grow wrap gap="xs">
+        <Text style={styles.label}>{label}</Text>
+        {badge}
+      </Inline>
     </View>
   );
 }
@@ -44,5 +47,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.inner,
     backgroundColor: colors.page,
   },
-  label: { flex: 1 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 0 },
 });

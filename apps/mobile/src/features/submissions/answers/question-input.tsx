@@ -14,6 +14,7 @@ import { InputBox } from '@/ui/input-box';
 import { Stack } from '@/ui/layout';
 import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { FileButtons } from './file-buttons';
 import { OptionRow } from './option-row';
@@ -123,6 +124,7 @@ function Rating({ question, value, onChange, disabled }: Props): ReactNode {
         disabled={disabled}
         value={typeof value === 'number' ? value : null}
         onChange={onChange}
+        style={styles.scale}
       />
       <Text variant="detail">{t('submissions.question.ratingScale')}</Text>
     </>
@@ -131,6 +133,8 @@ function Rating({ question, value, onChange, disabled }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   essay: { minHeight: 160 },
+  // All five then fit one line of a 320-wide phone.
+  scale: { columnGap: space.xs },
   clear: { alignSelf: 'flex-end' },
   locked: { opacity: 0.6 },
 });

@@ -28,7 +28,7 @@ export function QuestionPrompt({ question, number, mark }: Props): ReactNode {
   return (
     <Stack gap="sm">
       {Boolean(number ?? mark ?? worth) && (
-        <Inline justify="space-between">
+        <Inline wrap justify="space-between">
           {number ? (
             <Text variant="label">{t('submissions.question.number', { number })}</Text>
           ) : null}
