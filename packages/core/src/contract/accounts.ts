@@ -60,6 +60,10 @@ export const accountProblems = {
   code_not_sent: [503, 'The code could not be sent. Try again in a moment.'],
 } as const satisfies Problems;
 
+/** The members that the account was, so that a device can wipe what it kept for them. */
+const deleted = z.object({ memberIds: z.array(id) });
+export type Deleted = z.output<typeof deleted>;
+
 export const accounts = {
   register: {
     method: 'POST',
@@ -229,6 +233,7 @@ export const accounts = {
     summary: 'Delete my account without signing in, as someone deactivated everywhere has to',
     access: 'public',
     input: z.object({ email, password: typedPassword }),
+    output: deleted,
   },
   deleteByCode: {
     method: 'POST',
@@ -236,5 +241,6 @@ export const accounts = {
     summary: 'Delete my account without signing in, with a one-time code',
     access: 'public',
     input: z.object({ phone, code: oneTimeCode }),
+    output: deleted,
   },
 } as const satisfies Routes;

@@ -53,14 +53,14 @@ export function PasswordSheet({ onClose }: SheetProps): ReactNode {
 export function DeleteAccountSheet({ onClose }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { hasPassword, currentPassword } = useCurrentPassword();
-  const me = useMe();
+  const memberIds = useMe().memberships.map(({ memberId }) => memberId);
   const form = useApiForm({
     schema: contract.accounts.deleteAccount.input,
     defaultValues: { currentPassword },
     async submit(values) {
       await api.accounts.deleteAccount(values);
       await signOut();
-      await forgetDrafts(me).catch(reportCrash);
+      await forgetDrafts(memberIds).catch(reportCrash);
     },
     problemFields: { wrong_password: 'currentPassword' },
     confirmation: t('accounts.deletion.done'),

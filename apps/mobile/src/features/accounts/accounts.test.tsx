@@ -83,8 +83,10 @@ test('closing a sheet with unsaved input asks first', async () => {
 
 test('someone deactivated everywhere can delete their account from the sign-in screen', async () => {
   serve(contract.accounts.login, problem('deactivated'));
-  const deletions = serve(contract.accounts.deleteByPassword);
+  const deletions = serve(contract.accounts.deleteByPassword, { memberIds: [mina.member.id] });
   await renderApp('/sign-in');
+  const draft = storageKey('edit', 'try.essay', mina.member.id);
+  await AsyncStorage.setItem(draft, '{}');
 
   await type('E-mail', 'mina@example.com');
   await type('Password', 'a long password');
@@ -94,6 +96,7 @@ test('someone deactivated everywhere can delete their account from the sign-in s
   await press('Delete my account');
 
   expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
+  expect(await AsyncStorage.getItem(draft)).toBeNull();
   expect(deletions[0].input).toMatchObject({
     email: 'mina@example.com',
     password: 'a long password',

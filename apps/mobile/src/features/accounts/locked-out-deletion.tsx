@@ -1,15 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { forgetDrafts } from '@/features/submissions/drafts/forget';
 import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
+import { reportCrash } from '@/platform/crash-reports';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/overlay-provider';
 import type { Credentials } from './credentials';
 
-function deleteWith(credentials: Credentials): Promise<void> {
-  return credentials.way === 'email'
-    ? api.accounts.deleteByPassword(credentials)
-    : api.accounts.deleteByCode(credentials);
+async function deleteWith(credentials: Credentials): Promise<void> {
+  const { memberIds } =
+    credentials.way === 'email'
+      ? await api.accounts.deleteByPassword(credentials)
+      : await api.accounts.deleteByCode(credentials);
+  await forgetDrafts(memberIds).catch(reportCrash);
 }
 
 interface Props {

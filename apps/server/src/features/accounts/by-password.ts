@@ -1,4 +1,5 @@
 import type { Contract } from '@lectern/core/contract';
+import type { Deleted } from '@lectern/core/contract/accounts';
 import { eq } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import type { InputOf } from '../../platform/http/router.ts';
@@ -55,7 +56,7 @@ export async function register(
 }
 
 /** Runs a write as the user whose e-mail and password these are. */
-export async function withPassword<Result extends Claims | void>(
+export async function withPassword<Result extends Claims | Deleted>(
   outer: Context,
   once: Once,
   { email, password }: { email: string; password: string },

@@ -29,7 +29,9 @@ test('someone deactivated everywhere deletes their account with their password',
   expect(guess.code).toBe('wrong_credentials');
   expect((await refusal(accounts.login({ email, password: PASSWORD }))).code).toBe('deactivated');
 
-  await accounts.deleteByPassword({ email, password: PASSWORD });
+  expect(await accounts.deleteByPassword({ email, password: PASSWORD })).toEqual({
+    memberIds: [id],
+  });
   expect((await refusal(accounts.login({ email, password: PASSWORD }))).code).toBe(
     'wrong_credentials',
   );

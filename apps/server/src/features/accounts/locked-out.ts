@@ -1,4 +1,5 @@
 import type { Contract } from '@lectern/core/contract';
+import type { Deleted } from '@lectern/core/contract/accounts';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import type { InputOf } from '../../platform/http/router.ts';
@@ -17,14 +18,14 @@ export function deleteByPassword(
   outer: Context,
   once: Once,
   credentials: InputOf<Contract['accounts']['deleteByPassword']>,
-): Promise<void> {
+): Promise<Deleted> {
   return withPassword(outer, once, credentials, (context, user) => deleteAccount(context, user.id));
 }
 
 export async function deleteByCode(
   context: Context,
   { phone: typed, code }: InputOf<Contract['accounts']['deleteByCode']>,
-): Promise<void | Problem> {
+): Promise<Deleted | Problem> {
   const phone = readPhone(typed);
   const refusal = await spendCode(context, phone, 'sign-in', code);
   if (refusal) return refusal;

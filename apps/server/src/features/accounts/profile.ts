@@ -1,4 +1,5 @@
 import type { Contract } from '@lectern/core/contract';
+import type { Deleted } from '@lectern/core/contract/accounts';
 import { and, eq } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import type { InputOf, ResultOf } from '../../platform/http/router.ts';
@@ -50,9 +51,9 @@ export async function updateProfile(
   await setNotifications(context, caller, switches);
 }
 
-export async function deleteAccount(context: Context, userId: string): Promise<void> {
+export async function deleteAccount(context: Context, userId: string): Promise<Deleted> {
   const user = await lockOwnUser(context, userId);
-  await anonymiseMembers(context, userId);
+  const memberIds = await anonymiseMembers(context, userId);
   await forgetCommentsOf(context, userId);
   await forgetSavedCommentsOf(context, userId);
   await removeHolderName(context, userId);
@@ -62,4 +63,5 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
     .update(users)
     .set({ name: '', email: null, phone: null, passwordHash: null, deletedAt: context.clock.now() })
     .where(eq(users.id, userId));
+  return { memberIds };
 }

@@ -60,11 +60,12 @@ export async function copyIdentityToMembers({ db }: Context, user: User): Promis
   await db.update(members).set({ name, email, phone }).where(eq(members.userId, id));
 }
 
-/** The rows stay, without the person, so that payments and certificates keep their place. */
-export async function anonymiseMembers(context: Context, userId: string): Promise<void> {
+/** The rows stay, without the person, for payments and certificates to name. Gives their ids. */
+export async function anonymiseMembers(context: Context, userId: string): Promise<string[]> {
   const { db, clock } = context;
   const own = eq(members.userId, userId);
-  for (const member of await db.select().from(members).where(own).orderBy(members.institutionId)) {
+  const places = await db.select().from(members).where(own).orderBy(members.institutionId);
+  for (const member of places) {
     await lockInstitution(context, member.institutionId);
     const others = await countOthers(context, member);
     if (others.admins === 0 && others.people > 0) throw new Problem('last_admin');
@@ -85,4 +86,5 @@ export async function anonymiseMembers(context: Context, userId: string): Promis
       deletedAt: clock.now(),
     })
     .where(own);
+  return places.map(({ id }) => id);
 }

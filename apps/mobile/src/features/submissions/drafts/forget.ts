@@ -1,13 +1,12 @@
-import type { Me } from '@lectern/core/contract/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { removeShelved } from './file-shelf';
 import { storageKey } from './store';
 
 /** Unsent work waits for its member to sign in again, which a deleted account never will. */
-export async function forgetDrafts({ memberships }: Me): Promise<void> {
+export async function forgetDrafts(memberIds: string[]): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   const theirs = (kind: 'edit' | 'file'): string[] =>
-    memberships.flatMap(({ memberId }) =>
+    memberIds.flatMap((memberId) =>
       keys.filter((key) => key.startsWith(storageKey(kind, '', memberId))),
     );
   await Promise.all([
