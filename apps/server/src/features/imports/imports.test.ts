@@ -167,7 +167,7 @@ test('control characters in a name are a problem', async () => {
 });
 
 test('a local number needs a country', async () => {
-  const other = await foundSchool(server.url);
+  const other = await foundSchool(server.url, { timeZone: 'UTC' });
   expect((await preview(CLEAN, {}, other.admin)).rows[0].problem).toMatch(/country in Settings/);
 });
 

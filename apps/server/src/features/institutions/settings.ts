@@ -1,5 +1,6 @@
 import { assetUrl } from '@lectern/core/contract/assets';
 import type { NewInstitution } from '@lectern/core/contract/institutions';
+import { rawTimeZones } from '@vvo/tzdb';
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { hasChanges, only } from '../../platform/database/queries.ts';
@@ -15,14 +16,18 @@ function smsSenderFor(name: string): string {
   return plain.slice(0, 11) || 'Lectern';
 }
 
+function countryOf(timeZone: string): string | undefined {
+  return rawTimeZones.find(({ group }) => group.includes(timeZone))?.countryCode;
+}
+
 export async function createInstitution(
   context: Context,
   { name, primaryColor = '#000000', timeZone = 'UTC', currency = 'USD' }: NewInstitution,
 ): Promise<string> {
   await assertCreationOpen(context);
   const { db, clock } = context;
-  const smsSender = smsSenderFor(name);
-  const values = { name, primaryColor, timeZone, currency, smsSender, createdAt: clock.now() };
+  const defaults = { smsSender: smsSenderFor(name), country: countryOf(timeZone) };
+  const values = { name, primaryColor, timeZone, currency, ...defaults, createdAt: clock.now() };
   return only(await db.insert(institutions).values(values).returning()).id;
 }
 

@@ -56,7 +56,7 @@ test('adding one person with such an e-mail names the member, and can be insiste
 });
 
 test("one person's local phone number is read by the institution's country", async () => {
-  const { admin } = await foundSchool(url);
+  const { admin } = await foundSchool(url, { timeZone: 'UTC' });
   const add = () =>
     admin.api.desk.addPerson({ name: 'Li', email: null, phone: '07700 900456', group: null });
   expect(JSON.stringify(await refusal(add()))).toContain('country in Settings');
@@ -64,4 +64,13 @@ test("one person's local phone number is read by the institution's country", asy
   await add();
   const { items } = await admin.api.members.list({ group: 'participants' });
   expect(items).toMatchObject([{ phone: '+447700900456' }]);
+});
+
+test.each([
+  ['Europe/Berlin', '0170 1234567', '+491701234567'],
+  ['Asia/Calcutta', '098765 43210', '+919876543210'],
+])('a new institution in %s reads local numbers at once', async (timeZone, typed, phone) => {
+  const { admin } = await foundSchool(url, { timeZone });
+  await admin.api.desk.addPerson({ name: 'Li', email: null, phone: typed, group: null });
+  expect((await admin.api.members.list({ search: 'Li' })).items).toMatchObject([{ phone }]);
 });
