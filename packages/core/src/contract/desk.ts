@@ -17,7 +17,7 @@ export type PassedOver = z.output<typeof passedOver>;
 
 const deskEnrollment = z.object({
   enrolled: z.int(),
-  /** Those of the enrolled who had paid and got no seat. No new payment is recorded for them. */
+  /** Those of the enrolled who had paid, and had no seat or refund. No new payment is recorded for them. */
   alreadyPaid: z.int(),
   skipped: z.int(),
   passedOver: z.array(passedOver),

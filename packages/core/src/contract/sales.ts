@@ -42,6 +42,8 @@ const sale = purchase.extend({
   refundedByName: z.string().nullable(),
   refundReason: z.string().nullable(),
   hasCertificate: z.boolean(),
+  /** The same person has another payment for this course, which is not refunded. */
+  hasOtherPayment: z.boolean(),
 });
 export type Sale = z.output<typeof sale>;
 

@@ -1,13 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 import type { PagedQuery } from '@/platform/queries';
 import { QueryView } from '@/platform/query-view';
+import { useTypedSearch } from '@/platform/use-typed-search';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
-
-const LONGEST_SEARCH = 120;
-const TYPING_PAUSE_MS = 250;
 
 interface Search {
   input: { value: string; onChange: (typed: string) => void };
@@ -15,9 +12,8 @@ interface Search {
 }
 
 export function useSearch(): Search {
-  const [value, onChange] = useState('');
-  const [search] = useDebounce(value.trim().slice(0, LONGEST_SEARCH), TYPING_PAUSE_MS);
-  return { input: { value, onChange }, request: { search, limit: 50 } };
+  const { input, search } = useTypedSearch();
+  return { input, request: { search, limit: 50 } };
 }
 
 interface Props<Item> {

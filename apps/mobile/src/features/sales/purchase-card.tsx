@@ -14,7 +14,7 @@ import { Card } from '@/ui/card';
 import { joinDetails } from '@/ui/join-details';
 import { Inline, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import type { Tone } from '@/ui/theme';
+import { colors, space, type Tone } from '@/ui/theme';
 import { useIsWide } from '@/ui/use-is-wide';
 
 const TONES: Record<SaleStatus, Tone> = {
@@ -85,36 +85,36 @@ export function PurchaseCard({
 
   return (
     <Card>
-      <Stack gap="xs">
-        <Inline align={isWide ? 'center' : 'flex-start'}>
-          <Stack grow gap="xs">
-            <Text variant="strong">{title}</Text>
-            {subtitle && <Text variant="detail">{subtitle}</Text>}
-            {isWide && details}
-          </Stack>
-
-          <Stack gap="xs" align="flex-end">
-            <Text variant="strong">{format.money(purchase.amountMinor, purchase.currency)}</Text>
-
-            <Inline gap="xs">
-              {purchase.isTest && <Badge tone="note" label={t('sales.test')} />}
-              <Badge tone={TONES[status]} label={t(`sales.statuses.${status}`)} />
-            </Inline>
-          </Stack>
-          {isWide && buttons}
-        </Inline>
-        {!isWide && (
-          <Inline wrap gap="sm" align="flex-end">
-            {details}
-            {buttons}
+      <Inline wrap={!isWide} align={isWide ? 'center' : 'flex-start'}>
+        <Stack gap="xs" style={styles.words}>
+          <Text variant="cardTitle">{title}</Text>
+          {subtitle && <Text variant="detail">{subtitle}</Text>}
+          {isWide && details}
+        </Stack>
+        <Stack gap="xs" align="flex-end" style={styles.amount}>
+          <Text variant="cardTitle">{format.money(purchase.amountMinor, purchase.currency)}</Text>
+          <Inline wrap gap="xs" justify="flex-end" style={styles.amount}>
+            {purchase.isTest && <Badge tone="note" label={t('sales.test')} />}
+            <Badge tone={TONES[status]} label={t(`sales.statuses.${status}`)} />
           </Inline>
-        )}
-      </Stack>
+        </Stack>
+        {isWide && buttons}
+      </Inline>
+      {!isWide && (
+        <Inline wrap gap="sm" style={styles.foot}>
+          <Stack style={styles.facts}>{details}</Stack>
+          {buttons}
+        </Inline>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  amount: { maxWidth: '100%', marginLeft: 'auto' },
+  foot: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
+  facts: { maxWidth: '100%' },
   buttons: { width: 220 },
   besideDetails: { flexGrow: 1, flexShrink: 1 },
 });

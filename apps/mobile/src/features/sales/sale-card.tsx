@@ -16,6 +16,7 @@ export function SaleCard({ sale }: { sale: Sale }): ReactNode {
   const step = isUnpaid(sale) ? 'confirm' : 'refund';
   const close = (): void => setSheet(undefined);
   const notes = [
+    status !== 'refunded' && sale.hasOtherPayment ? t('sales.otherPayment') : null,
     recordedByName && t('sales.recordedBy', { name: recordedByName }),
     refundedAt &&
       t('sales.refundedBy', {

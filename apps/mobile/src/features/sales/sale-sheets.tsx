@@ -42,6 +42,9 @@ export function ConfirmSheet({ sale, onClose }: Props): ReactNode {
           sale.reference && t('sales.reference', { reference: sale.reference }),
         )}
       />
+      {sale.hasOtherPayment && (
+        <Notice tone="bad" message={t('sales.otherPayment')} detail={t('sales.confirm.twice')} />
+      )}
       {sale.status === 'lapsed' && <Notice tone="warning" message={t('sales.confirm.lapsed')} />}
       <ChoiceField
         control={form.control}

@@ -13,6 +13,7 @@ import { api } from '@/platform/api';
 import { http } from '@/platform/api/http';
 import { usePagedQuery } from '@/platform/queries';
 import { QueryListScreen } from '@/platform/query-list-screen';
+import { useTypedSearch } from '@/platform/use-typed-search';
 import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
 import { Inline, Stack } from '@/ui/layout';
@@ -24,7 +25,7 @@ import { SalesTotals } from './sales-totals';
 
 export function SalesScreen(): ReactNode {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
+  const { input, search } = useTypedSearch();
   const params = useLocalSearchParams<{ status?: string; method?: string }>();
   const { courseId, from, to } = useReportFilter().filter;
   const status = saleStatuses.find((known) => known === params.status);
@@ -50,7 +51,7 @@ export function SalesScreen(): ReactNode {
           onPress={() => void csv.run()}
         />
       }
-      toolbar={<SearchInput label={t('sales.search')} value={search} onChange={setSearch} />}
+      toolbar={<SearchInput label={t('sales.search')} {...input} />}
       listHeader={
         <Stack>
           <Inline gap="sm" wrap>

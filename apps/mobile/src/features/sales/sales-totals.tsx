@@ -7,6 +7,7 @@ import { useFormat } from '@/platform/format';
 import { useApiQuery } from '@/platform/queries';
 import { HeroCard } from '@/ui/hero-card';
 import { Notice } from '@/ui/notice';
+import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 
 export function SalesTotals({ filter }: { filter: SalesFilter }): ReactNode {
@@ -27,7 +28,14 @@ export function SalesTotals({ filter }: { filter: SalesFilter }): ReactNode {
         eyebrow={t('sales.received', { currency })}
         figure={money(keptMinor, currency)}
       >
-        <Text tone="onPrimary">
+        {awaitedMinor > 0 && (
+          <ProgressBar
+            onHero
+            percent={(100 * keptMinor) / (keptMinor + awaitedMinor)}
+            label={t('sales.receivedShare')}
+          />
+        )}
+        <Text variant="subtitle" tone="onPrimary">
           {t('sales.awaitedAndRefunded', {
             awaited: money(awaitedMinor, currency),
             refunded: money(refundedMinor, currency),

@@ -56,6 +56,17 @@ test('a refund needs a reason', async () => {
   expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
 });
 
+test('confirming a transfer warns when its buyer has paid another way', async () => {
+  const lapsed = { ...sale, status: 'lapsed', hasOtherPayment: true };
+  serve(contract.sales.list, { items: [lapsed], nextCursor: null });
+  serve(contract.sales.totals, { totals: [] });
+  serve(contract.courses.list, { items: [], nextCursor: null });
+  serve(contract.members.groups, { items: [] });
+  await renderApp('/sales', makeMe('admin'));
+  await press('Confirm the payment of Mina Okafor');
+  expect(await screen.findByText(/really paid twice/)).toBeOnTheScreen();
+});
+
 test('a participant makes a PDF of a receipt', async () => {
   serve(contract.sales.purchases, { items: [sale], nextCursor: null });
   serve(contract.sales.receipt, '<h1>Receipt 7</h1>');

@@ -9,7 +9,7 @@ import { Problem } from '../../platform/problem.ts';
 import { excuseEarlierSessions } from '../attendance/excuse.ts';
 import { seatAtDesk, seatOnMoneyPaid } from '../enrollments/desk-seats.ts';
 import { countSeatsLeft, lockSeats } from '../enrollments/seats.ts';
-import { enrollments, takesSeat } from '../enrollments/tables.ts';
+import { enrollments, isKeptPayment, payments, takesSeat } from '../enrollments/tables.ts';
 import { assertOwnMembers, isAmong } from '../members/invitations.ts';
 import { members } from '../members/tables.ts';
 
@@ -26,7 +26,9 @@ function listCandidates(
 ) {
   const inCourse = and(eq(enrollments.memberId, members.id), eq(enrollments.courseId, courseId));
   const paidWithoutSeat = scalar<string | null>(sql`select ${enrollments.id} from ${enrollments}
-    where ${and(inCourse, enrollments.paidWithoutSeat)} order by ${enrollments.createdAt} limit 1`);
+    join ${payments} on ${eq(payments.enrollmentId, enrollments.id)}
+    where ${and(inCourse, eq(enrollments.status, 'cancelled'), isKeptPayment)}
+    order by ${enrollments.createdAt} limit 1`);
   return db
     .select({
       memberId: members.id,
@@ -49,7 +51,7 @@ function whyNot({ role, active, seat, paidId }: Candidate): PassedOver['reason']
   return seat ? 'enrolled' : undefined;
 }
 
-/** Whoever has paid and got no seat is seated on that money, whatever the terms. */
+/** Whoever has paid for this course and has no seat is seated on that money, whatever the terms. */
 export async function enrolAtDesk(
   context: Context,
   caller: Caller,

@@ -47,7 +47,7 @@ export async function seatAtDesk(
   return created.map(({ id }) => id);
 }
 
-/** Activates enrollments that were paid after their seats had gone, in place of any newer holds. */
+/** Activates enrollments that are paid for and have no seat, in place of any newer holds. */
 export async function seatOnMoneyPaid(
   context: Context,
   caller: Caller,

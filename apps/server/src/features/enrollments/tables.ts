@@ -133,3 +133,6 @@ export const receiptCounters = pgTable('receipt_counters', {
 });
 
 export const isOpenPayment = sql`${payments.status} in ('pending', 'failed')`;
+
+/** Real money that has come, and has not been refunded. */
+export const isKeptPayment = sql`(${payments.status} = 'succeeded' and not ${payments.isTest})`;

@@ -2,7 +2,7 @@ import type { Page, Paging } from '@lectern/core/contract/fields';
 import type { Contract } from '@lectern/core/contract';
 import type { Sale, SalesFilter, SalesTotal, SaleStatus } from '@lectern/core/contract/sales';
 import { periodOf } from '@lectern/core/rules/periods';
-import { and, eq, isNotNull, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Caller, Context } from '../../platform/context.ts';
 import { keyset, toPage } from '../../platform/database/paging.ts';
@@ -15,6 +15,7 @@ import {
   enrollments,
   holdsSeat,
   isEnrolled,
+  isKeptPayment,
   isOpenPayment,
   payments,
 } from '../enrollments/tables.ts';
@@ -26,6 +27,7 @@ export type Entry = ResultOf<Contract['sales']['confirm']>;
 
 const recorder = alias(members, 'recorder');
 const refunder = alias(members, 'refunder');
+const other = alias(enrollments, 'other');
 
 const at = sql`coalesce(${payments.paidAt}, ${enrollments.createdAt})`;
 const method = sql<Sale['method']>`coalesce(${payments.method}, 'transfer')`;
@@ -43,8 +45,23 @@ function statusAt(now: Date): SQL<SaleStatus> {
     else 'lapsed' end`;
 }
 
+function hasOtherPayment({ db }: Context): SQL<boolean> {
+  const sameSeat = and(
+    eq(other.memberId, enrollments.memberId),
+    eq(other.courseId, enrollments.courseId),
+    ne(other.id, enrollments.id),
+  );
+  const paid = db
+    .select({ id: other.id })
+    .from(other)
+    .innerJoin(payments, eq(payments.enrollmentId, other.id))
+    .where(and(sameSeat, isKeptPayment));
+  return sql`${exists(paid)}`;
+}
+
 /** Enrollments that were paid for, or for which a transfer was promised. Admins see everyone's. */
-function selectEntries({ db, clock }: Context, caller: Caller, which: SQL | undefined) {
+function selectEntries(context: Context, caller: Caller, which: SQL | undefined) {
+  const { db, clock } = context;
   return db
     .select({
       id: enrollments.id,
@@ -64,6 +81,7 @@ function selectEntries({ db, clock }: Context, caller: Caller, which: SQL | unde
       refundedByName: sql<string | null>`${refunder.name}`.as('refunded_by_name'),
       refundReason: payments.refundReason,
       hasCertificate: hasCertificate.as('has_certificate'),
+      hasOtherPayment: hasOtherPayment(context).as('has_other_payment'),
       cursor: newestFirst.cursor.as('cursor'),
     })
     .from(enrollments)

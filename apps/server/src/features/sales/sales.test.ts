@@ -123,6 +123,45 @@ test('a paid enrollment that is cancelled says so, and counts until it is refund
   expect(await revenue(admin)).toEqual([]);
 });
 
+test.each([4900, 0])(
+  'someone cancelled and not refunded comes back on the same money (desk price %i)',
+  async (priceMinor) => {
+    const { admin, buyer, id } = await shop();
+    const order = await orderByTransfer(buyer, id);
+    await confirm(admin, order);
+    await admin.api.desk.cancel({ id: order.id });
+
+    const seat = () => admin.api.desk.enrol({ id, memberIds: [buyer.member.id], priceMinor });
+    expect(await seat()).toMatchObject({ enrolled: 1, alreadyPaid: 1 });
+    expect(await listed(admin)).toMatchObject([{ id: order.id, status: 'paid', receiptNumber: 1 }]);
+    expect(await revenue(admin)).toEqual([4900]);
+
+    await admin.api.sales.refund({ id: order.id, reason: 'Ill' });
+    expect(await seat()).toMatchObject({ enrolled: 1, alreadyPaid: 0 });
+  },
+);
+
+test('a test payment does not stand in for money taken at the desk', async () => {
+  const { admin, invite } = await foundSchool(url);
+  const { id } = await publishCourse(admin, { priceMinor: 4900 });
+  const buyer = await invite('participant');
+  await admin.api.desk.cancel({ id: (await enrol(buyer, id)).id });
+  await admin.api.desk.enrol({ id, memberIds: [buyer.member.id], priceMinor: 4900 });
+  expect(await revenue(admin)).toEqual([4900]);
+});
+
+test('a transfer is marked when its buyer has paid for the course another way', async () => {
+  const { admin, buyer, rival, id } = await shop({ capacity: 2 });
+  await confirm(admin, await orderByTransfer(rival, id));
+  const order = await orderByTransfer(buyer, id);
+  await admin.api.desk.cancel({ id: order.id });
+  expect(await listed(admin, { status: 'lapsed' })).toMatchObject([{ hasOtherPayment: false }]);
+
+  await admin.api.desk.enrol({ id, memberIds: [buyer.member.id], priceMinor: 4900 });
+  const marked = (await listed(admin)).filter((sale) => sale.hasOtherPayment);
+  expect(marked).toMatchObject([{ id: order.id, status: 'lapsed' }]);
+});
+
 test.each([undefined, false])(
   'a refund tells the buyer once, and revokes their certificate unless told not to (%s)',
   async (revokeCertificate) => {
