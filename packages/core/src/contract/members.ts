@@ -58,6 +58,7 @@ export const members = {
     access: 'staff',
     input: paging.extend({
       group: z.enum(['staff', 'participants']).optional(),
+      role: role.optional(),
       /** A group label, in any case. */
       label: text(1, 80).optional(),
       courseId: id.optional(),

@@ -3,12 +3,12 @@ import { isStaff } from '@lectern/core/contract/route';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 import { SelectionBox } from '@/features/desk/selection-box';
 import { api, errorText } from '@/platform/api';
 import { usePagedQuery } from '@/platform/queries';
 import { QueryListScreen } from '@/platform/query-list-screen';
 import { useMe } from '@/platform/sign-in';
+import { useTypedSearch } from '@/platform/use-typed-search';
 import type { Action } from '@/ui/action';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
@@ -20,13 +20,9 @@ import { Notice } from '@/ui/notice';
 import type { ScreenFrameProps } from '@/ui/screen-frame';
 import { SearchInput } from '@/ui/search-input';
 import { Sheet } from '@/ui/sheet';
-import { useIsWide } from '@/ui/use-is-wide';
 import { MemberMenu } from './member-menu';
-import { PeopleTools, type PeopleFilter } from './people-tools';
+import { PeopleTools, TeamTools, type PeopleFilter } from './people-tools';
 import { SelectionActions } from './selection';
-
-const TYPING_PAUSE_MS = 250;
-const LONGEST_SEARCH = 100;
 
 interface Props {
   frame: ScreenFrameProps;
@@ -39,9 +35,7 @@ export function MemberList({ frame, group, invite }: Props): ReactNode {
   const { t } = useTranslation();
   const me = useMe().member;
   const isAdmin = me.role === 'admin';
-  const isWide = useIsWide();
-  const [typed, setTyped] = useState('');
-  const [search] = useDebounce(typed.trim().slice(0, LONGEST_SEARCH), TYPING_PAUSE_MS);
+  const { input, search } = useTypedSearch();
   const [filter, setFilter] = useState<PeopleFilter>({});
   const [selected, setSelected] = useState<string[]>();
   const request = { group, search, ...filter };
@@ -49,16 +43,13 @@ export function MemberList({ frame, group, invite }: Props): ReactNode {
   const [refusal, setRefusal] = useState<{ name: string; error: unknown }>();
   const dismiss = (): void => setRefusal(undefined);
 
-  function describe({ role, email, phone, userId }: Member): string {
-    const title = isStaff(role) && t(`navigation.roles.${role}`);
-    // On a phone, a badge would leave too little room for the address.
-    const unclaimed = !userId && !isWide && t('desk.unclaimed');
-    return [joinDetails(title, email, phone), unclaimed].filter(Boolean).join('\n');
+  function describe({ role, email, phone }: Member): string {
+    return joinDetails(isStaff(role) && t(`navigation.roles.${role}`), email, phone);
   }
 
   function badgeOf({ active, userId }: Member): ReactNode {
     if (!active) return <Badge tone="bad" label={t('people.deactivated')} />;
-    return !userId && isWide && <Badge tone="warning" label={t('desk.unclaimed')} />;
+    return !userId && <Badge tone="warning" label={t('desk.unclaimed')} />;
   }
 
   function toggle(id: string): void {
@@ -91,7 +82,8 @@ export function MemberList({ frame, group, invite }: Props): ReactNode {
         toolbar={
           <>
             {frame.toolbar}
-            <SearchInput label={t('people.search')} value={typed} onChange={setTyped} />
+            <SearchInput label={t('people.search')} {...input} />
+            {group === 'staff' && <TeamTools filter={filter} onFilter={setFilter} />}
             {group === 'participants' && (
               <PeopleTools
                 filter={filter}
@@ -118,11 +110,11 @@ export function MemberList({ frame, group, invite }: Props): ReactNode {
           />
         )}
         empty={
-          search || filter.courseId || filter.label ? (
+          search || Object.values(filter).some(Boolean) ? (
             <EmptyState
               icon="search-outline"
               title={search ? t('people.noMatches', { search }) : t('desk.filters.noMatches')}
-              message={t('people.noMatchesMessage')}
+              message={t(search ? 'people.noMatchesMessage' : 'desk.filters.noMatchesMessage')}
             />
           ) : (
             <EmptyState

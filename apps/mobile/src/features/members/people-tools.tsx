@@ -1,3 +1,4 @@
+import type { Role } from '@lectern/core/contract/route';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddPersonSheet } from '@/features/desk/add-person-sheet';
@@ -7,46 +8,15 @@ import { useMe } from '@/platform/sign-in';
 import { Chip } from '@/ui/chip';
 import { IconButton } from '@/ui/icon-button';
 import { Inline } from '@/ui/layout';
-import type { Option } from '@/ui/option';
-import { PickerSheet } from '@/ui/picker-sheet';
 import { useIsWide } from '@/ui/use-is-wide';
+import { FilterChip } from './filter-chip';
+
+const TEAM_ROLES = ['admin', 'trainer'] as const;
 
 export interface PeopleFilter {
   courseId?: string;
   label?: string;
-}
-
-interface FilterChipProps {
-  title: string;
-  /** The option that takes the filter off. */
-  all: string;
-  options: Option[];
-  value: string | undefined;
-  onChange: (value: string | undefined) => void;
-}
-
-function FilterChip({ title, all, options, value, onChange }: FilterChipProps): ReactNode {
-  const [isOpen, setOpen] = useState(false);
-  if (options.length === 0 && !value) return null;
-  return (
-    <>
-      <Chip
-        icon="chevron-down"
-        label={options.find((option) => option.value === value)?.label ?? title}
-        selected={Boolean(value)}
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && (
-        <PickerSheet
-          title={title}
-          options={[{ value: '', label: all }, ...options]}
-          value={value ?? ''}
-          onChange={(chosen) => onChange(chosen || undefined)}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
-  );
+  role?: Role;
 }
 
 interface Props {
@@ -98,6 +68,21 @@ export function PeopleTools({
         </>
       )}
       {isAdding && <AddPersonSheet onClose={() => setAdding(false)} />}
+    </Inline>
+  );
+}
+
+export function TeamTools({ filter, onFilter }: Pick<Props, 'filter' | 'onFilter'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Inline>
+      <FilterChip<Role>
+        title={t('desk.filters.role')}
+        all={t('desk.filters.allRoles')}
+        options={TEAM_ROLES.map((value) => ({ value, label: t(`navigation.roles.${value}`) }))}
+        value={filter.role}
+        onChange={(role) => onFilter({ role })}
+      />
     </Inline>
   );
 }

@@ -57,3 +57,14 @@ test('the last admin is asked first, and then told why nothing changed', async (
   expect(await screen.findByText(/Make someone else an admin first/)).toBeOnTheScreen();
   expect(updates).toMatchObject([{ input: { active: false } }]);
 });
+
+test('the team is filtered by role', async () => {
+  const lists = serve(contract.members.list, { items: [], nextCursor: null });
+  await renderApp('/people?tab=team', deniz);
+
+  await press('Role');
+  await press('Trainer', 'radio');
+
+  expect(await screen.findByText('Nobody matches these filters')).toBeOnTheScreen();
+  expect(lists.at(-1).input).toMatchObject({ role: 'trainer' });
+});

@@ -4,7 +4,7 @@ export const people = {
   noMatches: 'Nobody matches “{{search}}”',
   noMatchesMessage: 'Check the spelling, or try a part of the name.',
   none: 'No participants yet',
-  noneForAdmin: 'Share the join code or send an invite. People appear here once they register.',
+  noneForAdmin: 'Add a person, import a list, or invite people to sign up themselves.',
   noneForTrainer: 'People appear here once they enrol in one of your courses.',
   you: '{{name}} (you)',
   deactivated: 'Deactivated',

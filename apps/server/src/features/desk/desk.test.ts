@@ -122,6 +122,17 @@ describe('a desk code', () => {
     expect(await problemOf(busy.api.accounts.redeemInvite(deskCode))).toBe('already_member');
     expect((await idle.api.accounts.redeemInvite(deskCode)).member.id).toBe(id);
   });
+
+  test('moves someone who only opened checkout, but not one who paid', async () => {
+    const { admin, invite, id } = await listed();
+    const course = await publishCourse(admin, { priceMinor: 9000 });
+    const [payer, looker] = [await invite('participant'), await invite('participant')];
+    await enrol(payer, course.id);
+    await looker.api.enrollments.enrol({ id: course.id });
+    const deskCode = await admin.api.desk.makeCode({ id });
+    expect(await problemOf(payer.api.accounts.redeemInvite(deskCode))).toBe('already_member');
+    expect((await looker.api.accounts.redeemInvite(deskCode)).member.id).toBe(id);
+  });
 });
 
 test('nothing is sent to a listed person before their invitation', async () => {
@@ -200,7 +211,7 @@ describe('enrolling', () => {
     expect(await context.db.$count(deliveries, inArray(deliveries.memberId, memberIds))).toBe(0);
   });
 
-  test('excuses a late joiner on request, and People finds them by course and group', async () => {
+  test('excuses a late joiner on request, and People finds them by course, group and role', async () => {
     const { admin } = await foundSchool(url);
     const { id } = await publishCourse(admin);
     const session = await admin.api.sessions.create({
@@ -220,5 +231,7 @@ describe('enrolling', () => {
       (await admin.api.members.list(filter)).items.map(({ name }) => name);
     expect(await names({ courseId: id })).toEqual(['Ada', 'Ben']);
     expect(await names({ label: 'ACME' })).toEqual(['Ada', 'Cem']);
+    await admin.api.members.update({ id: ben.id, role: 'trainer' });
+    expect(await names({ role: 'trainer' })).toEqual(['Ben']);
   });
 });

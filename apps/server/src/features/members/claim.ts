@@ -1,10 +1,10 @@
 import type { Contact } from '@lectern/core/contract/accounts';
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { lockInstitution } from '../../platform/institution-lock.ts';
 import { Problem } from '../../platform/problem.ts';
 import type { User } from '../accounts/tables.ts';
-import { enrollments } from '../enrollments/tables.ts';
+import { enrollments, isOpenPayment, payments } from '../enrollments/tables.ts';
 import { institutions } from '../institutions/tables.ts';
 import { members, type MemberRow } from './tables.ts';
 
@@ -32,11 +32,27 @@ export function listPlacesAt({ db }: Context, { channel, address }: Contact): Pr
     .orderBy(institutions.name, members.id);
 }
 
+/** A seat that was only held, with no money paid or promised, is no history. */
+async function hasHistory({ db }: Context, memberId: string): Promise<boolean> {
+  const counts = or(
+    eq(enrollments.priceMinor, 0),
+    isNotNull(enrollments.transferReference),
+    not(isOpenPayment),
+  );
+  const history = await db
+    .select({ id: enrollments.id })
+    .from(enrollments)
+    .leftJoin(payments, eq(payments.enrollmentId, enrollments.id))
+    .where(and(eq(enrollments.memberId, memberId), counts));
+  return history.length > 0;
+}
+
 /** Someone who joined by themselves, and has taken no course, moves over to the listed place. */
-async function giveUpEmptyPlace({ db, clock }: Context, own: MemberRow): Promise<void> {
+async function giveUpEmptyPlace(context: Context, own: MemberRow): Promise<void> {
+  const { db, clock } = context;
   if (!own.active) throw new Problem('deactivated');
-  const hasHistory = (await db.$count(enrollments, eq(enrollments.memberId, own.id))) > 0;
-  if (own.role !== 'participant' || hasHistory) throw new Problem('already_member');
+  if (own.role !== 'participant' || (await hasHistory(context, own.id)))
+    throw new Problem('already_member');
   await db
     .update(members)
     .set({ userId: null, email: null, phone: null, active: false, deletedAt: clock.now() })

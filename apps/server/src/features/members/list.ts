@@ -32,7 +32,7 @@ export function knownTo(context: Context, caller: Caller): SQL | undefined {
 export async function listMembers(
   context: Context,
   caller: Caller,
-  { group, label, courseId, search, cursor, limit }: InputOf<Contract['members']['list']>,
+  { group, role, label, courseId, search, cursor, limit }: InputOf<Contract['members']['list']>,
 ): Promise<Page<MemberRow>> {
   const byName = keyset(sql`lower(${members.name})`, members.id);
   const searched = sql`concat_ws(' ', ${members.name}, ${members.email}, ${members.phone})`;
@@ -45,6 +45,7 @@ export async function listMembers(
         isNull(members.deletedAt),
         group === 'staff' ? isOnStaff : undefined,
         group === 'participants' ? eq(members.role, 'participant') : undefined,
+        role && eq(members.role, role),
         label ? sql`lower(${members.group}) = lower(${label})` : undefined,
         courseId ? isTaughtBy(context, caller, courseId) : undefined,
         search ? contains(searched, search) : undefined,
