@@ -63,5 +63,5 @@ export function PickerButton({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  text: { paddingVertical: space.sm },
+  text: { minWidth: 0, paddingVertical: space.sm },
 });

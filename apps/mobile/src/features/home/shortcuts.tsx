@@ -1,30 +1,33 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '@/platform/sign-in';
 import { Inline } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Tile } from '@/ui/tile';
 
+const ICONS = {
+  courses: 'library-outline',
+  people: 'people-outline',
+  sales: 'cash-outline',
+  reports: 'bar-chart-outline',
+} as const;
+
 export function Shortcuts(): ReactNode {
   const { t } = useTranslation();
+  const isAdmin = useMe().member.role === 'admin';
+  const shown = ['people', isAdmin ? 'sales' : 'courses', 'reports'] as const;
   return (
     <Section title={t('home.shortcuts')}>
       <Inline align="stretch">
-        <Tile
-          icon="library-outline"
-          label={t('navigation.courses')}
-          onPress={() => router.navigate('/courses')}
-        />
-        <Tile
-          icon="people-outline"
-          label={t('navigation.people')}
-          onPress={() => router.navigate('/people')}
-        />
-        <Tile
-          icon="bar-chart-outline"
-          label={t('navigation.reports')}
-          onPress={() => router.navigate('/reports')}
-        />
+        {shown.map((place) => (
+          <Tile
+            key={place}
+            icon={ICONS[place]}
+            label={t(`navigation.${place}`)}
+            onPress={() => router.navigate(`/${place}`)}
+          />
+        ))}
       </Inline>
     </Section>
   );

@@ -52,15 +52,6 @@ export function Preview({ list, state }: { list: ImportedList; state: Import }):
     <ListScreen
       {...FRAME}
       title={t('imports.title')}
-      actions={
-        <Button
-          compact
-          variant="secondary"
-          label={t('imports.another')}
-          disabled={state.busy}
-          onPress={state.startOver}
-        />
-      }
       listHeader={
         <Stack gap="lg">
           <ReadingNotice {...state} />
@@ -70,7 +61,10 @@ export function Preview({ list, state }: { list: ImportedList; state: Import }):
               state.source && state.read({ ...state.source, columns: uses.join() })
             }
           />
-          <Section title={t('imports.rows', { count: list.rows.length })}>
+          <Section
+            title={t('imports.rows', { count: list.rows.length })}
+            action={{ label: t('imports.another'), disabled: state.busy, onPress: state.startOver }}
+          >
             {unproved.length > 0 && (
               <ChoiceInput
                 label={t('imports.unproved', { count: unproved.length })}

@@ -12,9 +12,9 @@ import { useIsOnline } from '@/platform/network';
 import { useApiQuery } from '@/platform/queries';
 import { QueryScreen } from '@/platform/query-view';
 import { Button } from '@/ui/button';
-import { ChipGroup } from '@/ui/chip';
 import { Inline } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { TabStrip } from '@/ui/tab-strip';
 import { useIsWide } from '@/ui/use-is-wide';
 import { InstitutionFields } from './institution-fields';
 import { PayoutPanel } from './payout-panel';
@@ -76,7 +76,7 @@ function Settings({ settings }: { settings: InstitutionSettings }): ReactNode {
     <Screen
       key={tab}
       title={title}
-      toolbar={<ChipGroup tabs label={title} options={tabs} value={tab} onChange={setTab} />}
+      toolbar={<TabStrip label={title} options={tabs} value={tab} onChange={setTab} />}
       footer={tab === 'institution' && footer}
     >
       {tab === 'institution' && (

@@ -66,8 +66,8 @@ function Entry({ entry }: { entry: InboxEntry }): ReactNode {
         <Stack grow gap="xs">
           <Text variant="cardTitle">{title}</Text>
           <Text variant="detail">{byline}</Text>
+          {!isRead && <Badge tone="note" label={t('messages.unread')} />}
         </Stack>
-        {!isRead && <Badge tone="note" label={t('messages.unread')} />}
         {link && <Icon name="chevron-forward" size={18} tone="muted" />}
       </Inline>
       <Text>{body}</Text>
