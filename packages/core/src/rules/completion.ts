@@ -10,17 +10,20 @@ export interface Sitting {
   hasBegun: boolean;
   /** Whether anyone at all has a record for the session. */
   hasRegister: boolean;
-  mark: RegisterMark | undefined;
+  /** Whether it is check-in time, so that a missing register may only be late. */
+  isCheckingIn?: boolean;
+  mark?: RegisterMark;
 }
 
 export function outcomeOf({
   hasBegun,
   hasRegister,
+  isCheckingIn,
   mark,
 }: Sitting): 'attended' | 'missed' | 'toCome' | 'leftOut' {
   if (mark === 'excused') return 'leftOut';
   if (!hasBegun) return 'toCome';
-  if (!hasRegister) return 'leftOut';
+  if (!hasRegister) return isCheckingIn ? 'toCome' : 'leftOut';
   return attendedMarks.some((attended) => attended === mark) ? 'attended' : 'missed';
 }
 

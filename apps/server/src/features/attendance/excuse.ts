@@ -1,7 +1,7 @@
-import { and, eq, inArray, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { enrollments } from '../enrollments/tables.ts';
-import { sessions } from '../sessions/tables.ts';
+import { countsForAttendance, sessions } from '../sessions/tables.ts';
 import { isKept, syllabusItems } from '../syllabus/tables.ts';
 import { attendance } from './tables.ts';
 
@@ -14,8 +14,7 @@ export async function excuseEarlierSessions(
   const earlier = and(
     inArray(enrollments.id, enrollmentIds),
     lte(sessions.startsAt, now),
-    ne(sessions.type, 'archive'),
-    ne(sessions.status, 'cancelled'),
+    countsForAttendance,
     isKept,
   );
   await db.execute(sql`

@@ -1,5 +1,6 @@
 import type { Candidate, Eligibility } from '@lectern/core/contract/certificates';
 import { earnedKind } from '@lectern/core/rules/certificates';
+import { tallyAttendance } from '@lectern/core/rules/completion';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { found } from '../../platform/problem.ts';
@@ -25,7 +26,7 @@ export async function judgeCourse(
   return {
     courseTitle: course.title,
     completionRule: course,
-    sessionsToCome: register.sessionsOf(courseId).filter(({ hasBegun }) => !hasBegun).length,
+    sessionsToCome: tallyAttendance(register.sessionsOf(courseId)).toCome,
     learners,
   };
 }

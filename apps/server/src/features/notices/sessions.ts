@@ -3,7 +3,7 @@ import type { Context } from '../../platform/context.ts';
 import { isReleased } from '../../platform/item-access.ts';
 import { courses } from '../courses/tables.ts';
 import { institutions } from '../institutions/tables.ts';
-import { sessions } from '../sessions/tables.ts';
+import { isMeeting, knownStart, sessions } from '../sessions/tables.ts';
 import { syllabusItems } from '../syllabus/tables.ts';
 import { enrolledIn } from './audience.ts';
 import { notify, type Notice } from './notify.ts';
@@ -28,7 +28,7 @@ export function listComing(
 ): Promise<ComingSession[]> {
   const now = clock.now();
   const endsAt = sql`${sessions.startsAt} + ${sessions.durationMin} * interval '1 minute'`;
-  const isHeld = and(ne(sessions.type, 'archive'), ne(courses.status, 'archived'));
+  const isHeld = and(isMeeting, ne(courses.status, 'archived'));
   return db
     .select({
       id: sessions.id,
@@ -37,7 +37,7 @@ export function listComing(
       courseTitle: courses.title,
       title: sessions.title,
       // The condition on its end rules out a session with no start.
-      startsAt: sql`${sessions.startsAt}`.mapWith((text: string) => new Date(text)),
+      startsAt: knownStart,
       location: sessions.location,
       cancelReason: sessions.cancelReason,
       timeZone: institutions.timeZone,

@@ -101,6 +101,23 @@ describe('attendance', () => {
 });
 
 describe('completion', () => {
+  test('a session without a register is still to come until check-in closes', async () => {
+    const completionRule = { minAttendancePct: 60, minScorePct: 0 };
+    const { trainer, courseId, hold, reports } = await classOf(server, 1, { completionRule });
+    await hold(february(10), ['present']);
+    await hold(february(11), ['absent']);
+    const standingAt = async (time) => {
+      server.clock.set(`2027-03-09T${time}:00Z`);
+      const { sessionsToCome } = await trainer.api.certificates.eligibility({ id: courseId });
+      return [(await reports.summary({ courseId })).people[0].verdict, sessionsToCome];
+    };
+
+    expect(await standingAt('17:00')).toEqual(['behind', 1]);
+    expect(await standingAt('18:01')).toEqual(['behind', 1]);
+    expect(await standingAt('20:59')).toEqual(['behind', 1]);
+    expect(await standingAt('22:00')).toEqual(['atRisk', 0]);
+  });
+
   test('nobody qualifies after week one, and only the named exams count', async () => {
     const { trainer, courseId, people, hold, reports } = await classOf(server, 1);
     const [quiz, final] = [

@@ -2,10 +2,11 @@ import type { SessionType } from '@lectern/core/contract/sessions';
 import type { RegisterMark, Sitting } from '@lectern/core/rules/completion';
 import { groupBy } from '@lectern/core/rules/lists';
 import type { Focus } from '@lectern/core/rules/presence';
-import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import { isCheckInTime } from '@lectern/core/rules/register';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { attendance } from '../attendance/tables.ts';
-import { sessions } from '../sessions/tables.ts';
+import { countsForAttendance, knownStart, sessions } from '../sessions/tables.ts';
 import { isKept, syllabusItems } from '../syllabus/tables.ts';
 import { loadLiveFocus } from './live-focus.ts';
 import { isAnyOf, isScopedMember, type Scope, type Seat } from './scope.ts';
@@ -18,6 +19,7 @@ export interface HeldSession {
   startsAt: Date;
   hasBegun: boolean;
   hasRegister: boolean;
+  isCheckingIn: boolean;
 }
 
 export type SeatSitting = Sitting & { session: HeldSession; focus?: Focus };
@@ -55,7 +57,9 @@ export async function loadRegister(context: Context, scope: Scope): Promise<Regi
       courseId: sessions.courseId,
       type: sessions.type,
       title: sessions.title,
-      startsAt: sql`${sessions.startsAt}`.mapWith(sessions.startsAt),
+      startsAt: knownStart,
+      durationMin: sessions.durationMin,
+      status: sessions.status,
       hasRegister: sql<boolean>`coalesce(${registers.isTaken}, false)`,
       marks: registers.marks,
     })
@@ -66,14 +70,17 @@ export async function loadRegister(context: Context, scope: Scope): Promise<Regi
       and(
         isAnyOf(sessions.courseId, scope.courses),
         isKept,
-        ne(sessions.type, 'archive'),
-        ne(sessions.status, 'cancelled'),
+        countsForAttendance,
         isNotNull(sessions.startsAt),
       ),
     )
     .orderBy(sessions.startsAt, sessions.id);
 
-  const held = rows.map((row) => ({ ...row, hasBegun: row.startsAt <= scope.asOf }));
+  const held = rows.map((row) => ({
+    ...row,
+    hasBegun: row.startsAt <= scope.asOf,
+    isCheckingIn: isCheckInTime({ ...row, at: row.startsAt }, scope.asOf),
+  }));
   const byCourse = groupBy(held, (session) => session.courseId);
   const sessionsOf = (courseId: string) => byCourse.get(courseId) ?? [];
   return {
@@ -83,6 +90,7 @@ export async function loadRegister(context: Context, scope: Scope): Promise<Regi
         session,
         hasBegun: session.hasBegun,
         hasRegister: session.hasRegister,
+        isCheckingIn: session.isCheckingIn,
         mark: session.marks?.[memberId],
         focus: focusOf(session.id, memberId),
       })),

@@ -7,7 +7,7 @@ import { shownTo, type ViewerNow } from '../../platform/item-access.ts';
 import { listMyWork, type AssessmentView } from '../assessments/list.ts';
 import { courses } from '../courses/tables.ts';
 import { currentStatus } from '../live/tables.ts';
-import { sessions } from '../sessions/tables.ts';
+import { isMeeting, knownStart, sessions } from '../sessions/tables.ts';
 import { syllabusItems } from '../syllabus/tables.ts';
 
 interface Period {
@@ -22,7 +22,7 @@ function selectSessions(db: Db, viewer: Bindable<ViewerNow>, when: SQL | undefin
       id: sessions.id,
       courseId: sessions.courseId,
       courseTitle: courses.title,
-      at: sql`${sessions.startsAt}`.mapWith(sessions.startsAt),
+      at: knownStart,
       type: sessions.type,
       title: sessions.title,
       durationMin: sessions.durationMin,
@@ -37,7 +37,7 @@ function selectSessions(db: Db, viewer: Bindable<ViewerNow>, when: SQL | undefin
       and(
         eq(sessions.institutionId, viewer.institutionId),
         when,
-        ne(sessions.type, 'archive'),
+        isMeeting,
         ne(courses.status, 'archived'),
         openTo(viewer),
         shownTo(viewer),

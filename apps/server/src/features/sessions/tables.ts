@@ -1,4 +1,5 @@
 import { sessionStatuses, sessionTypes } from '@lectern/core/contract/sessions';
+import { and, ne, sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/database/columns.ts';
 import { sameInstitution } from '../../platform/database/tenancy.ts';
@@ -35,3 +36,11 @@ export const sessions = pgTable(
     index('sessions_by_start').on(table.institutionId, table.startsAt),
   ],
 );
+
+/** Live or in person: it takes place at a time, where an archive is watched at any. */
+export const isMeeting = ne(sessions.type, 'archive');
+
+export const countsForAttendance = and(isMeeting, ne(sessions.status, 'cancelled'));
+
+/** `startsAt`, for a query whose conditions rule out a session without one. */
+export const knownStart = sql`${sessions.startsAt}`.mapWith(sessions.startsAt);
