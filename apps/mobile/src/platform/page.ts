@@ -13,3 +13,5 @@ export function pageSetting(_name: string): string | undefined {
 }
 
 export function loadPage(_address?: string): void {}
+
+export function downloadAs(_address: string, _filename: string): void {}

@@ -22,3 +22,11 @@ export function loadPage(address?: string): void {
   if (address) location.assign(address);
   else location.reload();
 }
+
+/** Hands an address to the browser's downloads. */
+export function downloadAs(address: string, filename: string): void {
+  const link = document.createElement('a');
+  link.href = address;
+  link.download = filename;
+  link.click();
+}

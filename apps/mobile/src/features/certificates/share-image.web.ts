@@ -1,6 +1,7 @@
 import type { View } from 'react-native';
 import { DeviceError } from '@/platform/api';
 import { i18n } from '@/platform/i18n';
+import { downloadAs } from '@/platform/page';
 
 /** Sharp on an A4 page. */
 const IMAGE_WIDTH = 1600;
@@ -15,10 +16,7 @@ async function draw(element: HTMLElement): Promise<Blob> {
 }
 
 function download(file: File): void {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(file);
-  link.download = file.name;
-  link.click();
+  downloadAs(URL.createObjectURL(file), file.name);
 }
 
 /** Through the browser's share sheet where it has one, and otherwise as a download. */

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { UploadList } from '@/features/assets/upload-list';
 import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
-import { queryClient } from '@/platform/cache';
+import { refreshReads } from '@/platform/cache';
 import { pickVideos, useUploads, type LocalFile } from '@/platform/uploads';
 import { Button } from '@/ui/button';
 import { Inline, Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { useConfirm, useToast } from '@/ui/overlay-provider';
-import { downloadUnlessSaved } from './browser/keep-recording';
+import { downloadUnlessSaved } from './keep-recording';
 import type { Visit, VisitState } from './visit';
 
 interface Props {
@@ -32,7 +32,7 @@ export function TrainerPanel({ session, visit, state }: Props): ReactNode {
     async onUploaded(asset) {
       await api.sessions.update({ id, recordingAssetId: asset.id });
       toast(t('live.recording.saved'));
-      void queryClient.invalidateQueries();
+      void refreshReads();
     },
   });
 
@@ -58,7 +58,7 @@ export function TrainerPanel({ session, visit, state }: Props): ReactNode {
 
   async function record(): Promise<void> {
     if (!(await mayReplace(t('live.recording.start')))) return;
-    visit.startRecording(upload);
+    await visit.startRecording(upload);
   }
 
   async function pickRecording(): Promise<void> {

@@ -1,3 +1,4 @@
+import { downloadAs } from '@/platform/page';
 import type { LocalFile } from '@/platform/uploads';
 import { isUnderWay, queuedUploads, watchUploads } from '@/platform/uploads/queue';
 
@@ -15,10 +16,7 @@ export function downloadUnlessSaved(file: LocalFile, onDownloaded: () => void): 
     }
     stopWatching();
     if (!upload && wasSaving) return;
-    const link = document.createElement('a');
-    link.href = file.uri;
-    link.download = file.name;
-    link.click();
+    downloadAs(file.uri, file.name);
     onDownloaded();
   });
 }
