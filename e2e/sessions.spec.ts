@@ -73,6 +73,18 @@ test.describe('on a phone', () => {
     ]);
   });
 
+  test('a new time counts only the sessions that it moves', async ({ page, school, openAs }) => {
+    const { sessions } = await threeWeeks(school.admin);
+    const startsAt = '2027-04-01T08:00:00.000Z';
+    await school.admin.api.sessions.update({ id: sessions[5].id, startsAt });
+    await openAs(school.admin, `/sessions/${sessions[3].id}/edit`);
+
+    await fill(page, { 'Start time': '20:30' });
+    await page.getByRole('radio', { name: 'This and all following' }).click();
+
+    await expect(shown(page, '1 later session moves too')).toBeVisible();
+  });
+
   test.describe('in New York', () => {
     test.use({ timezoneId: 'America/New_York' });
 

@@ -36,10 +36,14 @@ export function MoveField({ control, course, session }: Props): ReactNode {
     name: ['type', 'startsAt', 'durationMin', 'location', 'moveScope'],
   });
   const from = session?.startsAt;
-  const followersIn = (within: MoveScope): Follower[] =>
-    from && to && from !== to
-      ? followMove(meetingsByDate(course.sessions), { from, to, scope: within }, timeZone, now)
-      : [];
+  function followersIn(within: MoveScope): Follower[] {
+    if (!from || !to || from === to) return [];
+    const move = { from, to, scope: within };
+    // A new time on the same day leaves the sessions at other times where they are.
+    return followMove(meetingsByDate(course.sessions), move, timeZone, now).filter(
+      (moved) => moved.startsAt.toISOString() !== moved.session.startsAt,
+    );
+  }
   const followers = { one: [], weekly: followersIn('weekly'), all: followersIn('all') };
 
   const clashes = useClashes(course.id, [
