@@ -70,11 +70,14 @@ export function CourseCard({ course, progress }: Props): ReactNode {
           <Inline>{badge()}</Inline>
         </Stack>
       </Inline>
-      {progress && <ProgressLine {...progress} />}
-      <Inline wrap justify="space-between" style={styles.foot}>
-        <Text variant="detail">{joinDetails(sessions, seatsLabel(course))}</Text>
-        {!isEnrolled(enrollment) && <Text variant="cardTitle">{priceLabel(course, format)}</Text>}
-      </Inline>
+      {progress ? (
+        <ProgressLine {...progress} />
+      ) : (
+        <Inline wrap justify="space-between" style={styles.foot}>
+          <Text variant="detail">{joinDetails(sessions, seatsLabel(course))}</Text>
+          {!isEnrolled(enrollment) && <Text variant="cardTitle">{priceLabel(course, format)}</Text>}
+        </Inline>
+      )}
     </Card>
   );
 }

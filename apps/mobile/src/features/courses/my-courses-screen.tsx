@@ -1,17 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { api } from '@/platform/api';
 import { useApiQuery } from '@/platform/queries';
-import { Chip } from '@/ui/chip';
+import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Inline } from '@/ui/layout';
+import { space } from '@/ui/theme';
 import { CourseListScreen } from './course-list-screen';
 
 const RECORDS = [
-  { icon: 'stats-chart-outline', label: 'participant.mine.title', href: '/my-progress' },
-  { icon: 'ribbon-outline', label: 'certificates.mine', href: '/my-certificates' },
-  { icon: 'receipt-outline', label: 'sales.purchases.title', href: '/purchases' },
+  { label: 'participant.mine.title', href: '/my-progress' },
+  { label: 'certificates.mine', href: '/my-certificates' },
+  { label: 'sales.purchases.title', href: '/purchases' },
 ] as const;
 
 export function MyCoursesScreen(): ReactNode {
@@ -22,8 +24,16 @@ export function MyCoursesScreen(): ReactNode {
       title={t('navigation.myCourses')}
       listHeader={
         <Inline wrap gap="sm">
-          {RECORDS.map(({ icon, label, href }) => (
-            <Chip key={href} icon={icon} label={t(label)} onPress={() => router.push(href)} />
+          {RECORDS.map(({ label, href }) => (
+            <Button
+              key={href}
+              grow
+              compact
+              variant="secondary"
+              label={t(label)}
+              onPress={() => router.push(href)}
+              style={styles.record}
+            />
           ))}
         </Inline>
       }
@@ -40,3 +50,8 @@ export function MyCoursesScreen(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // So that all three fit one line of a phone.
+  record: { paddingHorizontal: space.sm },
+});

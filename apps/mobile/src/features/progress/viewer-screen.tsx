@@ -133,7 +133,7 @@ function Viewer({ course, entries, entry }: ViewerProps): ReactNode {
       actions={
         mayEdit ? (
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             label={t('progress.viewer.edit', { title })}
             onPress={() => router.push(editorOf(entry))}
           />

@@ -40,7 +40,7 @@ export function SeriesDaysField({ control, mode }: Props): ReactNode {
       {days.map(({ weekday, type }) => {
         const label = t('sessions.series.every', { weekday: weekdayName(weekday) });
         return (
-          <Inline key={weekday}>
+          <Inline key={weekday} wrap>
             <Text variant="strong" style={styles.name}>
               {label}
             </Text>
@@ -59,6 +59,7 @@ export function SeriesDaysField({ control, mode }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
-  types: { flex: 2 },
+  name: { minWidth: 100 },
+  // Under the name, once large text leaves less than this beside it.
+  types: { flexGrow: 1, flexBasis: 170 },
 });

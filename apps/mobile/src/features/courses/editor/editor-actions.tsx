@@ -31,7 +31,7 @@ export function EditorActions({
   });
 
   return (
-    <Inline>
+    <Inline wrap>
       <Button
         variant="secondary"
         icon="eye-outline"

@@ -30,13 +30,17 @@ export function cataloguePage(site: Site, { items, nextCursor }: Page<ListedCour
   const path = cataloguePath(site.seller);
   const description = `See the dates, prices and syllabus of each course at ${name}, and take your seat online.`;
   const more = nextCursor && `${path}?cursor=${encodeURIComponent(nextCursor)}`;
+  const lead = html`<p class="lead">
+    Pick one to see its dates and syllabus, and take your seat online.
+  </p>`;
+
   return brandedPage(
     site,
     { title: 'Courses', description, path, data: catalogueData(site, items) },
     html`<div class="hero">
         <div class="wrap">
           <h1>Courses at ${name}</h1>
-          <p class="lead">Pick one to see its dates and syllabus, and take your seat online.</p>
+          ${items.length > 0 ? lead : ''}
         </div>
       </div>
       <div class="wrap">
