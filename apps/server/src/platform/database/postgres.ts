@@ -19,6 +19,6 @@ export async function openPostgres(url: string, log: Logger, poolSize?: number):
       `Cannot connect to PostgreSQL (${message || code}). Check DATABASE_URL.`,
     );
   }
-  guard.watch(pool);
+  void guard.watch(pool);
   return { pool, close: () => pool.end() };
 }
