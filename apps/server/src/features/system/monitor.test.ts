@@ -43,6 +43,17 @@ test.each([
   expect((await get('/ready')).status).toBe(200);
 });
 
+test('a server whose probe waits in line behind work that gets done is ready', async () => {
+  const { get } = await watch();
+  const held = await database.pool.connect();
+  const rush = vi.spyOn(database.pool, 'query').mockImplementationOnce(() => {
+    held.release();
+    return new Promise(() => {});
+  });
+
+  expect((await get('/ready').finally(() => rush.mockRestore())).status).toBe(200);
+});
+
 test('an e-mail counts as queued until it is sent', async () => {
   const { lines } = await watch();
   const { admin, invite } = await foundSchool(url);

@@ -15,10 +15,20 @@ interface Monitor extends Pick<Metrics, 'countingFailures'> {
   close(): Promise<void>;
 }
 
-/** A probe must get its answer also while the database hangs. */
-function succeedsInTime(work: Promise<unknown>): Promise<boolean> {
+/** A probe must get its answer also while the database hangs. Undefined means that time ran out. */
+function succeedsInTime(work: Promise<unknown>): Promise<boolean | undefined> {
   const succeeded = work.then(() => true).catch(() => false);
-  return Promise.race([succeeded, sleep(DATABASE_WAIT_MS, false, { ref: false })]);
+  return Promise.race([succeeded, sleep(DATABASE_WAIT_MS, undefined, { ref: false })]);
+}
+
+/** In a rush the probe waits in line. To call that unready would take every process out at once. */
+async function isWorking({ pool }: Database): Promise<boolean> {
+  let othersFinished = false;
+  const noteRelease = (error?: Error) => (othersFinished ||= !error);
+  pool.on('release', noteRelease);
+  const answered = await succeedsInTime(pool.query('select 1'));
+  pool.off('release', noteRelease);
+  return answered ?? othersFinished;
 }
 
 /** Serves `/ready` and `/metrics` for `watched` on a port of their own, which no visitor reaches. */
@@ -32,8 +42,7 @@ export async function startMonitor(
 
   async function readiness(): Promise<string> {
     if (!watched.listening) return 'draining';
-    const answers = await succeedsInTime(database.pool.query('select 1'));
-    return answers ? 'ready' : 'database_unreachable';
+    return (await isWorking(database)) ? 'ready' : 'database_unreachable';
   }
 
   const server = express()
