@@ -89,6 +89,8 @@ describe('one installation, step by step', { shuffle: false }, () => {
 
   test('is refused while it is served, though nobody has registered', async () => {
     const server = await target.serve();
+    // What such a visitor leaves behind must not block the restores below.
+    await server.visitor.api.accounts.requestCode({ phone: '+4915123456701' });
     await expect(restore(target.config, sound)).rejects.toThrow('Stop it first');
     await server.close();
   });

@@ -5,7 +5,7 @@ import { StartupError } from '../platform/startup-error.ts';
 import { listTables } from './catalog.ts';
 
 /** What a server writes even if nobody ever registers. */
-const BOOKKEEPING = ['secrets', 'rate_limits'];
+const BOOKKEEPING = ['secrets', 'rate_limits', 'one_time_codes'];
 
 // The connections of a server that has just stopped take a moment to go.
 const LOOKS = 10;

@@ -46,7 +46,8 @@ export function createDiskStorage(folder: string): Storage {
     async write(assetId, bytes) {
       const draft = pathOf(`${assetId}.draft`);
       try {
-        await pipeline(bytes, createWriteStream(draft));
+        // On the disk before it takes the place of a file that is in use.
+        await pipeline(bytes, createWriteStream(draft, { flush: true }));
         await rename(draft, pathOf(assetId));
       } finally {
         await rm(draft, { force: true });
