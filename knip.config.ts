@@ -5,10 +5,10 @@ export default {
     '.': {
       entry: [
         'scripts/check-*',
-        'scripts/test-install.ts',
         'bench/main.ts',
         'system-tests/cluster/{*.test,vitest.config,global-setup}.ts',
         'system-tests/faults/{main.ts,traps.js}',
+        'system-tests/install/main.ts',
       ],
       // Run by scripts/check.js, where knip does not look for commands.
       ignoreDependencies: ['prettier'],
@@ -28,8 +28,10 @@ export default {
     },
     'apps/server': {
       entry: [
+        'rolldown.config.ts',
+        'src/main.ts',
+        'src/**/*-worker.ts',
         'src/testing/database-writer.ts',
-        'src/testing/bad-input/server-worker.ts',
         'src/testing/upgrade/add-sample.ts',
       ],
     },

@@ -62,7 +62,7 @@ export const commands = {
   'test:app': testApp,
   'test:e2e': testInBrowser,
   'test:cluster': testCluster,
-  'test:install': (args) => run('tsx', ['scripts/test-install.ts', ...args]),
+  'test:install': (args) => run('tsx', ['system-tests/install/main.ts', ...args]),
   'test:faults': testFaults,
   'export:phones': exportPhones,
   'db:generate': (args) => run('drizzle-kit', ['generate', ...args], { cwd: SERVER }),

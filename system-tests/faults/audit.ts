@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { groupBy } from '@lectern/core/rules/lists';
+import { until } from '../support/waiting.ts';
 import { isIntact } from './files.ts';
 import type { Stage } from './stage.ts';
 import { makeMessagesDue, readStored, type Stored } from './stored.ts';
-import { until } from './waiting.ts';
 
 /** A process has at most two senders of e-mail at work, each with five messages in hand. */
 const MOST_REPEATS_PER_INTERRUPTION = 10;

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { visitorAt } from '../../apps/server/src/scenario/people.ts';
 import { pay } from '../../apps/server/src/scenario/school.ts';
+import { secondsSince, until } from '../support/waiting.ts';
 import { beginCheckout, untilSettled, type Checkout } from './lost-charge.ts';
 import type { Server } from './servers.ts';
 import type { Stage } from './stage.ts';
 import { atSeededMoment, describeSeconds, untilWrites } from './timing.ts';
 import { isOutage } from './traffic.ts';
-import { secondsSince, until } from './waiting.ts';
 
 /** Those written by a new course, a mark, a confirmed transfer, a held seat and a new attempt. */
 const TABLES = ['courses', 'grade_history', 'receipt_counters', 'enrollments', 'submissions'];

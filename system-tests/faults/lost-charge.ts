@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Person } from '../../apps/server/src/scenario/people.ts';
 import { only } from '../../apps/server/src/platform/database/queries.ts';
+import type { Person } from '../../apps/server/src/scenario/people.ts';
+import { until } from '../support/waiting.ts';
 import type { Stage } from './stage.ts';
 import { holdSeat, offerCourse, PRICE_MINOR } from './steps.ts';
-import { until } from './waiting.ts';
 
 export interface Checkout {
   buyer: Person;

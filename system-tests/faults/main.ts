@@ -2,12 +2,12 @@
 import { inspect, parseArgs } from 'node:util';
 import { isAxiosError } from 'axios';
 import * as z from 'zod';
+import { secondsSince } from '../support/waiting.ts';
 import { audit, countRepeatedMail } from './audit.ts';
-import { createCluster } from './cluster.ts';
 import { killOneOfTwo, killServer } from './kills.ts';
 import { fillDisk, loseDatabase, loseMailServer } from './outages.ts';
+import { createCluster } from './postgres.ts';
 import { setStage, type Plan, type Stage } from './stage.ts';
-import { secondsSince } from './waiting.ts';
 
 /** By name. Each gives the figures that it measured. */
 type Faults = Record<string, (stage: Stage) => Promise<string[]>>;

@@ -3,15 +3,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { only } from '../../apps/server/src/platform/database/queries.ts';
 import { visitorAt } from '../../apps/server/src/scenario/people.ts';
 import { sendChunk, startUpload } from '../../apps/server/src/scenario/uploads.ts';
+import { secondsSince, until } from '../support/waiting.ts';
 import { untilMailArrives, wakeSender } from './audit.ts';
-import type { Cluster } from './cluster.ts';
 import { askOffset, finishUpload, isIntact, makeFile } from './files.ts';
 import { beginCheckout, untilSettled } from './lost-charge.ts';
+import type { Cluster } from './postgres.ts';
 import type { Stage } from './stage.ts';
 import { chargeSilently, makeMessagesDue, readStored } from './stored.ts';
 import { atSeededMoment, describeSeconds, untilWrites } from './timing.ts';
 import { problemCode } from './traffic.ts';
-import { secondsSince, until } from './waiting.ts';
 import { HAND_IN_BYTES } from './workload.ts';
 
 /** Longer than the app's retries last. */

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { chance } from '../../apps/server/src/demo/chance.ts';
+import { until } from '../support/waiting.ts';
 import type { Stage } from './stage.ts';
-import { until } from './waiting.ts';
 
 /** Returns at a moment that the seed chooses, while requests are under way. */
 export async function atSeededMoment(

@@ -4,8 +4,8 @@ import { createClient } from '@lectern/core/client';
 import { headers } from '@lectern/core/contract/system';
 import axios, { AxiosError, isAxiosError, type AxiosAdapter } from 'axios';
 import type { Person } from '../../apps/server/src/scenario/people.ts';
+import { secondsSince } from '../support/waiting.ts';
 import type { Server } from './servers.ts';
-import { secondsSince } from './waiting.ts';
 
 /** As in the app. */
 const TIMEOUT_MS = 15_000;

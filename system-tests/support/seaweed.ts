@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { S3 } from '@aws-sdk/client-s3';
 import { connectToS3 } from '../../apps/server/src/adapters/storage/s3-bucket.ts';
+import { freePorts } from './ports.ts';
 import { launchProgram } from './server-process.ts';
 
 const KEYS = { accessKeyId: 'lectern-test', secretAccessKey: 'lectern-test-secret' };
@@ -13,15 +12,6 @@ const PORT_FLAGS = ['master', 'volume', 'filer', 's3'].flatMap((part) => [
   `${part}.port`,
   `${part}.port.grpc`,
 ]);
-
-/** All are held together, so that no two are the same. */
-async function freePorts(count: number): Promise<number[]> {
-  const holders = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(holders.map((holder) => once(holder, 'listening')));
-  const ports = holders.map((holder) => (holder.address() as AddressInfo).port);
-  await Promise.all(holders.map((holder) => once(holder.close(), 'close')));
-  return ports;
-}
 
 interface TestBucket {
   name: string;

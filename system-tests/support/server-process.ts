@@ -51,11 +51,11 @@ export function launchProgram(
   };
 }
 
-interface ServerOptions {
+export interface ServerOptions {
   /** The working folder. Unless the settings say otherwise, the data goes in it too. */
   folder: string;
   settings?: Environment;
-  /** Under apps/server: `dist/main.js`, which must be built, or a source such as `src/main.ts`. */
+  /** From apps/server: `dist/main.js`, which must be built, or a source such as `src/main.ts`. */
   entry?: string;
   /** Of the `lectern` command, which serves when it is given none. */
   args?: string[];

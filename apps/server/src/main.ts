@@ -39,7 +39,8 @@ lectern
   .command('demo')
   .description('run a sample institution, kept apart in ./data-demo')
   .action(async () => {
-    await import('./demo/main.ts');
+    const { runDemo } = await import('./demo/run.ts');
+    await runDemo(process.env);
   });
 
 lectern

@@ -12,7 +12,7 @@ import { startTestServer, type TestServer } from './test-server.ts';
 const log = createLog('silent');
 
 /** Data that outlives its server, as an operator has it. It begins with nothing. */
-export interface Installation {
+interface Installation {
   config: Config;
   /** A path outside the data folder. */
   pathOf(name: string): string;

@@ -4,7 +4,7 @@ import type { Tasks } from './server-worker.ts';
 
 export const HEAP_MB = 256;
 
-export interface CappedServer {
+interface CappedServer {
   url: string;
   run<Name extends keyof Tasks>(
     name: Name,

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { edgeValues, INHERITED_NAMES, WRONG_TYPES, type Schema } from './odd-values.ts';
 
 /** A valid value, changed in one place. */
-export interface Variation {
+interface Variation {
   place: string;
   put: unknown;
   whole: unknown;

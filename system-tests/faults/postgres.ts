@@ -1,13 +1,12 @@
 import { execFile } from 'node:child_process';
-import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import pg from 'pg';
 import which from 'which';
+import { freePorts } from '../support/ports.ts';
 
 const run = promisify(execFile);
 const isRoot = process.getuid?.() === 0;
@@ -35,18 +34,10 @@ async function findPrograms(): Promise<string> {
   );
 }
 
-async function freePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
-
 export async function createCluster(): Promise<Cluster> {
   const programs = await findPrograms();
   const folder = await mkdtemp(path.join(tmpdir(), 'lectern-postgres-'));
-  const port = await freePort();
+  const [port] = await freePorts(1);
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
   const frozen: number[] = [];
 
