@@ -20,6 +20,7 @@ import { Notice } from '@/ui/notice';
 import type { ScreenFrameProps } from '@/ui/screen-frame';
 import { SearchInput } from '@/ui/search-input';
 import { Sheet } from '@/ui/sheet';
+import { useIsWide } from '@/ui/use-is-wide';
 import { MemberMenu } from './member-menu';
 import { PeopleTools, TeamTools, type PeopleFilter } from './people-tools';
 import { SelectionActions } from './selection';
@@ -35,6 +36,7 @@ export function MemberList({ frame, group, invite }: Props): ReactNode {
   const { t } = useTranslation();
   const me = useMe().member;
   const isAdmin = me.role === 'admin';
+  const isWide = useIsWide();
   const { input, search } = useTypedSearch();
   const [filter, setFilter] = useState<PeopleFilter>({});
   const [selected, setSelected] = useState<string[]>();
@@ -43,13 +45,16 @@ export function MemberList({ frame, group, invite }: Props): ReactNode {
   const [refusal, setRefusal] = useState<{ name: string; error: unknown }>();
   const dismiss = (): void => setRefusal(undefined);
 
-  function describe({ role, email, phone }: Member): string {
-    return joinDetails(isStaff(role) && t(`navigation.roles.${role}`), email, phone);
+  function describe({ role, email, phone, userId }: Member): string {
+    const title = isStaff(role) && t(`navigation.roles.${role}`);
+    // On a phone, a badge would leave too little room for the address.
+    const unclaimed = !userId && !isWide && t('desk.unclaimed');
+    return [joinDetails(title, email, phone), unclaimed].filter(Boolean).join('\n');
   }
 
   function badgeOf({ active, userId }: Member): ReactNode {
     if (!active) return <Badge tone="bad" label={t('people.deactivated')} />;
-    return !userId && <Badge tone="warning" label={t('desk.unclaimed')} />;
+    return !userId && isWide && <Badge tone="warning" label={t('desk.unclaimed')} />;
   }
 
   function toggle(id: string): void {
