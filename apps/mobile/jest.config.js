@@ -11,4 +11,9 @@ const project = (platform) => ({
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 60_000,
+  // A worker grows with each suite, and Jest gives it only half a second to exit.
+  workerIdleMemoryLimit: '600MB',
+};

@@ -11,10 +11,10 @@ class DateTimeFormat {
 for (const name of Object.getOwnPropertyNames(Intl)) delete Intl[name];
 Object.assign(Intl, { getCanonicalLocales, Collator, NumberFormat, DateTimeFormat });
 
-test("times are right in every zone, and the phone's own zone is kept", () => {
+test("times are right in every zone, and the phone's own zone is kept", async () => {
   expect(isTimeZone('Europe/Berlin')).toBe(false);
 
-  require('./time-zones');
+  await import('./time-zones');
 
   const evening = (day, zone) => fromWallClock({ day, time: '19:00' }, zone).toISOString();
   expect(evening('2027-03-27', 'Europe/Berlin')).toBe('2027-03-27T18:00:00.000Z');
