@@ -6,6 +6,7 @@ import { openTo } from '../../platform/course-access.ts';
 import { prepared } from '../../platform/database/queries.ts';
 import { shownTo, viewerNow, type ViewerNow } from '../../platform/item-access.ts';
 import { courses } from '../courses/tables.ts';
+import { currentStatus } from '../live/tables.ts';
 import { sessions } from '../sessions/tables.ts';
 import { syllabusItems } from '../syllabus/tables.ts';
 
@@ -22,7 +23,7 @@ const findUpcoming = prepared<ViewerNow & { since: Date }>()((db, values) =>
       startsAt: sessions.startsAt,
       durationMin: sessions.durationMin,
       location: sessions.location,
-      status: sessions.status,
+      status: currentStatus,
     })
     .from(sessions)
     .innerJoin(syllabusItems, eq(syllabusItems.id, sessions.id))
@@ -32,7 +33,7 @@ const findUpcoming = prepared<ViewerNow & { since: Date }>()((db, values) =>
         openTo(values),
         shownTo(values),
         sql`${courses.status} <> 'archived'`,
-        sql`${sessions.type} <> 'archive' and ${sessions.status} in ('scheduled', 'live')`,
+        sql`${sessions.type} <> 'archive' and ${sessions.status} = 'scheduled'`,
         // No session is longer than a day; this lets the index skip the past.
         eq(sessions.institutionId, values.institutionId),
         gt(sessions.startsAt, sql`${values.since}::timestamptz - interval '1 day'`),

@@ -223,6 +223,7 @@ describe('in the room', () => {
     expect(await statusOfSession()).toBe('scheduled');
     const trainer = await enter(admin);
     expect(await statusOfSession()).toBe('live');
+    expect((await mina.api.home.get()).upcoming).toMatchObject([{ id, status: 'live' }]);
     trainer.send({ type: 'leave' });
     await once(trainer.socket, 'close');
     expect(await statusOfSession()).toBe('scheduled');
