@@ -76,7 +76,7 @@ export async function startJobs<C>(
   }
 
   try {
-    await exclusively(database, { name: 'lectern job queues', whenBusy: 'wait' }, async () => {
+    await inTurn(database, 'lectern job queues', async () => {
       await boss.start();
       for (const job of jobs) await ensureQueued(boss, job);
     });

@@ -1,7 +1,8 @@
-import { strToU8, zipSync } from 'fflate';
+import { zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { foundSchool } from '../../scenario/school.ts';
 import { refusal, serverForTests } from '../../testing/api-tests.ts';
+import { workbook } from '../../testing/workbook.ts';
 
 const server = await serverForTests();
 const { admin } = await foundSchool(server.url);
@@ -16,31 +17,6 @@ const listOf = (count) =>
     'Name,Email,Phone',
     ...Array.from({ length: count }, (_, n) => `P ${n},p${n}@example.com,0770${1_000_000 + n}`),
   ].join('\n');
-
-function workbook(rows, { below = '', dimension = 'A1', shared = '' } = {}) {
-  const cell = (value, at) =>
-    typeof value === 'number'
-      ? `<c r="${at}"><v>${value}</v></c>`
-      : `<c r="${at}" t="inlineStr"><is><t>${value}</t></is></c>`;
-  const xml = rows.map(
-    (cells, index) =>
-      `<row r="${index + 1}">${cells.map((value, column) => cell(value, 'ABC'[column] + (index + 1))).join('')}</row>`,
-  );
-  return Buffer.from(
-    zipSync({
-      'xl/workbook.xml': strToU8(
-        '<workbook xmlns:r="r"><sheets><sheet name="A" sheetId="1" r:id="r1"/></sheets></workbook>',
-      ),
-      'xl/_rels/workbook.xml.rels': strToU8(
-        '<Relationships><Relationship Id="r1" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet" Target="worksheets/sheet1.xml"/><Relationship Id="r2" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/sharedStrings" Target="sharedStrings.xml"/></Relationships>',
-      ),
-      'xl/sharedStrings.xml': strToU8(`<sst><si><t>${shared}</t></si></sst>`),
-      'xl/worksheets/sheet1.xml': strToU8(
-        `<worksheet><dimension ref="${dimension}"/><sheetData>${xml.join('')}${below}</sheetData></worksheet>`,
-      ),
-    }),
-  );
-}
 
 test.each([
   ['commas', CLEAN, 2],

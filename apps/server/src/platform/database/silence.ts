@@ -38,7 +38,7 @@ export function createSilenceGuard(url: string, log: Logger, tickMs = TICK_MS): 
     const probe = new pg.Client({ connectionString: url, stream: () => socket });
     probe.on('error', () => {});
     let hasAnswered = false;
-    probe.connect((error) => {
+    probe.connect((error: Error | null) => {
       hasAnswered = true;
       if (!error) void probe.end();
     });
