@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/platform/format';
-import { Inline } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { Figure, formatDecimal } from '../../parts/figure';
