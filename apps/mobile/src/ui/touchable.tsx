@@ -47,6 +47,7 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  hovered: { opacity: 0.88 },
+  // Fading it would take muted text below a contrast of 4.5.
+  hovered: { filter: 'brightness(0.96)' },
   pressed: { opacity: 0.6 },
 });
