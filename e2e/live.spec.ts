@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { button } from './support/controls.ts';
 import { shown } from './support/course-steps.ts';
 import { enrol, expect, FIRST_SESSION, publishCourse, test as base } from './support/fixtures.ts';
-import { allowDevicesOnLoopback, received } from './support/live-steps.ts';
+import { allowDevicesOnLoopback, openCameras, received } from './support/live-steps.ts';
 
 /** A lesson at its start. Mina has the test's `page`, and the trainer one of their own. */
 const test = base.extend<{ lesson: { trainer: Page; enterBoth: () => Promise<unknown> } }>({
@@ -82,6 +82,37 @@ test('two browsers see and hear each other, the trainer mutes, and the recording
   await expect
     .poll(() => video.evaluate((player: HTMLVideoElement) => player.currentTime))
     .toBeGreaterThan(1.5);
+});
+
+test('a camera is open only while it is on or recording, and a busy one is reported', async ({
+  page,
+  lesson: { trainer, enterBoth },
+}) => {
+  await enterBoth();
+  await expect(button(page, 'Turn camera on')).toBeEnabled();
+  await expect.poll(() => openCameras(page)).toBe(0);
+
+  await button(trainer, 'Turn camera off').click();
+  await expect.poll(() => openCameras(trainer)).toBe(0);
+  await button(trainer, 'Record').click();
+  await expect(shown(trainer, /its light stays on/)).toBeVisible();
+  await button(trainer, 'Turn camera on').click();
+  await expect(page.getByLabel('Picture of Deniz Aydın')).toHaveJSProperty('readyState', 4);
+  await button(trainer, 'Turn camera off').click();
+  await button(trainer, 'Stop recording').click();
+  await expect(shown(trainer, 'The recording is saved with the session')).toBeVisible();
+  expect(await openCameras(trainer)).toBe(0);
+
+  await button(page, 'Turn camera on').click();
+  await expect(page.getByLabel('Picture of Mina')).toHaveJSProperty('videoWidth', 640);
+  await button(page, 'Turn camera off').click();
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Busy', 'NotReadableError'));
+  });
+  await button(page, 'Turn camera on').click();
+  await expect(shown(page, 'The camera could not be opened')).toBeVisible();
+  await expect(button(page, 'Turn camera on')).toBeVisible();
 });
 
 test('a recording that cannot be uploaded is downloaded, also after leaving', async ({

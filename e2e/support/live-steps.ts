@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 declare global {
   interface Window {
     connections: RTCPeerConnection[];
+    cameras: MediaStreamTrack[];
   }
 }
 
@@ -13,6 +14,14 @@ declare global {
 export async function allowDevicesOnLoopback(page: Page): Promise<void> {
   await page.context().grantPermissions(['camera', 'microphone']);
   await page.addInitScript(() => {
+    window.cameras = [];
+    const { mediaDevices } = navigator;
+    const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
+    mediaDevices.getUserMedia = async (constraints) => {
+      const stream = await getUserMedia(constraints);
+      window.cameras.push(...stream.getVideoTracks());
+      return stream;
+    };
     window.connections = [];
     window.RTCPeerConnection = class extends RTCPeerConnection {
       constructor(configuration?: RTCConfiguration) {
@@ -27,6 +36,12 @@ export async function allowDevicesOnLoopback(page: Page): Promise<void> {
       }
     };
   });
+}
+
+export function openCameras(page: Page): Promise<number> {
+  return page.evaluate(
+    () => window.cameras.filter(({ readyState }) => readyState === 'live').length,
+  );
 }
 
 /** Totals over the page's open connections. */

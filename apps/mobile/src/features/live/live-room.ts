@@ -16,12 +16,13 @@ export interface LiveRoom {
   carriesMedia: boolean;
   /** Asks for the microphone and the camera, and gives which of them may be used. */
   open: () => Promise<Devices>;
-  setDevices: (on: Devices) => void;
+  /** Fails if the camera cannot be opened. */
+  setDevices: (on: Devices) => Promise<void>;
   /** Connects to those who have come, and lets go of those who have gone. */
   meet: (company: Company) => void;
   receive: (from: string, signal: Signal) => void;
   pictureOf: (peer: Peer, isSelf: boolean) => ReactNode;
   /** Records this device's own picture and sound, and gives the function that stops. */
-  record?: (onRecorded: (file: LocalFile) => void) => () => void;
+  record?: (onRecorded: (file: LocalFile) => void) => Promise<() => void>;
   close: () => void;
 }

@@ -19,7 +19,7 @@ export function createLiveRoom(_sendSignal: SendSignal): LiveRoom {
       peer.camera && (
         <CameraView testID="own-camera" facing="front" style={StyleSheet.absoluteFill} />
       ),
-    setDevices: nothing,
+    setDevices: () => Promise.resolve(),
     meet: nothing,
     receive: nothing,
     close: nothing,

@@ -1,58 +1,42 @@
+import { reportCrash } from '@/platform/crash-reports';
+import type { LocalFile } from '@/platform/uploads';
 import { createLink, type Link } from './browser/link';
+import { createOwnDevices } from './browser/own-devices';
 import { recordStream } from './browser/recorder';
 import { StreamView } from './browser/stream-view';
 import type { LiveRoom, SendSignal } from './live-room';
 
-const PICTURE = { width: 640, height: 360, frameRate: 15 };
-
-/** Gives no tracks after a refusal, or on a page without https, which has no devices. */
-async function askForTracks(): Promise<MediaStreamTrack[]> {
-  for (const video of [PICTURE, false]) {
-    try {
-      return (await navigator.mediaDevices.getUserMedia({ audio: true, video })).getTracks();
-    } catch (error) {
-      // Anything else may be a camera that is missing or busy, which leaves the microphone.
-      if (error instanceof DOMException && error.name === 'NotAllowedError') break;
-    }
-  }
-  return [];
-}
-
 /** Direct WebRTC: one connection to each other browser in the room. */
 export function createLiveRoom(sendSignal: SendSignal): LiveRoom {
-  const own = new MediaStream();
   const links = new Map<string, Link>();
-  let isClosed = false;
+  const devices = createOwnDevices(() => links.forEach((link) => link.sendOwnTracks()));
+  const own = devices.stream;
 
-  function close(): void {
-    isClosed = true;
-    own.getTracks().forEach((track) => track.stop());
-    links.forEach((link) => link.close());
-    links.clear();
+  async function record(onRecorded: (file: LocalFile) => void): Promise<() => void> {
+    const letGo = (): void => void devices.holdCamera(false).catch(reportCrash);
+    try {
+      await devices.holdCamera(true);
+      const stop = recordStream(own, onRecorded);
+      return () => {
+        stop();
+        letGo();
+      };
+    } catch (error) {
+      letGo();
+      throw error;
+    }
   }
 
   return {
     carriesMedia: true,
-    close,
+    open: devices.ask,
+    setDevices: devices.set,
+    record: 'MediaRecorder' in window ? record : undefined,
 
-    async open() {
-      for (const track of await askForTracks()) {
-        track.enabled = false;
-        own.addTrack(track);
-      }
-      // The browser's question may have outlasted the visit.
-      if (isClosed) close();
-      links.forEach((link) => link.sendOwnTracks());
-      return {
-        microphone: own.getAudioTracks().length > 0,
-        camera: own.getVideoTracks().length > 0,
-      };
-    },
-
-    setDevices({ microphone, camera }) {
-      for (const track of own.getTracks()) {
-        track.enabled = track.kind === 'audio' ? microphone : camera;
-      }
+    close() {
+      devices.close();
+      links.forEach((link) => link.close());
+      links.clear();
     },
 
     meet({ selfId, peers, iceServers }) {
@@ -73,7 +57,5 @@ export function createLiveRoom(sendSignal: SendSignal): LiveRoom {
       const stream = isSelf ? own : links.get(peer.id)?.stream;
       return stream && <StreamView stream={stream} peer={peer} isSelf={isSelf} />;
     },
-
-    record: 'MediaRecorder' in window ? (onRecorded) => recordStream(own, onRecorded) : undefined,
   };
 }

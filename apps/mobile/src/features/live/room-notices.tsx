@@ -15,6 +15,7 @@ interface Props {
 
 export function RoomNotices({ sessionId, state, carriesMedia }: Props): ReactNode {
   const { t } = useTranslation();
+  const { recording, camera } = state.sending;
   // The phone's own browser, since one inside the app may be refused the camera.
   const browser = useAction(() => openURL(`${serverUrl}/sessions/${sessionId}/room`), {
     refresh: false,
@@ -29,8 +30,21 @@ export function RoomNotices({ sessionId, state, carriesMedia }: Props): ReactNod
           detail={t('live.reconnectingDetail')}
         />
       )}
-      {(state.sending.recording || state.peers.some((peer) => peer.recording)) && (
-        <Notice tone="bad" icon="radio-button-on" message={t('live.recording.on')} />
+      {(recording || state.peers.some((peer) => peer.recording)) && (
+        <Notice
+          tone="bad"
+          icon="radio-button-on"
+          message={t('live.recording.on')}
+          detail={recording && !camera ? t('live.recording.holdsCamera') : undefined}
+        />
+      )}
+      {state.hasCameraFailed && (
+        <Notice
+          tone="warning"
+          icon="videocam-off-outline"
+          message={t('live.cameraFailed')}
+          detail={t('live.cameraFailedDetail')}
+        />
       )}
       {state.wasMuted && (
         <Notice tone="note" icon="mic-off-outline" message={t('live.controls.mutedByTrainer')} />

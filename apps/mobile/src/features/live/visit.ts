@@ -1,8 +1,8 @@
 import type { Sending, ServerMessage } from '@lectern/core/contract/live';
 import { getRandomValues } from 'expo-crypto';
-import { Platform } from 'react-native';
 import { api, ApiError } from '@/platform/api';
 import { reportCrash } from '@/platform/crash-reports';
+import { onPageHide } from '@/platform/page';
 import type { LocalFile } from '@/platform/uploads';
 import type { Company, Devices, LiveRoom } from './live-room';
 import { createLiveRoom } from './media';
@@ -17,6 +17,7 @@ export interface VisitState extends Company {
   allowed?: Devices;
   sending: Sending;
   wasMuted: boolean;
+  hasCameraFailed: boolean;
 }
 
 /** One opening of a room on this device, over any number of reconnects. */
@@ -29,7 +30,7 @@ export interface Visit {
   enter: () => () => void;
   setDevices: (devices: Partial<Devices>) => void;
   mute: (peerId: string) => void;
-  startRecording: (onRecorded: (file: LocalFile) => void) => void;
+  startRecording: (onRecorded: (file: LocalFile) => void) => Promise<void>;
   stopRecording: () => void;
   reportFocus: (focusedSeconds: number) => Promise<void>;
 }
@@ -42,6 +43,7 @@ const AT_THE_DOOR: VisitState = {
   classSize: null,
   sending: { microphone: false, camera: false, recording: false },
   wasMuted: false,
+  hasCameraFailed: false,
 };
 
 export function createVisit(sessionId: string, teaches: boolean): Visit {
@@ -51,6 +53,7 @@ export function createVisit(sessionId: string, teaches: boolean): Visit {
   let state = AT_THE_DOOR;
   let socket: RoomSocket | undefined;
   let stopRecorder: (() => void) | undefined;
+  let stopWatchingPage: (() => void) | undefined;
 
   function update(changes: Partial<VisitState>): void {
     state = { ...state, ...changes };
@@ -59,9 +62,18 @@ export function createVisit(sessionId: string, teaches: boolean): Visit {
 
   function setSending(changes: Partial<Sending>): void {
     const sending = { ...state.sending, ...changes };
-    room.setDevices(sending);
+    room.setDevices(sending).catch(onCameraFailed);
     socket?.send({ type: 'sending', ...sending });
-    update({ sending, wasMuted: state.wasMuted && !sending.microphone });
+    update({
+      sending,
+      wasMuted: state.wasMuted && !sending.microphone,
+      hasCameraFailed: state.hasCameraFailed && !sending.camera,
+    });
+  }
+
+  function onCameraFailed(): void {
+    if (state.sending.camera) setSending({ camera: false });
+    update({ hasCameraFailed: true });
   }
 
   function stopRecording(): void {
@@ -71,10 +83,27 @@ export function createVisit(sessionId: string, teaches: boolean): Visit {
     setSending({ recording: false });
   }
 
+  async function startRecording(onRecorded: (file: LocalFile) => void): Promise<void> {
+    if (!socket || !room.record || stopRecorder) return;
+    try {
+      const stop = await room.record((file) => {
+        // A recorder stops by itself when its devices are unplugged.
+        if (stopRecorder === stop) stopRecording();
+        onRecorded(file);
+      });
+      stopRecorder = stop;
+      setSending({ recording: true });
+    } catch (error) {
+      // With the camera off, recording begins by opening it.
+      if (state.sending.camera) throw error;
+      onCameraFailed();
+    }
+  }
+
   const sayGoodbye = (): void => socket?.send({ type: 'leave' });
 
   function leave(): void {
-    if (Platform.OS === 'web') window.removeEventListener('pagehide', sayGoodbye);
+    stopWatchingPage?.();
     stopRecording();
     sayGoodbye();
     socket?.close();
@@ -113,7 +142,7 @@ export function createVisit(sessionId: string, teaches: boolean): Visit {
     const allowed = await room.open();
     update({ allowed });
     // Participants choose when to be seen and heard.
-    if (teaches) setSending(allowed);
+    setSending(teaches ? allowed : {});
   }
 
   return {
@@ -127,22 +156,13 @@ export function createVisit(sessionId: string, teaches: boolean): Visit {
     enter() {
       const query = { sessionId, visitId, carriesMedia: String(room.carriesMedia) };
       socket = openRoomSocket(query, { onMessage, onDrop });
-      if (Platform.OS === 'web') window.addEventListener('pagehide', sayGoodbye);
+      stopWatchingPage = onPageHide(sayGoodbye);
       openDevices().catch(reportCrash);
       return leave;
     },
     setDevices: setSending,
     mute: (peerId) => socket?.send({ type: 'mute', peerId }),
-    startRecording(onRecorded) {
-      if (!socket || !room.record || stopRecorder) return;
-      const stop = room.record((file) => {
-        // A recorder stops by itself when its devices are unplugged.
-        if (stopRecorder === stop) stopRecording();
-        onRecorded(file);
-      });
-      stopRecorder = stop;
-      setSending({ recording: true });
-    },
+    startRecording,
     stopRecording,
     /** The last count comes after the socket has closed, and leaves even if the line was down. */
     async reportFocus(focusedSeconds) {

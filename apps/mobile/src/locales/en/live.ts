@@ -15,6 +15,8 @@ export const live = {
   listenOnly: 'You are listening only',
   listenOnlyDetail:
     'To be seen and heard, allow the camera and the microphone, and then join again.',
+  cameraFailed: 'The camera could not be opened',
+  cameraFailedDetail: 'Close any other app that uses it, check that it is allowed, and try again.',
   noMedia: 'The app carries no sound or picture',
   noMediaDetail: 'To see and hear the lesson, open the room in your browser and sign in there.',
   openInBrowser: 'Open in browser',
@@ -46,6 +48,7 @@ export const live = {
   },
   recording: {
     on: 'The trainer’s picture and sound are being recorded',
+    holdsCamera: 'Your camera sends no picture, but its light stays on until you stop recording.',
     start: 'Record',
     stop: 'Stop recording',
     saved: 'The recording is saved with the session',

@@ -12,6 +12,8 @@ export function recordStream(
 ): () => void {
   const mimeType = MediaRecorder.isTypeSupported(PLAYS_EVERYWHERE) ? PLAYS_EVERYWHERE : undefined;
   const recorder = new MediaRecorder(stream, { ...QUALITY, mimeType });
+  // In one piece: only then does Chrome write the length and the index that seeking needs.
+  recorder.start();
   const stopAsking = askBeforeClosing();
 
   recorder.ondataavailable = ({ data: blob }) => {
@@ -26,7 +28,5 @@ export function recordStream(
       sizeBytes: blob.size,
     });
   };
-  // In one piece: only then does Chrome write the length and the index that seeking needs.
-  recorder.start();
   return () => recorder.stop();
 }
