@@ -61,5 +61,5 @@ export function SeriesDaysField({ control, mode }: Props): ReactNode {
 const styles = StyleSheet.create({
   name: { minWidth: 100 },
   // Under the name, once large text leaves less than this beside it.
-  types: { flexGrow: 1, flexBasis: 170 },
+  types: { flexGrow: 1, flexBasis: 230 },
 });
