@@ -55,6 +55,15 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  tab: { flex: 1, minHeight: 52, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  // Sized by its label, which an equal share of a 320 px screen would cut.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 48,
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
   label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 });
