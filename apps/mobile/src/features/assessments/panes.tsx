@@ -1,9 +1,12 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gutters, useScrolling } from '@/ui/screen-frame';
-import { ScrollerContext, useScroller } from '@/ui/scroller';
 import { space } from '@/ui/theme';
 import { useIsWide } from '@/ui/use-is-wide';
+import { RevealContext } from './spotlight';
+
+/** Leaves some of what is above a revealed field in view. */
+const HEADROOM = 48;
 
 interface Props {
   basics: ReactNode;
@@ -38,18 +41,27 @@ export function Panes({ basics, questions, settings }: Props): ReactNode {
 
 function Pane({ inColumn, children }: { inColumn?: boolean; children: ReactNode }): ReactNode {
   const view = useRef<ScrollView>(null);
-  const scroller = useScroller(view);
+  const content = useRef<View>(null);
   const { contentContainerStyle, ...scrolling } = useScrolling(undefined);
+
+  // Measured within the content, since the focus may be scrolling the pane at the same moment.
+  function reveal(field: View): void {
+    if (!content.current) return;
+    field.measureLayout(content.current, (_left, top) => {
+      view.current?.scrollTo({ y: Math.max(0, top - HEADROOM) });
+    });
+  }
+
   return (
     <ScrollView
       {...scrolling}
       ref={view}
-      onScroll={scroller.onScroll}
-      scrollEventThrottle={16}
       style={inColumn && styles.column}
-      contentContainerStyle={[contentContainerStyle, styles.stack, inColumn && styles.inset]}
+      contentContainerStyle={[contentContainerStyle, inColumn && styles.inset]}
     >
-      <ScrollerContext value={scroller}>{children}</ScrollerContext>
+      <View ref={content} collapsable={false} style={styles.stack}>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
     </ScrollView>
   );
 }

@@ -1,6 +1,5 @@
 import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { ScrollerContext } from '@/ui/scroller';
 
 /** The field to bring into view. A new object shows the same field again. */
 export interface Spot {
@@ -9,8 +8,8 @@ export interface Spot {
 
 export const SpotContext = createContext<Spot | null>(null);
 
-/** Leaves some of what is above the field in view. */
-const HEADROOM = 48;
+/** Scrolls the pane around a field to it. */
+export const RevealContext = createContext<((field: View) => void) | null>(null);
 
 function isWithin(spot: Spot | null, name: string): boolean {
   return spot !== null && `${spot.path}.`.startsWith(`${name}.`);
@@ -43,23 +42,16 @@ interface Props {
 /** Scrolls to its children when the spot falls on `name`. Of nested anchors, the inner one does. */
 export function Anchor({ name, exact, children }: Props): ReactNode {
   const spot = use(SpotContext);
-  const scroller = use(ScrollerContext);
+  const reveal = use(RevealContext);
   const view = useRef<View>(null);
   const isHere = exact ? spot?.path === name : isWithin(spot, name);
 
   useEffect(() => {
-    if (!spot || !isHere || !scroller || shown.has(spot)) return;
+    if (!spot || !isHere || !reveal || shown.has(spot)) return;
     shown.add(spot);
     // A fold that has just opened is laid out by the next frame.
-    requestAnimationFrame(() => {
-      const pane = scroller.view();
-      pane?.getNativeScrollRef()?.measureInWindow((_paneLeft, paneTop) => {
-        view.current?.measureInWindow((_left, top) => {
-          pane.scrollTo({ y: Math.max(0, scroller.offset() + top - paneTop - HEADROOM) });
-        });
-      });
-    });
-  }, [spot, isHere, scroller]);
+    requestAnimationFrame(() => view.current && reveal(view.current));
+  }, [spot, isHere, reveal]);
 
   return (
     <View ref={view} collapsable={false}>

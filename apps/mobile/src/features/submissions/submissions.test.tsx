@@ -124,12 +124,12 @@ test('a 30-minute exam shows 25:00 after 5 minutes, on a phone that is 10 minute
 test("a question's image is fetched with the participant's token", async () => {
   await openAttempt({ questions: [makeQuestion({ imageAssetId: 'chart' })] });
   await screen.findByText('Saved');
-  expect(screen.UNSAFE_getByProps({ alt: 'Picture for this question' }).props.source).toMatchObject(
-    {
-      uri: expect.stringContaining('/api/assets/chart'),
-      headers: { Authorization: 'Bearer token-Mina' },
-    },
-  );
+  expect(
+    screen.UNSAFE_getByProps({ accessibilityLabel: 'Picture for this question' }).props.source,
+  ).toMatchObject({
+    uri: expect.stringContaining('/api/assets/chart'),
+    headers: { Authorization: 'Bearer token-Mina' },
+  });
 });
 
 test("when another device's answer wins, it says so and can put this one's back", async () => {
