@@ -1,6 +1,5 @@
-import { NavigationRouteContext } from '@react-navigation/native';
-import { useFocusEffect } from 'expo-router';
-import { use, useCallback, useEffect, type RefObject } from 'react';
+import { useFocusEffect, useNavigation } from 'expo-router';
+import { useCallback, useEffect, type RefObject } from 'react';
 import type { View } from 'react-native';
 
 import { colors } from './theme';
@@ -21,7 +20,7 @@ const TRAIL_LENGTH = 200;
 
 /** What has had the focus, latest first. It is weak, so that closed screens can be freed. */
 let trail: WeakRef<HTMLElement>[] = [];
-let front: { screen?: HTMLElement; routeKey?: string } = {};
+let front: { screen?: HTMLElement; route?: object } = {};
 
 document.head.appendChild(document.createElement('style')).append(RING);
 document.addEventListener('focusin', ({ target }) => {
@@ -77,18 +76,19 @@ export function focusFirstError(): void {
 }
 
 export function useScreenFocus(body: RefObject<View | null>): void {
-  const routeKey = use(NavigationRouteContext)?.key;
+  // Each route has a navigation object of its own, for as long as it lives.
+  const route = useNavigation();
   useFocusEffect(
     useCallback(() => {
       // A route draws a new frame once its data has come, which must not interrupt anyone.
-      const hasNavigated = routeKey !== front.routeKey;
-      front = { screen: elementOf(body)?.parentElement ?? undefined, routeKey };
+      const hasNavigated = route !== front.route;
+      front = { screen: elementOf(body)?.parentElement ?? undefined, route };
       if (!hasNavigated) return recoverFocus();
       afterPaint(() => {
         if (sheets().length > 0 || front.screen?.contains(document.activeElement)) return;
         resumeIn(front.screen);
       });
-    }, [body, routeKey]),
+    }, [body, route]),
   );
 }
 

@@ -3,7 +3,7 @@ import type { Devices } from '../live-room';
 const PICTURE = { width: 640, height: 360, frameRate: 15 };
 
 /** This browser's microphone and camera. The camera is open, and its light on, only while needed. */
-export interface OwnDevices {
+interface OwnDevices {
   stream: MediaStream;
   ask: () => Promise<Devices>;
   /** Fails if the camera cannot be opened again. */
