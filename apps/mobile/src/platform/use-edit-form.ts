@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type * as z from 'zod';
 import type { ActionOptions } from './actions';
@@ -40,6 +40,8 @@ export function useEditForm<Values extends FieldValues, Output extends FieldValu
 }: Options<Values, Output, Result>): {
   form: ApiForm<Values, Output>;
   conflict: Conflict<Values> | null;
+  /** What `submit` is given as `base`. */
+  baseRef: RefObject<Values>;
 } {
   const base = useRef(saved);
   const [refused, setRefused] = useState<Partial<Values>>();
@@ -58,7 +60,7 @@ export function useEditForm<Values extends FieldValues, Output extends FieldValu
   }, [saved, getValues]);
   useSavedValues(form, saved);
 
-  if (!refused) return { form, conflict: null };
+  if (!refused) return { form, conflict: null, baseRef: base };
 
   function settle(then: () => void): void {
     base.current = saved;
@@ -73,5 +75,5 @@ export function useEditForm<Values extends FieldValues, Output extends FieldValu
     onTakeTheirs: () => settle(() => form.reset(saved)),
     onClose: () => setRefused(undefined),
   };
-  return { form, conflict };
+  return { form, conflict, baseRef: base };
 }

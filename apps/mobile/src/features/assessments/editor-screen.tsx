@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAction } from '@/platform/actions';
 import { api } from '@/platform/api';
+import { RestoredNotice } from '@/platform/autosave/restored-notice';
 import { FormError } from '@/platform/forms';
 import { useLeaveGuard } from '@/platform/navigation/use-leave-guard';
 import { useApiQuery } from '@/platform/queries';
@@ -19,16 +20,16 @@ import { sizes } from '@/ui/theme';
 import { useIsWide } from '@/ui/use-is-wide';
 import { Basics } from './basics';
 import { EditorMenu } from './editor-menu';
-import { ConflictNotices, RestoredNotice, StartedNotice } from './notices';
+import { ConflictNotices, StartedNotice } from './notices';
 import { Panes } from './panes';
 import { PreviewSheet } from './preview-sheet';
 import { QuestionList } from './questions/question-list';
 import { useQuestions } from './questions/use-questions';
 import { Settings } from './settings/settings';
 import { SpotContext } from './spotlight';
-import { useEditor, type Editor, type Subject } from './use-editor';
+import { useEditor, type Editor } from './use-editor';
 import { useEditorUploads } from './use-editor-uploads';
-import type { Values } from './values';
+import type { Subject, Values } from './values';
 
 export function EditAssessmentScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
@@ -89,7 +90,7 @@ export function EditorScreen(subject: Subject): ReactNode {
               {conflict ? (
                 <ConflictNotices editor={editor} conflict={conflict} />
               ) : (
-                <RestoredNotice editor={editor} />
+                <RestoredNotice kept={editor.kept} lostFiles={editor.kept.lostFiles} />
               )}
               <Basics editor={editor} uploads={attaching} />
             </>

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { latePolicyText } from '@/features/submissions/labels';
 import { ConflictSheet } from '@/platform/autosave/conflict-sheet';
 import { useFormat } from '@/platform/format';
-import { useAskToDiscard } from '@/platform/navigation/use-leave-guard';
-import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
@@ -22,27 +20,6 @@ export function StartedNotice({ editor: { saved } }: { editor: Editor }): ReactN
       message={t('assessments.started', { count: saved.attemptCount })}
       detail={t('assessments.startedDetail')}
     />
-  );
-}
-
-export function RestoredNotice({ editor: { kept } }: { editor: Editor }): ReactNode {
-  const { t } = useTranslation();
-  const askToDiscard = useAskToDiscard();
-  if (!kept.restored) return null;
-  const count = kept.restored.lostFiles;
-  return (
-    <Notice
-      tone={count > 0 ? 'warning' : 'note'}
-      message={t('assessments.restored.title')}
-      detail={t('assessments.restored.detail', { count })}
-    >
-      <Button
-        compact
-        variant="secondary"
-        label={t('assessments.restored.discard')}
-        onPress={() => void askToDiscard().then((agreed) => agreed && kept.discard())}
-      />
-    </Notice>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { AssessmentKind, StaffAssessment } from '@lectern/core/contract/assessments';
+import type { StaffAssessment } from '@lectern/core/contract/assessments';
 import { changesScoring } from '@lectern/core/rules/question-edits';
 import { router } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
@@ -19,19 +19,11 @@ import {
   startingValues,
   toRequest,
   valuesOf,
+  type Subject,
   type Values,
 } from './values';
 
 type Status = StaffAssessment['status'];
-
-export interface Subject {
-  courseId: string;
-  kind: AssessmentKind;
-  /** Where a new one goes. */
-  sectionId?: string;
-  /** Absent while it is new. */
-  saved?: StaffAssessment;
-}
 
 export interface Conflict {
   theirs: Values;

@@ -18,6 +18,16 @@ const fields = assessmentFields
   .omit({ status: true, attachmentIds: true })
   .extend({ attachments: z.array(z.custom<Asset>()) });
 
+/** What the editor is open on. */
+export interface Subject {
+  courseId: string;
+  kind: AssessmentKind;
+  /** Where a new one goes. */
+  sectionId?: string;
+  /** Absent while it is new. */
+  saved?: StaffAssessment;
+}
+
 export type Values = z.output<typeof fields>;
 export type FieldName = keyof Values;
 export type EditorControl = Control<Values, unknown, Values>;

@@ -17,6 +17,7 @@ import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 import { schemas, shapeOf, valuesOf, type Values } from './material-form';
 import { MaterialFormScreen } from './material-form-screen';
+import { useKeptMaterial } from './use-kept-material';
 
 export function EditMaterialScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
@@ -31,13 +32,18 @@ export function EditMaterialScreen({ id }: { id: string }): ReactNode {
 function Editor({ material }: { material: MaterialDetail }): ReactNode {
   const { t } = useTranslation();
   const { id, courseId } = material;
-  const { form, conflict } = useEditForm({
+  const saved = valuesOf(material);
+  const { form, conflict, baseRef } = useEditForm({
     schema: schemas[shapeOf(material)],
-    saved: valuesOf(material),
+    saved,
     submit: (values, base) => api.materials.update({ id, ...differing(values, base), base }),
     confirmation: t('common.saved'),
-    onSuccess: () => goBack(`/courses/${courseId}/edit`),
+    onSuccess() {
+      kept.forget();
+      goBack(`/courses/${courseId}/edit`);
+    },
   });
+  const kept = useKeptMaterial(form, { name: id, untouched: saved, baseRef });
   const preview = useAction(api.syllabus.updateItem);
 
   async function replaceFile(assetId: string): Promise<void> {
@@ -48,11 +54,11 @@ function Editor({ material }: { material: MaterialDetail }): ReactNode {
   return (
     <MaterialFormScreen
       form={form}
+      kept={kept}
       shape={shapeOf(material)}
       courseId={courseId}
       title={t(`materials.edit.${material.kind}`)}
       submitLabel={t('common.save')}
-
       actions={
         <IconButton
           icon="eye-outline"

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/platform/api';
+import { RestoredNotice } from '@/platform/autosave/restored-notice';
+import type { KeptForm } from '@/platform/autosave/use-kept-form';
 import { FormError, type ApiForm } from '@/platform/forms';
 import { useLeaveGuard } from '@/platform/navigation/use-leave-guard';
 import { useApiQuery } from '@/platform/queries';
@@ -16,6 +18,7 @@ const LINK_KINDS = ['link', 'video'] as const;
 
 interface Props {
   form: ApiForm<Values, Values>;
+  kept: KeptForm;
   shape: Shape;
   courseId: string;
   title: string;
@@ -27,6 +30,7 @@ interface Props {
 /** What adding and editing a material share. */
 export function MaterialFormScreen({
   form,
+  kept,
   shape,
   courseId,
   submitLabel,
@@ -37,7 +41,7 @@ export function MaterialFormScreen({
   const course = useApiQuery(api.courses.get, { id: courseId });
   const { control } = form;
   const playsHere = isPlayable(useWatch({ control, name: 'url' }));
-  useLeaveGuard(form.unsaved);
+  useLeaveGuard(form.unsaved, kept.forget);
 
   return (
     <Screen
@@ -52,6 +56,7 @@ export function MaterialFormScreen({
         </>
       }
     >
+      <RestoredNotice kept={kept} />
       <TextField control={control} name="title" label={t('materials.title')} />
       {shape === 'link' && (
         <>

@@ -1,9 +1,11 @@
 import { contract } from '@lectern/core/contract';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
+import { hasKeptEdits } from '@/platform/autosave/kept-edits';
 import { serve } from '@/testing/fake-server';
 import { makeMe } from '@/testing/members';
 import { renderApp } from '@/testing/render-app';
@@ -101,4 +103,45 @@ test('a video is replaced from the gallery, and one over 2 GB is refused unsent'
   expect(await screen.findByText('IMG_7.MOV')).toBeOnTheScreen();
   expect(await screen.findByText(/The limit is 2 GB/)).toBeOnTheScreen();
   expect(launchImageLibraryAsync.mock.lastCall[0].mediaTypes).toBe('videos');
+});
+
+describe('an unsaved page', () => {
+  const trainer = makeMe('trainer');
+  const page = { id: 'm1', courseId: 'c1', kind: 'page', title: 'Welcome', body: 'Bring a pen.' };
+  const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+  async function writeAndRestart(address, changedMeanwhile = {}) {
+    serve(contract.materials.get, page);
+    await renderApp(address, trainer);
+    fireEvent.changeText(await screen.findByLabelText('Text'), 'Bring a laptop.');
+    await waitFor(async () => expect(await hasKeptEdits(trainer)).toBe(true));
+    cleanup();
+    serve(contract.materials.get, { ...page, ...changedMeanwhile });
+    await renderApp(address, trainer);
+    await screen.findByText('Your unsaved changes are back');
+    expect(screen.getByLabelText('Text')).toHaveDisplayValue('Bring a laptop.');
+  }
+
+  test('comes back after a restart, and is saved against the text that it replaced', async () => {
+    await writeAndRestart('/materials/m1/edit', { title: 'Hello', body: 'By a colleague.' });
+    const updates = serve(contract.materials.update, page);
+    await screen.findByDisplayValue('Hello');
+    await press('Save');
+    await screen.findByText('Saved');
+    expect(updates.map(({ input }) => input)).toEqual([
+      { body: 'Bring a laptop.', base: { title: 'Hello', body: 'Bring a pen.' } },
+    ]);
+    expect(await hasKeptEdits(trainer)).toBe(false);
+  });
+
+  test.each([
+    ['from its notice', '/materials/m1/edit', () => press('Discard them')],
+    ['on leaving', '/courses/c1/materials/new', () => act(() => router.replace('/courses'))],
+  ])('leaves the device when it is discarded %s', async (_where, address, leave) => {
+    await writeAndRestart(address);
+    await leave();
+    await press('Discard');
+    await waitFor(() => expect(screen.queryByDisplayValue('Bring a laptop.')).toBeNull());
+    expect(await hasKeptEdits(trainer)).toBe(false);
+  });
 });

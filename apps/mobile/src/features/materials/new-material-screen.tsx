@@ -6,6 +6,7 @@ import { goBack } from '@/ui/screen-header';
 import { schemas, type Values } from './material-form';
 import { MaterialFormScreen } from './material-form-screen';
 import type { Place } from './use-add-material';
+import { useKeptMaterial } from './use-kept-material';
 
 const BLANK: Record<Props['shape'], Values> = {
   link: { title: '', url: '', kind: 'link' },
@@ -25,11 +26,16 @@ export function NewMaterialScreen({ courseId, shape, place }: Props): ReactNode 
     defaultValues: BLANK[shape],
     submit: (values) => api.materials.create({ id: courseId, ...place, ...values }),
     confirmation: t(`materials.added.${shape}`),
-    onSuccess: () => goBack(`/courses/${courseId}/edit`),
+    onSuccess() {
+      kept.forget();
+      goBack(`/courses/${courseId}/edit`);
+    },
   });
+  const kept = useKeptMaterial(form, { name: `${courseId}.${shape}`, untouched: BLANK[shape] });
   return (
     <MaterialFormScreen
       form={form}
+      kept={kept}
       shape={shape}
       courseId={courseId}
       title={t(`materials.new.${shape}`)}

@@ -32,13 +32,6 @@ export const assessments = {
     review: 'Review the regrade',
     later: 'Not now',
   },
-  restored: {
-    title: 'Your unsaved changes are back',
-    detail_zero: 'They are only on this device until you save.',
-    detail_one: '{{count}} file was no longer there. Add it again, then save.',
-    detail_other: '{{count}} files were no longer there. Add them again, then save.',
-    discard: 'Discard them',
-  },
   conflict: {
     merged: 'A colleague changed this meanwhile',
     mergedDetail:

@@ -15,4 +15,11 @@ export const autosave = {
   keptMine: 'Your version replaces theirs',
   tookTheirs: 'Their version replaces yours',
   discard: 'Discard',
+  restored: {
+    title: 'Your unsaved changes are back',
+    detail_zero: 'They are only on this device until you save.',
+    detail_one: '{{count}} file was no longer there. Add it again, then save.',
+    detail_other: '{{count}} files were no longer there. Add them again, then save.',
+    discard: 'Discard them',
+  },
 } as const;
