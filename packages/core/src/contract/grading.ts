@@ -104,7 +104,8 @@ export const grading = {
   queue: {
     method: 'GET',
     path: '/grading/queue',
-    summary: 'List hand-ins across my courses, oldest first; by default those waiting for a grade',
+    summary:
+      'List hand-ins across my courses, by default those waiting. Oldest first; released ones newest first',
     access: 'staff',
     input: paging.extend({
       state: z.enum(['waiting', 'held', 'released']).default('waiting'),

@@ -10,7 +10,8 @@ export const grading = {
   zeroGiven: 'Given zero as missing',
   attempt: 'Attempt {{number}}',
   queue: {
-    subtitle: 'Oldest first',
+    oldestFirst: 'Oldest first',
+    newestFirst: 'Newest first',
     show: 'Show',
     tabs: { waiting: 'To grade', held: 'Held', released: 'Released', comments: 'Comments' },
     courseId: 'Course',

@@ -67,6 +67,24 @@ test('it filters by course, homework, lateness, unmarked question and state', as
   expect(await queue({ state: 'released' })).toEqual([second]);
 });
 
+test('released grades come newest first, a page at a time', async () => {
+  const { admin, tables, handIns } = await threeHandIns();
+  const [first, second, third] = idsOf({ items: handIns });
+  for (const [index, points] of [
+    [2, [5, 5]],
+    [0, [5, 5]],
+    [1, [5]],
+  ]) {
+    await grade(admin, handIns[index], points);
+    await admin.api.grading.release({ id: tables.id });
+    clock.advance({ minutes: 1 });
+  }
+
+  const page = await admin.api.grading.queue({ state: 'released', limit: 2 });
+  const rest = await admin.api.grading.queue({ state: 'released', cursor: page.nextCursor });
+  expect([idsOf(page), idsOf(rest)]).toEqual([[second, first], [third]]);
+});
+
 test('the counts are those of the queue, oldest work first', async () => {
   const { admin, trainer, handIns } = await threeHandIns();
   await grade(admin, handIns[0], [5, 5]);

@@ -43,6 +43,7 @@ function lacksMarkOn(questionId: string): SQL {
 
 const whatAndWhere = { title: assessments.title, courseId: courses.id, courseTitle: courses.title };
 const oldestFirst = keyset(submissions.submittedAt, submissions.id);
+const lastReleasedFirst = keyset(submissions.releasedAt, submissions.id, 'desc');
 
 export async function listQueue(
   { db }: Context,
@@ -50,13 +51,14 @@ export async function listQueue(
   filters: InputOf<Contract['grading']['queue']>,
 ): Promise<ResultOf<Contract['grading']['queue']>> {
   const { state, courseId, assessmentId, questionId, late, cursor, limit } = filters;
+  const order = state === 'released' ? lastReleasedFirst : oldestFirst;
   const rows = await db
     .select({
       ...getTableColumns(submissions),
       ...whatAndWhere,
       passPct: assessments.passPct,
       memberName: members.name,
-      cursor: oldestFirst.cursor,
+      cursor: order.cursor,
     })
     .from(submissions)
     .innerJoin(assessments, eq(assessments.id, submissions.assessmentId))
@@ -70,10 +72,10 @@ export async function listQueue(
         assessmentId ? eq(submissions.assessmentId, assessmentId) : undefined,
         questionId ? lacksMarkOn(questionId) : undefined,
         late ? isLate : undefined,
-        oldestFirst.after(cursor),
+        order.after(cursor),
       ),
     )
-    .orderBy(...oldestFirst.orderBy)
+    .orderBy(...order.orderBy)
     .limit(limit + 1);
   const entries = rows.map((row) => withVerdict(row, row.passPct));
   return toPage(entries, limit);

@@ -56,7 +56,7 @@ export function QueueScreen(): ReactNode {
 
   const frame = {
     title: t('grading.title'),
-    subtitle: t('grading.queue.subtitle'),
+    subtitle: t(tab === 'released' ? 'grading.queue.newestFirst' : 'grading.queue.oldestFirst'),
     actions: assessmentId && (
       <IconButton
         icon="people-outline"
