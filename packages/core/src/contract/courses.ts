@@ -125,10 +125,14 @@ export const courses = {
   list: {
     method: 'GET',
     path: '/courses',
-    summary: 'List courses, newest first: the catalogue for participants, their own for staff',
+    summary:
+      'List courses, newest first: the catalogue for participants, their own for staff. With `enrolled`, those under way come first',
     access: 'member',
     input: paging.extend({
-      /** For participants: the courses in which they have or hold a seat, on sale or not. */
+      /**
+       * For participants: the courses in which they have or hold a seat, on sale or not.
+       * Those under way come first, then those to come, then finished ones.
+       */
       enrolled: flag.optional(),
       status: z.enum(courseStatuses).optional(),
       mode: mode.optional(),

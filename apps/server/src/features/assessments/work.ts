@@ -4,14 +4,14 @@ import { meets } from '@lectern/core/rules/scoring';
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { scalar } from '../../platform/database/queries.ts';
-import { sessions } from '../sessions/tables.ts';
+import { sessionEnd, sessions } from '../sessions/tables.ts';
 import { submissions, type SubmissionRow } from '../submissions/tables.ts';
 import { isKept, syllabusItems } from '../syllabus/tables.ts';
 import { assessments } from './tables.ts';
 
 // The parts from which one person's work on one assessment is put together.
 
-const lastSessionEnd = sql`(select max(${sessions.startsAt} + ${sessions.durationMin} * interval '1 minute')
+const lastSessionEnd = sql`(select max(${sessionEnd})
   from ${sessions} join ${syllabusItems} on ${syllabusItems.id} = ${sessions.id}
   where ${sessions.courseId} = ${assessments.courseId} and ${isKept}
     and ${sessions.status} <> 'cancelled' and ${sessions.type} <> 'archive')`;

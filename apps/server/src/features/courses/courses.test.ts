@@ -127,6 +127,38 @@ describe('publishing', () => {
   });
 });
 
+test('my courses run from under way to finished, a page at a time', async () => {
+  const { admin, invite } = await foundSchool(url);
+  const ada = await invite('participant');
+  const inHours = (hours) => new Date(clock.now().getTime() + hours * 3_600_000).toISOString();
+  async function join(title, firstInHours, laterSession) {
+    const { id } = await publishCourse(admin, { title }, inHours(firstInHours));
+    if (laterSession) await admin.api.sessions.create({ id, ...laterSession });
+    await enrol(ada, id);
+    clock.advance({ minutes: 1 });
+    return id;
+  }
+  await join('Between sessions', 1, { type: 'live', startsAt: inHours(48) });
+  await join('In its only session', 4);
+  await join('To come', 24);
+  await join('Ended', 1, { type: 'archive' });
+  await admin.api.courses.archive({ id: await join('Archived', 24) });
+  clock.advance({ hours: 4 });
+
+  const first = await ada.api.courses.list({ enrolled: true, limit: 1 });
+  const next = ({ nextCursor }) =>
+    ada.api.courses.list({ enrolled: true, limit: 2, cursor: nextCursor });
+  const second = await next(first);
+  const last = await next(second);
+  expect([first, second, last].map(titlesOf)).toEqual([
+    ['In its only session'],
+    ['Between sessions', 'To come'],
+    ['Archived', 'Ended'],
+  ]);
+  expect(last.nextCursor).toBeNull();
+  expect((await refusal(next({ nextCursor: 'made-up' }))).status).toBe(400);
+});
+
 test('the catalogue is newest first, and filters by mode and by title', async () => {
   const { admin, invite } = await foundSchool(url);
   const { list } = (await invite('participant')).api.courses;

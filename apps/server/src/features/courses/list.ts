@@ -1,20 +1,19 @@
 import type { Contract } from '@lectern/core/contract';
 import type { Page } from '@lectern/core/contract/fields';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { visibleTo } from '../../platform/course-access.ts';
 import type { Db } from '../../platform/database/open.ts';
-import { keyset, toPage } from '../../platform/database/paging.ts';
+import { keyset, toPage, type Keyset } from '../../platform/database/paging.ts';
 import { contains, prepared, type Bindable } from '../../platform/database/queries.ts';
 import type { InputOf } from '../../platform/http/router.ts';
 import { viewerNow, type ViewerNow } from '../../platform/item-access.ts';
 import { enrollments, takesSeat } from '../enrollments/tables.ts';
+import { stageFor } from './stage.ts';
 import { summaryColumns, type SummaryRow } from './summary.ts';
 import { courses } from './tables.ts';
 
 type Filter = InputOf<Contract['courses']['list']>;
-
-const newestFirst = keyset(courses.createdAt, courses.id, 'desc');
 
 /** Null where a filter is not in use, so that one prepared query serves them all. */
 type Listing = ViewerNow & {
@@ -25,14 +24,23 @@ type Listing = ViewerNow & {
   limit: number;
 };
 
-function selectCourses(db: Db, listing: Bindable<Listing>, after?: SQL) {
+type Order = (listing: Bindable<Listing>) => Keyset;
+
+const newestFirst: Order = () => keyset(courses.createdAt, courses.id, 'desc');
+
+const underWayFirst: Order = ({ memberId, now }) => {
+  const stageThenAge = sql`array[${stageFor(memberId, now)}, extract(epoch from ${courses.createdAt})]`;
+  return keyset(stageThenAge, courses.id, 'desc');
+};
+
+function selectCourses(db: Db, listing: Bindable<Listing>, order: Keyset, cursor?: string) {
   const { role, memberId, now, status, mode, search, enrolled } = listing;
   const seats = db
     .select({ id: enrollments.courseId })
     .from(enrollments)
     .where(and(eq(enrollments.memberId, memberId), takesSeat(now)));
   return db
-    .select({ ...summaryColumns(listing), cursor: newestFirst.cursor })
+    .select({ ...summaryColumns(listing), cursor: order.cursor })
     .from(courses)
     .where(
       and(
@@ -43,14 +51,24 @@ function selectCourses(db: Db, listing: Bindable<Listing>, after?: SQL) {
         sql`${courses.status} = coalesce(${status}, ${courses.status})`,
         sql`${courses.mode} = coalesce(${mode}, ${courses.mode})`,
         contains(courses.title, search),
-        after,
+        order.after(cursor),
       ),
     )
-    .orderBy(...newestFirst.orderBy)
+    .orderBy(...order.orderBy)
     .limit(listing.limit);
 }
 
-const findFirstPage = prepared<Listing>()(selectCourses);
+/** Each order has a statement of its own, so that the catalogue never works out a stage. */
+function pagesIn(order: Order) {
+  const findFirst = prepared<Listing>()((db, listing) =>
+    selectCourses(db, listing, order(listing)),
+  );
+  return (db: Db, listing: Listing, cursor?: string) =>
+    cursor ? selectCourses(db, listing, order(listing), cursor) : findFirst(db, listing);
+}
+
+const findNewest = pagesIn(newestFirst);
+const findOwn = pagesIn(underWayFirst);
 
 export async function listCourses(
   context: Context,
@@ -59,8 +77,6 @@ export async function listCourses(
 ): Promise<Page<SummaryRow>> {
   const filters = { status: status ?? null, mode: mode ?? null, search, enrolled };
   const listing = { ...viewerNow(context, caller), ...filters, limit: limit + 1 };
-  const rows = cursor
-    ? await selectCourses(context.db, listing, newestFirst.after(cursor))
-    : await findFirstPage(context.db, listing);
-  return toPage(rows, limit);
+  const find = enrolled && caller.role === 'participant' ? findOwn : findNewest;
+  return toPage(await find(context.db, listing, cursor), limit);
 }

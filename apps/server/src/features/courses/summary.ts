@@ -13,7 +13,7 @@ import { courses, courseTrainers } from './tables.ts';
 type Looking = Bindable<Omit<Reader, 'hasAccess'>>;
 
 // Not a join, which would be set up anew for each course and could not stop at the first session.
-const heldSessions = sql`from ${sessions}
+export const heldSessions = sql`from ${sessions}
   where ${eq(sessions.courseId, courses.id)} and ${sessions.status} <> 'cancelled'
     and (select ${isKept} from ${syllabusItems} where ${eq(syllabusItems.id, sessions.id)})`;
 

@@ -7,7 +7,7 @@ import { prepared } from '../../platform/database/queries.ts';
 import { shownTo, viewerNow, type ViewerNow } from '../../platform/item-access.ts';
 import { courses } from '../courses/tables.ts';
 import { currentStatus } from '../live/tables.ts';
-import { sessions } from '../sessions/tables.ts';
+import { sessionEnd, sessions } from '../sessions/tables.ts';
 import { syllabusItems } from '../syllabus/tables.ts';
 
 const SHOWN = 5;
@@ -37,7 +37,7 @@ const findUpcoming = prepared<ViewerNow & { since: Date }>()((db, values) =>
         // No session is longer than a day; this lets the index skip the past.
         eq(sessions.institutionId, values.institutionId),
         gt(sessions.startsAt, sql`${values.since}::timestamptz - interval '1 day'`),
-        gt(sql`${sessions.startsAt} + ${sessions.durationMin} * interval '1 minute'`, values.since),
+        gt(sessionEnd, values.since),
       ),
     )
     .orderBy(sessions.startsAt, sessions.id)

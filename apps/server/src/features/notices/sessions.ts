@@ -1,9 +1,9 @@
-import { and, eq, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, ne, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { isReleased } from '../../platform/item-access.ts';
 import { courses } from '../courses/tables.ts';
 import { institutions } from '../institutions/tables.ts';
-import { isMeeting, knownStart, sessions } from '../sessions/tables.ts';
+import { isMeeting, knownStart, sessionEnd, sessions } from '../sessions/tables.ts';
 import { syllabusItems } from '../syllabus/tables.ts';
 import { enrolledIn } from './audience.ts';
 import { notify, type Notice } from './notify.ts';
@@ -27,7 +27,6 @@ export function listComing(
   which: SQL | undefined,
 ): Promise<ComingSession[]> {
   const now = clock.now();
-  const endsAt = sql`${sessions.startsAt} + ${sessions.durationMin} * interval '1 minute'`;
   const isHeld = and(isMeeting, ne(courses.status, 'archived'));
   return db
     .select({
@@ -46,7 +45,7 @@ export function listComing(
     .innerJoin(syllabusItems, eq(syllabusItems.id, sessions.id))
     .innerJoin(courses, eq(courses.id, sessions.courseId))
     .innerJoin(institutions, eq(institutions.id, sessions.institutionId))
-    .where(and(which, isHeld, gt(endsAt, now), isReleased(now)))
+    .where(and(which, isHeld, gt(sessionEnd, now), isReleased(now)))
     .orderBy(sessions.startsAt);
 }
 

@@ -44,3 +44,5 @@ export const countsForAttendance = and(isMeeting, ne(sessions.status, 'cancelled
 
 /** `startsAt`, for a query whose conditions rule out a session without one. */
 export const knownStart = sql`${sessions.startsAt}`.mapWith(sessions.startsAt);
+
+export const sessionEnd = sql`(${sessions.startsAt} + ${sessions.durationMin} * interval '1 minute')`;

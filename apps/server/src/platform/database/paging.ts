@@ -3,7 +3,7 @@ import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 const ID_LENGTH = 36;
 
-interface Keyset {
+export interface Keyset {
   /** Select this as `cursor`; `toPage` reads it. */
   cursor: SQL<string>;
   after(cursor: string | undefined): SQL | undefined;
