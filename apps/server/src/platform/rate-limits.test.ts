@@ -43,6 +43,26 @@ describe('one network address', () => {
     expect(await outcomesOf(others)).toEqual({ ok: 2 });
   });
 
+  test.each([
+    {
+      counted: '2001:db8:0:1::/64',
+      same: ['2001:db8:0:1::1', '2001:0DB8::1:ffff:0:0:2'],
+      other: '2001:db8:0:2::1',
+    },
+    {
+      counted: '192.0.2.40',
+      same: ['::ffff:192.0.2.40', '192.0.2.40'],
+      other: '::ffff:192.0.2.41',
+    },
+  ])('is $counted, however it is written', async ({ counted, same, other }) => {
+    const signIn = (address: string) =>
+      refusal(accounts.login({ email: uniqueEmail(), password: PASSWORD }, from(address)));
+    await useUp('signedOutWritesByAddress', counted, 5000);
+
+    const refusals = await Promise.all([...same, other].map(signIn));
+    expect(refusals.map(({ status }) => status)).toEqual([429, 429, 401]);
+  });
+
   test('asks for 600 codes, by SMS and e-mail together', async () => {
     await useUp('codesSentByAddress', '192.0.2.3', 599);
 

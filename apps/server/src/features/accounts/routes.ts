@@ -1,6 +1,7 @@
 import type { Contract } from '@lectern/core/contract';
 import type { Context } from '../../platform/context.ts';
 import { assertExpectedMember } from '../../platform/http/caller.ts';
+import { networkOf } from '../../platform/http/network.ts';
 import type { Handlers } from '../../platform/http/router.ts';
 import {
   clearTokenCookie,
@@ -41,7 +42,7 @@ async function letIn(
   signIn: () => Promise<Claims>,
 ) {
   const guesses = context.limits.inviteGuessesByAddress;
-  const address = exchange.request.ip ?? '';
+  const address = networkOf(exchange.request);
   if (inviteCode) await guesses.spend(address);
   const claims = await signIn();
   if (inviteCode) await guesses.refund(address);
@@ -49,7 +50,7 @@ async function letIn(
 }
 
 function countCodeRequest({ limits }: Context, { request }: Exchange): Promise<void> {
-  return limits.codesSentByAddress.spend(request.ip ?? '');
+  return limits.codesSentByAddress.spend(networkOf(request));
 }
 
 export const accountHandlers: Handlers<Contract['accounts']> = {

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import express, { type Router } from 'express';
 import { html } from 'hono/html';
 import type { Context } from '../../platform/context.ts';
+import { networkOf } from '../../platform/http/network.ts';
 import { institutions } from '../institutions/tables.ts';
 import { frame, type Html } from '../storefront/pages/layout.ts';
 import { plainPage } from '../storefront/pages/refusals.ts';
@@ -71,7 +72,7 @@ export function serveCertificateChecks({ db, limits }: Context): Router {
     async (request: express.Request, response: express.Response) => {
       // A revocation has to show at once.
       response.set({ 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex' });
-      await limits.signedOutReadsByAddress.spend(request.ip ?? '');
+      await limits.signedOutReadsByAddress.spend(networkOf(request));
       const [match] = await db
         .select({ certificate: certificates, brandColor: institutions.primaryColor })
         .from(certificates)

@@ -1,4 +1,5 @@
 import type { Contract } from '@lectern/core/contract';
+import { networkOf } from '../../platform/http/network.ts';
 import type { Handlers } from '../../platform/http/router.ts';
 import { writeCalendar } from './calendar.ts';
 import { listSchedule } from './entries.ts';
@@ -18,7 +19,7 @@ export const scheduleHandlers: Handlers<Contract['schedule']> = {
   endFeed: (_context, { caller, once }) => once((inside) => endFeed(inside, caller.memberId)),
 
   async calendar(context, { params, request, response }) {
-    await context.limits.signedOutReadsByAddress.spend(request.ip ?? '');
+    await context.limits.signedOutReadsByAddress.spend(networkOf(request));
     const calendar = await writeCalendar(context, params.token);
     response.type('text/calendar').send(calendar);
   },

@@ -1,4 +1,5 @@
 import type { Contract } from '@lectern/core/contract';
+import { networkOf } from '../../platform/http/network.ts';
 import type { Handlers } from '../../platform/http/router.ts';
 import { readListing } from './access.ts';
 import { coursePath, logoPath, publicOrigin } from './addresses.ts';
@@ -18,7 +19,7 @@ export const storefrontHandlers: Handlers<Contract['storefront']> = {
     readCourseLink(context, caller, publicOrigin(context, request), params.id),
 
   async offer(context, { params, request }) {
-    await context.limits.signedOutReadsByAddress.spend(request.ip ?? '');
+    await context.limits.signedOutReadsByAddress.spend(networkOf(request));
     const { seller, courseId } = await readListing(context, params.coursePage);
     const course = await readListedCourse(context, courseId);
     return {

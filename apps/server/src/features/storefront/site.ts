@@ -7,6 +7,7 @@ import express, {
   type Router,
 } from 'express';
 import type { Context } from '../../platform/context.ts';
+import { networkOf } from '../../platform/http/network.ts';
 import { Problem } from '../../platform/problem.ts';
 import { sendAsset } from '../assets/download.ts';
 import { readListing, readSeller, type Seller } from './access.ts';
@@ -75,7 +76,7 @@ export function serveStorefront(context: Context): Router {
     .use(PREFIXES, compression(), async (request, response, next) => {
       // Seats change, and switching the pages off has to hold at once.
       response.set('Cache-Control', 'no-cache');
-      await context.limits.signedOutReadsByAddress.spend(request.ip ?? '');
+      await context.limits.signedOutReadsByAddress.spend(networkOf(request));
       next();
     })
     .get('/at/:page', async (request, response) => {

@@ -17,6 +17,7 @@ import { onceFor, type Once } from '../once.ts';
 import { Problem } from '../problem.ts';
 import { admitCaller } from './caller.ts';
 import { readJson } from './json-body.ts';
+import { networkOf } from './network.ts';
 import { shapeReply } from './replies.ts';
 import { assertOwnOrigin } from './tokens.ts';
 
@@ -84,7 +85,7 @@ function serve(context: Context, route: Route, handler: AnyHandler): express.Req
       route.access === 'public' ? undefined : await admitCaller(context, request, route.access);
     response.locals.memberId = caller?.memberId;
     if (!caller && isWrite) {
-      await context.limits.signedOutWritesByAddress.spend(request.ip ?? '');
+      await context.limits.signedOutWritesByAddress.spend(networkOf(request));
     }
 
     const { params } = request;
