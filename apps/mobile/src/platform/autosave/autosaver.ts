@@ -8,12 +8,14 @@ import {
   isInStep,
   pick,
   savedFields,
+  toKeep,
   type Edit,
   type Fields,
   type Holdup,
+  type KeptEdits,
   type Part,
 } from './edits';
-import { editsKey, keepEdits, loadEdits } from './kept-edits';
+import { keptValue } from './kept-value';
 
 const TYPING_PAUSE_MS = 800;
 
@@ -61,7 +63,7 @@ export function createAutosaver<Saved extends object>(
   fill: (values: Fields) => void,
 ): Autosaver<Saved> {
   const { memberId } = currentCaller();
-  const storageKey = editsKey(memberId, key);
+  const kept = keptValue<KeptEdits>(memberId, key);
   const edits = new Map<string, Edit>();
   const listeners = new Set<() => void>();
   let source = firstSource;
@@ -124,8 +126,7 @@ export function createAutosaver<Saved extends object>(
 
   function commit(): void {
     settle();
-    // A form that a sign-out closes must not put back what the sign-out has wiped.
-    if (currentCaller().memberId === memberId) void keepEdits(storageKey, edits);
+    kept.write(toKeep(edits));
   }
 
   async function send(name: string, part: Part, edit: Edit): Promise<void> {
@@ -206,7 +207,7 @@ export function createAutosaver<Saved extends object>(
     },
 
     async restoreKept() {
-      for (const [name, edit] of await loadEdits(storageKey)) {
+      for (const [name, edit] of (await kept.read()) ?? []) {
         if (edits.has(name) || !(name in source.parts)) continue;
         edits.set(name, edit);
         show(edit.typed);

@@ -63,3 +63,14 @@ export function failureText(failure: unknown): string {
   const [aboutAField] = failure instanceof ApiError ? Object.values(failure.fields) : [];
   return aboutAField ?? errorText(failure);
 }
+
+export type KeptEdits = [part: string, edit: Edit][];
+
+/** What of them can be kept on the device, if anything. */
+export function toKeep(edits: Map<string, Edit>): KeptEdits | undefined {
+  const kept: KeptEdits = [...edits]
+    // An unreadable number is NaN, and would come back from JSON as an empty field.
+    .filter(([, { typed }]) => isEqual(typed, JSON.parse(JSON.stringify(typed))))
+    .map(([name, { typed, base, sent }]) => [name, { typed, base, sent }]);
+  return kept.length > 0 ? kept : undefined;
+}

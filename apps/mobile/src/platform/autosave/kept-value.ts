@@ -10,7 +10,7 @@ interface KeptValue<Value> {
 }
 
 /** Unsaved work that outlasts a restart. Signing out warns of it, and then wipes it. */
-export function keptValue<Value>(memberId: string, name: string): KeptValue<Value> {
+export function keptValue<Value>(memberId: string | undefined, name: string): KeptValue<Value> {
   const key = editsKey(memberId, name);
   return {
     async read() {
