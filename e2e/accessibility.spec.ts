@@ -8,6 +8,8 @@ import { settle, visit } from './support/visit.ts';
 
 // A trace would copy the page at each of a thousand steps. The failure's text names the element.
 test.use({ trace: 'off' });
+// These are the longest tests, so they are shared between the workers.
+test.describe.configure({ mode: 'parallel' });
 
 let consoleErrors: string[] = [];
 
