@@ -1,7 +1,10 @@
 import type { Asset } from '@lectern/core/contract/assets';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { AssetUse, Caller, Context } from '../../platform/context.ts';
-import { openableBy, viewerNow } from '../../platform/item-access.ts';
+import type { Viewer } from '../../platform/course-access.ts';
+import type { Db } from '../../platform/database/open.ts';
+import { prepared, type Bindable } from '../../platform/database/queries.ts';
+import { openableBy, viewerNow, type ViewerNow } from '../../platform/item-access.ts';
 import { findAttachableAsset } from '../assets/access.ts';
 import { assets } from '../assets/tables.ts';
 import { courses } from '../courses/tables.ts';
@@ -10,30 +13,33 @@ import { syllabusItems } from '../syllabus/tables.ts';
 import { assessments, attachments, questions } from './tables.ts';
 import { effectiveOpensAt } from './work.ts';
 
-function hasAttempt({ memberId }: Caller, condition?: SQL): SQL {
+function hasAttempt({ memberId }: Bindable<Viewer>, condition?: SQL): SQL {
   const own = and(eq(submissions.assessmentId, assessments.id), eq(submissions.memberId, memberId));
   return sql`exists (select from ${submissions}
     where ${and(own, condition)} and ${submissions.source} <> 'missing')`;
 }
 
 /** A timed paper must not be readable before its clock starts. */
-function selectAttachments(context: Context, caller: Caller, which: SQL) {
-  const viewer = viewerNow(context, caller);
+function selectAttachments(db: Db, viewer: Bindable<ViewerNow>, which: SQL) {
   const isOut = sql`coalesce(${effectiveOpensAt} <= ${viewer.now}, true)
-    and (${assessments.timeLimitMin} is null or ${hasAttempt(caller)})`;
-  return context.db
+    and (${assessments.timeLimitMin} is null or ${hasAttempt(viewer)})`;
+  return db
     .select(getTableColumns(assets))
     .from(attachments)
     .innerJoin(assets, eq(assets.id, attachments.assetId))
     .innerJoin(assessments, eq(assessments.id, attachments.assessmentId))
     .innerJoin(syllabusItems, eq(syllabusItems.id, assessments.id))
     .innerJoin(courses, eq(courses.id, assessments.courseId))
-    .where(and(which, openableBy(viewer), caller.role === 'participant' ? isOut : undefined))
+    .where(and(which, openableBy(viewer), sql`(${viewer.role} <> 'participant' or ${isOut})`))
     .orderBy(attachments.position);
 }
 
+const findAttachments = prepared<ViewerNow & { id: string }>()((db, values) =>
+  selectAttachments(db, values, eq(attachments.assessmentId, values.id)),
+);
+
 export function listAttachments(context: Context, caller: Caller, id: string): Promise<Asset[]> {
-  return selectAttachments(context, caller, eq(attachments.assessmentId, id));
+  return findAttachments(context.db, { ...viewerNow(context, caller), id });
 }
 
 export async function replaceAttachments(
@@ -57,9 +63,9 @@ export async function replaceAttachments(
 const attachmentUse: AssetUse = {
   column: attachments.assetId,
   async isReadable(context, caller, assetId) {
-    const rows = await selectAttachments(context, caller, eq(attachments.assetId, assetId)).limit(
-      1,
-    );
+    const viewer = viewerNow(context, caller);
+    const which = eq(attachments.assetId, assetId);
+    const rows = await selectAttachments(context.db, viewer, which).limit(1);
     return rows.length > 0;
   },
 };

@@ -1,6 +1,7 @@
 import type { Contract } from '@lectern/core/contract';
 import { eq } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
+import { prepared } from '../../platform/database/queries.ts';
 import type { ResultOf } from '../../platform/http/router.ts';
 import { found } from '../../platform/problem.ts';
 import { submissions } from '../submissions/tables.ts';
@@ -9,9 +10,16 @@ import { findAssessment } from './list.ts';
 import { asQuestions, listQuestions } from './questions.ts';
 import { assessments } from './tables.ts';
 
+const findStored = prepared<{ id: string }>()((db, { id }) =>
+  db
+    .select({ instructions: assessments.instructions, opensAt: assessments.opensAt })
+    .from(assessments)
+    .where(eq(assessments.id, id)),
+);
+
 async function readDetails(context: Context, caller: Caller, id: string) {
   const view = await findAssessment(context, caller, id);
-  const stored = found(await context.db.select().from(assessments).where(eq(assessments.id, id)));
+  const stored = found(await findStored(context.db, { id }));
   return { view, stored, attachments: await listAttachments(context, caller, id) };
 }
 

@@ -1,7 +1,7 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
-import { openTo } from '../../platform/course-access.ts';
-import { only } from '../../platform/database/queries.ts';
+import { openTo, type Viewer } from '../../platform/course-access.ts';
+import { only, prepared, type Bindable } from '../../platform/database/queries.ts';
 import { Problem } from '../../platform/problem.ts';
 import { findAssessment } from '../assessments/list.ts';
 import { assessments } from '../assessments/tables.ts';
@@ -15,36 +15,43 @@ import { submissions, type SubmissionRow } from './tables.ts';
 
 type Paper = Pick<Terms, 'id' | 'institutionId' | 'edition' | 'totalPoints'>;
 
-function nextNumber(assessmentId: string, memberId: string): SQL {
-  return sql`(select coalesce(max(attempt), 0) + 1 from submissions
-    where assessment_id = ${assessmentId} and member_id = ${memberId})`;
-}
+type NewAttempt = Paper & { memberId: string; startedAt: Date };
 
 /**
- * Numbers attempts, so the caller holds the member's lock or the assessment's. A zero for missing
- * work is number 0, and leaves number 1 to the first real attempt.
+ * Numbers the attempt, so whoever inserts it holds the member's lock or the assessment's. A zero for
+ * missing work is number 0, and leaves number 1 to the first real attempt.
  */
-export async function insertAttempts(
-  { db, clock }: Context,
-  { id: assessmentId, institutionId, edition, totalPoints }: Paper,
-  source: SubmissionRow['source'],
-  memberIds: string[],
-): Promise<SubmissionRow[]> {
-  if (memberIds.length === 0) return [];
-  const common = {
+function rowFor(source: SubmissionRow['source'], attempt: Bindable<NewAttempt>) {
+  const { id: assessmentId, institutionId, edition, totalPoints, memberId, startedAt } = attempt;
+  const nextNumber = sql`(select coalesce(max(attempt), 0) + 1 from submissions
+    where assessment_id = ${assessmentId} and member_id = ${memberId})`;
+  return {
     assessmentId,
     institutionId,
     edition,
     totalPoints,
-    source,
-    startedAt: clock.now(),
-  };
-  const rows = memberIds.map((memberId) => ({
-    ...common,
     memberId,
+    startedAt,
+    source,
     status: source === 'missing' ? ('submitted' as const) : ('in_progress' as const),
-    attempt: source === 'missing' ? 0 : nextNumber(assessmentId, memberId),
-  }));
+    attempt: source === 'missing' ? 0 : nextNumber,
+  };
+}
+
+const insertOwnAttempt = prepared<NewAttempt>()((db, values) =>
+  db.insert(submissions).values(rowFor('online', values)).returning(),
+);
+
+/** Attempts that staff make on people's behalf. */
+export async function insertAttempts(
+  { db, clock }: Context,
+  paper: Paper,
+  source: 'paper' | 'missing',
+  memberIds: string[],
+): Promise<SubmissionRow[]> {
+  if (memberIds.length === 0) return [];
+  const startedAt = clock.now();
+  const rows = memberIds.map((memberId) => rowFor(source, { ...paper, memberId, startedAt }));
   return db.insert(submissions).values(rows).returning();
 }
 
@@ -69,20 +76,24 @@ async function carryOver(
     select institution_id, ${to.id}, asset_id from answer_files where submission_id = ${from.id}`);
 }
 
-/** Makes one person's starts take turns, and keeps edits and deletion out until the commit. */
-async function lockForStart({ db }: Context, caller: Caller, assessmentId: string): Promise<void> {
-  await db
-    .select({ id: members.id })
-    .from(members)
-    .where(eq(members.id, caller.memberId))
-    .for('no key update');
-  const [course] = await db
+const lockMember = prepared<Viewer>()((db, { memberId }) =>
+  db.select({ id: members.id }).from(members).where(eq(members.id, memberId)).for('no key update'),
+);
+
+const shareAssessment = prepared<Viewer & { assessmentId: string }>()((db, values) =>
+  db
     .select({ courseStatus: courses.status })
     .from(assessments)
     .innerJoin(syllabusItems, eq(syllabusItems.id, assessments.id))
     .innerJoin(courses, eq(courses.id, assessments.courseId))
-    .where(and(eq(assessments.id, assessmentId), openTo(caller)))
-    .for('share', { of: [assessments, syllabusItems] });
+    .where(and(eq(assessments.id, values.assessmentId), openTo(values)))
+    .for('share', { of: [assessments, syllabusItems] }),
+);
+
+/** Makes one person's starts take turns, and keeps edits and deletion out until the commit. */
+async function lockForStart({ db }: Context, caller: Caller, assessmentId: string): Promise<void> {
+  await lockMember(db, caller);
+  const [course] = await shareAssessment(db, { ...caller, assessmentId });
   if (course) assertCourseRuns(course);
 }
 
@@ -108,7 +119,8 @@ export async function ensureAttempt(
   // Returned, so that an abandoned attempt that was just finished stays finished.
   if (assessment.obstacle) return new Problem(assessment.obstacle);
 
-  const started = only(await insertAttempts(context, assessment, 'online', [caller.memberId]));
+  const attempt = { ...assessment, memberId: caller.memberId, startedAt: context.clock.now() };
+  const started = only(await insertOwnAttempt(context.db, attempt));
   if (last && assessment.kind === 'homework') await carryOver(context, last, started);
   return started.id;
 }
