@@ -152,6 +152,12 @@ test('a draft shows on the roster, and a regrade says that it leaves it alone', 
   expect(screen.getByText('Has a draft', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
+test('those who have not handed in can be messaged before the deadline', async () => {
+  serveRoster([{ id: 'ada', name: 'Ada', standing: 'todo', attempts: [] }]);
+  await renderApp('/assessments/tables/roster?tab=open', trainer);
+  expect(await screen.findByText('Message these people')).toBeOnTheScreen();
+});
+
 test("the roster leads to the questions' statistics", async () => {
   serveRoster([{ id: 'ada', name: 'Ada', standing: 'handedIn', attempts: [makeHandIn('a', '')] }]);
   const app = await renderApp('/assessments/tables/roster', trainer);

@@ -95,7 +95,7 @@ function Roster({ assessment }: { assessment: StaffAssessment }): ReactNode {
                 value={filter}
                 onChange={setFilter}
               />
-              {filter === 'missing' && (
+              {(filter === 'missing' || filter === 'open') && (
                 <MessagePeopleButton memberIds={shown.map(({ id }) => id)} />
               )}
             </>
