@@ -39,6 +39,7 @@ function isExpected({ inPeriod, standing }: Piece): boolean {
 function resultsOf(assessment: SetWork, expected: Piece[]): Report<'assessments'>['rows'][number] {
   const handIns = firstHandIns(expected);
   const scores = scoresIn(expected);
+  const passes = scores.filter((score) => meets(score, assessment.passPct));
   const isOut = expected.some(({ standing }) => standing !== 'upcoming');
   return {
     ...assessment,
@@ -52,10 +53,8 @@ function resultsOf(assessment: SetWork, expected: Piece[]): Report<'assessments'
     meanPct: mean(scores),
     medianPct: median(scores),
     deviationPct: standardDeviation(scores),
-    passRatePct: percentOf(
-      scores.filter((score) => meets(score, assessment.passPct)).length,
-      scores.length,
-    ),
+    // A pass mark of 0 means no pass or fail.
+    passRatePct: assessment.passPct > 0 ? percentOf(passes.length, scores.length) : null,
   };
 }
 

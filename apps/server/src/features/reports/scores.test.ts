@@ -186,6 +186,13 @@ describe('scores', () => {
     expect((await reports.summary({ courseId })).focusPct).toBe(50);
   });
 
+  test('work without a pass mark has no pass rate', async () => {
+    const { trainer, courseId, people, reports } = await classOf(server, 1);
+    const { id } = await setExam(trainer, courseId, { passPct: 0, questions: [singleChoice(4)] });
+    await handIn(people[0], id, [[1]]);
+    expect(await reports.assessment({ id })).toMatchObject({ meanPct: 0, passRatePct: null });
+  });
+
   test("a question's figures open onto their people, and the CSV holds just those", async () => {
     const { trainer, courseId, people, reports } = await classOf(server, 3);
     const rubric = [{ title: 'Clarity', levels: [{ points: 0 }, { points: 2 }, { points: 4 }] }];
