@@ -108,6 +108,7 @@ export const submissions = {
     documents: 'Files',
     page: 'Page {{number}}',
     removePage: 'Remove page {{number}}',
+    adding: 'Adding your files…',
     tooMany: 'An answer holds at most {{limit}} files.',
   },
   sync: {

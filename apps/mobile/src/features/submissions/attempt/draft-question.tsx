@@ -13,6 +13,7 @@ import { retryUpload } from '@/platform/uploads/queue';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { useToast } from '@/ui/overlay-provider';
+import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { AttachedFiles, filesIn } from '../answers/attached-files';
 import { FileButtons, type FileSource } from '../answers/file-buttons';
@@ -110,6 +111,7 @@ function DraftFiles({ slot, files, isLocked, onChange }: FilesProps): ReactNode 
       <AttachedFiles files={files} onRemove={isLocked ? undefined : remove} />
       <UploadList uploads={{ items, retry: retryUpload, cancel: discardUpload }} />
       <FileButtons onPick={isLocked ? undefined : pick.run} />
+      {pick.busy && <Text variant="detail">{t('submissions.files.adding')}</Text>}
     </DropZone>
   );
 }
