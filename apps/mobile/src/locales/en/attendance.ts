@@ -19,7 +19,7 @@ export const attendance = {
   clear: 'Take the mark away',
   joinedLive: '{{mark}} · joined the live room',
   notSaved: '{{mark}} · not saved',
-  unmarkedAreAbsent: 'Once anyone is marked, those who are not count as absent.',
+  unmarkedAreAbsent: 'Once anyone is marked present, late or absent, the unmarked count as absent.',
   liveHint: 'Joining the live room marks someone present. You can correct it here.',
   allPresent: 'All present',
   markedPresent_one: '{{count}} person marked present',

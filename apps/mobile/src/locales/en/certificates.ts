@@ -56,7 +56,7 @@ export const certificates = {
     wasRevoked: 'Revoked: {{serial}}.',
     noExamScore: 'No exam score yet.',
     lowScore: 'Best exam {{score}}, under {{needed}}%.',
-    noRegister: 'Not eligible: no register has been taken.',
+    noRegister: 'Not eligible: excused throughout, or no register was taken.',
     outOfReach: 'Not eligible: attended {{attended}} of {{held}}, and cannot reach {{needed}}%.',
     toAttend_one: 'Not eligible yet: must attend {{count}} more session.',
     toAttend_other: 'Not eligible yet: must attend {{count}} more sessions.',

@@ -63,7 +63,7 @@ export const imports = {
   run_other: 'Import {{count}} people',
   added_one: '{{count}} person added',
   added_other: '{{count}} people added',
-  outcome: 'Already here: {{known}}. Left out: {{leftOut}}. Nothing has been sent to anyone.',
+  outcome: 'Already here: {{known}}. Left out: {{leftOut}}. Importing sends nothing to anyone.',
   enrol: 'Enrol in a course',
   toPeople: 'Back to People',
 } as const;
