@@ -54,7 +54,13 @@ export async function writeArchive(entries: AsyncIterable<Entry>, output: Writab
   }
 
   const added = addAll().catch((error: Error) => archive.destroy(error));
-  await pipeline(Readable.from(archive), output, { end: false }).finally(() => added);
+  try {
+    await pipeline(Readable.from(archive), output, { end: false });
+  } finally {
+    // Given an output that has closed already, Node 24's pipeline leaves its source waiting.
+    archive.destroy();
+    await added;
+  }
 }
 
 /** Hands over each entry in turn. Only at the end is it known that all of them were sound. */
