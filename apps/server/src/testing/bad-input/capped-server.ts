@@ -18,7 +18,7 @@ export async function startCappedServer(): Promise<CappedServer> {
   const thread = new Piscina({
     filename: new URL('./server-worker.ts', import.meta.url).href,
     execArgv: workerEntry('database-worker').execArgv,
-    resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
+    resourceLimits: { maxOldGenerationSizeMb: HEAP_MB, maxYoungGenerationSizeMb: 48 },
     minThreads: 1,
     maxThreads: 1,
     // Otherwise the thread would sleep between tasks, and serve nothing.
