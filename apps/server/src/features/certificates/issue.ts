@@ -4,6 +4,7 @@ import { toWallClock } from '@lectern/core/rules/time';
 import { and, eq, inArray, max } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { lockCourse, managedBy } from '../../platform/course-access.ts';
+import { inBatches } from '../../platform/database/batches.ts';
 import { only } from '../../platform/database/queries.ts';
 import { lockInstitution } from '../../platform/institution-lock.ts';
 import { found, Problem } from '../../platform/problem.ts';
@@ -20,8 +21,6 @@ import { certificates, isValid } from './tables.ts';
 import { readTemplate } from './templates/edit.ts';
 
 const CHECK_KEY_BYTES = 16;
-/** Keeps an insert within the number of parameters that one statement may have. */
-const ROWS_AT_ONCE = 1000;
 
 type NewCertificate = typeof certificates.$inferInsert;
 
@@ -121,8 +120,7 @@ export async function ensureIssued(
     };
     return [{ ...own, ...shared, ...wordingFor(kind, template) }];
   });
-  for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
-    const batch = rows.slice(start, start + ROWS_AT_ONCE);
+  for (const batch of inBatches(rows)) {
     await store(context, caller, batch);
     await tellHolders(context, batch);
   }

@@ -3,6 +3,7 @@ import type { DeskEnrollment, PassedOver } from '@lectern/core/contract/desk';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { managedBy } from '../../platform/course-access.ts';
+import { inBatches } from '../../platform/database/batches.ts';
 import { scalar } from '../../platform/database/queries.ts';
 import type { InputOf } from '../../platform/http/router.ts';
 import { Problem } from '../../platform/problem.ts';
@@ -12,9 +13,6 @@ import { countSeatsLeft, lockSeats } from '../enrollments/seats.ts';
 import { enrollments, isKeptPayment, payments, takesSeat } from '../enrollments/tables.ts';
 import { assertOwnMembers, isAmong } from '../members/invitations.ts';
 import { members } from '../members/tables.ts';
-
-/** Keeps one statement under PostgreSQL's limit on parameters. */
-const SEATS_PER_INSERT = 1000;
 
 type Candidate = Awaited<ReturnType<typeof listCandidates>>[number];
 
@@ -68,8 +66,7 @@ export async function enrolAtDesk(
   const seatsLeft = await countSeatsLeft(context, courseId);
   if (seatsLeft !== null && seatsNeeded > seatsLeft) throw new Problem('too_few_seats');
 
-  for (let start = 0; start < joining.length; start += SEATS_PER_INSERT) {
-    const batch = joining.slice(start, start + SEATS_PER_INSERT);
+  for (const batch of inBatches(joining)) {
     const paidIds = batch.flatMap(({ paidId }) => paidId ?? []);
     const unpaid = batch.filter(({ paidId }) => !paidId).map(({ memberId }) => memberId);
     await seatOnMoneyPaid(context, caller, paidIds);

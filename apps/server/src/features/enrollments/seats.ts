@@ -2,6 +2,7 @@ import type { EnrollmentStatus } from '@lectern/core/contract/enrollments';
 import { and, eq, not, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { lockCourse } from '../../platform/course-access.ts';
+import { inBatches } from '../../platform/database/batches.ts';
 import { only, scalar } from '../../platform/database/queries.ts';
 import { found } from '../../platform/problem.ts';
 import { courses, type CourseRow } from '../courses/tables.ts';
@@ -53,17 +54,15 @@ export async function recordHistory(
   changed: EnrollmentRow[],
   actorId: string | null,
 ): Promise<void> {
-  if (changed.length === 0) return;
   const at = clock.now();
-  await db.insert(enrollmentHistory).values(
-    changed.map(({ id, institutionId, status }) => ({
-      institutionId,
-      enrollmentId: id,
-      status,
-      actorId,
-      at,
-    })),
-  );
+  const rows = changed.map(({ id, institutionId, status }) => ({
+    institutionId,
+    enrollmentId: id,
+    status,
+    actorId,
+    at,
+  }));
+  for (const batch of inBatches(rows)) await db.insert(enrollmentHistory).values(batch);
 }
 
 /** Every change of status goes through here, and so leaves its history row. */

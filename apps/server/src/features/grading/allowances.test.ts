@@ -151,6 +151,17 @@ describe('zero for missing work', () => {
     });
   });
 
+  test('reaches a class too large for one statement', async () => {
+    const { admin, courseId, id, grading } = await withDeadline();
+    const list = Array.from({ length: 7500 }, (_, row) => `Person ${row},p${row}@example.com`);
+    const data = ['Name,Email', ...list].join('\n');
+    const { memberIds } = await admin.api.imports.run({}, { data });
+    await admin.api.desk.enrol({ id: courseId, memberIds, priceMinor: 0 });
+
+    clock.set(AFTER_THE_CLOSE);
+    expect(await grading.zeroMissing({ id })).toEqual({ count: 7502 });
+  });
+
   test('uses up no attempt, and gives way to work that comes after all', async () => {
     const { trainer, ada, id, grading } = await withDeadline();
     clock.set('2027-03-02T12:00:00Z');

@@ -4,6 +4,7 @@ import { fileIdsIn } from '@lectern/core/rules/answers';
 import { groupBy } from '@lectern/core/rules/lists';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
+import { inBatches } from '../../platform/database/batches.ts';
 import { listQuestions } from '../assessments/questions.ts';
 import { assets } from '../assets/tables.ts';
 import { members } from '../members/tables.ts';
@@ -102,8 +103,7 @@ export async function* handInFiles(
     editions.set(edition, await listQuestions(context, assessmentId, edition));
   }
 
-  for (let start = 0; start < handIns.length; start += BATCH) {
-    const batch = handIns.slice(start, start + BATCH);
+  for (const batch of inBatches(handIns, BATCH)) {
     const ids = batch.map(({ id }) => id);
     const answers = groupBy(await listAnswers(context, ids), (answer) => answer.submissionId);
     const filenames = await listFilenames(context, ids);

@@ -1,6 +1,7 @@
 import { canBeGivenZero, standingOf } from '@lectern/core/rules/standing';
 import { eq } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
+import { inBatches } from '../../platform/database/batches.ts';
 import { only } from '../../platform/database/queries.ts';
 import { invalidField, Problem } from '../../platform/problem.ts';
 import { lockAttempt } from '../submissions/attempt.ts';
@@ -53,10 +54,12 @@ export async function zeroMissing(
     .filter((work) => canBeGivenZero(standingOf(work, now), work.attempts))
     .map(({ id }) => id);
 
-  const inserted = await insertAttempts(context, assessment, 'missing', memberIds);
-  const zeros = inserted.map((zero) => ({ ...zero, submittedAt: now }));
-  const settled = await settleScores(context, assessment, zeros);
-  const changes = settled.map((zero) => changeOf(zero, null));
-  await recordChanges(context, caller, 'zeroForMissing', changes);
-  return settled.length;
+  for (const batch of inBatches(memberIds)) {
+    const inserted = await insertAttempts(context, assessment, 'missing', batch);
+    const zeros = inserted.map((zero) => ({ ...zero, submittedAt: now }));
+    const settled = await settleScores(context, assessment, zeros);
+    const changes = settled.map((zero) => changeOf(zero, null));
+    await recordChanges(context, caller, 'zeroForMissing', changes);
+  }
+  return memberIds.length;
 }

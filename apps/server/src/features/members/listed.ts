@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Match, UnprovedChoice } from '@lectern/core/contract/imports';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
+import { inBatches } from '../../platform/database/batches.ts';
 import { lockInstitution } from '../../platform/institution-lock.ts';
 import { users } from '../accounts/tables.ts';
 import { members } from './tables.ts';
@@ -15,9 +16,6 @@ interface ListedPerson {
   phone: string | null;
   group?: string | null;
 }
-
-/** Keeps one statement under PostgreSQL's limit on parameters. */
-const ROWS_PER_INSERT = 2000;
 
 type Matcher = (person: ListedPerson) => (Match & { id: string }) | null;
 
@@ -82,8 +80,6 @@ export async function ensureListedMembers(
     return [{ id, isNew: true }];
   });
 
-  for (let start = 0; start < added.length; start += ROWS_PER_INSERT) {
-    await db.insert(members).values(added.slice(start, start + ROWS_PER_INSERT));
-  }
+  for (const batch of inBatches(added)) await db.insert(members).values(batch);
   return results;
 }

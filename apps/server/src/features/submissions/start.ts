@@ -49,7 +49,6 @@ export async function insertAttempts(
   source: 'paper' | 'missing',
   memberIds: string[],
 ): Promise<SubmissionRow[]> {
-  if (memberIds.length === 0) return [];
   const startedAt = clock.now();
   const rows = memberIds.map((memberId) => rowFor(source, { ...paper, memberId, startedAt }));
   return db.insert(submissions).values(rows).returning();
