@@ -75,6 +75,25 @@ test('a photo is kept out of the cache until it has gone up and joined the answe
   expect(mockDisk.size).toBe(0);
 });
 
+test('nothing can be handed in while a picked photo is still being made ready', async () => {
+  serve(submissions.saveAnswer, { state: 'saved' });
+  let finishPicking;
+  uploadFile.mockResolvedValue('page-1');
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  launchCameraAsync.mockReturnValue(new Promise((resolve) => (finishPicking = resolve)));
+  await openAttempt({ questions: [makeQuestion({ type: 'file' })] });
+
+  await press('Take a photo');
+  await press('Submit');
+  await waitSeconds(1);
+  expect(screen.getByText('You can hand in once your files have gone up.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Hand in' })).toBeDisabled();
+
+  finishPicking({ assets: [{ width: 900, height: 1200 }] });
+  await waitSeconds(2);
+  expect(screen.getByRole('button', { name: 'Hand in' })).toBeEnabled();
+});
+
 test('offline, drafting goes on, Submit is disabled and signing out warns', async () => {
   await openAttempt();
   await screen.findByText('Saved');

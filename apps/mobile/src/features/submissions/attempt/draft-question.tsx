@@ -18,6 +18,7 @@ import { space } from '@/ui/theme';
 import { AttachedFiles, filesIn } from '../answers/attached-files';
 import { FileButtons, type FileSource } from '../answers/file-buttons';
 import { QuestionInput } from '../answers/question-input';
+import { whileAdding } from '../drafts/adding';
 import { addFiles, discardUpload, useAnswerUploads } from '../drafts/files';
 import { editAnswer, findEdit, latestAnswer, useDrafts, type Slot } from '../drafts/store';
 import { resend } from '../drafts/sync';
@@ -103,11 +104,15 @@ function DraftFiles({ slot, files, isLocked, onChange }: FilesProps): ReactNode 
     await addFiles(slot, picked.slice(0, room));
     if (picked.length > room) toast(t('submissions.files.tooMany', { limit: MAX_ANSWER_FILES }));
   }
-  const pick = useAction((source: FileSource) => pickFrom(source).then(take), { refresh: false });
+  const pick = useAction(
+    (source: FileSource) => whileAdding(slot, () => pickFrom(source).then(take)),
+    { refresh: false },
+  );
+  const drop = (dropped: LocalFile[]): void => void whileAdding(slot, () => take(dropped));
   const remove = (file: Asset): void => onChange(files.filter((other) => other !== file));
 
   return (
-    <DropZone disabled={isLocked} onFiles={(dropped) => void take(dropped)} style={styles.zone}>
+    <DropZone disabled={isLocked} onFiles={drop} style={styles.zone}>
       <AttachedFiles files={files} onRemove={isLocked ? undefined : remove} />
       <UploadList uploads={{ items, retry: retryUpload, cancel: discardUpload }} />
       <FileButtons onPick={isLocked ? undefined : pick.run} />

@@ -5,6 +5,7 @@ import { api, DeviceError } from '@/platform/api';
 import { serverNow } from '@/platform/clock';
 import { i18n } from '@/platform/i18n';
 import { useIsOnline } from '@/platform/network';
+import { isAddingFiles } from '../drafts/adding';
 import { hasWaitingFiles } from '../drafts/files';
 import { flush } from '../drafts/sync';
 
@@ -14,7 +15,8 @@ const AUTO_SUBMIT_RETRY_MS = 5000;
 
 /** There is no hand-in, and so no receipt, until the server has every file and every answer. */
 export async function handIn(id: string): Promise<ParticipantSubmission> {
-  if (hasWaitingFiles(id)) throw new DeviceError(i18n.t('submissions.review.uploading'));
+  const awaitsFiles = isAddingFiles(id) || hasWaitingFiles(id);
+  if (awaitsFiles) throw new DeviceError(i18n.t('submissions.review.uploading'));
   await flush(id);
   return api.submissions.submit({ id });
 }

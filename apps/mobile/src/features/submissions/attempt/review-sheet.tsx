@@ -15,6 +15,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { AnswerView } from '../answers/answer-view';
 import { isPastDeadline, MINUTE_TICK_MS } from '../deadline';
+import { useIsAddingFiles } from '../drafts/adding';
 import { discardUpload, useAnswerUploads } from '../drafts/files';
 import { findEdit, latestAnswer, useDrafts } from '../drafts/store';
 import { latePolicyText } from '../labels';
@@ -31,6 +32,7 @@ export function ReviewSheet({ attempt, assessment, onClose }: Props): ReactNode 
   const { id, kind } = attempt;
   const drafts = useDrafts((all) => all);
   const uploads = useAnswerUploads(id);
+  const isAdding = useIsAddingFiles(id);
   const isOnline = useIsOnline();
   const isLate = isPastDeadline(assessment?.dueAt, useNow(MINUTE_TICK_MS)) && kind !== 'survey';
   const [isArmed, setIsArmed] = useState(false);
@@ -60,7 +62,7 @@ export function ReviewSheet({ attempt, assessment, onClose }: Props): ReactNode 
   function obstacle(): string | undefined {
     if (!isOnline) return t('submissions.review.offline');
     if (!uploads.every(isUnderWay)) return t('submissions.review.uploadFailed');
-    return uploads.length > 0 ? t('submissions.review.uploading') : undefined;
+    return isAdding || uploads.length > 0 ? t('submissions.review.uploading') : undefined;
   }
 
   const whyNot = obstacle();

@@ -35,6 +35,8 @@ interface Drafts {
   isStalled?: boolean;
   /** The device could not store a change. */
   isUnkept?: boolean;
+  /** The answers for which files are being made ready to upload. */
+  adding?: Slot[];
 }
 
 let drafts: Drafts = { edits: [] };
