@@ -53,5 +53,5 @@ test('a new admin publishes a paid course and invites a participant, who pays', 
   await page.goto(`/courses/${id}`);
   await button(page, 'Participants').click();
   await expect(shown(page, 'Mina Okafor')).toBeVisible();
-  await expect(shown(page, /Paid .*49\.50 · Test$/)).toBeVisible();
+  await expect(shown(page, /Paid €49\.50 · Test$/)).toBeVisible();
 });

@@ -23,6 +23,16 @@ test('a new institution has no payout, and an SMS sender made from its name', as
   });
 });
 
+test.each([
+  [{ timeZone: 'Europe/London' }, 'GBP'],
+  [{ timeZone: 'Europe/Berlin' }, 'EUR'],
+  [{ timeZone: 'Europe/London', currency: 'JPY' }, 'JPY'],
+  [{ timeZone: 'UTC' }, 'USD'],
+])('a new institution with %o sells in %s', async (given, currency) => {
+  const { api } = await register(url, { institution: { name: 'Harbour', ...given } });
+  expect(await api.institutions.settings()).toMatchObject({ currency });
+});
+
 test('members see the name, the colour and the logo that the admin sets', async () => {
   const { admin, invite } = await foundSchool(url);
   const participant = await invite('participant');

@@ -1,6 +1,8 @@
 import { assetUrl } from '@lectern/core/contract/assets';
 import type { NewInstitution } from '@lectern/core/contract/institutions';
+import { isCurrency } from '@lectern/core/rules/money';
 import { rawTimeZones } from '@vvo/tzdb';
+import countryToCurrency from 'country-to-currency';
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { Caller, Context } from '../../platform/context.ts';
 import { hasChanges, only } from '../../platform/database/queries.ts';
@@ -20,14 +22,25 @@ function countryOf(timeZone: string): string | undefined {
   return rawTimeZones.find(({ group }) => group.includes(timeZone))?.countryCode;
 }
 
+function currencyOf(country: string | undefined): string {
+  const byCountry: Partial<Record<string, string>> = countryToCurrency;
+  const currency = country && byCountry[country];
+  return currency && isCurrency(currency) ? currency : 'USD';
+}
+
 export async function createInstitution(
   context: Context,
-  { name, primaryColor = '#000000', timeZone = 'UTC', currency = 'USD' }: NewInstitution,
+  { name, primaryColor = '#000000', timeZone = 'UTC', currency }: NewInstitution,
 ): Promise<string> {
   await assertCreationOpen(context);
   const { db, clock } = context;
-  const defaults = { smsSender: smsSenderFor(name), country: countryOf(timeZone) };
-  const values = { name, primaryColor, timeZone, currency, ...defaults, createdAt: clock.now() };
+  const country = countryOf(timeZone);
+  const defaults = {
+    smsSender: smsSenderFor(name),
+    country,
+    currency: currency ?? currencyOf(country),
+  };
+  const values = { name, primaryColor, timeZone, ...defaults, createdAt: clock.now() };
   return only(await db.insert(institutions).values(values).returning()).id;
 }
 
