@@ -62,6 +62,7 @@ export function CourseBody({ course, actions }: Props): ReactNode {
   );
 
   if (isEnrolled) {
+    const isCompleted = course.view === 'participant' && course.enrollment?.status === 'completed';
     const overview = (
       <Stack>
         {cover}
@@ -72,7 +73,7 @@ export function CourseBody({ course, actions }: Props): ReactNode {
       <Columns weights={[2, 3]}>
         <Stack>
           {room}
-          <ProgressHero entries={entries} next={next} />
+          <ProgressHero entries={entries} next={next} isCompleted={isCompleted} />
           <OwnCertificateRow courseId={course.id} />
           <ListRow
             icon="stats-chart-outline"

@@ -22,14 +22,20 @@ export function percentLabel(percent: number): string {
   });
 }
 
+interface HeroProps {
+  entries: Entry[];
+  next?: Entry;
+  isCompleted: boolean;
+}
+
 /** What an enrolled participant's course page leads with. */
-export function ProgressHero({ entries, next }: { entries: Entry[]; next?: Entry }): ReactNode {
+export function ProgressHero({ entries, next, isCompleted }: HeroProps): ReactNode {
   const { t } = useTranslation();
   const { done, total, progressPct } = progressOf(entries.map(({ item }) => item.done));
   const rest = done === total ? 'progress.allDone' : 'progress.nothingWaiting';
   return (
     <HeroCard
-      eyebrow={t('enrollments.enrolled')}
+      eyebrow={t(isCompleted ? 'enrollments.statuses.completed' : 'enrollments.enrolled')}
       figure={progressPct === null ? undefined : percentLabel(progressPct)}
     >
       {progressPct !== null && (

@@ -148,3 +148,13 @@ test('staff go from an item straight to its editor', async () => {
   await press('Edit Reading');
   expect(app.pathname()).toBe('/materials/Reading/edit');
 });
+
+test.each([
+  ['active', 'You are enrolled', 'Completed'],
+  ['completed', 'Completed', 'You are enrolled'],
+])('the course of an enrollment that is %s says "%s"', async (status, said, unsaid) => {
+  serve(contract.courses.get, makeCourse({ enrollment: makeEnrollment(status) }));
+  await renderApp('/courses/data', mina);
+  expect(await screen.findByText(said)).toBeVisible();
+  expect(screen.queryByText(unsaid)).toBeNull();
+});
