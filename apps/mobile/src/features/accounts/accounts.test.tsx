@@ -35,6 +35,18 @@ test('a deep link is reached after signing in, and a double tap signs in once', 
   expect(logins).toHaveLength(1);
 });
 
+test('a password reset starts from the e-mail that was typed at sign-in', async () => {
+  const requests = serve(contract.accounts.requestReset);
+  await renderApp('/sign-in');
+  await typeCredentials();
+
+  await press('Forgot your password?');
+  await press('Send code');
+
+  await waitFor(() => expect(requests).toMatchObject([{ input: { email: 'mina@example.com' } }]));
+  expect(screen).toHavePathnameWithParams('/reset-password');
+});
+
 test('an unreachable server says "Try again", and the input is kept', async () => {
   await renderApp('/sign-in');
   await typeCredentials();

@@ -14,6 +14,7 @@ import { Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { AuthScreen } from './auth-screen';
 import { AccountField } from './fields';
+import { openReset } from './reset-email';
 
 type Places = ReplyOf<Contract['accounts']['findPlaces']>;
 type Proof = Contact & { code: string };
@@ -122,7 +123,7 @@ function AcceptForm({ proof, places }: { proof: Proof; places: Places }): ReactN
         <Button
           variant="link"
           label={t('accounts.signIn.forgot')}
-          onPress={() => router.push('/reset-password')}
+          onPress={() => openReset(isByEmail ? proof.address : '')}
         />
       )}
     </>

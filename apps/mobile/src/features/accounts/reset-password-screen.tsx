@@ -1,5 +1,5 @@
 import { contract } from '@lectern/core/contract';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/platform/api';
 import { FormError, useApiForm } from '@/platform/forms';
@@ -9,16 +9,18 @@ import { Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { AuthScreen } from './auth-screen';
 import { AccountField } from './fields';
+import { emailForReset, forgetEmailForReset } from './reset-email';
 
 export function ResetPasswordScreen(): ReactNode {
   const { t } = useTranslation();
   const [sentTo, setSentTo] = useState<string>();
   const request = useApiForm({
     schema: contract.accounts.requestReset.input,
-    defaultValues: { email: '' },
+    defaultValues: { email: emailForReset() },
     submit: ({ email }) => api.accounts.requestReset({ email }).then(() => email),
     onSuccess: setSentTo,
   });
+  useEffect(() => forgetEmailForReset(), []);
 
   return (
     <AuthScreen

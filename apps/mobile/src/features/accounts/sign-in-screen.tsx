@@ -14,6 +14,7 @@ import { CredentialFields, knownPerson, signInWith, type Credentials } from './c
 import { AccountField, blankCredentials } from './fields';
 import { LockedOutDeletion } from './locked-out-deletion';
 import type { TextedCode } from './register-screen';
+import { openReset } from './reset-email';
 
 const registerCode = lazyCode(() => import('./register-screen'));
 
@@ -83,7 +84,7 @@ export function SignInScreen({ invite }: { invite?: string }): ReactNode {
           <Button
             variant="link"
             label={t('accounts.signIn.forgot')}
-            onPress={() => router.push('/reset-password')}
+            onPress={() => openReset(form.getValues('email'))}
           />
         )}
         <Button

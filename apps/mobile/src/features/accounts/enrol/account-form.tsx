@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -10,6 +9,7 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { CredentialFields, knownPerson, newPerson, signInWith, signUpWith } from '../credentials';
 import { AccountField, blankCredentials } from '../fields';
+import { openReset } from '../reset-email';
 
 /** The name is out of sight then, and is not checked. */
 const returningPerson = knownPerson.and(z.object({ name: z.string() }));
@@ -51,8 +51,7 @@ export function AccountForm({ coursePage, submitLabel, onSignedIn }: Props): Rea
     setIsNew(!isNew);
   }
 
-  const resetPassword = (): void =>
-    router.push({ pathname: '/reset-password', params: { next: `/enrol/${coursePage}` } });
+  const resetPassword = (): void => openReset(form.getValues('email'), `/enrol/${coursePage}`);
 
   return (
     <Stack gap="lg">
