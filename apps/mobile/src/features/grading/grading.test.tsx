@@ -158,6 +158,14 @@ test('those who have not handed in can be messaged before the deadline', async (
   expect(await screen.findByText('Message these people')).toBeOnTheScreen();
 });
 
+test('before the deadline, the menu says why no zero can be given', async () => {
+  serveRoster([{ id: 'ada', name: 'Ada', standing: 'todo', attempts: [] }]);
+  await renderApp('/assessments/tables/roster', trainer);
+  await press('More for this assessment');
+  const zero = await screen.findByRole('button', { name: /Nobody has overdue work/ });
+  expect(zero).toBeDisabled();
+});
+
 test("the roster leads to the questions' statistics", async () => {
   serveRoster([{ id: 'ada', name: 'Ada', standing: 'handedIn', attempts: [makeHandIn('a', '')] }]);
   const app = await renderApp('/assessments/tables/roster', trainer);

@@ -146,6 +146,7 @@ export const grading = {
     released_one: '{{count}} grade released',
     released_other: '{{count}} grades released',
     zero: 'Give zero to missing work',
+    zeroNobody: 'Nobody has overdue work left to give a zero',
     zeroTitle_one: 'Give zero to {{count}} person?',
     zeroTitle_other: 'Give zero to {{count}} people?',
     zeroMessage: 'Anyone who is excused or still has an extension is left out.',

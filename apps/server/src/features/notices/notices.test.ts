@@ -82,7 +82,7 @@ test('a cancellation is told once with its reason, and so is taking it back', as
   await api.sessions.reinstate({ id: first.id });
 
   expect((await noticesOf(ada, 'sessionCancelled')).map(([body]) => body).sort()).toEqual([
-    'Rows and columns (Data Analysis) on Tue 9 Mar, 19:00 (Berlin time) is cancelled. Jonas is ill.',
+    'Rows and columns (Data Analysis) on Tue 9 Mar, 19:00 (Berlin time) is cancelled. Reason: Jonas is ill.',
     'Rows and columns (Data Analysis) takes place after all, on Tue 9 Mar, 19:00 (Berlin time).',
   ]);
 });

@@ -88,11 +88,12 @@ export async function notifyOfCancellation(context: Context, id: string): Promis
   const [session] = await listComing(context, eq(sessions.id, id));
   if (!session) return;
   const when = momentIn(session.timeZone, session.startsAt);
+  const reason = session.cancelReason ? ` Reason: ${session.cancelReason}` : '';
   await notify(context, {
     ...aboutSession(session),
     kind: 'sessionCancelled',
     title: `Session cancelled: ${session.title ?? session.courseTitle}`,
-    body: `${itemName(session)} on ${when} is cancelled. ${session.cancelReason ?? ''}`.trim(),
+    body: `${itemName(session)} on ${when} is cancelled.${reason}`,
   });
 }
 

@@ -70,6 +70,7 @@ export function RosterMenu({
           {
             icon: 'remove-circle-outline',
             label: t('grading.roster.zero'),
+            detail: missing.length === 0 ? t('grading.roster.zeroNobody') : undefined,
             destructive: true,
             disabled: missing.length === 0,
             onPress: () => void askThenZero(),
